@@ -1,0 +1,121 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.vehicleauditchecklist';
+const BRAND = '#00529B';
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'The camera takes the photos that you attach to a question as evidence.',
+    NSPhotoLibraryUsageDescription: 'Photos that you choose are attached to a question as evidence.',
+  },
+  de: {
+    NSCameraUsageDescription: 'Mit der Kamera nehmen Sie Fotos auf, die Sie einer Frage als Nachweis beifügen.',
+    NSPhotoLibraryUsageDescription: 'Fotos, die Sie auswählen, werden einer Frage als Nachweis beigefügt.',
+  },
+};
+
+/** What other apps may hand over with "Open with": MIME types for Android, uniform type identifiers for iOS. */
+const OPENABLE_FILES = [
+  { name: 'PDF', mimeTypes: ['application/pdf'], utis: ['com.adobe.pdf'] },
+  { name: 'Image', mimeTypes: ['image/*'], utis: ['public.image'] },
+  {
+    name: 'CSV',
+    mimeTypes: ['text/csv', 'text/comma-separated-values', 'application/csv', 'text/plain'],
+    utis: ['public.comma-separated-values-text', 'public.plain-text'],
+  },
+  { name: 'ZIP', mimeTypes: ['application/zip', 'application/x-zip-compressed'], utis: ['public.zip-archive'] },
+  {
+    name: 'Office document',
+    mimeTypes: [
+      'application/msword',
+      'application/vnd.ms-excel',
+      'application/vnd.ms-powerpoint',
+      'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+      'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+      'application/vnd.oasis.opendocument.text',
+      'application/vnd.oasis.opendocument.spreadsheet',
+      'application/vnd.oasis.opendocument.presentation',
+    ],
+    utis: [
+      'com.microsoft.word.doc',
+      'com.microsoft.excel.xls',
+      'com.microsoft.powerpoint.ppt',
+      'org.openxmlformats.wordprocessingml.document',
+      'org.openxmlformats.spreadsheetml.sheet',
+      'org.openxmlformats.presentationml.presentation',
+      'org.oasis-open.opendocument.text',
+      'org.oasis-open.opendocument.spreadsheet',
+      'org.oasis-open.opendocument.presentation',
+    ],
+  },
+];
+
+const UNUSED_PERMISSIONS = [
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'ACCESS_WIFI_STATE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+];
+
+const photoPermissions = {
+  cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
+  microphonePermission: false,
+};
+
+const config: ExpoConfig = {
+  name: 'Vehicle Audit Checklist',
+  slug: 'vehicle-audit-checklist',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'light',
+  primaryColor: BRAND,
+  locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // Any of these three would expose the database and the photos to a connected computer or the Files app.
+      UIFileSharingEnabled: false,
+      LSSupportsOpeningDocumentsInPlace: false,
+      UISupportsDocumentBrowser: false,
+      CFBundleDocumentTypes: OPENABLE_FILES.map(({ name, utis }) => ({
+        CFBundleTypeName: name,
+        CFBundleTypeRole: 'Viewer',
+        LSHandlerRank: 'Alternate',
+        LSItemContentTypes: utis,
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: OPENABLE_FILES.flatMap(({ mimeTypes }) => mimeTypes.map((mimeType) => ({ scheme: 'content', mimeType }))),
+      },
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', themeColor: BRAND },
+  experiments: { reactCompiler: true },
+  plugins: [
+    ['expo-camera', { ...photoPermissions, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    [
+      'expo-image-picker',
+      { ...photoPermissions, photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription },
+    ],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    'expo-mail-composer',
+    './plugins/withoutDataExtraction',
+    ['./plugins/withReleaseNetwork', { allowed: Boolean(process.env.EXPO_PUBLIC_SENTRY_DSN) }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,38 @@
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/(dist|public|android|ios|\\.cache)/'],
+};
+
+/** Domain and services, with a stand-in for each device adapter that has one. */
+const node = {
+  ...shared,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+  transform: { '\\.tsx?$': ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', disableESTransforms: true }] },
+  moduleNameMapper: {
+    '^expo-sqlite$': '<rootDir>/tests/standIns/expoSqlite.ts',
+    '^@/services/device/(.+)$': ['<rootDir>/tests/standIns/$1.ts', '<rootDir>/services/device/$1'],
+    '^@/(.+)$': '<rootDir>/$1',
+  },
+  setupFilesAfterEnv: ['<rootDir>/tests/standIns/setup.ts'],
+};
+
+/** Screens and the real phone adapters, against mocks of the libraries. */
+function phone(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    ...shared,
+    displayName: platform,
+    testMatch: ['**/*.phone.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: { '\\.css$': '<rootDir>/tests/native/emptyModule.js', ...preset.moduleNameMapper },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(nativewind|@shopify/flash-list|'),
+    ),
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/native/libraryMocks.js'],
+  };
+}
+
+module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 60_000 };

@@ -1,0 +1,27 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const defaults = getDefaultConfig(__dirname);
+defaults.resolver.assetExts.push('wasm');
+// The DSN is compiled into the code, and Metro's cache would otherwise keep the previous one.
+defaults.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
+
+const config = withNativeWind(defaults, {
+  input: './app/global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
+const { transformer } = config;
+
+// Transformer settings are part of Metro's cache key. With a relative path, every checkout shares one cache.
+transformer.cssInterop_transformerPath = path.relative(
+  path.dirname(config.transformerPath),
+  transformer.cssInterop_transformerPath,
+);
+
+// NativeWind writes this file only after Metro has listed the project's files, which fails the first build.
+fs.appendFileSync(path.resolve(transformer.cssInterop_outputDirectory, 'web.css'), '');
+
+module.exports = config;

@@ -1,0 +1,35 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
+const INSTALL_LOCATIONS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  path.join(process.env.PROGRAMFILES ?? '', 'Google/Chrome/Application/chrome.exe'),
+];
+
+const QUIET_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+];
+
+/** CHROMIUM_PATH, else a Chromium or Chrome on this machine, else the one that Playwright downloaded. */
+function findChromium() {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
+  const downloaded = require('@playwright/test').chromium.executablePath();
+  return [...onPath, ...INSTALL_LOCATIONS, downloaded].find((file) => fs.existsSync(file));
+}
+
+/** Playwright's launch options, with a fake camera that the page may use or is refused. */
+function chromiumOptions({ cameraAllowed = true } = {}) {
+  const cameraPrompt = `--use-fake-ui-for-media-stream${cameraAllowed ? '' : '=deny'}`;
+  return { executablePath: findChromium(), args: [...QUIET_FLAGS, '--use-fake-device-for-media-stream', cameraPrompt] };
+}
+
+module.exports = { chromiumOptions, findChromium };

@@ -1,0 +1,53 @@
+import { test as base, expect, type BrowserContext } from '@playwright/test';
+
+import { chromiumOptions } from '../../../scripts/lib/chromium';
+import { Profile } from './profile';
+
+interface Fixtures {
+  /** Watches a context. The test fails if one of its pages throws or asks anything of another host. */
+  guard: (context: BrowserContext) => void;
+  /** Makes a further empty profile on disk. */
+  newProfile: (options?: { cameraAllowed?: boolean }) => Profile;
+  /** A profile on disk: `open()`, `kill()`, and `open()` again. */
+  profile: Profile;
+  /** Another device: an empty profile that shares nothing with `page` or `profile`. */
+  secondProfile: Profile;
+}
+
+export const test = base.extend<Fixtures>({
+  guard: [
+    async ({ baseURL }, provide) => {
+      const faults: string[] = [];
+      const noteRequest = (url: string) => {
+        if (/^(http|ws)s?:/.test(url) && !url.startsWith(`${baseURL}/`)) faults.push(`Request to ${url}`);
+      };
+      await provide((context) => {
+        context.on('weberror', (thrown) => faults.push(`Uncaught ${thrown.error().stack || thrown.error().message}`));
+        context.on('request', (request) => noteRequest(request.url()));
+        context.on('page', (page) => page.on('websocket', (socket) => noteRequest(socket.url())));
+      });
+      expect(faults, 'The app must not throw, nor ask anything of another host').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  context: async ({ context, guard }, provide) => {
+    guard(context);
+    await provide(context);
+  },
+
+  newProfile: async ({ baseURL, locale, viewport, guard }, provide) => {
+    const profiles: Profile[] = [];
+    await provide((options) => {
+      const profile = new Profile({ ...chromiumOptions(options), baseURL, locale, viewport }, guard);
+      profiles.push(profile);
+      return profile;
+    });
+    await Promise.all(profiles.map((profile) => profile.discard()));
+  },
+
+  profile: ({ newProfile }, provide) => provide(newProfile()),
+  secondProfile: ({ newProfile }, provide) => provide(newProfile()),
+});
+
+export { expect };
