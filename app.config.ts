@@ -74,6 +74,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'light',
   primaryColor: BRAND,
+  icon: './assets/icons/icon.png',
   locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   ios: {
     bundleIdentifier: APP_ID,
@@ -93,6 +94,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-icon.png',
+      monochromeImage: './assets/icons/adaptive-icon.png',
+      backgroundColor: BRAND,
+    },
     allowBackup: false,
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     intentFilters: [
@@ -103,7 +109,7 @@ const config: ExpoConfig = {
       },
     ],
   },
-  web: { bundler: 'metro', output: 'single', themeColor: BRAND },
+  web: { bundler: 'metro', output: 'single', themeColor: BRAND, favicon: './assets/icons/favicon.png' },
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-camera', { ...photoPermissions, recordAudioAndroid: false, barcodeScannerEnabled: false }],
@@ -112,7 +118,7 @@ const config: ExpoConfig = {
       { ...photoPermissions, photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription },
     ],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
-    'expo-mail-composer',
+    ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 180, backgroundColor: BRAND }],
     './plugins/withoutDataExtraction',
     ['./plugins/withReleaseNetwork', { allowed: Boolean(process.env.EXPO_PUBLIC_SENTRY_DSN) }],
   ],
