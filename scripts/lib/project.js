@@ -3,6 +3,7 @@ const path = require('node:path');
 
 const ROOT = path.resolve(__dirname, '../..');
 const DIST = path.join(ROOT, 'dist');
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** The script behind a package's command. Running it with Node needs no shell, on any platform. */
 function commandOf(packageName, command = packageName) {
@@ -17,8 +18,12 @@ function runNode(args, env = {}) {
   return spawnSync(process.execPath, args, options).status === 0;
 }
 
-function runExpo(args, env = {}) {
-  return runNode([commandOf('expo'), ...args], { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env });
+function runExpo(args) {
+  return runNode([commandOf('expo'), ...args], EXPO_ENV);
 }
 
-module.exports = { ROOT, DIST, commandOf, runNode, runExpo };
+function runShell(command) {
+  return spawnSync(command, { cwd: ROOT, stdio: 'inherit', shell: true }).status === 0;
+}
+
+module.exports = { ROOT, DIST, EXPO_ENV, commandOf, runNode, runExpo, runShell };

@@ -4,4 +4,4 @@ const { copyVendorFiles } = require('./lib/webBuild');
 
 installMissingPackages();
 copyVendorFiles();
-process.exitCode = runExpo(process.argv.slice(2)) ? 0 : 1;
+process.exitCode = runExpo(['start', '--web', '--localhost', ...process.argv.slice(2)]) ? 0 : 1;

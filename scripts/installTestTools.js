@@ -1,0 +1,3 @@
+const { installTestPackages } = require('./lib/packages');
+
+installTestPackages();
