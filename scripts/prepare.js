@@ -5,7 +5,9 @@ const { installMissingPackages } = require('./lib/packages');
 const { ROOT } = require('./lib/project');
 const { buildWebIfStale } = require('./lib/webBuild');
 
-const { npm_command: command, npm_package_resolved: packedFrom, npm_config_global_prefix: prefix } = process.env;
+const command = process.env.npm_command;
+const packedFrom = process.env.npm_package_resolved;
+const prefix = process.env.npm_config_global_prefix;
 
 /**
  * To install a git URL globally, npm first links its temporary clone into the global folder, then unpacks through
