@@ -1,0 +1,13 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const limits = {
+  catalogueBytes: 5 * MEGABYTE,
+  catalogueQuestions: 500,
+  documentBytes: 250 * MEGABYTE,
+  imageBytes: 100 * MEGABYTE,
+  textLength: 20_000,
+  stepsPerAudit: 50,
+  archiveEntries: 100_000,
+  photoLongSide: 2048,
+  reportPhotosPerSlot: 4,
+} as const;

@@ -1,0 +1,39 @@
+import { audits } from './audits';
+import { catalogues } from './catalogues';
+import { common } from './common';
+import { development } from './development';
+import { documents } from './documents';
+import { editor } from './editor';
+import { home } from './home';
+import { ink } from './ink';
+import { keywords } from './keywords';
+import { notes } from './notes';
+import { photos } from './photos';
+import { points } from './points';
+import { question } from './question';
+import { report } from './report';
+import { scoring } from './scoring';
+import { settings } from './settings';
+import { steps } from './steps';
+import { transfer } from './transfer';
+
+export const subjects = {
+  audits,
+  catalogues,
+  common,
+  development,
+  documents,
+  editor,
+  home,
+  ink,
+  keywords,
+  notes,
+  photos,
+  points,
+  question,
+  report,
+  scoring,
+  settings,
+  steps,
+  transfer,
+};

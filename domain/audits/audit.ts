@@ -1,0 +1,92 @@
+import type { Track } from '@/domain/catalogues/catalogue';
+import { AppError } from '@/domain/errors';
+import type { Grade } from '@/domain/scoring/ratings';
+import type { Day, Instant } from '@/types/time';
+
+export const AUDIT_KINDS = ['process', 'potential', 'development', 'processStep', 'generic'] as const;
+export const AUDIT_STATES = ['Draft', 'InProgress', 'Completed'] as const;
+export const MILESTONES = ['concept', 'designFreeze', 'prototype', 'preSeries', 'launch'] as const;
+
+export type AuditKind = (typeof AUDIT_KINDS)[number];
+export type AuditState = (typeof AUDIT_STATES)[number];
+export type Milestone = (typeof MILESTONES)[number];
+
+export const isMilestone = (text: string): text is Milestone => (MILESTONES as readonly string[]).includes(text);
+
+/** A process step under the name that it had when the audit took it. */
+export interface AuditStep {
+  id: string;
+  name: string;
+}
+
+/** What the auditor enters about an audit. */
+export interface AuditHead {
+  title: string;
+  organisation: string;
+  site: string;
+  date: Day;
+  auditors: string;
+  kind: AuditKind;
+  catalogueId: string;
+  supplierNumber: string;
+  product: string;
+  reason: string;
+  participants: string;
+  distribution: string;
+  tracks: Track[];
+  project: string;
+  partNumber: string;
+  partName: string;
+  customer: string;
+  /** A `Milestone`, or the auditor's own words. */
+  milestone: string;
+  productionStart: Day | null;
+  productGroupId: string | null;
+  productGroupName: string;
+  steps: AuditStep[];
+}
+
+export interface Outcome {
+  percent: number | null;
+  grade: Grade | null;
+  evaluated: number;
+  total: number;
+}
+
+/** The result as stored with every change, so that lists need not read answers. */
+export interface StoredResult extends Outcome {
+  answered: number;
+  /** The grade before any downgrade. */
+  band: Grade | null;
+  /** By track or step. */
+  scopeResults: Record<string, Outcome>;
+}
+
+/** An earlier audit of the same project, copied so that the later one needs nothing else. */
+export interface EarlierMilestone
+  extends Outcome, Pick<Audit, 'id' | 'title' | 'date' | 'milestone' | 'scopeResults'> {}
+
+export interface Audit extends AuditHead, StoredResult {
+  id: string;
+  state: AuditState;
+  strengths: string;
+  improvements: string;
+  /** Shared by the audits of one development project. */
+  seriesId: string;
+  /** Oldest first. */
+  history: EarlierMilestone[];
+  /** The key of the slot last worked on. */
+  lastSlot: string;
+  /** The highest open point number ever given. */
+  pointCounter: number;
+  changedAfterSigning: boolean;
+  /** Head data in its folded form, for search. */
+  searchText: string;
+  createdAt: Instant;
+  updatedAt: Instant;
+  completedAt: Instant | null;
+}
+
+export function assertEditable(audit: Pick<Audit, 'state'>): void {
+  if (audit.state === 'Completed') throw new AppError('audits.errors.completed');
+}

@@ -1,0 +1,103 @@
+import type { Catalogue } from '@/domain/catalogues/catalogue';
+import { evaluate, type AuditResult } from '@/domain/scoring/evaluate';
+import { isLow } from '@/domain/scoring/ratings';
+import { isBlank } from '@/utils/text';
+
+import { BLANK_ANSWER, isAnswered, type Answer, type AnswerChange, type EarlierAnswer } from './answer';
+import type { Audit, Outcome, StoredResult } from './audit';
+import { listSlots, type Slot } from './slots';
+
+interface WorkbookParts {
+  audit: Audit;
+  catalogue: Catalogue;
+  /** By slot key, as are the next two. */
+  answers: ReadonlyMap<string, Answer>;
+  earlier: ReadonlyMap<string, EarlierAnswer>;
+  /** Slots whose finding has handwriting. */
+  inked: ReadonlySet<string>;
+}
+
+/** An audit with its questions, answers and result: what every screen and the report read their figures from. */
+export interface Workbook extends WorkbookParts {
+  slots: Slot[];
+  slotByKey: ReadonlyMap<string, Slot>;
+  result: AuditResult;
+}
+
+/** By slot key. */
+export type AnswerChanges = ReadonlyMap<string, AnswerChange>;
+
+export const answerOf = ({ answers }: Pick<Workbook, 'answers'>, key: string): Answer =>
+  answers.get(key) ?? BLANK_ANSWER;
+
+function score(slots: Slot[], parts: WorkbookParts): AuditResult {
+  const items = slots.map(({ key, scope, element, question }) => {
+    const { rating, notEvaluated } = answerOf(parts, key);
+    const group = element.group?.code ?? null;
+    return {
+      element: element.code,
+      group,
+      scope,
+      question: question.number,
+      isStar: question.isStar,
+      rating,
+      notEvaluated,
+    };
+  });
+  return evaluate(items, parts.catalogue);
+}
+
+export function buildWorkbook(parts: WorkbookParts): Workbook {
+  const slots = listSlots(parts.audit, parts.catalogue);
+  return { ...parts, slots, slotByKey: new Map(slots.map((slot) => [slot.key, slot])), result: score(slots, parts) };
+}
+
+export const changesResult = (changes: AnswerChanges): boolean =>
+  [...changes.values()].some((change) => 'rating' in change || 'notEvaluated' in change);
+
+/** The workbook after the changes. The first one starts a draft. What they leave alone keeps its identity. */
+export function withChanges(workbook: Workbook, changes: AnswerChanges): Workbook {
+  if (changes.size === 0) return workbook;
+  const answers = new Map(workbook.answers);
+  for (const [key, change] of changes) answers.set(key, { ...answerOf(workbook, key), ...change });
+  const audit: Audit = workbook.audit.state === 'Draft' ? { ...workbook.audit, state: 'InProgress' } : workbook.audit;
+  const next = { ...workbook, audit, answers };
+  return changesResult(changes) ? { ...next, result: score(next.slots, next) } : next;
+}
+
+export function hasFinding(workbook: Workbook, key: string): boolean {
+  return !isBlank(answerOf(workbook, key).finding) || workbook.inked.has(key);
+}
+
+export function lacksFinding(workbook: Workbook, key: string): boolean {
+  return isLow(answerOf(workbook, key).rating) && !hasFinding(workbook, key);
+}
+
+export interface Gap {
+  slot: Slot;
+  lacks: 'answer' | 'finding';
+}
+
+/** What stands between the audit and Complete. */
+export function listGaps(workbook: Workbook): Gap[] {
+  return workbook.slots.flatMap((slot): Gap[] => {
+    if (!isAnswered(answerOf(workbook, slot.key))) return [{ slot, lacks: 'answer' }];
+    return lacksFinding(workbook, slot.key) ? [{ slot, lacks: 'finding' }] : [];
+  });
+}
+
+export const outcomeOf = ({ percent, grade, evaluated, total }: Outcome): Outcome => ({
+  percent,
+  grade,
+  evaluated,
+  total,
+});
+
+export function storedResult({ overall, scopes }: AuditResult): StoredResult {
+  return {
+    ...outcomeOf(overall),
+    answered: overall.answered,
+    band: overall.band,
+    scopeResults: Object.fromEntries([...scopes].map(([scope, verdict]) => [scope, outcomeOf(verdict)])),
+  };
+}

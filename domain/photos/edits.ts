@@ -1,0 +1,3 @@
+export interface PhotoEdits {
+  quarterTurns: number;
+}

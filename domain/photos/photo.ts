@@ -1,0 +1,28 @@
+import type { Placement } from '@/domain/audits/slots';
+import type { Instant } from '@/types/time';
+
+import type { PhotoEdits } from './edits';
+
+export interface Photo extends Placement {
+  id: string;
+  auditId: string;
+  /** The upright picture that edits start from. It never goes into a report or is shared. */
+  baseFile: string;
+  baseWidth: number;
+  baseHeight: number;
+  /** Null while the photo is unedited. */
+  edits: PhotoEdits | null;
+  /** The flattened copy; the base itself while there are no edits. */
+  file: string;
+  width: number;
+  height: number;
+  /** Reduced copies of `file`. */
+  reportFile: string;
+  thumbFile: string;
+  caption: string;
+  /** Its place among the photos of its slot. */
+  position: number;
+  /** Whether a photo that belongs to no question may leave the device in a report or hand-over. */
+  inReport: boolean;
+  takenAt: Instant;
+}

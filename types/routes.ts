@@ -1,0 +1,32 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Parameters are plain strings, so that they survive in the browser's address. */
+export type Routes = {
+  Home: undefined;
+  AuditForm: { auditId?: string } | undefined;
+  Overview: { auditId: string };
+  /** `slot` is a slot's key; without one the screen opens at the place last worked on. */
+  Question: { auditId: string; slot?: string; filter?: string };
+  Report: { auditId: string };
+
+  OpenPoints: { auditId: string };
+  Notes: { auditId: string };
+
+  Photos: { auditId: string };
+  Camera: { auditId: string; questionId?: string; scope?: string };
+  PhotoViewer: { auditId: string; photoId: string };
+  PhotoEditor: { auditId: string; photoId: string };
+
+  Documents: { auditId?: string } | undefined;
+  DocumentViewer: { documentId: string };
+
+  Catalogues: undefined;
+  Catalogue: { catalogueId: string; questionId?: string };
+  CatalogueEditor: { catalogueId?: string } | undefined;
+  ProductGroups: undefined;
+  Keywords: { auditId?: string } | undefined;
+
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

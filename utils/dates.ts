@@ -1,0 +1,28 @@
+import { format } from 'date-fns/format';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Language } from '@/types/language';
+import type { Day, Instant } from '@/types/time';
+
+const locales = { de, en: enGB };
+const dayPatterns = { de: 'dd.MM.yyyy', en: 'd MMM yyyy' };
+
+export const now = (): Instant => new Date().toISOString();
+export const toDay = (date: Date): Day => format(date, 'yyyy-MM-dd');
+export const today = (): Day => toDay(new Date());
+
+/** Local midnight of the day. */
+export const fromDay = (day: Day): Date => parseISO(day);
+
+export const isDay = (text: string): boolean => /^[12]\d{3}-\d\d-\d\d$/.test(text) && !isNaN(fromDay(text).getTime());
+
+/** A day, or the local day of an instant. */
+export function formatDay(day: Day | Instant, language: Language): string {
+  return format(parseISO(day), dayPatterns[language], { locale: locales[language] });
+}
+
+export function formatInstant(instant: Instant, language: Language): string {
+  return format(parseISO(instant), `${dayPatterns[language]}, HH:mm`, { locale: locales[language] });
+}
