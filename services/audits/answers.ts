@@ -1,0 +1,98 @@
+import { limits } from '@/config/limits';
+import type { AnswerChange } from '@/domain/audits/answer';
+import { assertEditable } from '@/domain/audits/audit';
+import { slotRef } from '@/domain/audits/slots';
+import {
+  answerOf,
+  changesResult,
+  storedResult,
+  withChanges,
+  type AnswerChanges,
+  type Workbook,
+} from '@/domain/audits/workbook';
+import { AppError } from '@/domain/errors';
+import { RATINGS } from '@/domain/scoring/ratings';
+import { autosave, draftValue } from '@/services/autosave';
+import { readWorkbook, requireWorkbook } from '@/services/db/auditRows';
+import { onCommit, write } from '@/services/db/database';
+import { liveQuery, queryKey, type LiveQuery } from '@/services/db/liveQuery';
+import type { Sql } from '@/services/db/sql';
+import { answers, audits } from '@/services/db/tables';
+import { now } from '@/utils/dates';
+
+const draftKey = (auditId: string): string => `answers:${auditId}`;
+const unsavedChanges = (auditId: string): AnswerChanges => draftValue(draftKey(auditId)) ?? new Map();
+
+/** The audit as the user sees it: what is stored, and on top what is still to be stored. */
+async function shownWorkbook(sql: Sql, auditId: string): Promise<Workbook | null> {
+  const stored = await readWorkbook(sql, auditId);
+  return stored && stored.audit.state !== 'Completed' ? withChanges(stored, unsavedChanges(auditId)) : stored;
+}
+
+export const liveWorkbook = (auditId: string): LiveQuery<Workbook | null> => liveQuery(shownWorkbook, auditId);
+
+/** The stored state after the latest save, so that a keystroke need not read the audit again. */
+let lastSaved: { origin: string; workbook: Workbook } | null = null;
+onCommit(({ origin }) => {
+  if (origin !== lastSaved?.origin) lastSaved = null;
+});
+
+/** Stores the answers, the audit's state and its result together. */
+async function saveAnswers(auditId: string, changes: AnswerChanges): Promise<void> {
+  const origin = queryKey(shownWorkbook, auditId);
+  try {
+    await write(async (sql) => {
+      const before = lastSaved?.origin === origin ? lastSaved.workbook : await requireWorkbook(sql, auditId);
+      assertEditable(before.audit);
+      const workbook = withChanges(before, changes);
+      const slots = [...changes.keys()].flatMap((key) => workbook.slotByKey.get(key) ?? []);
+      const updatedAt = now();
+      await answers.upsert(
+        sql,
+        slots.map((slot) => ({ auditId, ...slotRef(slot), ...answerOf(workbook, slot.key), updatedAt })),
+      );
+      const result = changesResult(changes) ? storedResult(workbook.result) : {};
+      await audits.update(sql, auditId, { ...result, state: workbook.audit.state, updatedAt });
+      lastSaved = { origin, workbook };
+    }, origin);
+  } catch (error) {
+    lastSaved = null;
+    throw error;
+  }
+}
+
+function check(workbook: Workbook | null | undefined, { rating, finding = '', reason = '' }: AnswerChange): void {
+  if (Math.max(finding.length, reason.length) > limits.textLength) {
+    throw new AppError('common.errors.textTooLong', { limit: limits.textLength });
+  }
+  if (!workbook) return;
+  assertEditable(workbook.audit);
+  if (rating != null && !RATINGS[workbook.catalogue.scheme].includes(rating)) throw new RangeError(String(rating));
+}
+
+/** The one way to change answers: shown at once, and stored in one transaction by `autosave`. */
+export function changeAnswers(auditId: string, changes: AnswerChanges): void {
+  const live = liveWorkbook(auditId);
+  const shown = live.get().value;
+  const unsaved = new Map(unsavedChanges(auditId));
+  for (const [key, change] of changes) {
+    check(shown, change);
+    unsaved.set(key, { ...unsaved.get(key), ...change });
+  }
+  if (shown) live.set({ value: withChanges(shown, changes) });
+  autosave<AnswerChanges>(draftKey(auditId), unsaved, (all) => saveAnswers(auditId, all));
+}
+
+export const changeAnswer = (auditId: string, key: string, change: AnswerChange): void =>
+  changeAnswers(auditId, new Map([[key, change]]));
+
+/** Notes where Resume is to lead. */
+export function rememberPlace(auditId: string, lastSlot: string): void {
+  const live = liveWorkbook(auditId);
+  const shown = live.get().value;
+  if (!shown || shown.audit.lastSlot === lastSlot) return;
+  live.set({ value: { ...shown, audit: { ...shown.audit, lastSlot } } });
+  autosave(`place:${auditId}`, lastSlot, () =>
+    write((sql) => audits.update(sql, auditId, { lastSlot }), queryKey(shownWorkbook, auditId)),
+  );
+}

@@ -1,0 +1,57 @@
+import { listGaps, storedResult, type Gap } from '@/domain/audits/workbook';
+import { AppError } from '@/domain/errors';
+import { flushDrafts } from '@/services/autosave';
+import { requireWorkbook, touchAudit } from '@/services/db/auditRows';
+import { write } from '@/services/db/database';
+import { audits, signatures } from '@/services/db/tables';
+import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
+import { now } from '@/utils/dates';
+
+/** Completes the audit, or returns what is missing and changes nothing. */
+export async function completeAudit(auditId: string): Promise<Gap[]> {
+  await flushDrafts();
+  return write(async (sql) => {
+    const workbook = await requireWorkbook(sql, auditId);
+    const gaps = listGaps(workbook);
+    if (gaps.length > 0 || workbook.audit.state === 'Completed') return gaps;
+    const completedAt = now();
+    await audits.update(sql, auditId, {
+      ...storedResult(workbook.result),
+      state: 'Completed',
+      completedAt,
+      updatedAt: completedAt,
+    });
+    return [];
+  });
+}
+
+/** Also removes the signatures, since what they were given for can now change. */
+export async function reopenAudit(auditId: string): Promise<void> {
+  const removed = await write(async (sql) => {
+    if ((await audits.get(sql, auditId)).state !== 'Completed') return [];
+    const signed = await signatures.select(sql, 'WHERE auditId = ?', auditId);
+    await sql.run('DELETE FROM signatures WHERE auditId = ?', auditId);
+    await audits.update(sql, auditId, { state: 'InProgress', completedAt: null });
+    await touchAudit(sql, auditId);
+    return signed;
+  });
+  await discardFiles(removed.map(({ file }) => file));
+}
+
+export async function deleteAudit(auditId: string): Promise<void> {
+  const files = await write(async (sql) => {
+    const owned = await surrenderFilesOf(sql, auditId);
+    await audits.remove(sql, auditId);
+    return owned;
+  });
+  await discardFiles(files);
+}
+
+/** The summary stays editable on a completed audit until someone signs. */
+export function saveSummary(auditId: string, field: 'strengths' | 'improvements', text: string): Promise<void> {
+  return write(async (sql) => {
+    if (await sql.first('SELECT 1 FROM signatures WHERE auditId = ?', auditId))
+      throw new AppError('audits.errors.signed');
+    await audits.update(sql, auditId, { [field]: text, updatedAt: now() });
+  });
+}

@@ -1,0 +1,32 @@
+import potential from '@/assets/catalogues/potential.json';
+import processAudit from '@/assets/catalogues/process.json';
+import type { Catalogue, CatalogueElement, Track } from '@/domain/catalogues/catalogue';
+
+const COMMON = {
+  version: 1,
+  builtIn: true,
+  language: 'de',
+  downgrade: true,
+  status: 'active',
+  createdAt: '2027-01-06T00:00:00.000Z',
+} as const;
+
+/** The potential analysis asks a selection of the process audit's questions. */
+export function bundledCatalogues(ids: Record<'process' | 'potential', string>): Catalogue[] {
+  const elements = processAudit.elements.map(({ code, group, wording, questions }): CatalogueElement => ({
+    id: code,
+    code,
+    wording,
+    group: processAudit.groups.find((heading) => heading.code === group) ?? null,
+    questions: questions.map((question) => ({ ...question, id: question.number, tracks: question.tracks as Track[] })),
+  }));
+  const selection = elements.map((element) => ({
+    ...element,
+    questions: element.questions.filter(({ number }) => potential.questionNumbers.includes(number)),
+  }));
+  const of = (kind: keyof typeof ids) => ({ ...COMMON, id: ids[kind], familyId: kind, kind });
+  return [
+    { ...of('process'), scheme: 'score0to10', wording: processAudit.wording, elements },
+    { ...of('potential'), scheme: 'traffic', wording: potential.wording, elements: selection },
+  ];
+}

@@ -1,0 +1,90 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { AppError, toAppError } from '@/domain/errors';
+import { claimDataFolder } from '@/services/device/dataFolder';
+
+import { migrate } from './migrations';
+import { connect, inTransaction, type Connection, type Sql } from './sql';
+import { ALL_TABLES, tablesWritten, watching, type Tables } from './touchedTables';
+
+export const DATABASE_NAME = 'audits.db';
+
+export interface Commit {
+  tables: Tables;
+  /** Set by a writer that has shown its change already, so that it need not read it back. */
+  origin?: string;
+}
+
+let current: Connection | null = null;
+let queue: Promise<unknown> = Promise.resolve();
+const listeners = new Set<(commit: Commit) => void>();
+
+/** One job at a time, in order. A job that waits for another job never ends: pass its `sql` on instead. */
+function enqueue<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
+  const result = queue.then(() => {
+    if (!current) throw new AppError('common.errors.databaseClosed');
+    return job(current);
+  });
+  queue = Promise.allSettled([result]);
+  return result;
+}
+
+function announce(commit: Commit): void {
+  for (const listener of [...listeners]) listener(commit);
+}
+
+export function onCommit(listener: (commit: Commit) => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export const read = <Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> => enqueue(work);
+
+/** One transaction. Whatever shows the tables that it changed is read again. */
+export function write<Result>(work: (sql: Sql) => Promise<Result>, origin?: string): Promise<Result> {
+  return enqueue(async (connection) => {
+    const tables = new Set<string>();
+    const result = await inTransaction(connection, () => work(watching(connection, tablesWritten, tables)));
+    announce({ tables, origin });
+    return result;
+  });
+}
+
+/** The connection outside any transaction, for copying the database or copying another over it. */
+export function withConnection<Result>(
+  work: (connection: Connection) => Promise<Result>,
+  { replacesData = false } = {},
+): Promise<Result> {
+  return enqueue(async (connection) => {
+    const result = await work(connection);
+    if (replacesData) announce({ tables: new Set([ALL_TABLES]) });
+    return result;
+  });
+}
+
+/** A database that cannot be opened is reported and left as it is. */
+export async function openDatabase(): Promise<{ isNew: boolean }> {
+  const directory = await claimDataFolder();
+  let connection: Connection | undefined;
+  try {
+    connection = connect(await openDatabaseAsync(DATABASE_NAME, {}, directory));
+    // Deleted rows are overwritten, so that no copy of the database can reveal them.
+    await connection.script('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    const isNew = (await migrate(connection)) === 0;
+    current = connection;
+    return { isNew };
+  } catch (cause) {
+    await Promise.allSettled([connection?.close()]);
+    const error = toAppError(cause);
+    throw error.code === 'common.errors.unexpected'
+      ? new AppError('common.errors.databaseUnreadable', error.values, cause)
+      : error;
+  }
+}
+
+export async function closeDatabase(): Promise<void> {
+  await queue;
+  const connection = current;
+  current = null;
+  await connection?.close();
+}

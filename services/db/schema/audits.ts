@@ -1,0 +1,84 @@
+const RATING = `NUMERIC CHECK (rating IN (10, 8, 6, 4, 0, 'green', 'yellow', 'red'))`;
+
+export const auditSchema = `
+CREATE TABLE settings (
+  id TEXT PRIMARY KEY NOT NULL,
+  value TEXT
+);
+
+CREATE TABLE audits (
+  id TEXT PRIMARY KEY NOT NULL,
+  kind TEXT NOT NULL CHECK (kind IN ('process', 'potential', 'development', 'processStep', 'generic')),
+  catalogueId TEXT NOT NULL REFERENCES catalogues,
+  state TEXT NOT NULL CHECK (state IN ('Draft', 'InProgress', 'Completed')),
+  title TEXT NOT NULL,
+  organisation TEXT NOT NULL,
+  site TEXT NOT NULL,
+  date TEXT NOT NULL,
+  auditors TEXT NOT NULL,
+  supplierNumber TEXT NOT NULL,
+  product TEXT NOT NULL,
+  reason TEXT NOT NULL,
+  participants TEXT NOT NULL,
+  distribution TEXT NOT NULL,
+  tracks TEXT NOT NULL,
+  project TEXT NOT NULL,
+  partNumber TEXT NOT NULL,
+  partName TEXT NOT NULL,
+  customer TEXT NOT NULL,
+  milestone TEXT NOT NULL,
+  productionStart TEXT,
+  seriesId TEXT NOT NULL,
+  history TEXT NOT NULL,
+  productGroupId TEXT,
+  productGroupName TEXT NOT NULL,
+  steps TEXT NOT NULL,
+  strengths TEXT NOT NULL,
+  improvements TEXT NOT NULL,
+  percent REAL,
+  grade TEXT,
+  band TEXT,
+  answered INTEGER NOT NULL,
+  evaluated INTEGER NOT NULL,
+  total INTEGER NOT NULL,
+  scopeResults TEXT NOT NULL,
+  lastSlot TEXT NOT NULL,
+  pointCounter INTEGER NOT NULL,
+  changedAfterSigning INTEGER NOT NULL,
+  searchText TEXT NOT NULL,
+  createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL,
+  completedAt TEXT
+);
+CREATE INDEX auditsByDate ON audits (date DESC, createdAt DESC);
+CREATE INDEX auditsByState ON audits (state);
+CREATE INDEX auditsBySeries ON audits (seriesId);
+CREATE INDEX auditsByCatalogue ON audits (catalogueId);
+CREATE INDEX auditsByProductGroup ON audits (productGroupId) WHERE productGroupId IS NOT NULL;
+
+CREATE TABLE answers (
+  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
+  questionId TEXT NOT NULL,
+  scope TEXT NOT NULL,
+  rating ${RATING},
+  notEvaluated INTEGER NOT NULL CHECK (NOT notEvaluated OR rating IS NULL),
+  notYetDue INTEGER NOT NULL,
+  reason TEXT NOT NULL,
+  finding TEXT NOT NULL,
+  flagged INTEGER NOT NULL,
+  evidence TEXT NOT NULL,
+  updatedAt TEXT NOT NULL,
+  PRIMARY KEY (auditId, questionId, scope)
+) WITHOUT ROWID;
+
+CREATE TABLE earlierAnswers (
+  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
+  questionId TEXT NOT NULL,
+  scope TEXT NOT NULL,
+  rating ${RATING},
+  notEvaluated INTEGER NOT NULL,
+  notYetDue INTEGER NOT NULL,
+  finding TEXT NOT NULL,
+  PRIMARY KEY (auditId, questionId, scope)
+) WITHOUT ROWID;
+`;

@@ -1,0 +1,17 @@
+export const mediaSchema = `
+-- Files that undoing the last restore needs.
+CREATE TABLE keptFiles (
+  file TEXT PRIMARY KEY NOT NULL
+) WITHOUT ROWID;
+
+-- Every file of the user's data, with the audit that it belongs to. A file can appear more than once.
+CREATE VIEW mediaFiles (auditId, file) AS
+  SELECT auditId, baseFile FROM photos
+  UNION ALL SELECT auditId, file FROM photos
+  UNION ALL SELECT auditId, reportFile FROM photos
+  UNION ALL SELECT auditId, thumbFile FROM photos
+  UNION ALL SELECT auditId, file FROM shots
+  UNION ALL SELECT auditId, file FROM inks
+  UNION ALL SELECT auditId, file FROM signatures
+  UNION ALL SELECT auditId, file FROM documents;
+`;

@@ -1,0 +1,33 @@
+export const photoSchema = `
+CREATE TABLE photos (
+  id TEXT PRIMARY KEY NOT NULL,
+  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
+  questionId TEXT,
+  scope TEXT NOT NULL,
+  baseFile TEXT NOT NULL,
+  baseWidth INTEGER NOT NULL,
+  baseHeight INTEGER NOT NULL,
+  edits TEXT,
+  file TEXT NOT NULL,
+  width INTEGER NOT NULL,
+  height INTEGER NOT NULL,
+  reportFile TEXT NOT NULL,
+  thumbFile TEXT NOT NULL,
+  caption TEXT NOT NULL,
+  position INTEGER NOT NULL,
+  inReport INTEGER NOT NULL,
+  takenAt TEXT NOT NULL
+);
+CREATE INDEX photosByAudit ON photos (auditId, questionId, scope, position);
+
+-- Shots that are safe but not yet processed.
+CREATE TABLE shots (
+  id TEXT PRIMARY KEY NOT NULL,
+  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
+  questionId TEXT,
+  scope TEXT NOT NULL,
+  file TEXT NOT NULL,
+  name TEXT NOT NULL,
+  takenAt TEXT NOT NULL
+);
+`;

@@ -1,0 +1,47 @@
+import type { Answer, EarlierAnswer } from '@/domain/audits/answer';
+import type { AuditDocument, DocumentLink, Ink, OpenPoint, Signature } from '@/domain/audits/attachments';
+import type { Audit } from '@/domain/audits/audit';
+import type { SlotRef } from '@/domain/audits/slots';
+import type { CatalogueElement, CatalogueHead, Question } from '@/domain/catalogues/catalogue';
+import type { Photo } from '@/domain/photos/photo';
+import type { Instant } from '@/types/time';
+
+import { table } from './table';
+
+interface CataloguePart {
+  catalogueId: string;
+  position: number;
+}
+
+export type AnswerRow = Answer & SlotRef & { auditId: string; updatedAt: Instant };
+export type EarlierAnswerRow = EarlierAnswer & SlotRef & { auditId: string };
+
+export const catalogues = table<CatalogueHead>('catalogues', { json: ['wording'], flags: ['builtIn', 'downgrade'] });
+
+export const elements = table<Omit<CatalogueElement, 'questions'> & CataloguePart>('elements', {
+  json: ['group', 'wording'],
+});
+
+export const questions = table<Question & CataloguePart & { elementId: string }>('questions', {
+  json: ['tracks', 'wording'],
+  flags: ['isStar'],
+});
+
+export const audits = table<Audit>('audits', {
+  json: ['tracks', 'steps', 'history', 'scopeResults'],
+  flags: ['changedAfterSigning'],
+});
+
+export const answers = table<AnswerRow>('answers', {
+  json: ['evidence'],
+  flags: ['notEvaluated', 'notYetDue', 'flagged'],
+  key: ['auditId', 'questionId', 'scope'],
+});
+
+export const earlierAnswers = table<EarlierAnswerRow>('earlierAnswers', { flags: ['notEvaluated', 'notYetDue'] });
+export const openPoints = table<OpenPoint>('openPoints', { json: ['origin'] });
+export const inks = table<Ink>('inks');
+export const signatures = table<Signature>('signatures');
+export const photos = table<Photo>('photos', { json: ['edits'], flags: ['inReport'] });
+export const documents = table<AuditDocument>('documents');
+export const documentLinks = table<DocumentLink>('documentLinks');

@@ -1,0 +1,80 @@
+import type { FileStore } from './fileStore.types';
+
+type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterableIterator<string> };
+
+const mediaUrls = new Map<string, Promise<string>>();
+
+export async function opfsFolder(name: 'media' | 'scratch'): Promise<Folder> {
+  return (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true })) as Folder;
+}
+
+/** The blob behind a URI, without a copy of its bytes. */
+export const blobOf = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+async function removeIfPresent(folder: FileSystemDirectoryHandle, name: string): Promise<void> {
+  try {
+    await folder.removeEntry(name, { recursive: true });
+  } catch (error) {
+    if ((error as DOMException).name !== 'NotFoundError') throw error;
+  }
+}
+
+async function openUrl(name: string): Promise<string> {
+  try {
+    return URL.createObjectURL(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
+  } catch (error) {
+    mediaUrls.delete(name);
+    throw error;
+  }
+}
+
+export const fileStore: FileStore = {
+  async put(name, sourceUri) {
+    const [blob, folder] = await Promise.all([blobOf(sourceUri), opfsFolder('media')]);
+    // A writable stream fills a swap file, which takes the file's place on closing.
+    const writable = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    try {
+      await writable.write(blob);
+      await writable.close();
+    } catch (error) {
+      await Promise.allSettled([writable.abort()]);
+      await removeIfPresent(folder, name);
+      throw error;
+    }
+    return blob.size;
+  },
+  uri(name) {
+    const url = mediaUrls.get(name) ?? openUrl(name);
+    mediaUrls.set(name, url);
+    return url;
+  },
+  async list() {
+    const names: string[] = [];
+    for await (const name of (await opfsFolder('media')).keys()) names.push(name);
+    return names;
+  },
+  async remove(name) {
+    void Promise.allSettled([mediaUrls.get(name)?.then(URL.revokeObjectURL)]);
+    mediaUrls.delete(name);
+    await removeIfPresent(await opfsFolder('media'), name);
+  },
+  sizeOf: async (uri) => (await blobOf(uri)).size,
+  readBytes: async (uri, length) => new Uint8Array(await (await blobOf(uri)).slice(0, length).arrayBuffer()),
+  async readBase64(uri) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await blobOf(uri));
+    await new Promise((resolve, reject) => {
+      reader.onload = resolve;
+      reader.onerror = () => reject(reader.error);
+    });
+    const dataUri = reader.result as string;
+    return dataUri.slice(dataUri.lastIndexOf(',') + 1);
+  },
+  scratch: async (_name, content, mime) => URL.createObjectURL(new Blob([content as BlobPart], { type: mime })),
+  release: async (uri) => URL.revokeObjectURL(uri),
+  clearScratch: async () => removeIfPresent(await navigator.storage.getDirectory(), 'scratch'),
+  async space() {
+    const { usage = 0, quota = 0 } = await navigator.storage.estimate();
+    return { used: usage, free: quota - usage };
+  },
+};

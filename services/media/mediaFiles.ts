@@ -1,0 +1,87 @@
+import { toAppError } from '@/domain/errors';
+import { read } from '@/services/db/database';
+import type { Sql } from '@/services/db/sql';
+import { fileStore } from '@/services/device/fileStore';
+import { newId } from '@/services/device/ids';
+
+/** Files that must stay although no row may name them: on their way in, being exported, or awaiting an undo. */
+const holds = new Set<{ files: Set<string>; undoOf?: string | null }>();
+
+const isHeld = (file: string): boolean =>
+  [...holds].some(({ files }) => files.has(file.replace(/\.(part|crswap)$/, '')));
+
+/** Removes those of the files that no row names and nothing holds. Call it after the rows are gone. */
+export async function discardFiles(files: string[]): Promise<void> {
+  if (files.length === 0) return;
+  const unnamed = await read((sql) =>
+    sql.all<{ file: string }>(
+      `SELECT value AS file FROM json_each(?) EXCEPT SELECT file FROM mediaFiles EXCEPT SELECT file FROM keptFiles`,
+      JSON.stringify(files.filter((file) => !isHeld(file))),
+    ),
+  );
+  for (const { file } of unnamed) if (!isHeld(file)) await fileStore.remove(file);
+}
+
+export const sweepMedia = async (): Promise<void> => discardFiles(await fileStore.list());
+
+/** Keeps files until the returned function is called, which discards those that no row names by then. */
+export function holdFiles(files: string[], undoOf?: string | null): () => Promise<void> {
+  const hold = { files: new Set(files), undoOf };
+  holds.add(hold);
+  return async () => {
+    holds.delete(hold);
+    await discardFiles(files);
+  };
+}
+
+export interface NewFile {
+  file: string;
+  size: number;
+}
+
+/**
+ * File first, row second: `work` copies files into the media folder with `add`, then commits the rows that name them.
+ * If it fails, the files are removed again.
+ */
+export async function withNewFiles<Result>(
+  work: (add: (sourceUri: string, extension: string) => Promise<NewFile>) => Promise<Result>,
+): Promise<Result> {
+  const hold = { files: new Set<string>() };
+  holds.add(hold);
+  try {
+    return await work(async (sourceUri, extension) => {
+      const file = `${newId()}.${extension}`;
+      hold.files.add(file);
+      return { file, size: await fileStore.put(file, sourceUri) };
+    });
+  } catch (error) {
+    holds.delete(hold);
+    // What cannot be removed now goes with the next sweep.
+    await Promise.allSettled([discardFiles([...hold.files])]);
+    throw toAppError(error);
+  } finally {
+    holds.delete(hold);
+  }
+}
+
+/** A change that can be taken back until it is settled. */
+export interface Undoable {
+  undo: () => Promise<void>;
+  settle?: () => Promise<void>;
+}
+
+/** For deleted rows: their files stay until the chance to undo has passed, or their audit is deleted. */
+export function undoableDeletion(auditId: string | null, files: string[], restore: () => Promise<unknown>): Undoable {
+  const settle = holdFiles(files, auditId);
+  return { undo: async () => void (await restore().finally(settle)), settle };
+}
+
+/** All files of an audit that is being deleted, those awaiting an undo included. */
+export async function surrenderFilesOf(sql: Sql, auditId: string): Promise<string[]> {
+  const files = (await sql.all<{ file: string }>('SELECT file FROM mediaFiles WHERE auditId = ?', auditId)).map(
+    ({ file }) => file,
+  );
+  const undoHolds = [...holds].filter(({ undoOf }) => undoOf === auditId);
+  for (const hold of undoHolds) holds.delete(hold);
+  return [...files, ...undoHolds.flatMap((hold) => [...hold.files])];
+}

@@ -1,0 +1,25 @@
+import { write } from '@/services/db/database';
+import type { Sql } from '@/services/db/sql';
+import { table } from '@/services/db/table';
+import type { Language } from '@/types/language';
+import type { Instant } from '@/types/time';
+
+export interface Preferences {
+  language: Language | 'device';
+  auditorName: string;
+  crashReports: boolean;
+  lastBackupAt: Instant | null;
+}
+
+const DEFAULTS: Preferences = { language: 'device', auditorName: '', crashReports: false, lastBackupAt: null };
+
+export const settingRows = table<{ id: string; value: unknown }>('settings', { json: ['value'] });
+
+export async function readPreferences(sql: Sql): Promise<Preferences> {
+  const rows = await settingRows.select(sql);
+  return { ...DEFAULTS, ...Object.fromEntries(rows.map(({ id, value }) => [id, value])) };
+}
+
+export function setPreference<Key extends keyof Preferences>(id: Key, value: Preferences[Key]): Promise<void> {
+  return write((sql) => settingRows.upsert(sql, { id, value }));
+}

@@ -1,0 +1,21 @@
+import { seedCatalogues } from '@/services/catalogues/builtIn';
+import { closeDatabase, openDatabase } from '@/services/db/database';
+import { fileStore } from '@/services/device/fileStore';
+import { sweepMedia } from '@/services/media/mediaFiles';
+import { resumeShots } from '@/services/photos/resume';
+import { expireRestoreUndo } from '@/services/transfer/undoExpiry';
+
+/** All that must happen before the first screen. Returns the housekeeping, which need not. */
+export async function openStorage(): Promise<() => Promise<void>> {
+  await closeDatabase();
+  const { isNew } = await openDatabase();
+  await seedCatalogues();
+  return async () => {
+    // Beside a new database, files that no row names may be all that is left of a lost one.
+    if (isNew) return;
+    await resumeShots();
+    await fileStore.clearScratch();
+    await expireRestoreUndo();
+    await sweepMedia();
+  };
+}

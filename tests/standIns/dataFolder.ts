@@ -1,0 +1,3 @@
+import { disk } from './disk';
+
+export const claimDataFolder = async () => disk.folder('data');
