@@ -1,0 +1,46 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
+
+import { IncomingFiles } from '@/components/documents/IncomingFiles';
+import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
+import { MENU } from '@/config/menu';
+import { useTexts } from '@/hooks/useTexts';
+import type { Routes } from '@/types/routes';
+
+import { linking } from './linking';
+import { screens } from './screenTable';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const PRELOAD_DELAY_MS = 100;
+
+/** The screens of the core job are loaded while Home is being read. A failure shows when one is opened. */
+function preloadCoreScreens(): () => void {
+  const { Overview, Question, AuditForm } = screens;
+  const timer = setTimeout(
+    () => void Promise.allSettled([Overview, Question, AuditForm].map(({ preload }) => preload())),
+    PRELOAD_DELAY_MS,
+  );
+  return () => clearTimeout(timer);
+}
+
+const isInMenu = (name: string): boolean => MENU.some(({ route }) => route === name);
+
+export function AppStack(): ReactNode {
+  const { t } = useTexts();
+  useEffect(preloadCoreScreens, []);
+  return (
+    <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
+      <Stack.Navigator
+        screenOptions={({ route }) => ({ headerShown: false, animation: isInMenu(route.name) ? 'none' : 'default' })}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+      <IncomingFiles />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
+
+import { EmptyCard } from '@/components/ui/EmptyCard';
+import type { Workbook } from '@/domain/audits/workbook';
+import { useLiveSubscription } from '@/hooks/useLive';
+import { useTexts } from '@/hooks/useTexts';
+import { WorkbookContext } from '@/hooks/useWorkbook';
+import { liveWorkbook } from '@/services/audits/answers';
+import type { LiveQuery } from '@/services/db/liveQuery';
+
+import { Screen } from './Screen';
+
+/** Children may read once more between the audit's deletion and their own removal. */
+function lastKnown(live: LiveQuery<Workbook | null>): () => Workbook {
+  let last: Workbook;
+  return () => (last = live.get().value ?? last);
+}
+
+/** Shows its children once the audit is read, and gives them `useWorkbook`. */
+export function WorkbookGate({ auditId, children }: { auditId: string; children: ReactNode }): ReactNode {
+  const { t } = useTexts();
+  const live = liveWorkbook(auditId);
+  const subscribe = useLiveSubscription(live);
+  const source = useMemo(() => ({ subscribe, get: lastKnown(live) }), [subscribe, live]);
+  const error = useSyncExternalStore(subscribe, () => live.get().error);
+  const exists = useSyncExternalStore(subscribe, () => live.get().value && true);
+  if (error) throw error;
+  if (!exists)
+    return <Screen title="">{exists === null && <EmptyCard icon="slash" title={t('audits.gone')} />}</Screen>;
+  return (
+    <WorkbookContext key={auditId} value={source}>
+      {children}
+    </WorkbookContext>
+  );
+}

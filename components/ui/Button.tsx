@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Text } from 'react-native';
+
+import { colors, toneColors } from '@/config/tokens';
+import { DOUBLE_TAP_MS, useCommand } from '@/hooks/useCommand';
+import type { IconName } from '@/types/icons';
+
+import { Icon } from './Icon';
+import { Touch, type TouchProps } from './Touch';
+
+const VARIANTS = {
+  primary: { box: 'border-brand bg-brand', ink: colors.card },
+  secondary: { box: 'border-edge bg-card', ink: colors.brand },
+  selected: { box: 'border-brand bg-page', ink: colors.brand },
+  quiet: { box: 'border-transparent', ink: colors.brand },
+  warning: { box: 'border-warning-border bg-warning-fill', ink: toneColors.warning.text },
+  danger: { box: 'border-bad-border bg-bad-fill', ink: toneColors.bad.text },
+  /** On the blue top bar and other dark grounds. */
+  onBrand: { box: 'border-transparent', ink: colors.card },
+};
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+export interface ButtonProps extends Omit<TouchProps, 'onPress' | 'children'> {
+  label: string;
+  /** May be async: the button is busy until it ends, and a failure is shown. */
+  onPress: () => unknown;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Shows the icon alone; the label stays the accessible name. */
+  iconOnly?: boolean;
+  /** Makes a double tap count once. */
+  creates?: boolean;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const {
+    label,
+    onPress,
+    variant = 'secondary',
+    icon,
+    trailingIcon,
+    iconOnly,
+    creates,
+    className = '',
+    ...rest
+  } = props;
+  const [run, busy] = useCommand(onPress, creates ? DOUBLE_TAP_MS : 0);
+  const { box, ink } = VARIANTS[variant];
+  return (
+    <Touch
+      aria-label={label}
+      aria-busy={busy}
+      onPress={run}
+      className={`min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-control border ${box} ${iconOnly ? '' : 'px-4 py-2'} ${rest.disabled ? 'opacity-50' : ''} ${className}`}
+      {...rest}
+    >
+      {icon && (busy ? <ActivityIndicator aria-hidden size="small" color={ink} /> : <Icon name={icon} color={ink} />)}
+      {!iconOnly && (
+        <Text className="shrink text-center text-[15px] font-semibold" style={{ color: ink }}>
+          {label}
+        </Text>
+      )}
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
+    </Touch>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '@/config/tokens';
+import { describeError } from '@/domain/errors';
+import { useObservable } from '@/hooks/useObservable';
+import { useTexts } from '@/hooks/useTexts';
+
+import { Button } from './Button';
+import { endToast, toasts } from './toasts';
+import { Body } from './Type';
+
+/** Keeps toasts above a pinned footer. */
+const FOOTER_CLEARANCE = 84;
+
+export function ToastStack(): ReactNode {
+  const { t } = useTexts();
+  const { bottom, right } = useSafeAreaInsets();
+  return (
+    <View
+      aria-live="polite"
+      pointerEvents="box-none"
+      className="absolute w-full max-w-md gap-2 px-3"
+      style={{ bottom: bottom + FOOTER_CLEARANCE, right }}
+    >
+      {useObservable(toasts).map((toast) => (
+        <View
+          key={toast.id}
+          role={toast.message ? 'status' : 'alert'}
+          className={`flex-row items-center rounded-control pl-4 ${toast.message ? 'bg-title' : 'bg-bad-text'}`}
+        >
+          <Body color={colors.card} className="flex-1 py-2">
+            {toast.message ?? describeError(toast.error, t)}
+          </Body>
+          {toast.undoable && (
+            <Button variant="onBrand" label={t('common.undo')} onPress={() => endToast(toast, { undo: true })} />
+          )}
+          <Button iconOnly variant="onBrand" icon="x" label={t('common.close')} onPress={() => endToast(toast)} />
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Undoable } from '@/services/media/mediaFiles';
+import { latestProblem, reportProblem } from '@/services/problems';
+import { observable } from '@/utils/observable';
+
+const SHOWN_MS = { plain: 4000, undo: 10_000, error: 12_000 };
+const MOST_SHOWN = 3;
+
+export interface Toast {
+  id: number;
+  message?: string;
+  /** Put into words when it is drawn. */
+  error?: unknown;
+  undoable?: Undoable;
+}
+
+export const toasts = observable<Toast[]>([]);
+let lastId = 0;
+
+/** Takes a toast away, and either undoes or settles what it offered to undo. */
+export function endToast(toast: Toast, { undo = false } = {}): void {
+  if (!toasts.get().includes(toast)) return;
+  toasts.set(toasts.get().filter((other) => other !== toast));
+  (undo ? toast.undoable?.undo() : toast.undoable?.settle?.())?.catch(reportProblem);
+}
+
+function show(content: Omit<Toast, 'id'>, shownMs: number): void {
+  const toast = { ...content, id: (lastId += 1) };
+  for (const old of toasts.get().slice(0, 1 - MOST_SHOWN)) endToast(old);
+  toasts.set([...toasts.get(), toast]);
+  setTimeout(() => endToast(toast), shownMs);
+}
+
+/** Confirms something, with Undo where it can be taken back. Failures go to `reportProblem` instead. */
+export function notify(message: string, undoable?: Undoable): void {
+  show({ message, undoable }, undoable ? SHOWN_MS.undo : SHOWN_MS.plain);
+}
+
+latestProblem.subscribe(() => show({ error: latestProblem.get()?.error }, SHOWN_MS.error));

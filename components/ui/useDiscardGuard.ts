@@ -1,0 +1,30 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import type { Translate } from '@/config/texts';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+
+import { confirmAction } from './questions';
+
+export const confirmDiscard = (t: Translate): Promise<boolean> =>
+  confirmAction({
+    title: t('common.discardTitle'),
+    message: t('common.discardMessage'),
+    action: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    destructive: true,
+  });
+
+/** Asks before a screen with unsaved changes is left. Call the returned function once they are saved. */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const { t } = useTexts();
+  const navigation = useNavigate();
+  const saved = useRef(false);
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (saved.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
+  });
+  return () => {
+    saved.current = true;
+  };
+}

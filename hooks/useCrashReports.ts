@@ -1,0 +1,1 @@
+export function useCrashReports(_consent: boolean): void {}

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { AuditApp } from '@/app/AuditApp';
+
+registerRootComponent(AuditApp);
