@@ -1,0 +1,16 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The size in whole pixels once the long side is at most `longSide`. Nothing is enlarged. */
+export function reducedSize({ width, height }: Size, longSide: number): Size {
+  const scale = Math.min(1, longSide / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/** The largest size of the picture's shape that fits the frame. */
+export function containedSize({ width, height }: Size, frame: Size): Size {
+  const scale = Math.min(frame.width / width, frame.height / height);
+  return { width: width * scale, height: height * scale };
+}

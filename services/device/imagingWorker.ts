@@ -1,0 +1,66 @@
+import { reducedSize, type Size } from '../../domain/photos/sizes';
+
+export type ImagingTask =
+  | { step: 'open'; uri: string; longSide: number }
+  | { step: 'jpeg'; longSide: number; quality: number }
+  | { step: 'close' };
+
+export interface ImagingRequest {
+  id: number;
+  picture: number;
+  task: ImagingTask;
+}
+
+export interface ImagingReply {
+  id: number;
+  encoded?: Size & { blob: Blob };
+  failure?: { unreadable: boolean; detail: string };
+}
+
+/** By picture, the sizes drawn so far, each smaller than the one before. */
+const pictures = new Map<number, OffscreenCanvas[]>();
+
+function draw(source: ImageBitmap | OffscreenCanvas, { width, height }: Size): OffscreenCanvas {
+  const canvas = new OffscreenCanvas(width, height);
+  // Keeps the pixels in memory, where the encoder needs them.
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  if (!context) throw new Error('No canvas');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(source, 0, 0, width, height);
+  return canvas;
+}
+
+async function open(uri: string, longSide: number): Promise<OffscreenCanvas> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  try {
+    return draw(bitmap, reducedSize(bitmap, longSide));
+  } finally {
+    bitmap.close();
+  }
+}
+
+async function encode(drawn: OffscreenCanvas[], longSide: number, quality: number): Promise<ImagingReply['encoded']> {
+  const size = reducedSize(drawn[0]!, longSide);
+  const nearest = drawn.filter(({ width, height }) => width >= size.width && height >= size.height).at(-1)!;
+  const canvas = nearest.width === size.width && nearest.height === size.height ? nearest : draw(nearest, size);
+  if (canvas !== nearest && nearest === drawn.at(-1)) drawn.push(canvas);
+  return { ...size, blob: await canvas.convertToBlob({ type: 'image/jpeg', quality }) };
+}
+
+async function perform({ picture, task }: ImagingRequest): Promise<ImagingReply['encoded']> {
+  if (task.step === 'jpeg') return encode(pictures.get(picture)!, task.longSide, task.quality);
+  if (task.step === 'open') pictures.set(picture, [await open(task.uri, task.longSide)]);
+  else pictures.delete(picture);
+  return undefined;
+}
+
+const reply = (message: ImagingReply): void => self.postMessage(message);
+
+self.onmessage = ({ data }: MessageEvent<ImagingRequest>) =>
+  perform(data).then(
+    (encoded) => reply({ id: data.id, encoded }),
+    (error: Error) =>
+      reply({ id: data.id, failure: { unreadable: error.name === 'InvalidStateError', detail: String(error) } }),
+  );

@@ -1,0 +1,63 @@
+import { limits } from '@/config/limits';
+import type { Photo } from '@/domain/photos/photo';
+import { fileStore } from '@/services/device/fileStore';
+import { imaging } from '@/services/device/imaging';
+import type { Jpeg, OpenPicture } from '@/services/device/imaging.types';
+import type { NewFile } from '@/services/media/mediaFiles';
+
+/** A hundred report copies then leave room for the rest of a 6 MB report. */
+export const REPORT_COPY_BYTES = 54_000;
+
+/** Long side and quality. The first that fits is taken, so a plain label keeps more pixels than a busy shop floor. */
+const REPORT_COPY_STEPS = [
+  [800, 0.7],
+  [800, 0.45],
+  [640, 0.45],
+  [640, 0.3],
+  [480, 0.3],
+] as const;
+
+const THUMBNAIL = [360, 0.7] as const;
+
+/** What `withNewFiles` hands to its work. */
+export type AddFile = (sourceUri: string, extension: string) => Promise<NewFile>;
+
+export type ReducedCopies = Pick<Photo, 'reportFile' | 'thumbFile'>;
+
+export async function withPicture<Result>(
+  uri: string,
+  work: (picture: OpenPicture) => Promise<Result>,
+): Promise<Result> {
+  const picture = await imaging.open(uri, limits.photoLongSide);
+  try {
+    return await work(picture);
+  } finally {
+    picture.close();
+  }
+}
+
+/** Moves a temporary JPEG into the media folder, and returns its name there. */
+export async function keepJpeg({ uri }: Jpeg, add: AddFile): Promise<string> {
+  try {
+    return (await add(uri, 'jpg')).file;
+  } finally {
+    await fileStore.release(uri);
+  }
+}
+
+async function reportCopy(picture: OpenPicture, step = 0): Promise<Jpeg> {
+  const [longSide, quality] = REPORT_COPY_STEPS[step]!;
+  const copy = await picture.jpeg(longSide, quality);
+  if (copy.bytes <= REPORT_COPY_BYTES || step === REPORT_COPY_STEPS.length - 1) return copy;
+  await fileStore.release(copy.uri);
+  return reportCopy(picture, step + 1);
+}
+
+export async function addCopiesOf(picture: OpenPicture, add: AddFile): Promise<ReducedCopies> {
+  const reportFile = await keepJpeg(await reportCopy(picture), add);
+  return { reportFile, thumbFile: await keepJpeg(await picture.jpeg(...THUMBNAIL), add) };
+}
+
+/** Adds the report copy and the thumbnail of a picture to the media folder. Call it inside `withNewFiles`. */
+export const addReducedCopies = (uri: string, add: AddFile): Promise<ReducedCopies> =>
+  withPicture(uri, (picture) => addCopiesOf(picture, add));
