@@ -19,7 +19,8 @@ function deleteIfPresent(entry: File | Directory): void {
 export function scratchFile(name: string): File {
   const folder = new Directory(scratchDirectory(), newId());
   folder.create({ intermediates: true });
-  return new File(folder, name);
+  // Joining would leave brackets as they are, which Android's URI parser refuses.
+  return new File(`${folder.uri}${encodeURIComponent(name)}`);
 }
 
 export const fileStore: FileStore = {

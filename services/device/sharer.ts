@@ -1,0 +1,49 @@
+import { Directory } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { safeFileName, uniqueNamer } from '@/utils/fileNames';
+
+import type { LabelledFile } from './files.types';
+import { underItsName } from './namedCopy';
+import type { Sharer } from './sharer.types';
+
+const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const NAME_TAKEN = 'ERR_DESTINATION_ALREADY_EXISTS';
+
+const codeOf = (error: unknown): string => (error as { code?: string }).code ?? '';
+
+async function pickFolder(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (CANCELLED.includes(codeOf(error))) return null;
+    throw error;
+  }
+}
+
+async function copyInto(folder: Directory, file: LabelledFile, freeName: (name: string) => string): Promise<string> {
+  const name = freeName(safeFileName(file.name));
+  try {
+    await (await underItsName({ ...file, name })).copy(folder);
+    return name;
+  } catch (error) {
+    // Some of Android's storage providers list ids in place of names, so a clash shows only here.
+    if (codeOf(error) === NAME_TAKEN) return copyInto(folder, file, freeName);
+    throw error;
+  }
+}
+
+export const sharer: Sharer = {
+  hasShareSheet: true,
+  async share(file) {
+    await shareAsync((await underItsName(file)).uri, { mimeType: file.mime || undefined, dialogTitle: file.name });
+  },
+  async saveToFolder(files) {
+    const folder = await pickFolder();
+    if (!folder) return null;
+    const freeName = uniqueNamer(folder.list().map(({ name }) => name));
+    const names: string[] = [];
+    for (const file of files) names.push(await copyInto(folder, file, freeName));
+    return names;
+  },
+};
