@@ -1,6 +1,10 @@
 import { defineTexts } from './defineTexts';
 
 export const photos = defineTexts({
-  en: { errors: { unreadable: 'This file is not a picture that can be read.' } },
-  de: { errors: { unreadable: 'Diese Datei ist kein lesbares Bild.' } },
+  en: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    errors: { unreadable: 'This file is not a picture that can be read.' },
+  },
+  de: { zoomIn: 'Vergrößern', zoomOut: 'Verkleinern', errors: { unreadable: 'Diese Datei ist kein lesbares Bild.' } },
 });
