@@ -1,8 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/frame/Screen';
+import { AuditFrame } from '@/components/frame/AuditFrame';
+import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { PointList } from '@/components/points/PointList';
 import type { ScreenProps } from '@/types/routes';
 
-export default function OpenPointsScreen(_props: ScreenProps<'OpenPoints'>): ReactNode {
-  return <Screen />;
+export default function OpenPointsScreen({ route }: ScreenProps<'OpenPoints'>): ReactNode {
+  return (
+    <WorkbookGate auditId={route.params.auditId}>
+      <AuditFrame body="fill">
+        <PointList />
+      </AuditFrame>
+    </WorkbookGate>
+  );
 }

@@ -1,8 +1,61 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import type { Slot } from '@/domain/audits/slots';
+import { Button } from '@/components/ui/Button';
+import { Body } from '@/components/ui/Type';
+import type { ListedPoint } from '@/domain/audits/attachments';
+import { slotRef, type Slot } from '@/domain/audits/slots';
+import { answerOf } from '@/domain/audits/workbook';
+import { isLow } from '@/domain/scoring/ratings';
+import { useLive } from '@/hooks/useLive';
+import { useTexts } from '@/hooks/useTexts';
+import { useToday } from '@/hooks/useToday';
+import { useAuditId, useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
+import { pointsBySlot } from '@/services/db/pointRows';
 
-/** A slot's open points, and the button that adds one. */
-export function SlotPoints(_props: { slot: Slot }): ReactNode {
-  return null;
+import { PointDialog, type PointTarget } from './PointDialog';
+import { PointFacts } from './PointFacts';
+
+function PointSummary({ point, onEdit }: { point: ListedPoint; onEdit: () => void }): ReactNode {
+  const { t } = useTexts();
+  const { seq, description, carriedTo } = point;
+  return (
+    <View
+      role="group"
+      aria-label={t('points.numbered', { seq })}
+      className="flex-row items-center rounded-control border border-line"
+    >
+      <View className="flex-1 gap-2 p-3">
+        <Body numberOfLines={3}>{description}</Body>
+        <PointFacts point={point} today={useToday()} />
+      </View>
+      {!carriedTo && (
+        <Button iconOnly variant="quiet" icon="edit-2" label={t('points.edit', { seq })} onPress={onEdit} />
+      )}
+    </View>
+  );
+}
+
+/** A slot's open points, and the button that adds one. A low rating without a point makes it a suggestion. */
+export function SlotPoints({ slot }: { slot: Slot }): ReactNode {
+  const { t } = useTexts();
+  const source = useWorkbookSource();
+  const bySlot = useLive(pointsBySlot, useAuditId());
+  const points = bySlot?.get(slot.key);
+  const suggested = useWorkbook((workbook) => isLow(answerOf(workbook, slot.key).rating)) && bySlot && !points;
+  const [target, setTarget] = useState<PointTarget | null>(null);
+  return (
+    <>
+      {points?.map((point) => (
+        <PointSummary key={point.id} point={point} onEdit={() => setTarget(point)} />
+      ))}
+      <Button
+        icon="flag"
+        variant={suggested ? 'warning' : 'secondary'}
+        label={t('points.add')}
+        onPress={() => setTarget({ ...slotRef(slot), description: answerOf(source.get(), slot.key).finding })}
+      />
+      {target && <PointDialog target={target} onClose={() => setTarget(null)} />}
+    </>
+  );
 }

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ask } from '@/components/ui/questions';
+import { notify } from '@/components/ui/toasts';
+import { Body } from '@/components/ui/Type';
+import { colors } from '@/config/tokens';
+import { POINT_STATUSES, type ListedPoint, type PointStatus } from '@/domain/audits/attachments';
+import { slotKey } from '@/domain/audits/slots';
+import { statusLabel } from '@/domain/points/labels';
+import { useCommand } from '@/hooks/useCommand';
+import { useOpenQuestion } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+import { deletePoint, setPointStatus } from '@/services/points/points';
+import type { Day } from '@/types/time';
+
+import { PointFacts } from './PointFacts';
+import { StatusSwipe } from './StatusSwipe';
+import { usePlaceLabel } from './usePlaceLabel';
+
+interface PointCardProps {
+  point: ListedPoint;
+  today: Day;
+  onEdit: (point: ListedPoint) => void;
+}
+
+export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
+  const { t } = useTexts();
+  const { id, auditId, seq, status, carriedTo } = point;
+  const place = usePlaceLabel(point);
+  const openQuestion = useOpenQuestion();
+
+  const [changeStatus] = useCommand(async (chosen: PointStatus) => {
+    notify(t('points.changed', { seq, status: statusLabel(chosen, t) }), await setPointStatus(id, chosen));
+  });
+
+  async function chooseStatus(): Promise<void> {
+    const choices = POINT_STATUSES.map((value) => ({ value, label: statusLabel(value, t), checked: value === status }));
+    const chosen = await ask({ title: t('points.statusOf', { seq }), choices, layout: 'list' });
+    if (chosen && chosen !== status) changeStatus(chosen);
+  }
+
+  const remove = async (): Promise<void> => notify(t('points.deleted', { seq }), await deletePoint(id));
+
+  const card = (
+    <Card role="group" aria-label={t('points.numbered', { seq })}>
+      <PointFacts point={point} today={today} />
+      <Body color={colors.title}>{point.description}</Body>
+      <View className="flex-row flex-wrap gap-2">
+        {place !== '' && (
+          <Button trailingIcon="chevron-right" label={place} onPress={() => openQuestion(auditId, slotKey(point))} />
+        )}
+        {!carriedTo && (
+          <View className="grow flex-row justify-end gap-2">
+            <Button
+              trailingIcon="chevron-down"
+              label={t('points.field.status')}
+              aria-label={t('points.statusOf', { seq })}
+              onPress={() => void chooseStatus()}
+            />
+            <Button iconOnly icon="edit-2" label={t('points.edit', { seq })} onPress={() => onEdit(point)} />
+            <Button iconOnly creates icon="trash-2" label={t('points.delete', { seq })} onPress={remove} />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+
+  return carriedTo ? (
+    card
+  ) : (
+    <StatusSwipe status={status} onChange={changeStatus}>
+      {card}
+    </StatusSwipe>
+  );
+}
