@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import Svg, { Path, Text } from 'react-native-svg';
+
+import { FIGURE_FONT, type Figure, type Scene } from '@/domain/drawing/scene';
+
+/** The phones take one family's name. */
+const FONT_FAMILY = Platform.select({ ios: 'Arial', android: 'sans-serif', default: FIGURE_FONT.family });
+
+const FigureShape = memo(function FigureShape({ figure }: { figure: Figure }): ReactNode {
+  if ('path' in figure) {
+    const { path, fill = 'none', stroke, strokeWidth } = figure;
+    return (
+      <Path
+        d={path}
+        fill={fill}
+        stroke={stroke}
+        strokeWidth={strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    );
+  }
+  const { text, at, fontSize, fill } = figure;
+  return (
+    <Text
+      x={at.x}
+      y={at.y}
+      fill={fill}
+      fontSize={fontSize}
+      fontFamily={FONT_FAMILY}
+      fontWeight={FIGURE_FONT.weight}
+      textAnchor="middle"
+    >
+      {text}
+    </Text>
+  );
+});
+
+const Figures = memo(function Figures({ figures }: Pick<Scene, 'figures'>): ReactNode {
+  return figures.map((figure, index) => <FigureShape key={index} figure={figure} />);
+});
+
+/**
+ * Shows `area` from its parent's top left, at `scale` points to a unit. A phone repaints a whole layer on any change,
+ * so what follows the pen belongs on a layer of its own.
+ */
+export function FigureLayer({ area, scale, figures }: Omit<Scene, 'picture'>): ReactNode {
+  return (
+    <Svg
+      width={area.width * scale}
+      height={area.height * scale}
+      viewBox={`${area.x} ${area.y} ${area.width} ${area.height}`}
+      preserveAspectRatio="none"
+      style={styles.layer}
+    >
+      <Figures figures={figures} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', left: 0, top: 0 } });
