@@ -31,7 +31,8 @@ function runNpm(args) {
 function installMissingPackages() {
   if (matchesLockFile()) return;
   console.error('Installing packages. The first time, this takes a few minutes.');
-  runNpm('ci --include=dev --ignore-scripts --no-audit --no-fund');
+  // Unlike `npm ci`, this keeps what is there, such as a compiled addon.
+  runNpm('install --no-save --include=dev --ignore-scripts --no-audit --no-fund');
 }
 
 /** Tests and benches also need better-sqlite3's addon, which may have to be compiled. */
