@@ -14,6 +14,7 @@ export const documents = defineTexts({
       unknown: 'The app cannot tell what the share sheet did with {{names}}. To be sure, save it to a folder.',
     },
     errors: {
+      fileMissing: 'The file is no longer there.',
       folderDropped: 'A folder cannot be imported. Drop the files that are in it.',
     },
   },
@@ -32,6 +33,7 @@ export const documents = defineTexts({
         'Die App erfährt nicht, was beim Teilen mit {{names}} geschehen ist. Speichern Sie die Datei sicherheitshalber in einem Ordner.',
     },
     errors: {
+      fileMissing: 'Die Datei ist nicht mehr vorhanden.',
       folderDropped: 'Ein Ordner lässt sich nicht importieren. Ziehen Sie die Dateien daraus hierher.',
     },
   },

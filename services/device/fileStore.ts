@@ -43,7 +43,12 @@ export const fileStore: FileStore = {
       .list()
       .map((entry) => entry.name),
   remove: async (name) => deleteIfPresent(mediaFile(name)),
-  sizeOf: async (uri) => new File(uri).size,
+  async sizeOf(uri) {
+    const file = new File(uri);
+    // Its size would be null, whatever the typings say.
+    if (!file.exists) throw new AppError('documents.errors.fileMissing');
+    return file.size;
+  },
   async readBytes(uri, length) {
     const file = new File(uri);
     if (length === undefined || length >= file.size) return file.bytes();

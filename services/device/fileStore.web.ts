@@ -3,6 +3,7 @@ import type { FileStore } from './fileStore.types';
 type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterableIterator<string> };
 
 const mediaUrls = new Map<string, Promise<string>>();
+const openedUrls = new Set<string>();
 
 export async function opfsFolder(name: 'media' | 'scratch'): Promise<Folder> {
   return (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true })) as Folder;
@@ -21,7 +22,9 @@ async function removeIfPresent(folder: FileSystemDirectoryHandle, name: string):
 
 async function openUrl(name: string): Promise<string> {
   try {
-    return URL.createObjectURL(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
+    const url = URL.createObjectURL(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
+    openedUrls.add(url);
+    return url;
   } catch (error) {
     mediaUrls.delete(name);
     throw error;
@@ -71,7 +74,9 @@ export const fileStore: FileStore = {
     return dataUri.slice(dataUri.lastIndexOf(',') + 1);
   },
   scratch: async (_name, content, mime) => URL.createObjectURL(new Blob([content as BlobPart], { type: mime })),
-  release: async (uri) => URL.revokeObjectURL(uri),
+  async release(uri) {
+    if (!openedUrls.has(uri)) URL.revokeObjectURL(uri);
+  },
   clearScratch: async () => removeIfPresent(await navigator.storage.getDirectory(), 'scratch'),
   async space() {
     const { usage = 0, quota = 0 } = await navigator.storage.estimate();

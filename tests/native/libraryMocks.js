@@ -7,3 +7,8 @@ jest.mock('@sentry/react-native', () => ({
   captureException: jest.fn(),
   reactNativeErrorHandlersIntegration: jest.fn(() => ({ name: 'ReactNativeErrorHandlers' })),
 }));
+
+jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./expoFileSystem').nativeModule);
+afterEach(() => require('./expoFileSystem').phoneDisk.reset());
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

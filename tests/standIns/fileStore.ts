@@ -35,7 +35,12 @@ export const fileStore = {
     fs.writeFileSync(file, content);
     return pathToFileURL(file).href;
   },
-  release: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),
+  async release(uri) {
+    if (!fileURLToPath(uri).startsWith(disk.folder('data'))) fs.rmSync(fileURLToPath(uri), { force: true });
+  },
   clearScratch: async () => fs.rmSync(disk.folder('scratch'), { recursive: true }),
-  space: async () => ({ used: 0, free: disk.full ? 0 : 64 * 2 ** 30 }),
+  space: async () => ({
+    used: fs.readdirSync(mediaPath('')).reduce((sum, name) => sum + fs.statSync(mediaPath(name)).size, 0),
+    free: disk.full ? 0 : 64 * 2 ** 30,
+  }),
 };
