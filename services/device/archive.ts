@@ -1,0 +1,127 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
+
+import { limits } from '@/config/limits';
+import { AppError, toAppError, type ErrorCode } from '@/domain/errors';
+
+import type { Archive, ArchiveEntry, ArchiveSource, Job } from './archive.types';
+import { scratchFile } from './fileStore';
+import { mediaDirectory, plainPath } from './folders';
+
+const PROGRESS_EVERY_MS = 200;
+
+function newFolder(): Directory {
+  return scratchFile('unused').parentDirectory;
+}
+
+function remove(folder: Directory): void {
+  if (folder.exists) folder.delete();
+}
+
+/** The library's codes do not tell a full disk from a damaged zip on iOS; its message does. */
+function explain(cause: unknown, signal: AbortSignal | undefined, otherwise: ErrorCode, values = {}): AppError {
+  if (signal?.aborted) return new AppError('transfer.errors.cancelled');
+  if (/failed to write/.test(String(cause))) return new AppError('common.errors.storageFull', {}, cause);
+  const error = toAppError(cause);
+  return error.code === 'common.errors.unexpected'
+    ? new AppError(otherwise, { ...error.values, ...values }, cause)
+    : error;
+}
+
+const fileOf = (source: ArchiveSource): File =>
+  'uri' in source ? new File(source.uri) : new File(mediaDirectory(), source.mediaFile);
+
+/** The library takes entries' names from a folder, so the files are first copied into one. */
+async function stage(sources: ArchiveSource[], folder: Directory, { onProgress, signal }: Job): Promise<void> {
+  for (const [index, source] of sources.entries()) {
+    if (signal?.aborted) throw new AppError('transfer.errors.cancelled');
+    const copy = new File(folder, ...source.path.split('/'));
+    copy.parentDirectory.create({ intermediates: true, idempotent: true });
+    await fileOf(source).copy(copy);
+    onProgress?.((index + 1) / sources.length);
+  }
+}
+
+async function pack(name: string, sources: ArchiveSource[], { onProgress, signal }: Job = {}): Promise<string> {
+  const total = sources.reduce((sum, source) => sum + fileOf(source).size, 0);
+  const staged = newFolder();
+  const target = scratchFile(name);
+  let timer: ReturnType<typeof setInterval> | undefined;
+  try {
+    await stage(sources, staged, { signal, onProgress: (done) => onProgress?.(done / 2) });
+    if (Paths.availableDiskSpace < total) throw new AppError('common.errors.storageFull');
+    // Android reports a whole folder as one step, so progress is read from the growing zip.
+    timer = setInterval(() => onProgress?.(0.5 + Math.min(1, target.size / total) / 2), PROGRESS_EVERY_MS);
+    // Given as a list, since iOS can cancel only that form.
+    await zip([plainPath(staged.uri)], plainPath(target.uri), { compressionLevel: NO_COMPRESSION, signal });
+    return target.uri;
+  } catch (cause) {
+    remove(target.parentDirectory);
+    throw explain(cause, signal, 'common.errors.unexpected');
+  } finally {
+    clearInterval(timer);
+    remove(staged);
+  }
+}
+
+async function list(uri: string): Promise<ArchiveEntry[]> {
+  const entries = await listContents(plainPath(uri)).catch((cause: unknown) => {
+    throw new AppError('transfer.errors.cutOff', {}, cause);
+  });
+  if (entries.length > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
+  return entries.map(({ path, size, isEncrypted }) => ({ path, size, encrypted: isEncrypted }));
+}
+
+/** Both platforms verify each entry's CRC-32. Neither compares its size, and iOS ignores a failed last write. */
+async function extract(uri: string, selection: string, entries: ArchiveEntry[], job: Job = {}): Promise<Directory> {
+  const folder = newFolder();
+  if (entries.length === 0) return folder;
+  const progress = subscribe((event) => job.onProgress?.(event.progress));
+  try {
+    await unzip(plainPath(uri), plainPath(folder.uri), { entries: [selection], signal: job.signal });
+    for (const { path, size } of entries) {
+      const file = new File(folder, ...path.split('/'));
+      if (!file.exists || file.size !== size) throw new AppError('transfer.errors.changed', { file: path });
+    }
+    return folder;
+  } catch (cause) {
+    remove(folder);
+    throw explain(cause, job.signal, 'transfer.errors.changed', { file: selection });
+  } finally {
+    progress.remove();
+  }
+}
+
+const hashOf = (file: File): Promise<string> => ReactNativeBlobUtil.fs.hash(plainPath(file.uri), 'sha256');
+
+export const archive: Archive = {
+  pack,
+  list,
+  async read(uri, entry) {
+    const folder = await extract(uri, entry.path, [entry]);
+    try {
+      return await new File(folder, ...entry.path.split('/')).bytes();
+    } finally {
+      remove(folder);
+    }
+  },
+  async unpack(uri, path, entries, job) {
+    // The library compares every entry with every selected name, so the folder is selected and not its files.
+    const folder = await extract(uri, path, entries, job);
+    const unpacked = (name: string): File => new File(folder, ...`${path}${name}`.split('/'));
+    return {
+      async differing(names) {
+        const differing: string[] = [];
+        for (const name of names) {
+          if ((await hashOf(unpacked(name))) !== (await hashOf(new File(mediaDirectory(), name)))) differing.push(name);
+        }
+        return differing;
+      },
+      async keep(pairs) {
+        for (const [name, mediaFile] of pairs) await unpacked(name).move(new File(mediaDirectory(), mediaFile));
+      },
+      discard: async () => remove(folder),
+    };
+  },
+};

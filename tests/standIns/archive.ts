@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import * as fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { listZip, readZip, readZipEntry, writeZip } from '@/services/device/zipStreams';
+
+import { disk } from './disk';
+
+const mediaPath = (name) => path.join(disk.folder('data/media'), name);
+
+function sourceOf(file) {
+  const bytes = fs.readFileSync(file);
+  return {
+    size: bytes.length,
+    read: (position, length) => Uint8Array.from(bytes.subarray(position, position + length)),
+  };
+}
+
+function sinkOf(file, step) {
+  disk.beforeStep(step);
+  fs.writeFileSync(file, '');
+  return {
+    write(chunk) {
+      if (disk.full) throw new Error('ENOSPC: no space left on device');
+      fs.appendFileSync(file, chunk);
+    },
+    close() {},
+  };
+}
+
+async function inWorkFolder(work) {
+  const folder = disk.folder(`scratch/${randomUUID()}`);
+  const discard = async () => fs.rmSync(folder, { recursive: true, force: true });
+  try {
+    return await work((name) => path.join(folder, name), discard);
+  } catch (error) {
+    await discard();
+    throw error;
+  }
+}
+
+/** The browser's zip code, on this machine's files. */
+export const archive = {
+  pack: (name, sources, job) =>
+    inWorkFolder(async (place) => {
+      const inputs = sources.map(({ path: entryPath, uri, mediaFile }) => ({
+        path: entryPath,
+        open: async () => sourceOf(uri ? fileURLToPath(uri) : mediaPath(mediaFile)),
+      }));
+      await writeZip(inputs, sinkOf(place(name), 'pack'), job);
+      return pathToFileURL(place(name)).href;
+    }),
+  list: (uri) => listZip(sourceOf(fileURLToPath(uri))),
+  read: (uri, entry) => readZipEntry(sourceOf(fileURLToPath(uri)), entry),
+  unpack: (uri, folder, entries, job) =>
+    inWorkFolder(async (place, discard) => {
+      const open = async (entry) => sinkOf(place(entry.path.slice(folder.length)), 'unpack');
+      await readZip(sourceOf(fileURLToPath(uri)), entries, open, job);
+      return {
+        differing: async (names) =>
+          names.filter((name) => !fs.readFileSync(place(name)).equals(fs.readFileSync(mediaPath(name)))),
+        async keep(pairs) {
+          for (const [name, mediaFile] of pairs) {
+            disk.beforeStep('keep');
+            fs.renameSync(place(name), mediaPath(mediaFile));
+          }
+        },
+        discard,
+      };
+    }),
+};
