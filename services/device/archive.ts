@@ -29,6 +29,10 @@ function explain(cause: unknown, signal: AbortSignal | undefined, otherwise: Err
     : error;
 }
 
+/** Encoded as `scratchFile` does it. */
+const fileBelow = (folder: Directory, path: string): File =>
+  new File(folder.uri + path.split('/').map(encodeURIComponent).join('/'));
+
 const fileOf = (source: ArchiveSource): File =>
   'uri' in source ? new File(source.uri) : new File(mediaDirectory(), source.mediaFile);
 
@@ -36,7 +40,7 @@ const fileOf = (source: ArchiveSource): File =>
 async function stage(sources: ArchiveSource[], folder: Directory, { onProgress, signal }: Job): Promise<void> {
   for (const [index, source] of sources.entries()) {
     if (signal?.aborted) throw new AppError('transfer.errors.cancelled');
-    const copy = new File(folder, ...source.path.split('/'));
+    const copy = fileBelow(folder, source.path);
     copy.parentDirectory.create({ intermediates: true, idempotent: true });
     await fileOf(source).copy(copy);
     onProgress?.((index + 1) / sources.length);
@@ -81,7 +85,7 @@ async function extract(uri: string, selection: string, entries: ArchiveEntry[], 
   try {
     await unzip(plainPath(uri), plainPath(folder.uri), { entries: [selection], signal: job.signal });
     for (const { path, size } of entries) {
-      const file = new File(folder, ...path.split('/'));
+      const file = fileBelow(folder, path);
       if (!file.exists || file.size !== size) throw new AppError('transfer.errors.changed', { file: path });
     }
     return folder;
@@ -101,7 +105,7 @@ export const archive: Archive = {
   async read(uri, entry) {
     const folder = await extract(uri, entry.path, [entry]);
     try {
-      return await new File(folder, ...entry.path.split('/')).bytes();
+      return await fileBelow(folder, entry.path).bytes();
     } finally {
       remove(folder);
     }
@@ -109,7 +113,7 @@ export const archive: Archive = {
   async unpack(uri, path, entries, job) {
     // The library compares every entry with every selected name, so the folder is selected and not its files.
     const folder = await extract(uri, path, entries, job);
-    const unpacked = (name: string): File => new File(folder, ...`${path}${name}`.split('/'));
+    const unpacked = (name: string): File => fileBelow(folder, path + name);
     return {
       async differing(names) {
         const differing: string[] = [];
