@@ -26,3 +26,26 @@ export interface Photo extends Placement {
   inReport: boolean;
   takenAt: Instant;
 }
+
+/** Where new photos go. */
+export interface Destination extends Placement {
+  auditId: string;
+}
+
+/** A picture as it arrived: safe, but not yet processed. Its photo will have the same id. */
+export interface Shot extends Destination {
+  id: string;
+  file: string;
+  /** The name of the user's file; empty for the camera's. */
+  name: string;
+  /** How often the app has taken it up again after a start. */
+  resumptions: number;
+  takenAt: Instant;
+}
+
+export const filesOf = ({ baseFile, file, reportFile, thumbFile }: Photo): string[] => [
+  baseFile,
+  file,
+  reportFile,
+  thumbFile,
+];

@@ -3,7 +3,7 @@ import type { AuditDocument, DocumentLink, Ink, OpenPoint, Signature } from '@/d
 import type { Audit } from '@/domain/audits/audit';
 import type { SlotRef } from '@/domain/audits/slots';
 import type { CatalogueElement, CatalogueHead, Question } from '@/domain/catalogues/catalogue';
-import type { Photo } from '@/domain/photos/photo';
+import type { Photo, Shot } from '@/domain/photos/photo';
 import type { Instant } from '@/types/time';
 
 import { table } from './table';
@@ -43,5 +43,6 @@ export const openPoints = table<OpenPoint>('openPoints', { json: ['origin'] });
 export const inks = table<Ink>('inks');
 export const signatures = table<Signature>('signatures');
 export const photos = table<Photo>('photos', { json: ['edits'], flags: ['inReport'] });
+export const shots = table<Shot>('shots');
 export const documents = table<AuditDocument>('documents');
 export const documentLinks = table<DocumentLink>('documentLinks');

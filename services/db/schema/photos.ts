@@ -28,6 +28,7 @@ CREATE TABLE shots (
   scope TEXT NOT NULL,
   file TEXT NOT NULL,
   name TEXT NOT NULL,
+  resumptions INTEGER NOT NULL DEFAULT 0,
   takenAt TEXT NOT NULL
 );
 `;

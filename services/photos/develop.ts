@@ -1,0 +1,51 @@
+import { limits } from '@/config/limits';
+import type { Shot } from '@/domain/photos/photo';
+import { touchAudit } from '@/services/db/auditRows';
+import { write } from '@/services/db/database';
+import { photos, shots } from '@/services/db/tables';
+import { fileStore } from '@/services/device/fileStore';
+import { withNewFiles } from '@/services/media/mediaFiles';
+import { allFinished } from '@/utils/promises';
+
+import { nextPosition } from './arrange';
+import { addCopiesOf, keepJpeg, withPicture } from './reducedCopies';
+
+const PHOTO_QUALITY = 0.85;
+
+/** Makes the photo of a shot. One transaction swaps their rows, so a kill leaves exactly one of the two. */
+export async function developShot({ id, file: shotFile, takenAt }: Shot): Promise<void> {
+  const uri = await fileStore.uri(shotFile);
+  await withNewFiles(async (add) => {
+    const [{ file, width, height }, copies] = await withPicture(uri, (picture) =>
+      allFinished([
+        picture
+          .jpeg(limits.photoLongSide, PHOTO_QUALITY)
+          .then(async (jpeg) => ({ ...jpeg, file: await keepJpeg(jpeg, add) })),
+        addCopiesOf(picture, add),
+      ]),
+    );
+    await write(async (sql) => {
+      // The audit may have been completed since: the photo was taken before that, and still belongs to it.
+      const { auditId, questionId, scope } = await shots.get(sql, id);
+      const destination = { auditId, questionId, scope };
+      await photos.insert(sql, {
+        id,
+        ...destination,
+        baseFile: file,
+        baseWidth: width,
+        baseHeight: height,
+        edits: null,
+        file,
+        width,
+        height,
+        ...copies,
+        caption: '',
+        position: await nextPosition(sql, destination),
+        inReport: false,
+        takenAt,
+      });
+      await shots.remove(sql, id);
+      await touchAudit(sql, auditId);
+    });
+  });
+}
