@@ -21,8 +21,8 @@ export type Routes = {
   DocumentViewer: { documentId: string };
 
   Catalogues: undefined;
-  Catalogue: { catalogueId: string; questionId?: string };
-  CatalogueEditor: { catalogueId?: string } | undefined;
+  Catalogue: { familyId: string };
+  CatalogueEditor: { familyId?: string } | undefined;
   ProductGroups: undefined;
   Keywords: { auditId?: string } | undefined;
 

@@ -1,11 +1,60 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-/** Chooses a custom catalogue for an audit; an empty value is none. */
-export function CataloguePicker(_props: {
+import { Button } from '@/components/ui/Button';
+import { RadioGroup } from '@/components/ui/RadioGroup';
+import { worded } from '@/domain/catalogues/catalogue';
+import { useLive } from '@/hooks/useLive';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+import { inListOrder, listVersions } from '@/services/catalogues/catalogueList';
+import { joinFilled } from '@/utils/text';
+
+import { ImportButton } from './ImportButton';
+
+interface CataloguePickerProps {
   value: string;
   error?: string;
   disabled?: boolean;
   onChange: (catalogueId: string) => void;
-}): ReactNode {
-  return null;
+}
+
+/** Chooses a custom catalogue for an audit; an empty value is none. The audit's own version stays on offer. */
+export function CataloguePicker({ value, error, disabled, onChange }: CataloguePickerProps): ReactNode {
+  const { t, language } = useTexts();
+  const navigation = useNavigate();
+  const [own] = useState(value);
+  const versions = useLive(listVersions);
+  if (!versions) return null;
+
+  const options = inListOrder(versions, language)
+    .filter(({ id, builtIn, status }) => !builtIn && (id === own || id === value || (status === 'active' && !disabled)))
+    .map((catalogue) => ({
+      value: catalogue.id,
+      label: worded(catalogue, language).name,
+      caption: joinFilled(
+        [
+          t('catalogues.questionCount', { count: catalogue.questionCount }),
+          t(`scoring.scheme.${catalogue.scheme}`),
+          catalogue.status === 'superseded' && t('catalogues.earlierVersion', { version: catalogue.version }),
+        ],
+        ' · ',
+      ),
+    }));
+
+  return (
+    <View className="gap-2">
+      <RadioGroup
+        label={t('catalogues.catalogue')}
+        hint={options.length === 0 ? t('catalogues.noneYet') : undefined}
+        {...{ options, value, error, disabled, onChange }}
+      />
+      {!disabled && (
+        <View className="flex-row flex-wrap gap-2">
+          <ImportButton onImported={({ id }) => onChange(id)} />
+          <Button icon="plus" label={t('catalogues.new')} onPress={() => navigation.navigate('CatalogueEditor')} />
+        </View>
+      )}
+    </View>
+  );
 }

@@ -4,6 +4,8 @@ import type { Audit } from '@/domain/audits/audit';
 import type { SlotRef } from '@/domain/audits/slots';
 import type { CatalogueElement, CatalogueHead, Question } from '@/domain/catalogues/catalogue';
 import type { Photo, Shot } from '@/domain/photos/photo';
+import type { Tag } from '@/domain/keywords/keywordIndex';
+import type { ProcessStep, ProductGroup } from '@/domain/steps/productGroup';
 import type { Instant } from '@/types/time';
 
 import { table } from './table';
@@ -25,6 +27,13 @@ export const elements = table<Omit<CatalogueElement, 'questions'> & CataloguePar
 export const questions = table<Question & CataloguePart & { elementId: string }>('questions', {
   json: ['tracks', 'wording'],
   flags: ['isStar'],
+});
+
+export const tags = table<Tag>('tags');
+export const productGroups = table<Omit<ProductGroup, 'steps'>>('productGroups', { flags: ['archived'] });
+
+export const processSteps = table<ProcessStep & { groupId: string; position: number }>('processSteps', {
+  flags: ['archived'],
 });
 
 export const audits = table<Audit>('audits', {

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { OutcomeBadge } from '@/components/results/OutcomeBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { confirmAction, showMenu } from '@/components/ui/questions';
+import { Body, Caption, Strong, Subtitle } from '@/components/ui/Type';
+import { coverageLabel } from '@/domain/scoring/describe';
+import { activeSteps, type ProductGroup, type StepResult } from '@/domain/steps/productGroup';
+import { useTexts } from '@/hooks/useTexts';
+import { deleteGroup, isGroupUsed, unarchiveGroup } from '@/services/steps/productGroups';
+import { formatDay } from '@/utils/dates';
+import { joinFilled } from '@/utils/text';
+
+function StepRow({ name, result }: { name: string; result: StepResult | undefined }): ReactNode {
+  const { t, language } = useTexts();
+  const source =
+    result && joinFilled([result.title, formatDay(result.date, language), coverageLabel(result, t)], ' · ');
+  return (
+    <View role="listitem" className="flex-row items-center gap-3 border-t border-line py-2">
+      <View className="flex-1">
+        <Strong>{name}</Strong>
+        <Caption>{source ?? t('steps.notAudited')}</Caption>
+      </View>
+      {result && <OutcomeBadge grade={result.grade} percent={result.percent} />}
+    </View>
+  );
+}
+
+interface GroupCardProps {
+  group: ProductGroup;
+  results: ReadonlyMap<string, StepResult>;
+  onEdit: () => void;
+}
+
+export function GroupCard({ group, results, onEdit }: GroupCardProps): ReactNode {
+  const { t } = useTexts();
+  const { id, name, note, archived } = group;
+  const steps = activeSteps(group);
+
+  async function remove(used: boolean): Promise<void> {
+    const question = used
+      ? { title: t('steps.inUseTitle'), message: t('catalogues.inUseMessage'), action: t('catalogues.archive') }
+      : { title: t('catalogues.deleteTitle', { name }), message: t('steps.deleteMessage'), action: t('common.delete') };
+    if (await confirmAction({ ...question, destructive: !used })) await deleteGroup(id);
+  }
+
+  async function offerActions(): Promise<void> {
+    const used = await isGroupUsed(id);
+    await showMenu(name, [
+      { label: t('common.edit'), icon: 'edit-2', run: onEdit },
+      archived && { label: t('catalogues.unarchive'), icon: 'archive', run: () => unarchiveGroup(id) },
+      !(archived && used) && { label: t('common.delete'), icon: 'trash-2', destructive: true, run: () => remove(used) },
+    ]);
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Subtitle>{name}</Subtitle>
+          {note ? <Body>{note}</Body> : null}
+        </View>
+        {archived && <Badge tone="warning" icon="archive" label={t('catalogues.archived')} />}
+        <Button
+          iconOnly
+          variant="quiet"
+          icon="more-vertical"
+          label={t('catalogues.actionsFor', { name })}
+          onPress={offerActions}
+        />
+      </View>
+      {steps.length === 0 ? (
+        <Caption>{t('steps.noSteps')}</Caption>
+      ) : (
+        <View role="list">
+          {steps.map((step) => (
+            <StepRow key={step.id} name={step.name} result={results.get(step.id)} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

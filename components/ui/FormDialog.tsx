@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import {
+  useController,
+  useFormState,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import type { ErrorCode } from '@/domain/errors';
+import { useCommand } from '@/hooks/useCommand';
+import { useTexts } from '@/hooks/useTexts';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Field, type FieldProps } from './Field';
+import { confirmDiscard } from './useDiscardGuard';
+
+interface FormDialogProps<Values extends FieldValues> {
+  title: string;
+  /** The main button's label; "Save" by default. */
+  action?: string;
+  form: Pick<UseFormReturn<Values>, 'control' | 'handleSubmit'>;
+  /** Gets valid values only. The dialog stays open until its owner closes it. */
+  onSubmit: (values: Values) => unknown;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form in a dialog, which asks before entries are discarded. */
+export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Values>): ReactNode {
+  const { title, action, form, onSubmit, onClose, children } = props;
+  const { t } = useTexts();
+  const { isDirty } = useFormState({ control: form.control });
+  const [leave] = useCommand(async () => (!isDirty || (await confirmDiscard(t))) && onClose());
+  return (
+    <Dialog
+      title={title}
+      onClose={() => leave()}
+      footer={
+        <>
+          <Button label={t('common.cancel')} onPress={() => leave()} />
+          <Button variant="primary" label={action ?? t('common.save')} onPress={() => form.handleSubmit(onSubmit)()} />
+        </>
+      }
+    >
+      {children}
+    </Dialog>
+  );
+}
+
+interface BoundFieldProps<Values extends FieldValues> extends Omit<FieldProps, 'value' | 'onChangeText'> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+/** A text field of a form whose rules give error codes. */
+export function BoundField<Values extends FieldValues>({ control, name, ...rest }: BoundFieldProps<Values>): ReactNode {
+  const { t } = useTexts();
+  const { field, fieldState } = useController({ control, name });
+  const { value, onChange, ref: register } = field;
+  const error = fieldState.error && t(fieldState.error.message as ErrorCode);
+  return <Field ref={register} value={value} onChangeText={onChange} error={error} {...rest} />;
+}

@@ -1,0 +1,112 @@
+import type { Translate } from '@/config/texts';
+import type { Language } from '@/types/language';
+import { fold, joinFilled } from '@/utils/text';
+
+import { worded, type Catalogue, type CatalogueElement, type CatalogueHead } from './catalogue';
+
+/** What an author writes, in one language: the same in a CSV file and in the editor. */
+export interface QuestionContent {
+  number: string;
+  text: string;
+  info: string;
+  keywords: string[];
+  isStar: boolean;
+}
+
+export interface ElementContent {
+  code: string;
+  title: string;
+  questions: QuestionContent[];
+}
+
+export interface DraftQuestion extends QuestionContent {
+  id: string;
+}
+
+export interface DraftElement extends ElementContent {
+  id: string;
+  questions: DraftQuestion[];
+}
+
+export interface CatalogueSettings extends Pick<CatalogueHead, 'language' | 'scheme' | 'downgrade'> {
+  name: string;
+}
+
+export interface CatalogueDraft extends CatalogueSettings {
+  elements: DraftElement[];
+}
+
+export const SCHEMES = ['score0to10', 'traffic'] as const;
+export const KEYWORD_SEPARATOR = '|';
+
+/** Names, codes and numbers that differ only in case or padding are the same. */
+export const identity = (text: string): string => text.trim().normalize().toLowerCase();
+
+export const blankSettings = (name: string, language: Language): CatalogueSettings => ({
+  name,
+  language,
+  scheme: 'score0to10',
+  downgrade: true,
+});
+
+export const countQuestions = (elements: readonly { questions: readonly unknown[] }[]): number =>
+  elements.reduce((sum, { questions }) => sum + questions.length, 0);
+
+export function splitKeywords(text: string): string[] {
+  const words = text.split(KEYWORD_SEPARATOR).map((word) => word.trim().replace(/\s+/g, ' '));
+  return [...new Set(words.filter((word) => fold(word) !== ''))];
+}
+
+/** A custom catalogue has no lists of evidence, so those of a built-in one become part of the information. */
+export function draftOf(catalogue: Catalogue, shownIn: Language, t: Translate): CatalogueDraft {
+  const language = catalogue.builtIn ? shownIn : catalogue.language;
+  return {
+    name: worded(catalogue, language).name,
+    language,
+    scheme: catalogue.scheme,
+    downgrade: catalogue.downgrade,
+    elements: catalogue.elements.map((element) => ({
+      id: element.id,
+      code: element.code,
+      title: worded(element, language).title,
+      questions: element.questions.map((question) => {
+        const { text, info, evidence, keywords } = worded(question, language);
+        const listed = evidence.length > 0 && `${t('catalogues.evidence')}: ${evidence.join('; ')}`;
+        const { id, number, isStar } = question;
+        return { id, number, text, info: joinFilled([info, listed], '\n'), keywords, isStar };
+      }),
+    })),
+  };
+}
+
+export function elementsOf({ elements, language }: CatalogueDraft): CatalogueElement[] {
+  return elements.map(({ id, code, title, questions }) => ({
+    id,
+    code,
+    group: null,
+    wording: { [language]: { title } },
+    questions: questions.map(({ id: questionId, number, isStar, text, info, keywords }) => ({
+      id: questionId,
+      number,
+      isStar,
+      tracks: [],
+      wording: { [language]: { title: '', text, info, evidence: [], keywords } },
+    })),
+  }));
+}
+
+/** A question keeps the id of the earlier one with its element code and number, and with it its tags. */
+export function withIds(content: ElementContent[], earlier: CatalogueElement[], newId: () => string): DraftElement[] {
+  const place = (code: string, number: string): string => JSON.stringify([identity(code), identity(number)]);
+  const known = new Map(
+    earlier.flatMap(({ code, questions }) => questions.map(({ number, id }) => [place(code, number), id] as const)),
+  );
+  return content.map((element) => ({
+    ...element,
+    id: newId(),
+    questions: element.questions.map((question) => ({
+      ...question,
+      id: known.get(place(element.code, question.number)) ?? newId(),
+    })),
+  }));
+}

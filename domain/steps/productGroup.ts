@@ -1,0 +1,75 @@
+import { array, object, string, type ObjectSchema } from 'yup';
+
+import type { Audit, AuditHead, AuditStep, Outcome } from '@/domain/audits/audit';
+import { distinctText } from '@/domain/catalogues/draftRules';
+import { identity } from '@/domain/catalogues/draft';
+import type { ErrorCode } from '@/domain/errors';
+
+export interface ProcessStep extends AuditStep {
+  archived: boolean;
+}
+
+export interface ProductGroup {
+  id: string;
+  name: string;
+  note: string;
+  archived: boolean;
+  /** In process order, with the archived ones. */
+  steps: ProcessStep[];
+}
+
+export interface GroupDraft extends Pick<ProductGroup, 'id' | 'name' | 'note'> {
+  steps: AuditStep[];
+}
+
+/** A step's result in the latest completed audit that covered it. */
+export interface StepResult extends Outcome, Pick<Audit, 'title' | 'date'> {}
+
+export type StepChoice = Pick<AuditHead, 'productGroupId' | 'productGroupName' | 'steps'>;
+
+export const activeSteps = ({ steps }: ProductGroup): AuditStep[] =>
+  steps.filter(({ archived }) => !archived).map(({ id, name }) => ({ id, name }));
+
+const stepName = string()
+  .trim()
+  .required('steps.errors.stepNameRequired' satisfies ErrorCode)
+  .test('distinct', 'steps.errors.stepNameTaken' satisfies ErrorCode, (name, { from }) => {
+    const { steps } = from?.[1]?.value as GroupDraft;
+    return steps.filter((step) => identity(step.name) === identity(name)).length < 2;
+  });
+
+/** For the form and the service alike. Messages are error codes. */
+export const groupRules = (takenNames: readonly string[]): ObjectSchema<GroupDraft> =>
+  object({
+    id: string().required(),
+    name: distinctText(takenNames, 'catalogues.errors.nameRequired', 'steps.errors.groupNameTaken'),
+    note: string().trim().defined(),
+    steps: array(object({ id: string().required(), name: stepName })).required(),
+  });
+
+/**
+ * The groups to choose from, each with all its steps. What the audit has already stays on offer under its stored
+ * name, even if it has since been renamed or archived, or never was on this device.
+ */
+export function offeredChoices(groups: ProductGroup[], stored: StepChoice): StepChoice[] {
+  const offers = groups.flatMap((group): StepChoice[] => {
+    if (group.id === stored.productGroupId) return [withStoredSteps(group, stored)];
+    return group.archived
+      ? []
+      : [{ productGroupId: group.id, productGroupName: group.name, steps: activeSteps(group) }];
+  });
+  const isForeign = stored.productGroupId !== null && !groups.some(({ id }) => id === stored.productGroupId);
+  return isForeign ? [stored, ...offers] : offers;
+}
+
+function withStoredSteps(group: ProductGroup, stored: StepChoice): StepChoice {
+  const storedById = new Map(stored.steps.map((step) => [step.id, step]));
+  const known = group.steps.flatMap(({ id, name, archived }) => storedById.get(id) ?? (archived ? [] : { id, name }));
+  return { ...stored, steps: [...known, ...stored.steps.filter((step) => !known.includes(step))] };
+}
+
+/** The offer with the steps that `isChosen` accepts, in process order. */
+export const withSteps = (offer: StepChoice, isChosen: (stepId: string) => boolean): StepChoice => ({
+  ...offer,
+  steps: offer.steps.filter(({ id }) => isChosen(id)),
+});
