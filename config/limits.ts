@@ -10,4 +10,7 @@ export const limits = {
   archiveEntries: 100_000,
   photoLongSide: 2048,
   reportPhotosPerSlot: 4,
+  marksPerPhoto: 1000,
+  pointsPerMark: 2000,
+  labelLength: 200,
 } as const;

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '@/components/frame/Screen';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { BACKDROP } from '@/domain/editor/guides';
+import { openSession } from '@/domain/editor/session';
+import { areValidEdits, NO_EDITS } from '@/domain/photos/edits';
+import type { Photo } from '@/domain/photos/photo';
+import { useTexts } from '@/hooks/useTexts';
+import { observable } from '@/utils/observable';
+
+import { ViewActions } from './EditorActions';
+import { EditorCanvas } from './EditorCanvas';
+import { BottomPanel, SidePanel, StatusLine } from './EditorPanel';
+import { LabelDialog } from './LabelDialog';
+import { EditorContext } from './useEditor';
+import { useSaveAndLeave } from './useSaveAndLeave';
+
+/** Narrower than this, a window is only lying because its keyboard is open. */
+const LEAST_LYING_WIDTH = 560;
+
+function Workbench({ photo, isDamaged }: { photo: Photo; isDamaged: boolean }): ReactNode {
+  const { t } = useTexts();
+  const { width, height } = useWindowDimensions();
+  const [save, saving] = useSaveAndLeave(photo.id);
+  const isLying = width > height && width >= LEAST_LYING_WIDTH;
+  const Panel = isLying ? SidePanel : BottomPanel;
+  return (
+    <Screen title={t('editor.title')} body="fill" actions={!saving && <ViewActions />}>
+      {isDamaged && <Notice tone="warning" icon="alert-triangle" message={t('editor.damaged')} />}
+      {/* A mark made while saving would be lost. */}
+      <View className={`flex-1 ${isLying ? 'flex-row' : ''}`} style={{ pointerEvents: saving ? 'none' : 'auto' }}>
+        <View className="flex-1" style={{ backgroundColor: BACKDROP }}>
+          <EditorCanvas baseFile={photo.baseFile} />
+          <StatusLine />
+        </View>
+        <Panel save={<Button variant="primary" label={t(saving ? 'common.saving' : 'common.save')} onPress={save} />} />
+      </View>
+      <LabelDialog />
+    </Screen>
+  );
+}
+
+function open({ baseWidth, baseHeight, edits }: Photo) {
+  const base = { width: baseWidth, height: baseHeight };
+  const isReadable = areValidEdits(edits, base);
+  return { session: observable(openSession(base, isReadable ? edits : NO_EDITS)), isDamaged: !isReadable && !!edits };
+}
+
+/** Starts from the photo's edits as they are when it is mounted. */
+export function PhotoEditor({ photo }: { photo: Photo }): ReactNode {
+  const [{ session, isDamaged }] = useState(() => open(photo));
+  return (
+    <EditorContext value={session}>
+      <Workbench photo={photo} isDamaged={isDamaged} />
+    </EditorContext>
+  );
+}

@@ -1,0 +1,147 @@
+import { limits } from '@/config/limits';
+import { boundsOf, centreOf, distance, distanceToRect, minus, nearestIn, type Point } from '@/domain/drawing/geometry';
+import { extendStroke } from '@/domain/drawing/stroke';
+import { keptRect, pictureRect, type Mark } from '@/domain/photos/edits';
+
+import { cropHandles, moveCrop, resizeCrop } from './crop';
+import { aimLens, toPicture } from './lens';
+import { handleAt, handlesOf, markAt, markBounds, moveMark, resizeMark, shownMarks } from './marks';
+import {
+  addMark,
+  newMark,
+  replaceMark,
+  requireRoomForMark,
+  retypeSelected,
+  setCrop,
+  type Drag,
+  type Grip,
+  type Session,
+} from './session';
+
+// In points on the screen, so that they fit a finger at any zoom.
+const HANDLE_REACH = 24;
+const MARK_REACH = 16;
+const TAP_SLACK = 6;
+const LEAST_SIDE = 3;
+const STROKE_STEP = 1.5;
+
+function cropGrip({ edits, base, lens }: Session, spot: Point): Grip {
+  const crop = keptRect(edits, base);
+  const handle = handleAt(cropHandles(crop), centreOf(crop), spot, (1.5 * HANDLE_REACH) / lens.scale);
+  return handle !== null || distanceToRect(spot, crop) === 0 ? { on: 'crop', handle } : { on: 'blank', draws: null };
+}
+
+/** The selected mark can be taken with any tool. Select takes any mark, and Text any label. */
+function gripAt(session: Session, spot: Point): Grip {
+  const { tool, selected, lens } = session;
+  if (tool === 'crop') return cropGrip(session, spot);
+  const marks = shownMarks(session.edits, session.base);
+  const held = marks[selected ?? -1];
+  const handle = held ? handleAt(handlesOf(held), centreOf(markBounds(held)), spot, HANDLE_REACH / lens.scale) : null;
+  if (held && handle !== null) return { on: 'mark', index: selected!, mark: held, handle };
+
+  const takeable = marks.filter(
+    (mark) => mark === held || tool === 'select' || (tool === 'label' && mark.kind === tool),
+  );
+  const mark = takeable[markAt(takeable, spot, MARK_REACH / lens.scale) ?? -1];
+  if (mark) return { on: 'mark', index: marks.indexOf(mark), mark, handle: null };
+  return { on: 'blank', draws: tool === 'select' || tool === 'label' ? null : tool };
+}
+
+export function press(session: Session, point: Point): Session {
+  const start = toPicture(session.lens, point);
+  const grip = gripAt(session, start);
+  const drag = { grip, start, moved: false };
+  if (grip.on !== 'blank' || !grip.draws) return { ...session, drag };
+  const first = nearestIn(session.lens.subject, start);
+  // A freehand stroke shows at once, and a tap is a dot.
+  const dot = grip.draws === 'freehand' && { moved: true, mark: newMark(session, 'freehand', [first]) };
+  return { ...session, drag: { ...drag, ...dot } };
+}
+
+/** A stroke that reaches the limit keeps every second point, and goes on. */
+function extendFreehand(mark: Mark, spot: Point, leastStep: number): Mark {
+  const isFull = mark.points.length >= limits.pointsPerMark;
+  const points = extendStroke(
+    isFull ? mark.points.filter((_, index) => index % 2 === 0) : mark.points,
+    spot,
+    leastStep,
+  );
+  return points === mark.points ? mark : { ...mark, points };
+}
+
+function preview(session: Session, drag: Drag, spot: Point): Pick<Drag, 'mark' | 'crop'> {
+  const { edits, base, lens, ratio } = session;
+  const { grip, start } = drag;
+  const picture = pictureRect(edits, base);
+  if (grip.on === 'crop') {
+    const [crop, by] = [keptRect(edits, base), minus(spot, start)];
+    return {
+      crop: grip.handle === null ? moveCrop(crop, by, picture) : resizeCrop(crop, grip.handle, by, ratio, picture),
+    };
+  }
+  const [from, to] = [nearestIn(lens.subject, start), nearestIn(lens.subject, spot)];
+  if (grip.on === 'mark') {
+    const { mark, handle } = grip;
+    if (handle !== null) return { mark: resizeMark(mark, handle, minus(spot, start), picture) };
+    return { mark: moveMark(mark, minus(to, from), picture) };
+  }
+  if (drag.mark?.kind === 'freehand') return { mark: extendFreehand(drag.mark, to, STROKE_STEP / lens.scale) };
+  return grip.draws ? { mark: newMark(session, grip.draws, [from, to]) } : {};
+}
+
+export function dragTo(session: Session, point: Point): Session {
+  const { drag, lens, selected } = session;
+  const spot = toPicture(lens, point);
+  if (!drag || (!drag.moved && distance(spot, drag.start) * lens.scale < TAP_SLACK)) return session;
+  const { grip } = drag;
+  const pans = grip.on === 'blank' && !grip.draws;
+  return {
+    ...session,
+    selected: grip.on === 'mark' ? grip.index : pans ? selected : null,
+    lens: pans ? aimLens(lens, lens.zoom, drag.start, point) : lens,
+    drag: { ...drag, moved: true, ...preview(session, drag, spot) },
+  };
+}
+
+export const cancelDrag = (session: Session): Session => (session.drag ? { ...session, drag: null } : session);
+
+/** A slip of the finger leaves no sliver that could not be seen or picked again. */
+function isSliver(mark: Mark, scale: number): boolean {
+  if (mark.kind === 'freehand' || mark.kind === 'label') return false;
+  const { width, height } = boundsOf(mark.points);
+  return (mark.kind === 'arrow' ? Math.hypot(width, height) : Math.min(width, height)) * scale < LEAST_SIDE;
+}
+
+/** A tap selects what it hits, with any tool. On a selected label, or with Text, it asks for the text. */
+function tap(session: Session, { grip, start }: Drag): Session {
+  const { tool, lens, edits, base } = session;
+  if (tool === 'crop') return session;
+  if (grip.on === 'mark') {
+    const taken = { ...session, selected: grip.index };
+    return tool === 'label' || grip.index === session.selected ? retypeSelected(taken) : taken;
+  }
+  const reach = MARK_REACH / lens.scale;
+  if (tool !== 'label') return { ...session, selected: markAt(shownMarks(edits, base), start, reach) };
+  if (distanceToRect(start, lens.subject) > reach) return { ...session, selected: null };
+  requireRoomForMark(session);
+  const mark = newMark(session, 'label', [nearestIn(lens.subject, start)]);
+  return { ...session, selected: null, typing: { mark, index: null } };
+}
+
+export function release(pressed: Session): Session {
+  const { drag, lens } = pressed;
+  const session = cancelDrag(pressed);
+  if (!drag) return session;
+  if (!drag.moved) return tap(session, drag);
+  if (drag.crop) return setCrop(session, drag.crop);
+  const { grip, mark } = drag;
+  if (!mark) return session;
+  if (grip.on === 'mark') {
+    return grip.handle !== null && isSliver(mark, lens.scale) ? session : replaceMark(session, grip.index, mark);
+  }
+  const isStrayDot = mark.points.length === 1 && distanceToRect(drag.start, lens.subject) > 0;
+  if (isStrayDot || isSliver(mark, lens.scale)) return session;
+  requireRoomForMark(session);
+  return addMark(session, mark);
+}

@@ -1,0 +1,61 @@
+import { pixelSize, type Scene } from '@/domain/drawing/scene';
+import { burntScene, flattenedScene, lastingEdits } from '@/domain/editor/flatten';
+import { AppError } from '@/domain/errors';
+import { areValidEdits, type PhotoEdits } from '@/domain/photos/edits';
+import type { Photo } from '@/domain/photos/photo';
+import { requireEditable, touchAudit } from '@/services/db/auditRows';
+import { read, write } from '@/services/db/database';
+import type { Sql } from '@/services/db/sql';
+import { photos } from '@/services/db/tables';
+import { fileStore } from '@/services/device/fileStore';
+import { rasteriser } from '@/services/device/rasteriser';
+import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
+import { addReducedCopies, keepJpeg, type AddFile } from '@/services/photos/reducedCopies';
+import { reportProblem } from '@/services/problems';
+
+/** The flattened copy is always made from the base, so its loss never adds up. */
+const FLATTENED_QUALITY = 0.9;
+/** A black-out replaces the base, which later edits start from. */
+const BASE_QUALITY = 1;
+
+export const readPhoto = (sql: Sql, photoId: string): Promise<Photo | null> => photos.find(sql, photoId);
+
+async function addScene(scene: Scene, quality: number, add: AddFile): Promise<string> {
+  const uri = await rasteriser.render(scene, { format: 'jpg', quality });
+  return keepJpeg({ uri, ...pixelSize(scene), bytes: await fileStore.sizeOf(uri) }, add);
+}
+
+async function editablePhoto(sql: Sql, photoId: string): Promise<Photo> {
+  const photo = await photos.get(sql, photoId);
+  await requireEditable(sql, photo.auditId);
+  return photo;
+}
+
+/** Makes the photo's files for these edits, and returns what changes in its row. */
+async function develop(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<Partial<Photo>> {
+  const base = { uri: await fileStore.uri(photo.baseFile), width: photo.baseWidth, height: photo.baseHeight };
+  if (!areValidEdits(edits, base)) throw new AppError('editor.errors.invalid');
+  const [burnt, flattened, lasting] = [burntScene(edits, base), flattenedScene(edits, base), lastingEdits(edits)];
+  const baseFile = burnt ? await addScene(burnt, BASE_QUALITY, add) : photo.baseFile;
+  const file = lasting ? await addScene(flattened, FLATTENED_QUALITY, add) : baseFile;
+  const copies = await addReducedCopies(await fileStore.uri(file), add);
+  return { baseFile, file, edits: lasting, ...pixelSize(flattened), ...copies };
+}
+
+/** Stores the edits, with black-outs burnt into the base, and removes every earlier file of the photo. */
+export async function saveEdits(photoId: string, edits: PhotoEdits): Promise<void> {
+  const photo = await read((sql) => editablePhoto(sql, photoId));
+  const replaced = await withNewFiles(async (add) => {
+    const change = await develop(photo, edits, add);
+    return write(async (sql) => {
+      const current = await editablePhoto(sql, photoId);
+      // Files made from an older base would bring back what was blacked out since.
+      if (current.baseFile !== photo.baseFile) throw new AppError('editor.errors.changedMeanwhile');
+      await photos.update(sql, photoId, change);
+      await touchAudit(sql, photo.auditId);
+      return current;
+    });
+  });
+  // The edits are saved by now. What cannot be removed is reported, and goes with the next sweep.
+  await discardFiles([replaced.baseFile, replaced.file, replaced.reportFile, replaced.thumbFile]).catch(reportProblem);
+}
