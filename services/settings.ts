@@ -7,11 +7,19 @@ import type { Instant } from '@/types/time';
 export interface Preferences {
   language: Language | 'device';
   auditorName: string;
+  /** Whether the phone listens for a hardware keyboard; a browser always does. */
+  keyboardShortcuts: boolean;
   crashReports: boolean;
   lastBackupAt: Instant | null;
 }
 
-const DEFAULTS: Preferences = { language: 'device', auditorName: '', crashReports: false, lastBackupAt: null };
+const DEFAULTS: Preferences = {
+  language: 'device',
+  auditorName: '',
+  keyboardShortcuts: false,
+  crashReports: false,
+  lastBackupAt: null,
+};
 
 export const settingRows = table<{ id: string; value: unknown }>('settings', { json: ['value'] });
 

@@ -1,8 +1,47 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Screen } from '@/components/frame/Screen';
+import { MilestoneRow } from '@/components/development/MilestoneRow';
+import { AuditFrame } from '@/components/frame/AuditFrame';
+import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { AuditMenu } from '@/components/overview/AuditMenu';
+import { ElementTree } from '@/components/overview/ElementTree';
+import { FlaggedNotice } from '@/components/overview/FlaggedNotice';
+import { OverviewHead } from '@/components/overview/OverviewHead';
+import { SubjectTiles } from '@/components/overview/SubjectTiles';
+import { ResultSummary } from '@/components/results/ResultSummary';
+import { ScopeResults } from '@/components/results/ScopeResults';
+import { Card } from '@/components/ui/Card';
+import { useLayout } from '@/hooks/useLayout';
+import { useWorkbook } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
 
-export default function OverviewScreen(_props: ScreenProps<'Overview'>): ReactNode {
-  return <Screen />;
+function Overview(): ReactNode {
+  const isWide = useLayout() === 'wide';
+  const kind = useWorkbook(({ audit }) => audit.kind);
+  return (
+    <AuditFrame actions={<AuditMenu />}>
+      <OverviewHead />
+      <FlaggedNotice />
+      <SubjectTiles />
+      <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>
+        <Card className={isWide ? 'w-[360px]' : ''}>
+          <ResultSummary />
+          <ScopeResults />
+        </Card>
+        <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
+          <ElementTree />
+          {kind === 'development' && <MilestoneRow />}
+        </View>
+      </View>
+    </AuditFrame>
+  );
+}
+
+export default function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactNode {
+  return (
+    <WorkbookGate auditId={route.params.auditId}>
+      <Overview />
+    </WorkbookGate>
+  );
 }

@@ -1,8 +1,28 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 
-import { Screen } from '@/components/frame/Screen';
+import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { QuestionRun } from '@/components/questions/QuestionRun';
+import { isRunFilter } from '@/domain/audits/run';
+import { rememberPlace } from '@/services/audits/answers';
 import type { ScreenProps } from '@/types/routes';
 
-export default function QuestionScreen(_props: ScreenProps<'Question'>): ReactNode {
-  return <Screen />;
+/** Goes to the slot that the route names, once: after that the place is the audit's own, and survives a reload. */
+function Arrival({ route, navigation }: ScreenProps<'Question'>): ReactNode {
+  const { auditId, slot } = route.params;
+  useLayoutEffect(() => {
+    if (!slot) return;
+    rememberPlace(auditId, slot);
+    navigation.setParams({ slot: undefined });
+  }, [auditId, slot, navigation]);
+  return null;
+}
+
+export default function QuestionScreen(props: ScreenProps<'Question'>): ReactNode {
+  const { auditId, filter } = props.route.params;
+  return (
+    <WorkbookGate auditId={auditId}>
+      <Arrival {...props} />
+      <QuestionRun filter={isRunFilter(filter) ? filter : 'all'} />
+    </WorkbookGate>
+  );
 }

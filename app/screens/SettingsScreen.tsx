@@ -1,8 +1,30 @@
 import type { ReactNode } from 'react';
 
+import { PageHead } from '@/components/frame/PageHead';
 import { Screen } from '@/components/frame/Screen';
-import type { ScreenProps } from '@/types/routes';
+import { CrashReportSetting } from '@/components/settings/CrashReportSetting';
+import { PreferenceFields } from '@/components/settings/PreferenceFields';
+import { BackupCard } from '@/components/transfer/BackupCard';
+import { Card } from '@/components/ui/Card';
+import { Caption, Strong } from '@/components/ui/Type';
+import { useLive } from '@/hooks/useLive';
+import { useTexts } from '@/hooks/useTexts';
+import { appVersion } from '@/services/device/appInfo';
+import { readPreferences } from '@/services/settings';
 
-export default function SettingsScreen(_props: ScreenProps<'Settings'>): ReactNode {
-  return <Screen />;
+export default function SettingsScreen(): ReactNode {
+  const { t } = useTexts();
+  const preferences = useLive(readPreferences);
+  return (
+    <Screen body="form">
+      <PageHead title={t('common.places.settings')} />
+      {preferences && <PreferenceFields preferences={preferences} />}
+      <BackupCard />
+      <CrashReportSetting />
+      <Card>
+        <Strong>{`${t('common.appName')}, ${t('settings.version', { version: appVersion() })}`}</Strong>
+        <Caption>{t('settings.about')}</Caption>
+      </Card>
+    </Screen>
+  );
 }

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
+import { KeyboardAvoidingView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { FormScroll } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/config/tokens';
 import { useLayout } from '@/hooks/useLayout';
@@ -89,9 +90,7 @@ export function Screen({ title, actions, side, body = 'content', footer, childre
           {body === 'fill' ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={BODIES[body]}>
-              {children}
-            </ScrollView>
+            <FormScroll contentContainerClassName={BODIES[body]}>{children}</FormScroll>
           )}
           {footer && (
             <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
+import { FormScroll } from './FormScroll';
 import { Subtitle } from './Type';
 
 const PANELS = {
@@ -68,9 +69,7 @@ export function Sheet({
               {size === 'tall' || size === 'drawer' ? (
                 <View className="flex-1 gap-3 px-3 pb-3">{children}</View>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4 pt-1">
-                  {children}
-                </ScrollView>
+                <FormScroll contentContainerClassName="gap-3 px-4 pb-4 pt-1">{children}</FormScroll>
               )}
               {footer && (
                 <View className="flex-row flex-wrap justify-end gap-2 border-t border-line p-3">{footer}</View>

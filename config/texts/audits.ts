@@ -51,7 +51,7 @@ export const audits = defineTexts({
     newAudit: 'New audit',
     editHead: 'Edit audit details',
     moreDetails: 'More details (optional)',
-    kindFixed: 'The type is fixed once there are answers, photos or open points for its questions.',
+    kindFixed: 'A later milestone of a project stays a development audit.',
     start: 'Start',
     resume: 'Resume',
     viewAnswers: 'View answers',
@@ -84,6 +84,11 @@ export const audits = defineTexts({
     lossMessage:
       'Deleted with it: answers ({{answers}}) and handwriting ({{inks}}). Kept for the audit as a whole: photos ({{photos}}) and open points ({{points}}).',
     lossConfirm: 'Remove',
+    showFlagged: 'Show',
+    handOver: 'Hand-over for the audited organisation',
+    auditPackage: 'Audit package for your other device',
+    lossOfTypeTitle: 'Change the audit type?',
+    loweredFrom: 'Lowered from {{grade}}',
     errors: {
       titleRequired: 'Title required',
       organisationRequired: 'Audited organisation required',
@@ -93,7 +98,6 @@ export const audits = defineTexts({
       tooManySteps: 'An audit takes at most 50 process steps.',
       completed: 'This audit is completed. Reopen it to make changes.',
       signed: 'This report is signed. Reopen the audit to change its summary.',
-      kindFixed: 'The type cannot change once its questions have been worked on.',
     },
   },
   de: {
@@ -146,7 +150,7 @@ export const audits = defineTexts({
     newAudit: 'Neues Audit',
     editHead: 'Kopfdaten bearbeiten',
     moreDetails: 'Weitere Angaben (optional)',
-    kindFixed: 'Die Auditart steht fest, sobald es zu ihren Fragen Antworten, Fotos oder offene Punkte gibt.',
+    kindFixed: 'Ein späterer Meilenstein eines Projekts bleibt ein Entwicklungsaudit.',
     start: 'Starten',
     resume: 'Fortsetzen',
     viewAnswers: 'Antworten ansehen',
@@ -180,6 +184,11 @@ export const audits = defineTexts({
     lossMessage:
       'Mit gelöscht werden: Antworten ({{answers}}) und Handschrift ({{inks}}). Beim Audit bleiben: Fotos ({{photos}}) und offene Punkte ({{points}}).',
     lossConfirm: 'Entfernen',
+    showFlagged: 'Anzeigen',
+    handOver: 'Übergabe an die auditierte Organisation',
+    auditPackage: 'Auditpaket für Ihr anderes Gerät',
+    lossOfTypeTitle: 'Auditart ändern?',
+    loweredFrom: 'Abgestuft von {{grade}}',
     errors: {
       titleRequired: 'Titel erforderlich',
       organisationRequired: 'Auditierte Organisation erforderlich',
@@ -189,7 +198,6 @@ export const audits = defineTexts({
       tooManySteps: 'Ein Audit umfasst höchstens 50 Prozessschritte.',
       completed: 'Dieses Audit ist abgeschlossen. Öffnen Sie es wieder, um etwas zu ändern.',
       signed: 'Dieser Bericht ist unterschrieben. Öffnen Sie das Audit wieder, um die Zusammenfassung zu ändern.',
-      kindFixed: 'Die Auditart lässt sich nicht mehr ändern, wenn ihre Fragen schon bearbeitet sind.',
     },
   },
 });

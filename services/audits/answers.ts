@@ -1,6 +1,7 @@
 import { limits } from '@/config/limits';
 import type { AnswerChange } from '@/domain/audits/answer';
 import { assertEditable } from '@/domain/audits/audit';
+import { reversal } from '@/domain/audits/reversal';
 import { slotRef } from '@/domain/audits/slots';
 import {
   answerOf,
@@ -14,19 +15,28 @@ import { AppError } from '@/domain/errors';
 import { RATINGS } from '@/domain/scoring/ratings';
 import { autosave, draftValue } from '@/services/autosave';
 import { readWorkbook, requireWorkbook } from '@/services/db/auditRows';
-import { onCommit, write } from '@/services/db/database';
+import { onCommit, read, write } from '@/services/db/database';
 import { liveQuery, queryKey, type LiveQuery } from '@/services/db/liveQuery';
 import type { Sql } from '@/services/db/sql';
 import { answers, audits } from '@/services/db/tables';
+import type { Undoable } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 
 const draftKey = (auditId: string): string => `answers:${auditId}`;
+const placeKey = (auditId: string): string => `place:${auditId}`;
 const unsavedChanges = (auditId: string): AnswerChanges => draftValue(draftKey(auditId)) ?? new Map();
+
+const withPlace = (workbook: Workbook, lastSlot: string): Workbook => ({
+  ...workbook,
+  audit: { ...workbook.audit, lastSlot },
+});
 
 /** The audit as the user sees it: what is stored, and on top what is still to be stored. */
 async function shownWorkbook(sql: Sql, auditId: string): Promise<Workbook | null> {
   const stored = await readWorkbook(sql, auditId);
-  return stored && stored.audit.state !== 'Completed' ? withChanges(stored, unsavedChanges(auditId)) : stored;
+  if (!stored) return null;
+  const placed = withPlace(stored, draftValue<string>(placeKey(auditId)) ?? stored.audit.lastSlot);
+  return stored.audit.state === 'Completed' ? placed : withChanges(placed, unsavedChanges(auditId));
 }
 
 export const liveWorkbook = (auditId: string): LiveQuery<Workbook | null> => liveQuery(shownWorkbook, auditId);
@@ -86,13 +96,25 @@ export function changeAnswers(auditId: string, changes: AnswerChanges): void {
 export const changeAnswer = (auditId: string, key: string, change: AnswerChange): void =>
   changeAnswers(auditId, new Map([[key, change]]));
 
-/** Notes where Resume is to lead. */
+/** Like `changeAnswers`. Undo takes back only what has not been changed again since. */
+export function changeAnswersUndoably(workbook: Workbook, changes: AnswerChanges): Undoable {
+  const auditId = workbook.audit.id;
+  changeAnswers(auditId, changes);
+  return {
+    async undo() {
+      const current = await read((sql) => shownWorkbook(sql, auditId));
+      if (current) changeAnswers(auditId, reversal(workbook, changes, current));
+    },
+  };
+}
+
+/** Moves the question screen, and notes where Resume is to lead. */
 export function rememberPlace(auditId: string, lastSlot: string): void {
   const live = liveWorkbook(auditId);
   const shown = live.get().value;
   if (!shown || shown.audit.lastSlot === lastSlot) return;
-  live.set({ value: { ...shown, audit: { ...shown.audit, lastSlot } } });
-  autosave(`place:${auditId}`, lastSlot, () =>
+  live.set({ value: withPlace(shown, lastSlot) });
+  autosave(placeKey(auditId), lastSlot, () =>
     write((sql) => audits.update(sql, auditId, { lastSlot }), queryKey(shownWorkbook, auditId)),
   );
 }

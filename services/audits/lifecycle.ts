@@ -7,6 +7,8 @@ import { audits, signatures } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 
+import { correctLaterMilestones } from './milestones';
+
 /** Completes the audit, or returns what is missing and changes nothing. */
 export async function completeAudit(auditId: string): Promise<Gap[]> {
   await flushDrafts();
@@ -21,6 +23,7 @@ export async function completeAudit(auditId: string): Promise<Gap[]> {
       completedAt,
       updatedAt: completedAt,
     });
+    await correctLaterMilestones(sql, workbook);
     return [];
   });
 }

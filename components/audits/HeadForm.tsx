@@ -1,0 +1,72 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, type ReactNode } from 'react';
+import { useForm, useFormState, type Resolver } from 'react-hook-form';
+
+import { Screen } from '@/components/frame/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import type { AuditHead } from '@/domain/audits/audit';
+import { headSchema } from '@/domain/audits/headSchema';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+
+import { FieldGrid, HeadDay, HeadText } from './HeadInputs';
+import { KindFields } from './KindFields';
+
+const resolver = yupResolver(headSchema, undefined, { raw: true }) as unknown as Resolver<AuditHead>;
+
+interface HeadFormProps {
+  title: string;
+  initial: AuditHead;
+  kindFixed?: boolean;
+  /** Calls `saved` once the head is stored, and then leaves the screen. */
+  onSave: (head: AuditHead, saved: () => void) => Promise<void>;
+}
+
+export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadFormProps): ReactNode {
+  const { t } = useTexts();
+  const navigation = useNavigate();
+  const { control, handleSubmit } = useForm({ defaultValues: initial, resolver });
+  const saved = useDiscardGuard(useFormState({ control }).isDirty);
+  const { supplierNumber, product, reason, participants, distribution } = initial;
+  const [moreOpen, setMoreOpen] = useState([supplierNumber, product, reason, participants, distribution].some(Boolean));
+  return (
+    <Screen
+      title={title}
+      body="form"
+      footer={
+        <>
+          <Button label={t('common.cancel')} onPress={navigation.goBack} />
+          <Button
+            variant="primary"
+            icon="check"
+            label={t('common.save')}
+            onPress={handleSubmit((head) => onSave(head, saved))}
+          />
+        </>
+      }
+    >
+      <Card>
+        <FieldGrid>
+          <HeadText control={control} name="title" />
+          <HeadText control={control} name="organisation" />
+          <HeadText control={control} name="site" />
+          <HeadDay control={control} name="date" />
+          <HeadText control={control} name="auditors" />
+        </FieldGrid>
+      </Card>
+      <KindFields control={control} initial={initial} kindFixed={kindFixed} />
+      <Disclosure label={t('audits.moreDetails')} icon="plus-circle" open={moreOpen} onToggle={setMoreOpen}>
+        <FieldGrid>
+          <HeadText control={control} name="supplierNumber" />
+          <HeadText control={control} name="product" />
+          <HeadText control={control} name="participants" multiline />
+          <HeadText control={control} name="distribution" multiline />
+          <HeadText control={control} name="reason" multiline />
+        </FieldGrid>
+      </Disclosure>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { DayField } from '@/components/ui/DayField';
+import { Field } from '@/components/ui/Field';
+import type { TextKey } from '@/config/texts';
+import type { AuditHead } from '@/domain/audits/audit';
+import { useTexts } from '@/hooks/useTexts';
+
+export type HeadControl = Control<AuditHead>;
+
+type LabelledField = {
+  [Name in keyof AuditHead]: `audits.field.${Name}` extends TextKey ? Name : never;
+}[keyof AuditHead];
+type TextName = { [Name in LabelledField]: string extends AuditHead[Name] ? Name : never }[LabelledField];
+
+const HALF = 'shrink grow basis-72';
+
+/** A field of the head form, with its error in words. */
+export function useHeadField<Name extends keyof AuditHead>(control: HeadControl, name: Name) {
+  const { t } = useTexts();
+  const { field, fieldState } = useController({ control, name });
+  const code = fieldState.error?.message as TextKey | undefined;
+  return { value: field.value as AuditHead[Name], onChange: field.onChange, attach: field.ref, error: code && t(code) };
+}
+
+export function HeadText({
+  control,
+  name,
+  multiline,
+}: {
+  control: HeadControl;
+  name: TextName;
+  multiline?: boolean;
+}): ReactNode {
+  const { t } = useTexts();
+  const { value, onChange, attach, error } = useHeadField(control, name);
+  return (
+    <Field
+      ref={attach}
+      label={t(`audits.field.${name}`)}
+      value={value ?? ''}
+      onChangeText={onChange}
+      error={error}
+      multiline={multiline}
+      className={HALF}
+    />
+  );
+}
+
+export function HeadDay({ control, name }: { control: HeadControl; name: 'date' | 'productionStart' }): ReactNode {
+  const { t } = useTexts();
+  const { value, onChange, error } = useHeadField(control, name);
+  return (
+    <DayField
+      label={t(`audits.field.${name}`)}
+      value={value}
+      onChange={onChange}
+      error={error}
+      optional={name !== 'date'}
+      className={HALF}
+    />
+  );
+}
+
+/** Two fields abreast where there is room. */
+export function FieldGrid({ children }: { children: ReactNode }): ReactNode {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}

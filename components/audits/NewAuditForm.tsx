@@ -1,0 +1,36 @@
+import { useRef, type ReactNode } from 'react';
+
+import { Screen } from '@/components/frame/Screen';
+import type { AuditHead } from '@/domain/audits/audit';
+import { blankHead } from '@/domain/audits/head';
+import { TRACKS } from '@/domain/catalogues/catalogue';
+import { useLive } from '@/hooks/useLive';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+import { useToday } from '@/hooks/useToday';
+import { createAudit } from '@/services/audits/createAudit';
+import { BUILT_IN_IDS } from '@/services/catalogues/builtIn';
+import { readPreferences } from '@/services/settings';
+
+import { HeadForm } from './HeadForm';
+
+export function NewAuditForm(): ReactNode {
+  const { t } = useTexts();
+  const navigation = useNavigate();
+  const today = useToday();
+  const preferences = useLive(readPreferences);
+  // The form can still be tapped while its screen slides away.
+  const created = useRef(false);
+  if (!preferences) return <Screen title={t('audits.newAudit')} />;
+
+  async function create(head: AuditHead, saved: () => void): Promise<void> {
+    if (created.current) return;
+    const auditId = await createAudit(head);
+    created.current = true;
+    saved();
+    navigation.replace('Overview', { auditId });
+  }
+
+  const initial = { ...blankHead(today, BUILT_IN_IDS.process), auditors: preferences.auditorName, tracks: [...TRACKS] };
+  return <HeadForm title={t('audits.newAudit')} initial={initial} onSave={create} />;
+}

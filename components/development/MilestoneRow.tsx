@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { OutcomeBadge } from '@/components/results/OutcomeBadge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { notify } from '@/components/ui/toasts';
+import { Touch } from '@/components/ui/Touch';
+import { Caption, Strong, Subtitle } from '@/components/ui/Type';
+import { milestoneLabel } from '@/domain/audits/labels';
+import { coverageLabel } from '@/domain/scoring/describe';
+import { useLive } from '@/hooks/useLive';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
+import { milestonesOf, startNextMilestone, type MilestoneSummary } from '@/services/audits/milestones';
+import { formatDay } from '@/utils/dates';
+import { joinFilled } from '@/utils/text';
+
+function MilestoneStop({
+  audit,
+  current,
+  onPress,
+}: {
+  audit: MilestoneSummary;
+  current: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { t, language } = useTexts();
+  return (
+    <Touch
+      onPress={onPress}
+      className={`max-w-72 items-start gap-1 rounded-control border p-3 ${current ? 'border-brand bg-page' : 'border-line'}`}
+    >
+      <Strong numberOfLines={1} className="max-w-full">
+        {milestoneLabel(audit.milestone, t) || audit.title}
+      </Strong>
+      <OutcomeBadge grade={audit.grade} percent={audit.percent} provisional={audit.state !== 'Completed'} />
+      <Caption>{joinFilled([formatDay(audit.date, language), coverageLabel(audit, t)], '\n')}</Caption>
+    </Touch>
+  );
+}
+
+/** The project's audits in a row, and from the last one, once completed, the way to the next. */
+export function MilestoneRow(): ReactNode {
+  const { t } = useTexts();
+  const navigation = useNavigate();
+  const auditId = useAuditId();
+  const completed = useIsCompleted();
+  const milestones = useLive(
+    milestonesOf,
+    useWorkbook(({ audit }) => audit.seriesId),
+  );
+  if (!milestones) return null;
+
+  async function startNext(): Promise<void> {
+    navigation.setParams({ auditId: await startNextMilestone(auditId, t) });
+    notify(t('development.started'));
+  }
+
+  return (
+    <Card role="group" aria-label={t('development.milestones')}>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Subtitle className="shrink">{t('development.milestones')}</Subtitle>
+        {completed && milestones.at(-1)?.id === auditId && (
+          <Button variant="primary" icon="skip-forward" label={t('development.nextMilestone')} onPress={startNext} />
+        )}
+      </View>
+      <ScrollView horizontal contentContainerClassName="gap-2">
+        {milestones.map((audit) => (
+          <MilestoneStop
+            key={audit.id}
+            audit={audit}
+            current={audit.id === auditId}
+            onPress={() => navigation.setParams({ auditId: audit.id })}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}

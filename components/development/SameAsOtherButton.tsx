@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { notify } from '@/components/ui/toasts';
+import { isAnswered } from '@/domain/audits/answer';
+import { scopeLabel } from '@/domain/audits/labels';
+import { otherTrack } from '@/domain/audits/run';
+import type { Slot } from '@/domain/audits/slots';
+import { answerOf } from '@/domain/audits/workbook';
+import { useTexts } from '@/hooks/useTexts';
+import { useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
+import { changeAnswersUndoably } from '@/services/audits/answers';
+
+export function SameAsOtherButton({ slot }: { slot: Slot }): ReactNode {
+  const { t } = useTexts();
+  const source = useWorkbookSource();
+  const other = useWorkbook((workbook) => otherTrack(workbook, slot));
+  const otherAnswered = useWorkbook((workbook) => other !== undefined && isAnswered(answerOf(workbook, other.key)));
+  if (!other) return null;
+
+  const copy = (): void => {
+    const workbook = source.get();
+    const { flagged: _flagged, evidence: _evidence, ...judgement } = answerOf(workbook, other.key);
+    const undoable = changeAnswersUndoably(workbook, new Map([[slot.key, judgement]]));
+    notify(t('development.copied', { track: scopeLabel(workbook.audit, other.scope, t) }), undoable);
+  };
+
+  return (
+    <Button creates label={t('development.sameAsOther')} disabled={!otherAnswered} className="grow" onPress={copy} />
+  );
+}

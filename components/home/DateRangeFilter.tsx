@@ -1,0 +1,74 @@
+import { subDays } from 'date-fns/subDays';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { DayField } from '@/components/ui/DayField';
+import { Dialog } from '@/components/ui/Dialog';
+import { useTexts } from '@/hooks/useTexts';
+import type { AuditFilter } from '@/services/audits/auditList';
+import { formatDay, isDay, toDay, today } from '@/utils/dates';
+
+type DayRange = Pick<AuditFilter, 'from' | 'to'>;
+
+function yearRange(yearsAgo: number): DayRange {
+  const year = new Date().getFullYear() - yearsAgo;
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+const PRESETS = [
+  { label: 'common.all', range: (): DayRange => ({ from: null, to: null }) },
+  { label: 'home.lastDays', range: (): DayRange => ({ from: toDay(subDays(new Date(), 30)), to: today() }) },
+  { label: 'home.thisYear', range: () => yearRange(0) },
+  { label: 'home.lastYear', range: () => yearRange(1) },
+] as const;
+
+export function DateRangeFilter({
+  from,
+  to,
+  onChange,
+}: DayRange & { onChange: (range: Partial<DayRange>) => void }): ReactNode {
+  const { t, language } = useTexts();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const title = t('home.filter.date');
+  const ends = [from, to].map((day) => (day && isDay(day) ? formatDay(day, language) : '…'));
+
+  function pick(range: DayRange): void {
+    onChange(range);
+    close();
+  }
+
+  return (
+    <>
+      <Button
+        label={from || to ? `${title}: ${ends.join(' – ')}` : title}
+        variant={from || to ? 'selected' : 'secondary'}
+        trailingIcon="chevron-down"
+        className="grow"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Dialog
+          title={title}
+          onClose={close}
+          footer={<Button variant="primary" label={t('common.done')} onPress={close} />}
+        >
+          <View className="flex-row flex-wrap gap-2">
+            {PRESETS.map(({ label, range }) => (
+              <Button key={label} label={t(label)} className="grow" onPress={() => pick(range())} />
+            ))}
+          </View>
+          <DayField optional label={t('home.from')} value={from} onChange={(day) => onChange({ from: day })} />
+          <DayField
+            optional
+            label={t('home.to')}
+            value={to}
+            error={from && to && to < from ? t('home.rangeReversed') : undefined}
+            onChange={(day) => onChange({ to: day })}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { SearchField } from '@/components/ui/SearchField';
+import { Select } from '@/components/ui/Select';
+import { AUDIT_KINDS, AUDIT_STATES } from '@/domain/audits/audit';
+import { GRADES } from '@/domain/scoring/ratings';
+import { useTexts } from '@/hooks/useTexts';
+import type { AuditFilter, AuditTotals } from '@/services/audits/auditList';
+
+import { DateRangeFilter } from './DateRangeFilter';
+
+interface FilterRowProps {
+  filter: AuditFilter;
+  totals: AuditTotals;
+  onFilter: (filter: AuditFilter) => void;
+}
+
+export function FilterRow({ filter, totals, onFilter }: FilterRowProps): ReactNode {
+  const { t } = useTexts();
+  const change = (part: Partial<AuditFilter>): void => onFilter({ ...filter, ...part });
+  const any = { value: null, label: t('common.all') };
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <SearchField
+        label={t('home.search')}
+        value={filter.search}
+        onChangeText={(search) => change({ search })}
+        className="shrink grow-[20] basis-96"
+      />
+      <Select
+        label={t('home.filter.kind')}
+        options={[any, ...AUDIT_KINDS.map((value) => ({ value, label: t(`audits.kind.${value}`) }))]}
+        value={filter.kind}
+        onChange={(kind) => change({ kind })}
+        className="grow"
+      />
+      <Select
+        label={t('home.filter.state')}
+        options={[
+          any,
+          ...AUDIT_STATES.map((value) => ({ value, label: `${t(`audits.state.${value}`)} (${totals[value]})` })),
+        ]}
+        value={filter.state}
+        onChange={(state) => change({ state })}
+        className="grow"
+      />
+      <DateRangeFilter from={filter.from} to={filter.to} onChange={change} />
+      <Select
+        label={t('home.filter.result')}
+        options={[any, ...[...GRADES, 'none' as const].map((value) => ({ value, label: t(`scoring.grade.${value}`) }))]}
+        value={filter.result}
+        onChange={(result) => change({ result })}
+        className="grow"
+      />
+      {filter.overdueOn && (
+        <Button
+          variant="selected"
+          trailingIcon="x"
+          label={t('home.filter.overdue')}
+          onPress={() => change({ overdueOn: null })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Body } from '@/components/ui/Type';
+import { slotLabel } from '@/domain/audits/labels';
+import type { Gap } from '@/domain/audits/workbook';
+import { useOpenQuestion } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+import { useWorkbook } from '@/hooks/useWorkbook';
+
+/** More entries than this get a virtual list. */
+const SHORT_LIST = 60;
+
+/** What stands between the audit and Complete. Each entry leads to its question. */
+export function GapsDialog({ gaps, onClose }: { gaps: Gap[]; onClose: () => void }): ReactNode {
+  const { t, language } = useTexts();
+  const audit = useWorkbook((workbook) => workbook.audit);
+  const openQuestion = useOpenQuestion();
+  const isShort = gaps.length <= SHORT_LIST;
+
+  const row = ({ slot, lacks }: Gap) => (
+    <ListRow
+      key={isShort ? slot.key : undefined}
+      icon={lacks === 'answer' ? 'circle' : 'edit-3'}
+      title={slotLabel(audit, slot, t, language)}
+      caption={t(`audits.gap.${lacks}`)}
+      onPress={() => {
+        onClose();
+        openQuestion(audit.id, slot.key);
+      }}
+    >
+      <Icon name="chevron-right" />
+    </ListRow>
+  );
+
+  return (
+    <Dialog title={t('audits.gapsTitle')} size={isShort ? 'narrow' : 'tall'} onClose={onClose}>
+      <Body>{t('audits.gapsMessage', { count: gaps.length })}</Body>
+      {isShort ? gaps.map(row) : <FlashList data={gaps} renderItem={({ item }) => row(item)} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tile } from '@/components/ui/Tile';
+import { useLatest } from '@/hooks/useLatest';
+import { useLive } from '@/hooks/useLive';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+import { useToday } from '@/hooks/useToday';
+import { useAuditId } from '@/hooks/useWorkbook';
+import { auditCounts, type AuditCounts } from '@/services/audits/auditCounts';
+
+/** The ways from the overview to everything else that belongs to the audit. */
+export function SubjectTiles(): ReactNode {
+  const { t } = useTexts();
+  const navigation = useNavigate();
+  const auditId = useAuditId();
+  const counts = useLatest(useLive(auditCounts, auditId, useToday()));
+  const counted = (describe: (known: AuditCounts) => string | number): string =>
+    counts ? String(describe(counts) || t('audits.none')) : '\u00a0';
+  const tiles = [
+    {
+      route: 'OpenPoints',
+      icon: 'flag',
+      title: t('common.places.openPoints'),
+      caption: counted(({ openPoints, overduePoints }) =>
+        t('audits.pointCounts', { open: openPoints, overdue: overduePoints }),
+      ),
+    },
+    {
+      route: 'Photos',
+      icon: 'image',
+      title: t('common.places.photos'),
+      caption: counted(({ photos, unassignedPhotos: unassigned }) =>
+        unassigned ? t('audits.photoCounts', { total: photos, unassigned }) : photos,
+      ),
+    },
+    { route: 'Notes', icon: 'edit-3', title: t('common.places.notes'), caption: counted(({ notes }) => notes) },
+    {
+      route: 'Documents',
+      icon: 'folder',
+      title: t('common.places.documents'),
+      caption: counted(({ documents }) => documents),
+    },
+    { route: 'Report', icon: 'file-text', title: t('common.places.report'), caption: t('audits.reportHint') },
+  ] as const;
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {tiles.map(({ route, ...tile }) => (
+        <Tile key={route} {...tile} onPress={() => navigation.navigate(route, { auditId })} />
+      ))}
+    </View>
+  );
+}

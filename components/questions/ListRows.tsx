@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ratedLabel, RatingMark } from '@/components/results/RatingMark';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { Caption, Strong } from '@/components/ui/Type';
+import { colors } from '@/config/tokens';
+import { scopeLabel } from '@/domain/audits/labels';
+import type { Section } from '@/domain/audits/outline';
+import { currentSlot } from '@/domain/audits/run';
+import type { Slot } from '@/domain/audits/slots';
+import { answerOf } from '@/domain/audits/workbook';
+import { headingLabel, shortTitle } from '@/domain/catalogues/catalogue';
+import { useTexts } from '@/hooks/useTexts';
+import { useWorkbook } from '@/hooks/useWorkbook';
+import { joinFilled } from '@/utils/text';
+
+import { useAnswerField } from './useAnswer';
+
+export function SectionRow({
+  section,
+  open,
+  onToggle,
+}: {
+  section: Section;
+  open: boolean;
+  onToggle: (key: string) => void;
+}): ReactNode {
+  const { t, language } = useTexts();
+  const { key, stepId, slots } = section;
+  const { element } = slots[0] as Slot;
+  const stepName = useWorkbook(({ audit }) => stepId && scopeLabel(audit, stepId, t));
+  const answered = useWorkbook(
+    ({ result }) => (stepId ? result.scopes.get(stepId) : result.elements.get(element.code))?.answered,
+  );
+  return (
+    <Touch aria-expanded={open} onPress={() => onToggle(key)} className="flex-row items-center gap-2 px-2 py-1">
+      <Strong numberOfLines={2} className="flex-1 leading-5">
+        {stepName ?? headingLabel(element, language)}
+      </Strong>
+      <Caption>{`${answered}/${slots.length}`}</Caption>
+    </Touch>
+  );
+}
+
+function SlotMark({ slot }: { slot: Slot }): ReactNode {
+  return <RatingMark rating={useAnswerField(slot, 'rating')} notEvaluated={useAnswerField(slot, 'notEvaluated')} />;
+}
+
+export function PageRow({ slots, onJump }: { slots: Slot[]; onJump: (slots: Slot[]) => void }): ReactNode {
+  const { t, language } = useTexts();
+  const { question } = slots[0] as Slot;
+  const active = useWorkbook((workbook) => slots.includes(currentSlot(workbook)));
+  const flagged = useWorkbook((workbook) => slots.some(({ key }) => answerOf(workbook, key).flagged));
+  const ratings = useWorkbook((workbook) => slots.map(({ key }) => ratedLabel(answerOf(workbook, key), t)).join(' / '));
+  const title = shortTitle(question, language);
+  return (
+    <Touch
+      aria-label={joinFilled(
+        [
+          `${t('question.question')} ${question.number} ${title}`,
+          question.isStar && t('scoring.keyQuestion'),
+          ratings,
+          flagged && t('question.flag'),
+        ],
+        ', ',
+      )}
+      onPress={() => onJump(slots)}
+      className={`flex-row items-center gap-1 rounded-chip border-l-4 px-1.5 py-1 ${active ? 'border-brand bg-page' : 'border-transparent'}`}
+    >
+      <Caption numberOfLines={2} color={active ? colors.brand : colors.body} className="flex-1">
+        {`${question.number}${question.isStar ? ' ★' : ''} ${title}`}
+      </Caption>
+      {flagged && <Icon name="bookmark" size={16} />}
+      <View className="flex-row gap-1">
+        {slots.map((slot, index) => (
+          <SlotMark key={index} slot={slot} />
+        ))}
+      </View>
+    </Touch>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { QuestionTags } from '@/components/keywords/QuestionTags';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { Body, Caption, Subtitle } from '@/components/ui/Type';
+import { colors } from '@/config/tokens';
+import type { Slot } from '@/domain/audits/slots';
+import { headingLabel, worded } from '@/domain/catalogues/catalogue';
+import { useLayout } from '@/hooks/useLayout';
+import { useTexts } from '@/hooks/useTexts';
+import { useWorkbook } from '@/hooks/useWorkbook';
+
+/** The question with its guidance, which starts folded to a line where room is short. */
+export function QuestionHead({ slot: { question, element } }: { slot: Slot }): ReactNode {
+  const { t, language } = useTexts();
+  const familyId = useWorkbook(({ catalogue }) => catalogue.familyId);
+  const hasTwoTracks = useWorkbook(({ audit }) => audit.tracks.length > 1);
+  const [guidanceOpen, setGuidanceOpen] = useState(useLayout() !== 'phone' && !hasTwoTracks);
+  const [tagsOpen, setTagsOpen] = useState(false);
+  const { text, info } = worded(question, language);
+  return (
+    <View className="gap-2 rounded-card border border-l-4 border-line border-l-brand bg-card px-3 pb-3 pt-1">
+      <View className="flex-row items-center">
+        <View className="flex-1 flex-row flex-wrap items-center gap-2 py-1">
+          <Badge tone="active" label={question.number} />
+          {question.isStar && <Badge tone="warning" icon="star" label={t('scoring.keyQuestion')} />}
+          <Caption className="shrink">{headingLabel(element, language)}</Caption>
+        </View>
+        <Button
+          iconOnly
+          icon="hash"
+          variant={tagsOpen ? 'selected' : 'quiet'}
+          aria-expanded={tagsOpen}
+          label={t('question.keywords')}
+          onPress={() => setTagsOpen(!tagsOpen)}
+        />
+      </View>
+      <Subtitle aria-live="polite" className="-mt-2">
+        {text}
+      </Subtitle>
+      {tagsOpen && <QuestionTags familyId={familyId} question={question} />}
+      {info !== '' && (
+        <Touch
+          aria-label={`${t('question.guidance')}: ${info}`}
+          aria-expanded={guidanceOpen}
+          onPress={() => setGuidanceOpen(!guidanceOpen)}
+          className="flex-row items-center gap-2 rounded-control border border-line bg-inset px-3 py-2"
+        >
+          <Icon name="info" size={18} color={colors.body} />
+          <Body className="flex-1" numberOfLines={guidanceOpen ? undefined : 1}>
+            {info}
+          </Body>
+          <Icon name={guidanceOpen ? 'chevron-up' : 'chevron-down'} size={18} color={colors.body} />
+        </Touch>
+      )}
+    </View>
+  );
+}

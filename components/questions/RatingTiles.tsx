@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { Touch } from '@/components/ui/Touch';
+import { colors, ratingColors } from '@/config/tokens';
+import { ratingLabel } from '@/domain/scoring/describe';
+import { RATINGS, type Rating } from '@/domain/scoring/ratings';
+import { useTexts } from '@/hooks/useTexts';
+import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
+
+interface TileProps {
+  rating: Rating;
+  checked: boolean;
+  onRate: (rating: Rating) => void;
+}
+
+function RatingTile({ rating, checked, onRate }: TileProps): ReactNode {
+  const { t } = useTexts();
+  const completed = useIsCompleted();
+  const { fill, border, text } = ratingColors[rating];
+  const caption = t(`scoring.caption.${rating}`);
+  return (
+    <Touch
+      role="radio"
+      aria-label={`${ratingLabel(rating, t)} ${caption}: ${t(`scoring.ratingMeaning.${rating}`)}`}
+      aria-checked={checked}
+      disabled={completed}
+      onPress={() => onRate(rating)}
+      className="min-w-12 grow basis-auto items-center justify-center rounded-control py-2"
+      style={{
+        backgroundColor: checked ? fill : colors.card,
+        borderColor: checked ? border : colors.edge,
+        borderWidth: checked ? 3 : 1,
+        marginVertical: checked ? 0 : 2,
+        flexBasis: 0,
+      }}
+    >
+      <Text className="text-[22px] font-bold" style={{ color: text }}>
+        {ratingLabel(rating, t)}
+      </Text>
+      <Text className="text-center text-xs" style={{ color: checked ? text : colors.body }}>
+        {caption}
+      </Text>
+    </Touch>
+  );
+}
+
+export function RatingTiles({ value, onRate }: { value: Rating | null; onRate: (rating: Rating) => void }): ReactNode {
+  const { t } = useTexts();
+  const scheme = useWorkbook(({ catalogue }) => catalogue.scheme);
+  return (
+    <View role="radiogroup" aria-label={t('question.score')} className="flex-row flex-wrap gap-1.5">
+      {RATINGS[scheme].map((rating) => (
+        <RatingTile key={rating} rating={rating} checked={rating === value} onRate={onRate} />
+      ))}
+    </View>
+  );
+}

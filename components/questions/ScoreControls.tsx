@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { NotYetDueControls } from '@/components/development/NotYetDueControls';
+import { SameAsOtherButton } from '@/components/development/SameAsOtherButton';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { NOT_EVALUATED, rate } from '@/domain/audits/answer';
+import { isTrack, type Slot } from '@/domain/audits/slots';
+import type { Rating } from '@/domain/scoring/ratings';
+import { useTexts } from '@/hooks/useTexts';
+import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
+import { hapticTick } from '@/services/device/haptics';
+
+import { RatingTiles } from './RatingTiles';
+import { useAnswerChange, useAnswerField } from './useAnswer';
+
+function SkipReason({ slot }: { slot: Slot }): ReactNode {
+  const { t } = useTexts();
+  const change = useAnswerChange(slot);
+  const isDevelopment = useWorkbook(({ audit }) => audit.kind === 'development');
+  const reason = useAnswerField(slot, 'reason');
+  const completed = useIsCompleted();
+  return (
+    <>
+      {isDevelopment && <NotYetDueControls slot={slot} />}
+      <Field
+        label={t('question.reason')}
+        value={reason}
+        readOnly={completed}
+        onChangeText={(text) => change({ reason: text })}
+      />
+    </>
+  );
+}
+
+export function ScoreControls({ slot }: { slot: Slot }): ReactNode {
+  const { t } = useTexts();
+  const completed = useIsCompleted();
+  const rating = useAnswerField(slot, 'rating');
+  const notEvaluated = useAnswerField(slot, 'notEvaluated');
+  const change = useAnswerChange(slot);
+
+  function onRate(next: Rating): void {
+    change(rate(next));
+    hapticTick();
+  }
+
+  return (
+    <>
+      <RatingTiles value={rating} onRate={onRate} />
+      {(!completed || notEvaluated) && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            icon="slash"
+            label={t('scoring.notEvaluated')}
+            variant={notEvaluated ? 'selected' : 'secondary'}
+            disabled={completed}
+            className="grow"
+            onPress={() => notEvaluated || change(NOT_EVALUATED)}
+          />
+          {isTrack(slot.scope) && !completed && <SameAsOtherButton slot={slot} />}
+          <Button
+            iconOnly
+            icon="delete"
+            label={t('question.clearScore')}
+            disabled={completed || (rating === null && !notEvaluated)}
+            onPress={() => change(rate(null))}
+          />
+        </View>
+      )}
+      {notEvaluated && <SkipReason key={slot.key} slot={slot} />}
+    </>
+  );
+}

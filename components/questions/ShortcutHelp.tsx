@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Body, Strong } from '@/components/ui/Type';
+import { useTexts } from '@/hooks/useTexts';
+import { useWorkbook } from '@/hooks/useWorkbook';
+import { KEYS_ALWAYS_HEARD } from '@/services/device/KeyListener';
+
+import { useShortcutsOn } from './Shortcuts';
+
+export function ShortcutHelp(): ReactNode {
+  const { t } = useTexts();
+  const [open, setOpen] = useState(false);
+  const scheme = useWorkbook(({ catalogue }) => catalogue.scheme);
+  const hasTwoTracks = useWorkbook(({ audit }) => audit.tracks.length > 1);
+  if (!useShortcutsOn()) return null;
+  const rows = [
+    [scheme === 'traffic' ? '1, 2, 3' : '1, 8, 6, 4, 0', t(`question.key.${scheme}`)],
+    ['N', t('scoring.notEvaluated')],
+    ['M', t('question.flag')],
+    ['F', t('question.key.finding')],
+    [KEYS_ALWAYS_HEARD ? 'Esc' : 'Tab', t('question.key.leave')],
+    [KEYS_ALWAYS_HEARD ? '←, →' : 'P, Enter', t('question.key.move')],
+    KEYS_ALWAYS_HEARD && ['Ctrl + Enter', t('question.key.nextFromField')],
+    hasTwoTracks && ['T', t('question.key.track')],
+  ].filter((row) => row !== false);
+  return (
+    <>
+      <Button iconOnly variant="quiet" icon="command" label={t('question.shortcuts')} onPress={() => setOpen(true)} />
+      {open && (
+        <Dialog title={t('question.shortcuts')} onClose={() => setOpen(false)}>
+          {rows.map(([keys, meaning]) => (
+            <View key={keys} className="flex-row gap-3">
+              <Strong className="w-28">{keys}</Strong>
+              <Body className="flex-1">{meaning}</Body>
+            </View>
+          ))}
+        </Dialog>
+      )}
+    </>
+  );
+}

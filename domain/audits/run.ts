@@ -1,0 +1,64 @@
+import { isLow } from '@/domain/scoring/ratings';
+
+import { isAnswered } from './answer';
+import { isTrack, slotKey, type Slot } from './slots';
+import { answerOf, hasFinding, lacksFinding, type Workbook } from './workbook';
+
+const TESTS = {
+  all: () => true,
+  unanswered: (workbook, key) => !isAnswered(answerOf(workbook, key)),
+  low: (workbook, key) => isLow(answerOf(workbook, key).rating),
+  withFindings: hasFinding,
+  flagged: (workbook, key) => answerOf(workbook, key).flagged,
+  weakLastTime: ({ earlier }, key) => isLow(earlier.get(key)?.rating ?? null),
+  notYetDueLastTime: ({ earlier }, key) => earlier.get(key)?.notYetDue ?? false,
+} satisfies Record<string, (workbook: Workbook, key: string) => boolean>;
+
+export type RunFilter = keyof typeof TESTS;
+
+const FILTERS = Object.keys(TESTS) as RunFilter[];
+
+export const isRunFilter = (text: string | undefined): text is RunFilter => FILTERS.includes(text as RunFilter);
+
+export const filtersOf = ({ audit }: Workbook): RunFilter[] =>
+  FILTERS.filter((filter) => audit.history.length > 0 || !filter.endsWith('LastTime'));
+
+export const passes = (workbook: Workbook, filter: RunFilter, { key }: Slot): boolean => TESTS[filter](workbook, key);
+
+/** The slot last worked on, else the first. An audit always has one. */
+export const currentSlot = ({ audit, slots, slotByKey }: Workbook): Slot =>
+  slotByKey.get(audit.lastSlot) ?? (slots[0] as Slot);
+
+/** Slots that are shown together have the same page: a question's two tracks. */
+export const pageOf = (slot: Slot): string => (isTrack(slot.scope) ? slot.questionId : slot.key);
+
+/** The same question in the audit's other track. */
+export function otherTrack({ slotByKey }: Workbook, { questionId, scope }: Slot): Slot | undefined {
+  if (!isTrack(scope)) return undefined;
+  return slotByKey.get(slotKey({ questionId, scope: scope === 'product' ? 'process' : 'product' }));
+}
+
+export interface Run {
+  filter: RunFilter;
+  /** Whether both tracks are in view, so that a step leaves the question rather than the track. */
+  sideBySide: boolean;
+}
+
+/** Where Next (1) or Previous (-1) leads; undefined at the end of the run. */
+export function neighbour(workbook: Workbook, { filter, sideBySide }: Run, direction: 1 | -1): Slot | undefined {
+  const from = currentSlot(workbook);
+  const { slots } = workbook;
+  for (let index = slots.indexOf(from) + direction; slots[index]; index += direction) {
+    const slot = slots[index] as Slot;
+    if (passes(workbook, filter, slot) && !(sideBySide && pageOf(slot) === pageOf(from))) return slot;
+  }
+  return undefined;
+}
+
+/** The slot whose missing finding forbids a move to `target`, or off the run where there is none. */
+export function blocker(workbook: Workbook, target?: Slot): Slot | undefined {
+  const from = currentSlot(workbook);
+  const leavesPage = !target || pageOf(target) !== pageOf(from);
+  const other = leavesPage ? otherTrack(workbook, from) : undefined;
+  return [from, other].find((slot) => slot && slot !== target && lacksFinding(workbook, slot.key));
+}

@@ -1,0 +1,27 @@
+import type { Translate } from '@/config/texts';
+import { isMilestone, MILESTONES, type AuditHead, type EarlierMilestone } from '@/domain/audits/audit';
+import { tidyHead } from '@/domain/audits/head';
+import { milestoneLabel } from '@/domain/audits/labels';
+import { outcomeOf, storedResult, type Workbook } from '@/domain/audits/workbook';
+import type { Day } from '@/types/time';
+
+/** "Door module, design freeze" becomes "Door module, Prototype". */
+function retitle(title: string, from: string, to: string): string {
+  const at = title.toLowerCase().lastIndexOf(from.toLowerCase());
+  const endsWithMilestone = at >= 0 && at + from.length === title.length && !/\w/.test(title.charAt(at - 1));
+  return endsWithMilestone ? title.slice(0, at) + to : `${title}, ${to}`;
+}
+
+/** After a milestone in the auditor's own words, or after the launch, the next one is theirs to name. */
+export function nextHead(earlier: AuditHead, date: Day, t: Translate): AuditHead {
+  const milestone = (isMilestone(earlier.milestone) && MILESTONES[MILESTONES.indexOf(earlier.milestone) + 1]) || '';
+  const title = milestone
+    ? retitle(earlier.title, milestoneLabel(earlier.milestone, t), milestoneLabel(milestone, t))
+    : earlier.title;
+  return tidyHead({ ...earlier, title, date, milestone });
+}
+
+export function asEarlierMilestone({ audit, result }: Workbook): EarlierMilestone {
+  const { id, title, date, milestone } = audit;
+  return { id, title, date, milestone, ...outcomeOf(result.overall), scopeResults: storedResult(result).scopeResults };
+}

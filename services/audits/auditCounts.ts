@@ -1,0 +1,24 @@
+import { read } from '@/services/db/database';
+import { UNFINISHED } from '@/services/db/pointRows';
+import type { Sql } from '@/services/db/sql';
+import type { Day } from '@/types/time';
+
+const COUNTS = {
+  openPoints: `openPoints point WHERE auditId = asked.id AND ${UNFINISHED}`,
+  overduePoints: `openPoints point WHERE auditId = asked.id AND dueDate < asked.today AND ${UNFINISHED}`,
+  photos: 'photos WHERE auditId = asked.id',
+  unassignedPhotos: 'photos WHERE auditId = asked.id AND questionId IS NULL',
+  notes: 'notes WHERE auditId = asked.id',
+  documents: 'documents WHERE auditId = asked.id',
+};
+
+export type AuditCounts = Record<keyof typeof COUNTS, number>;
+
+export async function auditCounts(sql: Sql, auditId: string, today: Day): Promise<AuditCounts> {
+  const columns = Object.entries(COUNTS).map(([name, source]) => `(SELECT count(*) FROM ${source}) AS ${name}`);
+  const [counts] = await sql.all(`SELECT ${columns.join()} FROM (SELECT ? AS id, ? AS today) asked`, auditId, today);
+  return counts as AuditCounts;
+}
+
+export const isSigned = (auditId: string): Promise<boolean> =>
+  read(async (sql) => (await sql.first('SELECT 1 FROM signatures WHERE auditId = ?', auditId)) !== null);

@@ -1,0 +1,68 @@
+import type { Audit, AuditKind, AuditState } from '@/domain/audits/audit';
+import type { Grade } from '@/domain/scoring/ratings';
+import { countOverduePoints, UNFINISHED } from '@/services/db/pointRows';
+import type { Sql, SqlValue } from '@/services/db/sql';
+import type { Day } from '@/types/time';
+import { searchWords } from '@/utils/text';
+
+export interface AuditFilter {
+  search: string;
+  kind: AuditKind | null;
+  state: AuditState | null;
+  from: Day | null;
+  to: Day | null;
+  result: Grade | 'none' | null;
+  /** Only audits with a point that is overdue on this day. */
+  overdueOn: Day | null;
+}
+
+export const NO_FILTER: AuditFilter = {
+  search: '',
+  kind: null,
+  state: null,
+  from: null,
+  to: null,
+  result: null,
+  overdueOn: null,
+};
+
+const CARD_COLUMNS = [
+  ...['id', 'title', 'organisation', 'site', 'kind', 'date', 'state', 'milestone'],
+  ...['grade', 'band', 'percent', 'answered', 'evaluated', 'total'],
+] as const satisfies (keyof Audit)[];
+
+export type AuditSummary = Pick<Audit, (typeof CARD_COLUMNS)[number]>;
+
+/** Newest first. */
+export function listAudits(sql: Sql, filter: AuditFilter, limit: number): Promise<AuditSummary[]> {
+  const conditions: [string, SqlValue][] = [
+    ['kind = ?', filter.kind],
+    ['state = ?', filter.state],
+    ['date >= ?', filter.from],
+    ['date <= ?', filter.to],
+    [`coalesce(grade, 'none') = ?`, filter.result],
+    [`id IN (SELECT auditId FROM openPoints point WHERE dueDate < ? AND ${UNFINISHED})`, filter.overdueOn],
+    ...searchWords(filter.search).map((word): [string, string] => ['instr(searchText, ?)', word]),
+  ];
+  const used = conditions.filter(([, value]) => value !== null);
+  return sql.all(
+    `SELECT ${CARD_COLUMNS.join()} FROM audits WHERE ${['true', ...used.map(([condition]) => condition)].join(' AND ')}
+     ORDER BY date DESC, createdAt DESC LIMIT ?`,
+    ...used.map(([, value]) => value),
+    limit,
+  );
+}
+
+export type AuditTotals = Record<AuditState | 'all' | 'overduePoints', number>;
+
+export async function auditTotals(sql: Sql, today: Day): Promise<AuditTotals> {
+  const rows = await sql.all<{ state: AuditState; count: number }>(
+    'SELECT state, count(*) AS count FROM audits GROUP BY state',
+  );
+  const totals = { all: 0, Draft: 0, InProgress: 0, Completed: 0, overduePoints: await countOverduePoints(sql, today) };
+  for (const { state, count } of rows) {
+    totals[state] = count;
+    totals.all += count;
+  }
+  return totals;
+}
