@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { RasterStage } from '@/components/drawing/RasterStage';
 import { StartFailure } from '@/components/frame/StartFailure';
 import { Overlays } from '@/components/ui/Overlays';
 import { useCrashReports } from '@/hooks/useCrashReports';
@@ -29,6 +30,7 @@ function RunningApp(): ReactNode {
   if (!preferences) return null;
   return (
     <InLanguage choice={preferences.language}>
+      <RasterStage />
       <AppStack />
       <Overlays />
     </InLanguage>

@@ -15,6 +15,19 @@ import { Body } from './Type';
 
 const hosts = observable<string[]>([]);
 
+/** Resolves once no dialog is open: iOS cannot present one from the root while another is showing. */
+export function whenNoDialog(): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (hosts.get().length > 1) return;
+      unsubscribe();
+      resolve();
+    };
+    const unsubscribe = hosts.subscribe(check);
+    check();
+  });
+}
+
 function EnquirySheet({ enquiry }: { enquiry: NonNullable<ReturnType<typeof openEnquiry.get>> }): ReactNode {
   const { t } = useTexts();
   const { title, message, choices, layout, cancelLabel, answer } = enquiry;

@@ -10,6 +10,7 @@ import { read, write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
 import { discardFiles } from '@/services/media/mediaFiles';
+import { finishShots } from '@/services/photos/shots';
 import { isBlank } from '@/utils/text';
 
 import { refreshResult } from './createAudit';
@@ -36,6 +37,7 @@ const keysOf = (slots: Slot[]): string => JSON.stringify(slots.map(({ key }) => 
 /** What saving this head would take off the audit's questions; null if nothing. */
 export async function previewLoss(auditId: string, head: AuditHead): Promise<Loss | null> {
   await flushDrafts();
+  await finishShots(auditId);
   return read(async (sql) => {
     const workbook = await requireWorkbook(sql, auditId);
     const dropped = droppedSlots(workbook, tidyHead(head));

@@ -5,6 +5,7 @@ import { requireWorkbook, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { audits, signatures } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
+import { finishShots } from '@/services/photos/shots';
 import { now } from '@/utils/dates';
 
 import { correctLaterMilestones } from './milestones';
@@ -12,6 +13,7 @@ import { correctLaterMilestones } from './milestones';
 /** Completes the audit, or returns what is missing and changes nothing. */
 export async function completeAudit(auditId: string): Promise<Gap[]> {
   await flushDrafts();
+  await finishShots(auditId);
   return write(async (sql) => {
     const workbook = await requireWorkbook(sql, auditId);
     const gaps = listGaps(workbook);
