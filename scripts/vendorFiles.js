@@ -4,6 +4,9 @@
 module.exports = {
   'pdfjs/pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  'pdfmake/pdfmake.min.js': 'pdfmake/build/pdfmake.min.js',
+  'pdfmake/Roboto-Regular.ttf': 'pdfmake/build/fonts/Roboto/Roboto-Regular.ttf',
+  'pdfmake/Roboto-Medium.ttf': 'pdfmake/build/fonts/Roboto/Roboto-Medium.ttf',
   'tesseract/worker.min.js': 'tesseract.js/dist/worker.min.js',
   'tesseract/tesseract-core-simd-lstm.wasm.js': 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   'tesseract/deu.traineddata.gz': '@tesseract.js-data/deu/4.0.0_best_int/deu.traineddata.gz',

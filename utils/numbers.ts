@@ -2,7 +2,7 @@ import type { Language } from '@/types/language';
 
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB'];
 
-function withDecimals(value: number, digits: number, language: Language): string {
+export function withDecimals(value: number, digits: number, language: Language): string {
   const text = value.toFixed(digits);
   return language === 'de' ? text.replace('.', ',') : text;
 }

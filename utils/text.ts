@@ -25,3 +25,14 @@ export const joinFilled = (parts: (string | null | undefined | false)[], separat
   parts.filter((part) => part && !isBlank(part)).join(separator);
 
 export const appendLine = (text: string, addition: string): string => joinFilled([text.trimEnd(), addition], '\n');
+
+/** On one line, and ending in an ellipsis if it had more than `most` characters. */
+export function shorten(text: string, most: number): string {
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  return characters.length <= most
+    ? characters.join('')
+    : `${characters
+        .slice(0, most - 1)
+        .join('')
+        .trimEnd()}…`;
+}

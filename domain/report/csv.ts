@@ -1,0 +1,68 @@
+import type { TextKey } from '@/config/texts';
+import { missingEvidence } from '@/domain/audits/answer';
+import { skipReason } from '@/domain/audits/labels';
+import { headingLabel, worded } from '@/domain/catalogues/catalogue';
+import { writeCsv, type CsvCell } from '@/domain/csv/writeCsv';
+import { coverageLabel, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
+import type { Tally } from '@/domain/scoring/tally';
+import { withDecimals } from '@/utils/numbers';
+import { joinFilled } from '@/utils/text';
+
+import type { Report } from './report';
+import { isProvisional } from './sections/cover';
+import type { Entry, Source } from './source';
+
+type CsvColumn = [header: TextKey, cellOf: (entry: Entry) => CsvCell];
+
+function answerColumns({ t, language, workbook }: Source): CsvColumn[] {
+  const notEvaluated = t('scoring.notEvaluated');
+  return [
+    ['report.column.audit', () => workbook.audit.title],
+    ['audits.element', ({ slot }) => headingLabel(slot.element, language)],
+    // On its own, a spreadsheet would turn a number such as 2.10 into a date or into 2.1.
+    ['report.column.question', ({ slot }) => `${slot.question.number} ${worded(slot.question, language).text}`],
+    ['report.column.scope', ({ scope }) => scope],
+    [
+      'report.column.score',
+      ({ answer }) =>
+        answer.rating === null ? (answer.notEvaluated && notEvaluated) || '' : ratingLabel(answer.rating, t),
+    ],
+    ['report.column.finding', ({ answer, inks }) => answer.finding.trim() || (inks[0] ? t('report.handwritten') : '')],
+    ['report.column.points', ({ points }) => points.map(({ seq }) => seq).join(', ')],
+    ['scoring.keyQuestion', ({ slot }) => (slot.question.isStar ? t('report.yes') : '')],
+    ['report.column.reason', ({ answer }) => (answer.notEvaluated ? skipReason(answer, t) : '')],
+    ['report.section.missingEvidence', ({ slot, answer }) => missingEvidence(slot, answer, language).join('\n')],
+  ];
+}
+
+function resultColumns(source: Source): CsvColumn[] {
+  const { t, language, workbook } = source;
+  const { audit, result } = workbook;
+  const percent = (value: number | null = null): string => (value === null ? '' : withDecimals(value, 1, language));
+  const figure = (tally?: Tally): string => percent(tally?.percent) || (tally?.band ? gradeLabel(tally.band, t) : '');
+  const scopeGrades = new Map([...result.scopes].map(([scope, { grade }]) => [scope, gradeLabel(grade, t)]));
+  const auditGrade = gradeLabel(result.overall.grade, t);
+  const stage = t(isProvisional(source) ? 'report.provisional' : 'report.final');
+  const state = joinFilled([stage, coverageLabel(result.overall, t)], ', ');
+  return [
+    [
+      'report.column.elementResult',
+      ({ slot }) => figure(result.elements.get(slot.element.code)?.byScope.get(slot.scope)),
+    ],
+    ['report.column.scopePercent', ({ slot }) => percent(result.scopes.get(slot.scope)?.percent)],
+    ['report.column.scopeGrade', ({ slot }) => scopeGrades.get(slot.scope) ?? ''],
+    ['scoring.groupMean', () => (audit.kind === 'processStep' ? percent(result.scopeMean) : '')],
+    ['report.column.auditPercent', () => percent(result.overall.percent)],
+    ['report.column.auditGrade', () => auditGrade],
+    ['report.column.state', () => state],
+    ['audits.field.organisation', () => audit.organisation],
+    ['audits.field.date', () => audit.date],
+  ];
+}
+
+/** One row per slot, with the same columns for every type of audit. */
+export function reportCsv({ source }: Report): string {
+  const columns = [...answerColumns(source), ...resultColumns(source)];
+  const rows = source.entries.map((entry) => columns.map(([, cellOf]) => cellOf(entry)));
+  return writeCsv([columns.map(([header]) => source.t(header)), ...rows], source.language);
+}

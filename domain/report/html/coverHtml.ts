@@ -1,0 +1,72 @@
+import { colors } from '@/config/tokens';
+import { chunk } from '@/utils/collections';
+
+import type { BlockOf, Fact, VerdictBlock } from '../blocks';
+import { PLAIN, solid } from '../marks';
+import { css, evenly, grid, keep, line, padded, SMALL, td } from './elements';
+import { el, type Child, type Markup } from './markup';
+
+const FACT_COLUMNS = 3;
+/** A longer value gets a row to itself. */
+const SHORT_FACT_LENGTH = 110;
+const SHORT_SUMMARY_LENGTH = 800;
+
+export function bannerHtml({ kicker, title, subtitle, state, stateNote }: BlockOf<'banner'>): Child {
+  const paint = solid(colors.brand);
+  return grid({ look: 'panel', widths: [72, 28] }, [
+    [
+      td(
+        { paint },
+        line(kicker, { size: 9.5, top: 3 }),
+        el('h1', { style: css({ size: 19, bold: true, top: 3 }) }, title),
+        line(subtitle, { size: 11.5, top: 1 }),
+      ),
+      td({ paint, align: 'right' }, line(state, { size: 11.5, bold: true, top: 2 }), line(stateNote, { size: 7.5 })),
+    ],
+  ]);
+}
+
+export function factsHtml({ facts }: BlockOf<'facts'>): Child {
+  const isShort = ({ value }: Fact): boolean => value.length <= SHORT_FACT_LENGTH;
+  const cell = ({ label, value }: Fact, span?: number): Markup => td({ span }, line(label, SMALL), line(value));
+  const short = facts.filter(isShort).map((fact) => cell(fact));
+  return grid({ look: 'ruled', widths: evenly(FACT_COLUMNS), top: 4 }, [
+    ...chunk(short, FACT_COLUMNS).map((cells) => padded(cells, FACT_COLUMNS)),
+    ...facts.filter((fact) => !isShort(fact)).map((fact) => [cell(fact, FACT_COLUMNS)]),
+  ]);
+}
+
+export function verdictHtml({ grade, headline, advice, basis, explanation }: VerdictBlock): Child {
+  const size = grade.label.length > 1 ? 18 : 44;
+  const details = td(
+    { paint: { fill: colors.page, text: colors.title }, middle: true },
+    line(headline, { size: 17, bold: true }),
+    line(advice, { top: 1 }),
+    line(basis, { size: 8, color: colors.body, top: 1 }),
+    line(explanation?.headline, { bold: true, top: 5 }),
+    explanation?.reasons.map((reason) => line(reason)),
+  );
+  const plate = td({ paint: grade.paint, align: 'center', middle: true }, line(grade.label, { size, bold: true }));
+  return keep(grid({ look: 'panel', widths: [18, 82], top: 12 }, [[plate, details]]));
+}
+
+export function countsHtml({ counts }: BlockOf<'counts'>): Child {
+  const tiles = counts.map(({ label, paint, count }) =>
+    td({ paint, align: 'center' }, line(String(count), { size: 13, bold: true }), line(label, { size: 7.5 })),
+  );
+  return keep(grid({ look: 'tiles', widths: evenly(tiles.length), top: 4 }, [tiles]));
+}
+
+/** Side by side while that is short enough to stay on one page, else one part below the other. */
+export function summaryHtml({ parts }: BlockOf<'summary'>, title: Child): Child {
+  if (parts.some(({ value }) => value.length > SHORT_SUMMARY_LENGTH)) {
+    return parts.map(({ label, value }, index) => {
+      const [first, ...rest] = value.split('\n');
+      return [keep(index === 0 && title, line(label, { bold: true, top: 6 }), line(first)), line(rest.join('\n'))];
+    });
+  }
+  const cells = parts.map(({ label, value }) =>
+    td({ paint: { ...PLAIN, text: colors.title } }, line(label, { bold: true }), line(value, { top: 2 })),
+  );
+  return keep(title, grid({ look: 'panel', widths: evenly(cells.length), top: 4 }, [cells]));
+}

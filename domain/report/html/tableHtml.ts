@@ -1,0 +1,53 @@
+import { colors } from '@/config/tokens';
+
+import type { BlockOf, Cell, Fact, MatrixBlock, TableBlock } from '../blocks';
+import { PLAIN } from '../marks';
+import { css, grid, keep, line, padded, SMALL, td, type Look } from './elements';
+import { el, type Child, type Markup } from './markup';
+
+const SCORE_WIDTH = 6.6;
+const FIGURE_WIDTH = 14;
+const HEAD = { size: 7.5, bold: true, paint: { fill: colors.page, text: colors.label } };
+
+function cellHtml({ text, note, strong, paint }: Cell, look: Look & { middle?: boolean }): Markup {
+  const frame = { ...look, paint: paint ?? look.paint, middle: look.middle || Boolean(paint) };
+  if (!note) return td({ ...frame, bold: strong }, text);
+  return td(frame, line(text, { bold: strong }), line(note, { ...SMALL, size: 7 }));
+}
+
+export function tableHtml({ columns, rows }: TableBlock, title: Child): Child {
+  const looks = columns.map(({ centred }): Look => ({ align: centred ? 'center' : undefined }));
+  const head = columns.map(({ label }, index) => el('th', { style: css({ ...HEAD, ...looks[index] }) }, label));
+  return grid(
+    { look: 'ruled', widths: columns.map(({ width }) => width), title, head },
+    rows.map((cells) => cells.map((cell, index) => cellHtml(cell, { size: 8.5, ...looks[index] }))),
+  );
+}
+
+export function matrixHtml({ caption, width, rows }: MatrixBlock, title: Child): Child {
+  const side = { size: 8, paint: { ...PLAIN, text: colors.title }, middle: true };
+  const widths = [100 - FIGURE_WIDTH - width * SCORE_WIDTH, ...Array<number>(width).fill(SCORE_WIDTH), FIGURE_WIDTH];
+  const body = rows.map(({ label, scores, figure }) => {
+    const tiles = scores.map(({ number, label: score, paint }) =>
+      td(
+        { paint, align: 'center', middle: true },
+        line(number, { size: 6.5 }),
+        line(score, { size: score.length > 3 ? 7.5 : 9.5, bold: true }),
+      ),
+    );
+    return [cellHtml(label, side), padded(tiles, width), cellHtml(figure, { ...side, size: 9, align: 'center' })];
+  });
+  if (!caption) return grid({ look: 'tiles', widths, title }, body);
+  return keep(grid({ look: 'tiles', widths, title: [title, line(caption, { bold: true, top: 8 })] }, body));
+}
+
+/** Two columns, read downwards. */
+export function indexHtml({ entries }: BlockOf<'index'>, title: Child): Child {
+  const half = Math.ceil(entries.length / 2);
+  const pair = (entry?: Fact): Markup[] => [
+    td({ size: 7.5, bold: true }, entry?.label),
+    td({ size: 7.5, color: colors.label }, line(entry?.value, { right: 10 })),
+  ];
+  const rows = entries.slice(0, half).map((entry, index) => [pair(entry), pair(entries[half + index])]);
+  return grid({ look: 'bare', widths: [6.5, 43.5, 6.5, 43.5], title, top: title ? 0 : 8 }, rows);
+}

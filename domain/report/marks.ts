@@ -1,0 +1,40 @@
+import type { Translate } from '@/config/texts';
+import { colors, gradeTones, ratingColors, toneColors } from '@/config/tokens';
+import { gradeLabel, ratingLabel } from '@/domain/scoring/describe';
+import type { Grade, Rating } from '@/domain/scoring/ratings';
+import type { Rated } from '@/domain/scoring/tally';
+
+import type { Cell, Mark, Paint } from './blocks';
+
+export const PLAIN: Paint = { fill: colors.inset, text: colors.body };
+
+export const solid = (fill: string): Paint => ({ fill, text: colors.card });
+const warning = (fill: string): Paint => ({ fill, text: colors.title });
+
+/** Darker as they get worse, so that low scores stand out in greyscale too. */
+export const RATING_PAINTS: Record<Rating, Paint> = {
+  10: ratingColors[10],
+  8: ratingColors[8],
+  6: warning(ratingColors[6].border),
+  4: warning(ratingColors[4].border),
+  0: solid(ratingColors[0].text),
+  green: ratingColors.green,
+  yellow: warning(ratingColors.yellow.border),
+  red: solid(ratingColors.red.text),
+};
+
+export function ratingMark({ rating, notEvaluated }: Rated, t: Translate): Mark {
+  if (rating !== null) return { label: ratingLabel(rating, t), paint: RATING_PAINTS[rating] };
+  return { label: notEvaluated ? t('scoring.notEvaluatedShort') : '–', paint: PLAIN };
+}
+
+export function gradeMark(grade: Grade | null, t: Translate): Mark {
+  if (grade === null) return { label: '–', paint: { fill: colors.line, text: colors.body } };
+  const tone = gradeTones[grade];
+  return {
+    label: gradeLabel(grade, t),
+    paint: tone === 'warning' ? RATING_PAINTS.yellow : solid(toneColors[tone].text),
+  };
+}
+
+export const markCell = ({ label, paint }: Mark): Cell => ({ text: label, paint, strong: true });

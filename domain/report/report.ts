@@ -1,0 +1,70 @@
+import type { Workbook } from '@/domain/audits/workbook';
+import { coverageLabel, resultLabel } from '@/domain/scoring/describe';
+import type { Language } from '@/types/language';
+import type { Day } from '@/types/time';
+import { formatDay } from '@/utils/dates';
+import { joinFilled, shorten } from '@/utils/text';
+
+import type { Section } from './blocks';
+import { elementsSection } from './sections/charts';
+import { rulesSection, signaturesSection } from './sections/closing';
+import { coverSection, isProvisional, reasonsSection, summarySection } from './sections/cover';
+import { findingSections, mainFindingsSection } from './sections/findings';
+import { documentsSection, gapSections, pointsSection } from './sections/lists';
+import { matrixSection, questionsSection } from './sections/matrix';
+import { stepsSection, tracksSection } from './sections/scopes';
+import { trendSections } from './sections/trend';
+import { gatherSource, type Attachments, type Source } from './source';
+
+const NAME_PART_LENGTH = 40;
+
+/** An audit's report in one language: what the preview, the PDF and the CSV all show. */
+export interface Report {
+  source: Source;
+  /** One line that tells this report from others: for its files, its page footer and a mail's subject. */
+  name: string;
+  sections: Section[];
+}
+
+function nameOf(source: Source): string {
+  const { t, workbook } = source;
+  const { organisation, title, date } = workbook.audit;
+  const parts = [t('report.name'), shorten(organisation, NAME_PART_LENGTH), shorten(title, NAME_PART_LENGTH), date];
+  return joinFilled([parts.join(' - '), isProvisional(source) && `(${t('scoring.provisional')})`], ' ');
+}
+
+export function buildReport(workbook: Workbook, attachments: Attachments, language: Language, today: Day): Report {
+  const source = gatherSource(workbook, attachments, language, today);
+  const sections = [
+    coverSection(source),
+    tracksSection(source),
+    summarySection(source),
+    mainFindingsSection(source),
+    stepsSection(source),
+    reasonsSection(source),
+    elementsSection(source),
+    matrixSection(source),
+    ...trendSections(source),
+    ...findingSections(source),
+    ...gapSections(source),
+    pointsSection(source),
+    documentsSection(source),
+    questionsSection(source),
+    rulesSection(source),
+    signaturesSection(source),
+  ];
+  return { source, name: nameOf(source), sections: sections.filter(({ blocks }) => blocks.length > 0) };
+}
+
+export function reportMail({ name, source }: Report): { subject: string; body: string } {
+  const { t, language, workbook } = source;
+  const { title, organisation, date } = workbook.audit;
+  const { overall } = workbook.result;
+  const result = [
+    resultLabel(overall.grade, overall.percent, t, language),
+    coverageLabel(overall, t),
+    isProvisional(source) && t('scoring.provisional'),
+  ];
+  const values = { title, organisation, day: formatDay(date, language), result: joinFilled(result, ', ') };
+  return { subject: name, body: t('report.mailBody', values) };
+}

@@ -1,0 +1,162 @@
+import { toneColors } from '@/config/tokens';
+import { isUnfinished } from '@/domain/audits/attachments';
+import type { AuditHead } from '@/domain/audits/audit';
+import { milestoneLabel } from '@/domain/audits/labels';
+import { worded } from '@/domain/catalogues/catalogue';
+import { coverageLabel, explainVerdict, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
+import { RATINGS } from '@/domain/scoring/ratings';
+import { formatDay } from '@/utils/dates';
+import { formatPercent } from '@/utils/numbers';
+import { isBlank, joinFilled } from '@/utils/text';
+
+import type { Block, Fact, Section, VerdictBlock } from '../blocks';
+import { gradeMark, PLAIN, RATING_PAINTS } from '../marks';
+import type { Source } from '../source';
+import { paragraphs, section, untitled } from './parts';
+import { sinceLastMilestone } from './trend';
+
+/** More reasons than this would push the summary off page one. */
+const REASONS_ON_COVER = 6;
+
+export const isProvisional = ({ workbook }: Source): boolean => workbook.audit.state !== 'Completed';
+
+const filled = (facts: Fact[]): Fact[] => facts.filter(({ value }) => !isBlank(value));
+
+function headFacts({ t }: Source, values: Partial<Record<Exclude<keyof AuditHead, `${string}Id`>, string>>): Fact[] {
+  const fields = Object.keys(values) as (keyof typeof values)[];
+  return filled(fields.map((field) => ({ label: t(`audits.field.${field}`), value: values[field] ?? '' })));
+}
+
+function banner(source: Source): Block {
+  const { t, language, today, workbook } = source;
+  const { kind, title, organisation, site, completedAt } = workbook.audit;
+  return {
+    kind: 'banner',
+    kicker: joinFilled([t('report.name'), kind !== 'generic' && t(`audits.kind.${kind}`)], ' · '),
+    title,
+    subtitle: joinFilled([organisation, site], ', '),
+    state: t(isProvisional(source) ? 'report.provisional' : 'report.final'),
+    stateNote: t(completedAt ? 'report.completedOn' : 'report.asOf', {
+      day: formatDay(completedAt ?? today, language),
+    }),
+  };
+}
+
+function auditFacts(source: Source): Block {
+  const { t, language, workbook } = source;
+  const { organisation, site, date, auditors, supplierNumber, product, productGroupName } = workbook.audit;
+  const { reason, participants, distribution } = workbook.audit;
+  const { builtIn, version } = workbook.catalogue;
+  const { name } = worded(workbook.catalogue, language);
+  const who = { organisation, site, date: formatDay(date, language), auditors, supplierNumber };
+  return {
+    kind: 'facts',
+    facts: [
+      ...headFacts(source, { ...who, product, productGroupName, reason, participants, distribution }),
+      ...(builtIn ? [] : [{ label: t('report.catalogue'), value: t('report.catalogueVersion', { name, version }) }]),
+    ],
+  };
+}
+
+function projectFacts(source: Source): Block[] {
+  const { t, language, workbook } = source;
+  const { project, partNumber, partName, customer, milestone, productionStart } = workbook.audit;
+  const facts = headFacts(source, {
+    project,
+    partNumber,
+    partName,
+    customer,
+    milestone: milestoneLabel(milestone, t),
+    productionStart: productionStart ? formatDay(productionStart, language) : '',
+  });
+  return facts.length > 0 ? [{ kind: 'facts', facts }] : [];
+}
+
+const explanationOf = ({ workbook, t, language }: Source): VerdictBlock['explanation'] =>
+  explainVerdict(workbook.result.overall, workbook.audit, t, language);
+
+function coverExplanation(source: Source): VerdictBlock['explanation'] {
+  const explanation = explanationOf(source);
+  if (!explanation || explanation.reasons.length <= REASONS_ON_COVER) return explanation;
+  const first = explanation.reasons.slice(0, REASONS_ON_COVER - 1);
+  const more = source.t('report.moreReasons', { count: explanation.reasons.length - first.length });
+  return { ...explanation, reasons: [...first, more] };
+}
+
+function verdict(source: Source): VerdictBlock {
+  const { t, language, workbook } = source;
+  const { overall, scopeMean } = workbook.result;
+  const { grade, percent, evaluated, total } = overall;
+  const showsMean = workbook.audit.kind === 'processStep' && scopeMean !== null;
+  const meaning = grade ? t(`scoring.gradeMeaning.${grade}`) : gradeLabel(grade, t);
+  const basis = [
+    evaluated === total ? t('report.allEvaluated', { count: total }) : coverageLabel(overall, t),
+    showsMean && `${t('scoring.groupMean')}: ${formatPercent(scopeMean, language)}`,
+    isProvisional(source) && t('scoring.provisional'),
+  ];
+  return {
+    kind: 'verdict',
+    grade: gradeMark(grade, t),
+    headline: joinFilled([percent !== null && formatPercent(percent, language), meaning], ' · '),
+    advice: t(`report.advice.${grade ?? 'none'}`),
+    basis: joinFilled(basis, ' · '),
+    explanation: coverExplanation(source),
+  };
+}
+
+function counts({ t, workbook, entries, points }: Source): Block {
+  const { total, answered, evaluated } = workbook.result.overall;
+  const rated = RATINGS[workbook.catalogue.scheme].map((rating) => ({
+    label: typeof rating === 'number' ? `${t('report.column.score')} ${rating}` : ratingLabel(rating, t),
+    paint: RATING_PAINTS[rating],
+    count: entries.filter(({ answer }) => answer.rating === rating).length,
+  }));
+  const unrated = [
+    { label: t('scoring.notEvaluated'), paint: PLAIN, count: answered - evaluated },
+    { label: t('scoring.unanswered'), paint: PLAIN, count: total - answered },
+  ];
+  const open = {
+    label: t('report.column.points'),
+    paint: toneColors.active,
+    count: points.filter(isUnfinished).length,
+  };
+  return {
+    kind: 'counts',
+    counts: [
+      ...rated.map((tile) => (tile.count > 0 ? tile : { ...tile, paint: PLAIN })),
+      ...unrated.filter(({ count }) => count > 0),
+      open,
+    ],
+  };
+}
+
+export function coverSection(source: Source): Section {
+  const { t, workbook } = source;
+  const warnings = [
+    isProvisional(source) && t('report.provisionalNote'),
+    workbook.audit.changedAfterSigning && t('report.changedAfterSigning'),
+  ];
+  return untitled('cover', [
+    banner(source),
+    ...paragraphs(warnings, true),
+    auditFacts(source),
+    ...projectFacts(source),
+    verdict(source),
+    counts(source),
+    ...paragraphs([sinceLastMilestone(source)]),
+  ]);
+}
+
+export function summarySection(source: Source): Section {
+  const fields = ['strengths', 'improvements'] as const;
+  const parts = filled(
+    fields.map((field) => ({ label: source.t(`report.${field}`), value: source.workbook.audit[field].trim() })),
+  );
+  return section(source, 'summary', parts.length > 0 ? [{ kind: 'summary', parts }] : []);
+}
+
+/** All reasons, where the cover has no room for them. */
+export function reasonsSection(source: Source): Section {
+  const { headline = '', reasons = [] } = explanationOf(source) ?? {};
+  return section(source, 'reasons', reasons.length > REASONS_ON_COVER ? paragraphs(reasons) : [], headline);
+}

@@ -1,0 +1,96 @@
+import { toneColors } from '@/config/tokens';
+import { missingEvidence } from '@/domain/audits/answer';
+import { isOverdue, type ListedPoint } from '@/domain/audits/attachments';
+import { slotKey } from '@/domain/audits/slots';
+import { carriedLabel, originLabel, statusLabel } from '@/domain/points/labels';
+import { groupBy } from '@/utils/collections';
+import { formatDay } from '@/utils/dates';
+import { compareText, joinFilled } from '@/utils/text';
+
+import type { Block, Cell, Section } from '../blocks';
+import type { Entry, Source } from '../source';
+import { questionCell, section, shortReference, table } from './parts';
+
+/** The questions for which `textOf` has something to say, with what it says. */
+function questionTable(source: Source, label: string, textOf: (entry: Entry) => string | false): Block[] {
+  const columns = [
+    { label: source.t('report.column.question'), width: 45 },
+    { label, width: 55 },
+  ];
+  const rows = source.entries.flatMap((entry) => {
+    const text = textOf(entry);
+    return text ? [[questionCell(entry, source), { text }]] : [];
+  });
+  return table(columns, rows);
+}
+
+export function gapSections(source: Source): Section[] {
+  const { t, language } = source;
+  const missing = questionTable(source, t('report.section.missingEvidence'), ({ slot, answer }) =>
+    missingEvidence(slot, answer, language).join('\n'),
+  );
+  const skipped = (notYetDue: boolean, fallback: string): Block[] =>
+    questionTable(
+      source,
+      t('report.column.reason'),
+      ({ answer }) => answer.notEvaluated && answer.notYetDue === notYetDue && (answer.reason.trim() || fallback),
+    );
+  return [
+    section(source, 'missingEvidence', missing),
+    section(source, 'notYetDue', skipped(true, t('scoring.notYetDue'))),
+    section(source, 'notEvaluated', skipped(false, t('report.noReason'))),
+  ];
+}
+
+function statusCell(point: ListedPoint, { t, today }: Source): Cell {
+  if (point.carriedTo) return { text: t('report.carried') };
+  const text = statusLabel(point.status, t);
+  if (isOverdue(point, today)) return { text: t('points.overdue'), note: text, strong: true, paint: toneColors.bad };
+  return point.status === 'Done' ? { text, paint: toneColors.good } : { text };
+}
+
+export function pointsSection(source: Source): Section {
+  const { t, language, points, entries } = source;
+  const entryByKey = new Map(entries.map((entry) => [entry.slot.key, entry]));
+  const columns = [
+    { label: t('report.column.number'), width: 6, centred: true },
+    { label: t('points.field.description'), width: 36 },
+    { label: t('report.column.question'), width: 15 },
+    { label: t('points.field.owner'), width: 17 },
+    { label: t('points.field.dueDate'), width: 12.5 },
+    { label: t('points.field.status'), width: 13.5, centred: true },
+  ];
+  const rows = points.map((point) => {
+    const entry = entryByKey.get(slotKey(point));
+    return [
+      { text: String(point.seq), strong: true },
+      {
+        text: point.description.trim(),
+        note: joinFilled([originLabel(point, t, language), carriedLabel(point, t, language)], '\n'),
+      },
+      { text: entry?.slot.question.number ?? '–', note: entry?.scope },
+      { text: point.owner.trim() || '–' },
+      { text: point.dueDate ? formatDay(point.dueDate, language) : '–' },
+      statusCell(point, source),
+    ];
+  });
+  return section(source, 'points', table(columns, rows, t('report.noPoints')));
+}
+
+export function documentsSection(source: Source): Section {
+  const { t, language, documents, entries } = source;
+  const citations = entries.flatMap((entry) => entry.documentIds.map((id) => ({ id, at: shortReference(entry) })));
+  const citationsOf = groupBy(citations, ({ id }) => id);
+  const columns = [
+    { label: t('report.column.document'), width: 55 },
+    { label: t('report.column.citedAt'), width: 45 },
+  ];
+  const compare = compareText(language);
+  const rows = [...documents]
+    .sort((a, b) => compare(a.name, b.name))
+    .map(({ id, name }) => [
+      { text: name },
+      { text: (citationsOf.get(id) ?? [{ at: '–' }]).map(({ at }) => at).join(', ') },
+    ]);
+  return section(source, 'documents', table(columns, rows));
+}

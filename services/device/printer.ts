@@ -1,0 +1,34 @@
+import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
+
+import { AppError } from '@/domain/errors';
+import type { Paper } from '@/domain/report/html/paper';
+import { PAGE } from '@/domain/report/html/sheet';
+
+import type { Printer } from './printer.types';
+import { selfContainedHtml } from './selfContainedHtml';
+
+/** expo-print never answers if the system ends its web view. */
+export const PRINT_TIME_LIMIT_MS = 120_000;
+
+/** iOS takes the margins as an option; Android only from the page's CSS, and would follow the system's text size. */
+async function printOptions(paper: Paper) {
+  const isIos = Platform.OS === 'ios';
+  const html = await selfContainedHtml(paper, { ownMargins: !isIos });
+  return { html, width: PAGE.width, height: PAGE.height, ...(isIos ? { margins: PAGE.margins } : { textZoom: 100 }) };
+}
+
+export const printer: Printer = {
+  prepare() {},
+  canDraw: () => true,
+  async toPdf(paper) {
+    const options = await printOptions(paper);
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => reject(new AppError('report.errors.printerSilent')), PRINT_TIME_LIMIT_MS);
+      printToFileAsync(options)
+        .then(({ uri }) => resolve(uri), reject)
+        .finally(() => clearTimeout(timer));
+    });
+  },
+  openDialog: async (paper) => printAsync(await printOptions(paper)),
+};

@@ -1,0 +1,12 @@
+import type { Paper } from '@/domain/report/html/paper';
+
+export interface Printer {
+  /** Starts loading the print engine, so that the first PDF need not wait for it. */
+  prepare(): void;
+  /** Whether `toPdf` can draw all of this text. */
+  canDraw(text: string): boolean;
+  /** Writes a temporary A4 PDF and returns its URI. Characters that it cannot draw become "[?]". */
+  toPdf(paper: Paper): Promise<string>;
+  /** The system's print dialog, which has all of the device's fonts but gives us no file. */
+  openDialog(paper: Paper): Promise<void>;
+}
