@@ -1,8 +1,66 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Screen } from '@/components/frame/Screen';
+import { AuditFrame } from '@/components/frame/AuditFrame';
+import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { PhotoButtons } from '@/components/photos/PhotoButtons';
+import { usePhotoGroups } from '@/components/photos/useAlbum';
+import { PhotoDetails } from '@/components/photos/viewer/PhotoDetails';
+import { PhotoPager } from '@/components/photos/viewer/PhotoPager';
+import { Button } from '@/components/ui/Button';
+import { EmptyCard } from '@/components/ui/EmptyCard';
+import { useTexts } from '@/hooks/useTexts';
+import { useIsCompleted } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
 
-export default function PhotoViewerScreen(_props: ScreenProps<'PhotoViewer'>): ReactNode {
-  return <Screen />;
+function Viewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
+  const { t } = useTexts();
+  const { auditId, photoId } = route.params;
+  const completed = useIsCompleted();
+  const { width, height } = useWindowDimensions();
+  const all = usePhotoGroups()?.flatMap(({ photos }) => photos.map((photo, index) => ({ photo, index })));
+  const ids = all?.map(({ photo }) => photo.id) ?? [];
+
+  // When the photo is deleted, the one that moves up into its place is shown.
+  const found = ids.indexOf(photoId);
+  const [lastFound, setLastFound] = useState(found);
+  if (found >= 0 && found !== lastFound) setLastFound(found);
+  const at = found >= 0 ? found : Math.min(lastFound, ids.length - 1);
+  const shown = all?.[at];
+
+  if (!shown) return <AuditFrame>{all && <EmptyCard icon="image" title={t('common.errors.gone')} />}</AuditFrame>;
+
+  const { photo } = shown;
+  const edit = (): void => navigation.navigate('PhotoEditor', { auditId, photoId: photo.id });
+  const sideways = width > height;
+  return (
+    <AuditFrame title={t('photos.numberOf', { number: at + 1, total: ids.length })} body="fill">
+      <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
+        <PhotoPager key={ids.join()} ids={ids} index={at} onShow={(id) => navigation.setParams({ photoId: id })} />
+        <View className={`bg-card ${sideways ? 'w-80' : 'max-h-[60%]'}`}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <PhotoDetails {...shown} />
+            <View className={`gap-2 px-3 pb-3 ${sideways ? '' : 'flex-row flex-wrap'}`}>
+              {!completed && (
+                <Button variant="primary" icon="edit-2" className="grow" label={t('common.edit')} onPress={edit} />
+              )}
+              <PhotoButtons
+                ids={[photo.id]}
+                current={photo}
+                onDeleted={ids.length === 1 ? navigation.goBack : undefined}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </AuditFrame>
+  );
+}
+
+export default function PhotoViewerScreen(props: ScreenProps<'PhotoViewer'>): ReactNode {
+  return (
+    <WorkbookGate auditId={props.route.params.auditId}>
+      <Viewer {...props} />
+    </WorkbookGate>
+  );
 }

@@ -16,7 +16,6 @@ export const photos = defineTexts({
     furtherPhotos_other: '{{count}} more photos',
     inReport: 'In the report',
     notInReport: 'Not in the report',
-    includeInReport: 'Include in the report',
     storing: 'Storing a photo',
     storingCount_one: 'Storing {{count}} photo',
     storingCount_other: 'Storing {{count}} photos',
@@ -76,6 +75,7 @@ export const photos = defineTexts({
       previous: 'Previous photo',
       next: 'Next photo',
       caption: 'Caption',
+      picture: 'Photo',
       makeFirst: 'Move to the front',
     },
     errors: {
@@ -104,7 +104,6 @@ export const photos = defineTexts({
     furtherPhotos_other: '{{count}} weitere Fotos',
     inReport: 'Im Bericht',
     notInReport: 'Nicht im Bericht',
-    includeInReport: 'In den Bericht aufnehmen',
     storing: 'Foto wird gespeichert',
     storingCount_one: '{{count}} Foto wird gespeichert',
     storingCount_other: '{{count}} Fotos werden gespeichert',
@@ -164,6 +163,7 @@ export const photos = defineTexts({
       previous: 'Vorheriges Foto',
       next: 'Nächstes Foto',
       caption: 'Bildunterschrift',
+      picture: 'Foto',
       makeFirst: 'An den Anfang',
     },
     errors: {

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyCard } from '@/components/ui/EmptyCard';
+import { confirmAction } from '@/components/ui/questions';
+import type { Placement } from '@/domain/audits/slots';
+import { useTexts } from '@/hooks/useTexts';
+import { cameraPermission } from '@/services/device/camera';
+
+import { LibraryButton } from '../CaptureButtons';
+
+interface CameraRefusedProps {
+  reason: 'denied' | 'unavailable';
+  placement: Placement;
+  onRetry: () => void;
+}
+
+export function CameraRefused({ reason, placement, onRetry }: CameraRefusedProps): ReactNode {
+  const { t } = useTexts();
+
+  async function explainBrowserSettings(): Promise<void> {
+    const again = await confirmAction({
+      title: t('photos.camera.browserSettings'),
+      message: t('photos.camera.browserSettingsMessage'),
+      action: t('common.retry'),
+    });
+    if (again) onRetry();
+  }
+
+  return (
+    <ScrollView contentContainerClassName="w-full max-w-form grow justify-center self-center p-4">
+      <EmptyCard icon="camera-off" title={t(`photos.camera.${reason}`)} message={t(`photos.camera.${reason}Message`)}>
+        <View className="max-w-full flex-row flex-wrap justify-center gap-2">
+          {reason === 'denied' ? (
+            <Button
+              variant="primary"
+              icon="settings"
+              label={t('photos.camera.openSettings')}
+              onPress={cameraPermission.openSettings ?? explainBrowserSettings}
+            />
+          ) : (
+            <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
+          )}
+          <LibraryButton placement={placement} />
+        </View>
+      </EmptyCard>
+    </ScrollView>
+  );
+}

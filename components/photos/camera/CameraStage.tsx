@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { Caption, Strong } from '@/components/ui/Type';
+import type { Placement } from '@/domain/audits/slots';
+import { useTexts } from '@/hooks/useTexts';
+
+import { DropHint } from '../DropHint';
+import { PlacementPicker } from '../PlacementPicker';
+import { usePlacementLabel } from '../usePhotoIntake';
+import { CameraRefused } from './CameraRefused';
+import { LiveCamera } from './LiveCamera';
+import { ShotStrip } from './ShotStrip';
+import { useCameraAccess } from './useCameraAccess';
+
+interface CameraStageProps {
+  placement: Placement;
+  onChangePlacement: (placement: Placement) => void;
+}
+
+function DestinationBar({ placement, onChangePlacement }: CameraStageProps): ReactNode {
+  const { t } = useTexts();
+  const place = usePlacementLabel(placement);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Touch
+        aria-label={`${t('photos.camera.goTo')}: ${place}`}
+        onPress={() => setChoosing(true)}
+        className="flex-row items-center gap-3 bg-card px-4 py-1.5"
+      >
+        <Icon name={placement.questionId === null ? 'folder' : 'map-pin'} />
+        <View className="shrink">
+          <Caption>{t('photos.camera.goTo')}</Caption>
+          <Strong numberOfLines={3}>{place}</Strong>
+        </View>
+        <Icon name="chevron-down" />
+      </Touch>
+      {choosing && (
+        <PlacementPicker
+          title={t('photos.camera.changeDestination')}
+          current={placement}
+          onPick={onChangePlacement}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Where the photos go, what was taken, and the camera or the reason that there is none. */
+export function CameraStage(props: CameraStageProps): ReactNode {
+  const { placement } = props;
+  const { access, lose, retry } = useCameraAccess();
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
+  return (
+    <View className="flex-1 bg-title">
+      <DestinationBar {...props} />
+      <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
+        <ShotStrip placement={placement} upright={sideways} />
+        <View className="flex-1">
+          {access === 'granted' && <LiveCamera placement={placement} sideways={sideways} onFailed={lose} />}
+          {access && access !== 'granted' && <CameraRefused reason={access} placement={placement} onRetry={retry} />}
+        </View>
+      </View>
+      <DropHint placement={placement} />
+    </View>
+  );
+}

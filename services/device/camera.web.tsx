@@ -1,0 +1,91 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+
+import { limits } from '@/config/limits';
+import { reportProblem } from '@/services/problems';
+
+import type { CameraPermission, Lens, ViewfinderProps } from './camera.types';
+
+// expo-camera's browser version records at the browser's default of 640 × 480, too little to read a label.
+const WANTED_SIZE = { width: { ideal: limits.photoLongSide }, height: { ideal: (limits.photoLongSide * 3) / 4 } };
+const SHOT_QUALITY = 0.95;
+const MOST_ZOOM = 3;
+
+/** Opening the stream is what asks, and a refusal arrives through `onFailed`. */
+export const cameraPermission: CameraPermission = {
+  request: async () => (navigator.mediaDevices ? 'granted' : 'unavailable'),
+  isGranted: async () => (await navigator.permissions.query({ name: 'camera' })).state === 'granted',
+};
+
+const hasTorch = (track?: MediaStreamTrack): boolean =>
+  Boolean((track?.getCapabilities?.() as { torch?: boolean } | undefined)?.torch);
+
+function stop(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}
+
+/** The middle of the current frame. Few browsers can zoom the lens itself. */
+async function grabFrame(video: HTMLVideoElement, magnification: number): Promise<string> {
+  const [width, height] = [Math.round(video.videoWidth / magnification), Math.round(video.videoHeight / magnification)];
+  const canvas = new OffscreenCanvas(width, height);
+  const [left, top] = [Math.round((video.videoWidth - width) / 2), Math.round((video.videoHeight - height) / 2)];
+  canvas.getContext('2d', { alpha: false })?.drawImage(video, -left, -top);
+  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: SHOT_QUALITY }));
+}
+
+function useStream(facing: Lens['facing'], onFailed: ViewfinderProps['onFailed']): MediaStream | undefined {
+  const [stream, setStream] = useState<MediaStream>();
+  const fail = useEffectEvent(onFailed);
+  useEffect(() => {
+    let wanted = true;
+    const facingMode = facing === 'back' ? 'environment' : 'user';
+    const opening = navigator.mediaDevices.getUserMedia({ video: { ...WANTED_SIZE, facingMode } }).then(
+      (opened) => {
+        opened.getVideoTracks()[0]?.addEventListener('ended', () => wanted && fail('unavailable'));
+        if (wanted) setStream(opened);
+        return opened;
+      },
+      ({ name }: DOMException) => void (wanted && fail(name === 'NotAllowedError' ? 'denied' : 'unavailable')),
+    );
+    return () => {
+      wanted = false;
+      void opening.then((opened) => opened && stop(opened));
+    };
+  }, [facing]);
+  return stream;
+}
+
+export function Viewfinder({ ref, facing, torch, zoom, onReady, onFailed }: ViewfinderProps): ReactNode {
+  const video = useRef<HTMLVideoElement>(null);
+  const stream = useStream(facing, onFailed);
+  const track = stream?.getVideoTracks()[0];
+  const magnification = MOST_ZOOM ** zoom;
+
+  useImperativeHandle(ref, () => ({ release: () => grabFrame(video.current!, magnification) }));
+  useEffect(() => {
+    if (video.current) video.current.srcObject = stream ?? null;
+  }, [stream]);
+  useEffect(() => {
+    if (track?.readyState !== 'live' || !hasTorch(track)) return;
+    track.applyConstraints({ ...WANTED_SIZE, advanced: [{ torch } as MediaTrackConstraintSet] }).catch(reportProblem);
+  }, [track, torch]);
+
+  const margin = `${(50 * (magnification - 1)) / magnification}%`;
+  return (
+    <div aria-hidden style={{ position: 'absolute', inset: 0, display: 'flex', overflow: 'hidden' }}>
+      <video
+        ref={video}
+        autoPlay
+        muted
+        playsInline
+        onLoadedData={() => onReady({ hasTorch: hasTorch(track) })}
+        style={{
+          margin: 'auto',
+          maxWidth: '100%',
+          maxHeight: '100%',
+          scale: magnification,
+          clipPath: `inset(${margin})`,
+        }}
+      />
+    </div>
+  );
+}
