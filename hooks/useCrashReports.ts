@@ -1,1 +1,8 @@
-export function useCrashReports(_consent: boolean): void {}
+import { useEffect } from 'react';
+
+import { setCrashConsent } from '@/services/crashReports';
+import { reportProblem } from '@/services/problems';
+
+export function useCrashReports(consent: boolean): void {
+  useEffect(() => void setCrashConsent(consent).catch(reportProblem), [consent]);
+}

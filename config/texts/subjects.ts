@@ -1,6 +1,7 @@
 import { audits } from './audits';
 import { catalogues } from './catalogues';
 import { common } from './common';
+import { crashes } from './crashes';
 import { development } from './development';
 import { documents } from './documents';
 import { editor } from './editor';
@@ -21,6 +22,7 @@ export const subjects = {
   audits,
   catalogues,
   common,
+  crashes,
   development,
   documents,
   editor,
