@@ -1,8 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/frame/Screen';
+import { AuditFrame } from '@/components/frame/AuditFrame';
+import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { NoteList } from '@/components/notes/NoteList';
 import type { ScreenProps } from '@/types/routes';
 
-export default function NotesScreen(_props: ScreenProps<'Notes'>): ReactNode {
-  return <Screen />;
+export default function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode {
+  return (
+    <WorkbookGate auditId={route.params.auditId}>
+      <AuditFrame body="fill">
+        <NoteList />
+      </AuditFrame>
+    </WorkbookGate>
+  );
 }

@@ -9,13 +9,11 @@ import {
 } from 'react-hook-form';
 
 import type { ErrorCode } from '@/domain/errors';
-import { useCommand } from '@/hooks/useCommand';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
-import { Dialog } from './Dialog';
 import { Field, type FieldProps } from './Field';
-import { confirmDiscard } from './useDiscardGuard';
+import { GuardedDialog } from './GuardedDialog';
 
 interface FormDialogProps<Values extends FieldValues> {
   title: string;
@@ -33,20 +31,16 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
   const { title, action, form, onSubmit, onClose, children } = props;
   const { t } = useTexts();
   const { isDirty } = useFormState({ control: form.control });
-  const [leave] = useCommand(async () => (!isDirty || (await confirmDiscard(t))) && onClose());
+  const submit = (): Promise<unknown> => form.handleSubmit(onSubmit)();
   return (
-    <Dialog
+    <GuardedDialog
       title={title}
-      onClose={() => leave()}
-      footer={
-        <>
-          <Button label={t('common.cancel')} onPress={() => leave()} />
-          <Button variant="primary" label={action ?? t('common.save')} onPress={() => form.handleSubmit(onSubmit)()} />
-        </>
-      }
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={<Button variant="primary" label={action ?? t('common.save')} onPress={submit} />}
     >
       {children}
-    </Dialog>
+    </GuardedDialog>
   );
 }
 

@@ -8,7 +8,8 @@ export const crashes = defineTexts({
   },
   de: {
     consent: 'Anonyme Absturzberichte senden',
-    content: 'Ein Bericht enthält die Art des Fehlers und die Stelle im Programmcode, aber keine Audittexte oder Fotos.',
+    content:
+      'Ein Bericht enthält die Art des Fehlers und die Stelle im Programmcode, aber keine Audittexte oder Fotos.',
     noneInThisBuild: 'Diese Version sendet keine Absturzberichte, unabhängig von dieser Einstellung.',
   },
 });

@@ -3,6 +3,7 @@ import type { AuditDocument, DocumentLink, Ink, OpenPoint, Signature } from '@/d
 import type { Audit } from '@/domain/audits/audit';
 import type { SlotRef } from '@/domain/audits/slots';
 import type { CatalogueElement, CatalogueHead, Question } from '@/domain/catalogues/catalogue';
+import type { Note } from '@/domain/notes/note';
 import type { Photo, Shot } from '@/domain/photos/photo';
 import type { Tag } from '@/domain/keywords/keywordIndex';
 import type { ProcessStep, ProductGroup } from '@/domain/steps/productGroup';
@@ -49,6 +50,7 @@ export const answers = table<AnswerRow>('answers', {
 
 export const earlierAnswers = table<EarlierAnswerRow>('earlierAnswers', { flags: ['notEvaluated', 'notYetDue'] });
 export const openPoints = table<OpenPoint>('openPoints', { json: ['origin'] });
+export const notes = table<Note>('notes');
 export const inks = table<Ink>('inks');
 export const signatures = table<Signature>('signatures');
 export const photos = table<Photo>('photos', { json: ['edits'], flags: ['inReport'] });
