@@ -65,8 +65,9 @@ export async function deleteInk(target: InkTarget, ink: Ink): Promise<Undoable> 
 
 async function appendToFinding(auditId: string, key: string, addition: string): Promise<void> {
   // An open audit knows what was typed up to this instant; the database only what has been stored.
-  const workbook =
-    liveWorkbook(auditId).get().value ?? (await flushDrafts().then(() => read((sql) => requireWorkbook(sql, auditId))));
+  const shown = liveWorkbook(auditId).get().value;
+  if (!shown) await flushDrafts();
+  const workbook = shown ?? (await read((sql) => requireWorkbook(sql, auditId)));
   changeAnswer(auditId, key, { finding: appendLine(answerOf(workbook, key).finding, addition) });
 }
 
