@@ -1,3 +1,5 @@
+const SCRIPTS = '\\.[jt]sx?$';
+
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(dist|public|android|ios|\\.cache)/'],
 };
@@ -20,11 +22,15 @@ const node = {
 /** Screens and the real phone adapters, against mocks of the libraries. */
 function phone(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = preset.transform[SCRIPTS];
+  // Jest cannot run `import()`, which Expo's preset leaves to Metro.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
   return {
     ...preset,
     ...shared,
     displayName: platform,
     testMatch: ['**/*.phone.test.{ts,tsx}'],
+    transform: { ...preset.transform, [SCRIPTS]: [babelJest, { ...babelOptions, plugins }] },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/native/emptyModule.js', ...preset.moduleNameMapper },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

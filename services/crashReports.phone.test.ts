@@ -8,7 +8,8 @@ jest.mock('@/services/device/appInfo', () => ({ appVersion: () => '1.0.0' }));
 const SECRETS = ['Example Plastics', 'Weld seam', 'Hall', 'seam.jpg', 'drawing.js', 'INSTALLATION'];
 const AUDIT_TEXT = 'Example Plastics: Weld seam torn\n    at Hall (seam.jpg:3:1)\n    at Hall (drawing.js:4:2)';
 
-let endpoint, received, sdkLoaded;
+let endpoint, received;
+const sdkLoaded = () => '__SENTRY__' in globalThis;
 
 function auditError() {
   const error = new TypeError(AUDIT_TEXT, { cause: new Error(AUDIT_TEXT) });
@@ -31,9 +32,10 @@ function startApp({ hasDsn = true } = {}) {
   return require('./crashReports');
 }
 
-async function crash(app, error = auditError()) {
-  await app.reportCrash(error);
-  await ErrorUtils.getGlobalHandler()(error, false);
+/** Once caught by a screen, once uncaught. The SDK would skip an error that it has seen before. */
+async function crash(app, makeError = auditError) {
+  await app.reportCrash(makeError());
+  await ErrorUtils.getGlobalHandler()(makeError(), false);
   if (sdkLoaded()) await require('@sentry/react-native').flush();
 }
 
@@ -48,7 +50,6 @@ beforeAll(async () => {
   globalThis.fetch = post;
   // The SDK starts a timer on import, which would keep Jest from exiting.
   jest.spyOn(globalThis, 'setInterval').mockImplementation(() => 0);
-  sdkLoaded = () => '__SENTRY__' in globalThis;
 });
 
 afterAll(() => endpoint.close());
@@ -91,9 +92,9 @@ test('with the toggle on, caught and uncaught errors arrive as type and frames, 
 });
 
 test.each([
-  ['a text', AUDIT_TEXT],
-  ['an object', { name: 'Example Plastics', message: AUDIT_TEXT, stack: AUDIT_TEXT }],
-  ['an error named after a finding', Object.assign(auditError(), { name: 'Weld seam' })],
+  ['a text', () => AUDIT_TEXT],
+  ['an object', () => ({ name: 'Example Plastics', message: AUDIT_TEXT, stack: AUDIT_TEXT })],
+  ['an error named after a finding', () => Object.assign(auditError(), { name: 'Weld seam' })],
 ])('throwing %s gives nothing away', async (_, thrown) => {
   const app = startApp();
   await app.setCrashConsent(true);

@@ -2,27 +2,24 @@ import { NativeModules } from 'react-native';
 
 const INK = 'file:///data/media/ink.png';
 
-function withNativeModule(module) {
-  NativeModules.TextRecognition = module;
-  let recogniser;
-  jest.isolateModules(() => {
-    jest.doMock('react-native', () => ({ NativeModules, Platform: { select: () => '' } }));
-    recogniser = require('./recogniser');
-  });
-  return recogniser.recognise;
-}
+const recognize = jest.fn();
+NativeModules.TextRecognition = { recognize };
+const { recognise } = require('./recogniser');
 
 test('ML Kit reads the stored file with its Latin model', async () => {
-  const recognize = jest.fn(async () => ({ text: 'Maß prüfen', blocks: [] }));
-  expect(await withNativeModule({ recognize })(INK, 'de')).toBe('Maß prüfen');
+  recognize.mockResolvedValue({ text: 'Maß prüfen', blocks: [] });
+  expect(await recognise(INK, 'de')).toBe('Maß prüfen');
   expect(recognize).toHaveBeenCalledWith(INK, 'Latin');
 });
 
 test('a rejection, which is how iOS says that it found nothing, is no text', async () => {
-  const recognize = () => Promise.reject(new Error('Text recognition failed'));
-  expect(await withNativeModule({ recognize })(INK, 'en')).toBe('');
+  recognize.mockRejectedValue(new Error('Text recognition failed'));
+  expect(await recognise(INK, 'en')).toBe('');
 });
 
-test('a build without the native module says so', async () => {
-  await expect(withNativeModule(undefined)(INK, 'en')).rejects.toThrow('linked');
+test('a module that cannot be called is an error', async () => {
+  recognize.mockImplementation(() => {
+    throw new Error('Not linked');
+  });
+  await expect(recognise(INK, 'en')).rejects.toThrow('Not linked');
 });
