@@ -57,7 +57,7 @@ const sharedZone = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'public/vendor', 'android', 'ios', '.cache', '.expo', 'test-results']),
+  globalIgnores(['**/dist', 'public/vendor', 'android', 'ios', '.cache', '**/.expo', 'test-results']),
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
