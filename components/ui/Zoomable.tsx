@@ -2,7 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
-import { containedSize, type Size } from '@/domain/photos/sizes';
+import type { Size } from '@/domain/drawing/geometry';
+import { containedSize } from '@/domain/photos/sizes';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';

@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/domain/drawing/geometry';
 
 /** The size in whole pixels once the long side is at most `longSide`. Nothing is enlarged. */
 export function reducedSize({ width, height }: Size, longSide: number): Size {

@@ -2,7 +2,8 @@ import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Linking, Platform, useWindowDimensions, View } from 'react-native';
 
-import { containedSize, type Size } from '@/domain/photos/sizes';
+import type { Size } from '@/domain/drawing/geometry';
+import { containedSize } from '@/domain/photos/sizes';
 
 import type { CameraPermission, ViewfinderProps } from './camera.types';
 

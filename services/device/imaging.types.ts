@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/photos/sizes';
+import type { Size } from '@/domain/drawing/geometry';
 
 /** A temporary JPEG file without metadata. Release its URI after use. */
 export interface Jpeg extends Size {

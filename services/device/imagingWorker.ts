@@ -1,4 +1,5 @@
-import { reducedSize, type Size } from '../../domain/photos/sizes';
+import type { Size } from '@/domain/drawing/geometry';
+import { reducedSize } from '@/domain/photos/sizes';
 
 export type ImagingTask =
   | { step: 'open'; uri: string; longSide: number }
