@@ -5,6 +5,10 @@ const { withNativeWind } = require('nativewind/metro');
 
 const defaults = getDefaultConfig(__dirname);
 defaults.resolver.assetExts.push('wasm');
+// In the browser a module runs when it is first used, which spares the start libraries that Home does not need.
+defaults.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 // The DSN is compiled into the code, and Metro's cache would otherwise keep the previous one.
 defaults.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
 
