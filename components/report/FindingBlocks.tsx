@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StoredPicture } from '@/components/ui/StoredPicture';
+import { Body, Caption, Label, Strong } from '@/components/ui/Type';
+import { colors } from '@/config/tokens';
+import type { FindingBlock, Picture } from '@/domain/report/blocks';
+import { joinFilled } from '@/utils/text';
+
+import { Painted } from './Painted';
+
+export function Photos({ photos }: { photos: Picture[] }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {photos.map(({ file, label, caption }) => (
+        <View key={label} className="w-80 max-w-full gap-1">
+          <StoredPicture
+            file={file}
+            alt={joinFilled([label, caption], ': ')}
+            contentFit="contain"
+            style={{ width: '100%', aspectRatio: 4 / 3, backgroundColor: colors.inset }}
+          />
+          <Caption>
+            <Label>{label}</Label>
+            {caption && `: ${caption}`}
+          </Caption>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function Finding({
+  mark,
+  title,
+  tags,
+  question,
+  text,
+  inks,
+  references,
+  photos,
+  morePhotos,
+}: FindingBlock): ReactNode {
+  return (
+    <View className="gap-2 pb-2">
+      <View className="flex-row items-center gap-3 rounded-control bg-inset p-2">
+        <Painted paint={mark.paint} className="min-h-12 min-w-12">
+          <Strong color={mark.paint.text}>{mark.label}</Strong>
+        </Painted>
+        <View className="flex-1">
+          <Strong>{title}</Strong>
+          {tags ? <Label>{tags}</Label> : null}
+          {question ? <Caption>{question}</Caption> : null}
+        </View>
+      </View>
+      {text ? <Body color={colors.title}>{text}</Body> : null}
+      {inks.map(({ file, label, width, height }) => (
+        <StoredPicture
+          key={file}
+          file={file}
+          alt={label}
+          contentFit="contain"
+          contentPosition="left"
+          style={{ width: '100%', maxWidth: 480, maxHeight: 200, aspectRatio: width / height }}
+        />
+      ))}
+      {references.map(({ label, value }) => (
+        <Caption key={label}>
+          <Label>{label}:</Label> {value}
+        </Caption>
+      ))}
+      {photos.length > 0 && <Photos photos={photos} />}
+      {morePhotos ? <Caption>{morePhotos}</Caption> : null}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useSendFiles } from '@/components/documents/useSendFiles';
+import { AuditExportDialog } from '@/components/transfer/AuditExportDialog';
+import { Button } from '@/components/ui/Button';
+import { notify } from '@/components/ui/toasts';
+import { reportMail } from '@/domain/report/report';
+import { useTexts } from '@/hooks/useTexts';
+import { useAuditId } from '@/hooks/useWorkbook';
+import { printer } from '@/services/device/printer';
+import { csvFile, loadReport, pdfOrDialog, reportFiles } from '@/services/report/exportReport';
+import type { Language } from '@/types/language';
+
+export function ReportActions({ language }: { language: Language }): ReactNode {
+  const { t } = useTexts();
+  const auditId = useAuditId();
+  const send = useSendFiles();
+  const [handingOver, setHandingOver] = useState(false);
+  useEffect(() => printer.prepare(), []);
+
+  async function exportPdf(): Promise<unknown> {
+    const report = await loadReport(auditId, language);
+    const pdf = await pdfOrDialog(report);
+    if (typeof pdf !== 'function') return send(pdf, { mail: reportMail(report) });
+    notify(t('report.printDialog'));
+    return pdf();
+  }
+
+  async function exportCsv(): Promise<unknown> {
+    const report = await loadReport(auditId, language);
+    return send(await csvFile(report), { mail: reportMail(report) });
+  }
+
+  async function sendBoth(via: 'mail' | 'share'): Promise<unknown> {
+    const report = await loadReport(auditId, language);
+    return send(await reportFiles(report), { via, mail: reportMail(report) });
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        creates
+        className="grow"
+        variant="primary"
+        icon="file-text"
+        label={t('report.exportPdf')}
+        onPress={exportPdf}
+      />
+      <Button creates className="grow" icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />
+      <Button creates className="grow" icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
+      <Button creates className="grow" icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
+      <Button className="grow" icon="package" label={t('report.handOver')} onPress={() => setHandingOver(true)} />
+      {handingOver && <AuditExportDialog kind="handOver" onClose={() => setHandingOver(false)} />}
+    </View>
+  );
+}

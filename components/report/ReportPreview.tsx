@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SignaturePanel } from '@/components/ink/SignaturePanel';
+import { previewItems } from '@/domain/report/previewItems';
+import { buildReport } from '@/domain/report/report';
+import { useLive } from '@/hooks/useLive';
+import { useToday } from '@/hooks/useToday';
+import { useAuditId, useWorkbook } from '@/hooks/useWorkbook';
+import { readAttachments } from '@/services/report/attachments';
+import type { Language } from '@/types/language';
+
+import { PreviewRow } from './PreviewRow';
+import { SummaryFields } from './SummaryFields';
+
+const COLUMN = 'w-full max-w-[1000px] self-center px-4';
+
+/** The cover stays mounted above the summary's fields; the signature lines are the panel at the end. */
+const FIXED_SECTIONS = ['cover', 'summary', 'signatures'];
+
+export function ReportPreview({ language, head }: { language: Language; head: ReactNode }): ReactNode {
+  const today = useToday();
+  // Every keystroke in the summary changes both, and must not wait for the report to be built again.
+  const workbook = useDeferredValue(useWorkbook((whole) => whole));
+  const attachments = useDeferredValue(useLive(readAttachments, useAuditId()));
+  const sections = attachments ? buildReport(workbook, attachments, language, today).sections : [];
+  const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
+  return (
+    <FlashList
+      data={previewItems(sections.filter(({ id }) => !FIXED_SECTIONS.includes(id)))}
+      keyExtractor={({ key }) => key}
+      getItemType={({ block }) => block.kind}
+      renderItem={({ item }) => (
+        <View className={COLUMN}>
+          <PreviewRow item={item} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View className={`${COLUMN} py-4`}>
+          <View className="pb-4">{head}</View>
+          {cover.map((item) => (
+            <PreviewRow key={item.key} item={item} />
+          ))}
+          {attachments && <SummaryFields signed={attachments.signatures.length > 0} />}
+        </View>
+      }
+      ListFooterComponent={<View className={`${COLUMN} pb-4`}>{attachments && <SignaturePanel />}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
