@@ -1,8 +1,21 @@
 import type { ReactNode } from 'react';
 
+import { DocumentBody } from '@/components/documents/DocumentBody';
+import { ExportButton } from '@/components/documents/ExportButton';
 import { Screen } from '@/components/frame/Screen';
+import { useLive } from '@/hooks/useLive';
+import { findDocument } from '@/services/documents/documentRows';
 import type { ScreenProps } from '@/types/routes';
 
-export default function DocumentViewerScreen(_props: ScreenProps<'DocumentViewer'>): ReactNode {
-  return <Screen />;
+export default function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): ReactNode {
+  const document = useLive(findDocument, route.params?.documentId ?? '');
+  return (
+    <Screen
+      body="fill"
+      title={document?.name ?? ''}
+      actions={document && <ExportButton variant="onBrand" document={document} />}
+    >
+      <DocumentBody document={document} />
+    </Screen>
+  );
 }

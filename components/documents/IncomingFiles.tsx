@@ -1,6 +1,18 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
-/** Takes the files that other apps open with this one. */
+import { useObservable } from '@/hooks/useObservable';
+import { listenForDrops } from '@/services/device/drop';
+import { listenForOpenedFiles } from '@/services/device/openWith';
+import { reportProblem } from '@/services/problems';
+
+import { intakeDialog, receiveFiles } from './receiveFiles';
+
+/** Takes the files that other apps open with this one, and those dropped on a screen that has no use for them. */
 export function IncomingFiles(): ReactNode {
-  return null;
+  useEffect(() => listenForOpenedFiles((file) => file.then((one) => receiveFiles([one])).catch(reportProblem)), []);
+  useEffect(
+    () => listenForDrops({ lastResort: true, onFiles: (files) => receiveFiles(files).catch(reportProblem) }),
+    [],
+  );
+  return useObservable(intakeDialog);
 }

@@ -67,7 +67,7 @@ export function fileStoreContract(store, setFull: (full: boolean) => void) {
   test('removing and releasing twice is no error', async () => {
     const uri = await source();
     await store.put('a.bin', uri);
-    for (const _ of [1, 2]) await Promise.all([store.remove('a.bin'), store.release(uri)]);
+    for (let round = 0; round < 2; round++) await Promise.all([store.remove('a.bin'), store.release(uri)]);
     expect(await store.list()).toEqual([]);
   });
 

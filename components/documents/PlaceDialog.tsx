@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Body } from '@/components/ui/Type';
+import type { Place } from '@/domain/documents/listing';
+import { useLive } from '@/hooks/useLive';
+import { useTexts } from '@/hooks/useTexts';
+import { listAuditChoices } from '@/services/documents/documentRows';
+import { formatDay } from '@/utils/dates';
+import { matchesSearch } from '@/utils/text';
+
+const SEARCH_FROM = 8;
+
+interface PlaceDialogProps {
+  purpose: 'import' | 'move';
+  /** A place in which all of them are already is not offered. */
+  files: { name: string; auditId?: Place }[];
+  onChoose: (place: Place) => void;
+  onClose: () => void;
+}
+
+/** Asks where files belong: with the general documents, or with an audit. */
+export function PlaceDialog({ purpose, files, onChoose, onClose }: PlaceDialogProps): ReactNode {
+  const { t, language } = useTexts();
+  const [search, setSearch] = useState('');
+  const audits = useLive(listAuditChoices) ?? [];
+  const places = [
+    { id: null, title: t('documents.general'), caption: t('documents.place.generalHint') },
+    ...audits.map(({ id, title, organisation, date }) => ({
+      id,
+      title,
+      caption: `${organisation} · ${formatDay(date, language)}`,
+    })),
+  ]
+    .filter(({ id }) => files.some(({ auditId }) => auditId !== id))
+    .filter(({ title, caption }) => matchesSearch(`${title} ${caption}`, search));
+  return (
+    <Dialog size="tall" title={t(`documents.place.${purpose}`, { count: files.length })} onClose={onClose}>
+      <Body numberOfLines={2} className="px-1">
+        {files.map(({ name }) => name).join(', ')}
+      </Body>
+      {audits.length >= SEARCH_FROM && (
+        <SearchField label={t('documents.place.search')} value={search} onChangeText={setSearch} />
+      )}
+      <FlashList
+        data={places}
+        keyExtractor={({ id }) => id ?? ''}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<Body className="p-1">{t('documents.place.none')}</Body>}
+        renderItem={({ item: { id, title, caption } }) => (
+          <ListRow icon={id ? 'clipboard' : 'folder'} title={title} caption={caption} onPress={() => onChoose(id)} />
+        )}
+      />
+    </Dialog>
+  );
+}

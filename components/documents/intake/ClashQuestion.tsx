@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Option } from '@/components/ui/Option';
+import { Caption, Strong } from '@/components/ui/Type';
+import { useTexts } from '@/hooks/useTexts';
+import type { Clash } from '@/services/documents/importRun';
+import { formatBytes } from '@/utils/numbers';
+
+import { factsOf } from '../describe';
+
+export function ClashQuestion({ clash, othersFollow }: { clash: Clash; othersFollow: boolean }): ReactNode {
+  const texts = useTexts();
+  const { t, language } = texts;
+  const [forAll, setForAll] = useState(false);
+  const { existing, file, answer } = clash;
+  return (
+    <View className="gap-3 rounded-control border border-warning-border bg-warning-fill p-3">
+      <View role="alert" className="gap-1">
+        <Strong>{t('documents.clash.title', { name: existing.name })}</Strong>
+        <Caption>{t('documents.clash.existing', { facts: factsOf(existing, texts) })}</Caption>
+        <Caption>{t('documents.clash.incoming', { size: formatBytes(file.size, language) })}</Caption>
+        <Caption>{t('documents.clash.hint')}</Caption>
+      </View>
+      {othersFollow && (
+        <Option
+          role="checkbox"
+          label={t('documents.clash.forAll')}
+          checked={forAll}
+          onPress={() => setForAll(!forAll)}
+        />
+      )}
+      <View className="flex-row flex-wrap justify-end gap-2">
+        <Button label={t('documents.clash.skip')} onPress={() => answer('skip', forAll)} />
+        <Button variant="danger" label={t('documents.clash.replace')} onPress={() => answer('replace', forAll)} />
+        <Button variant="primary" label={t('documents.clash.keepBoth')} onPress={() => answer('keepBoth', forAll)} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import Pdf, { type PdfRef } from 'react-native-pdf';
+
+import { colors } from '@/config/tokens';
+
+import { PDF_ZOOMS, type PdfViewProps } from './PdfView.types';
+
+const FIT_WIDTH = 0;
+const FILL = { flex: 1, backgroundColor: colors.line };
+/** The library's own words on both platforms, in any language. */
+const NEEDS_PASSWORD = 'Password required';
+
+/** Android reopens the file whenever a property changes, so paging goes by command and only the zoom by property. */
+export function PdfView({ ref, uri, password, startPage, zoom, label, ...on }: PdfViewProps): ReactNode {
+  const pdf = useRef<PdfRef>(null);
+  useImperativeHandle(ref, () => ({ goTo: (page) => pdf.current?.setPage(page) }));
+  return (
+    <View aria-label={label} style={FILL}>
+      <Pdf
+        ref={pdf}
+        source={{ uri }}
+        password={password}
+        page={startPage}
+        scale={zoom}
+        minScale={Math.min(...PDF_ZOOMS)}
+        maxScale={Math.max(...PDF_ZOOMS)}
+        fitPolicy={FIT_WIDTH}
+        trustAllCerts={false}
+        style={FILL}
+        renderActivityIndicator={() => <ActivityIndicator color={colors.brand} />}
+        onLoadComplete={(pageCount) => on.onOpened(pageCount)}
+        onPageChanged={(page) => on.onPage(page)}
+        onError={({ message }) => on.onFailure(message.startsWith(NEEDS_PASSWORD) ? 'password' : 'damaged')}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type * as PdfJs from 'pdfjs-dist';
+
+import { blobOf } from './fileStore.web';
+
+const VENDOR = '/vendor/pdfjs/';
+/** pdf.js asks for pieces of this size as it needs them, so a large file is never read whole. */
+const PIECE_BYTES = 128 * 1024;
+const ERRORS_ONLY = 0;
+
+let engine: { library: typeof PdfJs; worker: PdfJs.PDFWorker } | undefined;
+
+/** The library is an ES module that Metro cannot bundle. Its worker stays, so that the next file opens quickly. */
+async function loadEngine(): Promise<NonNullable<typeof engine>> {
+  const address = `${VENDOR}pdf.min.mjs`;
+  const library = (await import(/* @metro-ignore */ address)) as typeof PdfJs;
+  library.GlobalWorkerOptions.workerSrc = `${VENDOR}pdf.worker.min.mjs`;
+  return (engine ??= { library, worker: library.PDFWorker.create({ verbosity: ERRORS_ONLY }) });
+}
+
+/** Starts opening a file. The task's promise rejects if the file is at fault; `destroy` frees it. */
+export async function openPdf(uri: string, password?: string): Promise<PdfJs.PDFDocumentLoadingTask> {
+  const [{ library, worker }, blob] = await Promise.all([loadEngine(), blobOf(uri)]);
+  const range = new library.PDFDataRangeTransport(blob.size, null);
+  const task = library.getDocument({
+    range,
+    worker,
+    password,
+    rangeChunkSize: PIECE_BYTES,
+    disableAutoFetch: true,
+    disableStream: true,
+    isEvalSupported: false,
+    verbosity: ERRORS_ONLY,
+    cMapUrl: `${VENDOR}cmaps/`,
+    standardFontDataUrl: `${VENDOR}standard_fonts/`,
+    wasmUrl: `${VENDOR}wasm/`,
+    iccUrl: `${VENDOR}iccs/`,
+  });
+  range.requestDataRange = (begin, end) => {
+    blob
+      .slice(begin, end)
+      .arrayBuffer()
+      .then(
+        (piece) => task.destroyed || range.onDataRange(begin, new Uint8Array(piece)),
+        // The file is gone. Destroying the task rejects whatever waits for it.
+        () => task.destroy(),
+      );
+  };
+  return task;
+}
+
+export function shapeOf(page: PdfJs.PDFPageProxy): number {
+  const { width, height } = page.getViewport({ scale: 1 });
+  return height / width;
+}

@@ -1,0 +1,8 @@
+import type { AuditDocument } from '@/domain/audits/attachments';
+import type { LabelledFile } from '@/services/device/files.types';
+import { fileStore } from '@/services/device/fileStore';
+
+/** The stored file as it came in, under the document's name. */
+export async function documentFile({ file, name, mime }: AuditDocument): Promise<LabelledFile> {
+  return { uri: await fileStore.uri(file), name, mime };
+}

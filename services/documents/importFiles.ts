@@ -1,0 +1,104 @@
+import { MEGABYTE } from '@/config/limits';
+import type { AuditDocument } from '@/domain/audits/attachments';
+import type { SlotRef } from '@/domain/audits/slots';
+import { identify, SIGNATURE_BYTES, sizeLimitOf, storedEnding } from '@/domain/documents/fileTypes';
+import type { Place } from '@/domain/documents/listing';
+import { AppError, toAppError } from '@/domain/errors';
+import { read, write } from '@/services/db/database';
+import type { Sql } from '@/services/db/sql';
+import { audits, documents } from '@/services/db/tables';
+import type { IncomingFile } from '@/services/device/files.types';
+import { fileStore } from '@/services/device/fileStore';
+import { newId } from '@/services/device/ids';
+import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
+import { now } from '@/utils/dates';
+import { safeFileName, uniqueName } from '@/utils/fileNames';
+
+import { findByName, namesIn, touchAuditsOf } from './documentRows';
+import { addLink } from './links';
+
+export interface Destination {
+  place: Place;
+  /** The files also become evidence at this slot of the audit. */
+  slot?: SlotRef;
+}
+
+export type ClashChoice = 'keepBoth' | 'replace' | 'skip';
+
+export type ImportResult =
+  | { status: 'imported' | 'numbered' | 'replaced'; name: string }
+  | { status: 'skipped' | 'cancelled' }
+  | { status: 'failed'; error: AppError };
+
+export interface ImportJob {
+  /** Asked when a name is taken. */
+  onClash: (existing: AuditDocument, file: IncomingFile) => Promise<ClashChoice>;
+  onResult?: (result: ImportResult) => void;
+  /** Files that are in by then stay. */
+  signal?: AbortSignal;
+}
+
+type Content = Omit<AuditDocument, 'id' | 'auditId'>;
+
+async function acceptedType(file: IncomingFile): Promise<string> {
+  if (file.size === 0) throw new AppError('documents.errors.empty');
+  const mime = identify(file, await fileStore.readBytes(file.uri, SIGNATURE_BYTES));
+  const limit = sizeLimitOf(mime);
+  if (file.size <= limit) return mime;
+  const code = mime.startsWith('image/') ? 'documents.errors.imageTooLarge' : 'documents.errors.tooLarge';
+  throw new AppError(code, { limit: limit / MEGABYTE });
+}
+
+/** A replaced document keeps its id, and so its links. Returns the file that it had. */
+async function storeRow(sql: Sql, content: Content, { place, slot }: Destination, replace: boolean) {
+  if (place !== null) await audits.get(sql, place);
+  const earlier = replace ? await findByName(sql, place, content.name) : undefined;
+  const name = earlier ? content.name : uniqueName(content.name, await namesIn(sql, place));
+  const document = { ...content, name, id: earlier?.id ?? newId(), auditId: place };
+  await documents.upsert(sql, document);
+  if (slot && place !== null) await addLink(sql, place, slot, document.id);
+  await touchAuditsOf(sql, document);
+  return { name, earlierFile: earlier?.file };
+}
+
+async function importFile(incoming: IncomingFile, destination: Destination, job: ImportJob): Promise<ImportResult> {
+  const mime = await acceptedType(incoming);
+  const name = safeFileName(incoming.name);
+  const existing = await read((sql) => findByName(sql, destination.place, name));
+  const choice = existing ? await job.onClash(existing, incoming) : 'keepBoth';
+  if (job.signal?.aborted) return { status: 'cancelled' };
+  if (choice === 'skip') return { status: 'skipped' };
+
+  const stored = await withNewFiles(async (add) => {
+    const { file, size } = await add(incoming.uri, storedEnding(mime));
+    if (job.signal?.aborted) throw new AppError('documents.errors.cancelled');
+    const content = { name, mime, file, sizeBytes: size, addedAt: now() };
+    return write((sql) => storeRow(sql, content, destination, choice === 'replace'));
+  });
+  if (!stored.earlierFile) return { status: stored.name === name ? 'imported' : 'numbered', name: stored.name };
+  // The new file is in either way; what cannot be removed now goes with the next sweep.
+  await Promise.allSettled([discardFiles([stored.earlierFile])]);
+  return { status: 'replaced', name };
+}
+
+function failure(cause: unknown): ImportResult {
+  const error = toAppError(cause);
+  return error.code === 'documents.errors.cancelled' ? { status: 'cancelled' } : { status: 'failed', error };
+}
+
+/** Imports one file after the other, each whole or not at all. One that fails does not stop the rest. */
+export async function importFiles(
+  files: IncomingFile[],
+  destination: Destination,
+  job: ImportJob,
+): Promise<ImportResult[]> {
+  const results: ImportResult[] = [];
+  for (const file of files) {
+    const result: ImportResult = job.signal?.aborted
+      ? { status: 'cancelled' }
+      : await importFile(file, destination, job).catch(failure);
+    results.push(result);
+    job.onResult?.(result);
+  }
+  return results;
+}
