@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
@@ -12,6 +12,10 @@ import { HistoryActions, SubjectActions } from './EditorActions';
 import { ToolOptions } from './ToolOptions';
 import { ToolPicker } from './ToolPicker';
 import { useSession } from './useEditor';
+
+/** Narrower than this, a window only lies because its keyboard is open. */
+const LEAST_LYING_WIDTH = 560;
+const TALL_PANEL_HEIGHT = 540;
 
 function savedSize({ drag, edits, base }: Session): string {
   const { width, height } = drag?.crop ?? keptRect(edits, base);
@@ -34,17 +38,18 @@ export function StatusLine(): ReactNode {
   );
 }
 
-/** Lying, the tools are under the right thumb. */
-export function SidePanel({ save }: { save: ReactNode }): ReactNode {
+interface PanelProps {
+  save: ReactNode;
+}
+
+function TallPanel({ save }: PanelProps): ReactNode {
   return (
     <View className="w-64 bg-card">
       <ScrollView contentContainerClassName="gap-2 p-2">
         <ToolPicker columns={3} />
         <View className="h-px bg-line" />
-        <ToolOptions />
-        <View className="gap-2">
-          <SubjectActions iconOnly={false} />
-        </View>
+        <ToolOptions stacked />
+        <SubjectActions iconOnly={false} />
       </ScrollView>
       <View className="flex-row flex-wrap gap-2 border-t border-line p-2">
         <HistoryActions />
@@ -54,21 +59,40 @@ export function SidePanel({ save }: { save: ReactNode }): ReactNode {
   );
 }
 
-/** Upright, they are along the bottom edge. */
-export function BottomPanel({ save }: { save: ReactNode }): ReactNode {
-  const isPhone = useLayout() === 'phone';
+function FlatPanel({
+  save,
+  isNarrow,
+  className = '',
+}: PanelProps & { isNarrow: boolean; className?: string }): ReactNode {
   return (
-    <View className="bg-card">
+    <View className={`justify-end bg-card ${className}`}>
       <View className="gap-1 p-1">
         <ToolOptions />
         <View className="h-px bg-line" />
-        <ToolPicker columns={isPhone ? 5 : 9} />
+        <ToolPicker columns={isNarrow ? 5 : 9} />
       </View>
-      <View className={`flex-row flex-wrap border-t border-line p-2 ${isPhone ? 'gap-1' : 'gap-2'}`}>
+      <View className={`flex-row flex-wrap border-t border-line p-2 ${isNarrow ? 'gap-1' : 'gap-2'}`}>
         <HistoryActions />
-        <SubjectActions iconOnly={isPhone} />
+        <SubjectActions iconOnly={isNarrow} />
         <View className="grow items-end">{save}</View>
       </View>
+    </View>
+  );
+}
+
+/** Puts the tools under the thumb: beside the picture when the device lies, and below it when it stands. */
+export function WithPanel({ save, children }: PanelProps & { children: ReactNode }): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isPhone = useLayout() === 'phone';
+  const isLying = width > height && width >= LEAST_LYING_WIDTH;
+  return (
+    <View className={`flex-1 ${isLying ? 'flex-row' : ''}`}>
+      {children}
+      {isLying && height >= TALL_PANEL_HEIGHT ? (
+        <TallPanel save={save} />
+      ) : (
+        <FlatPanel save={save} isNarrow={isPhone || isLying} className={isLying ? 'w-[352px]' : ''} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
@@ -13,30 +13,27 @@ import { observable } from '@/utils/observable';
 
 import { ViewActions } from './EditorActions';
 import { EditorCanvas } from './EditorCanvas';
-import { BottomPanel, SidePanel, StatusLine } from './EditorPanel';
+import { StatusLine, WithPanel } from './EditorPanel';
 import { LabelDialog } from './LabelDialog';
 import { EditorContext } from './useEditor';
 import { useSaveAndLeave } from './useSaveAndLeave';
 
-/** Narrower than this, a window is only lying because its keyboard is open. */
-const LEAST_LYING_WIDTH = 560;
-
 function Workbench({ photo, isDamaged }: { photo: Photo; isDamaged: boolean }): ReactNode {
   const { t } = useTexts();
-  const { width, height } = useWindowDimensions();
   const [save, saving] = useSaveAndLeave(photo.id);
-  const isLying = width > height && width >= LEAST_LYING_WIDTH;
-  const Panel = isLying ? SidePanel : BottomPanel;
   return (
     <Screen title={t('editor.title')} body="fill" actions={!saving && <ViewActions />}>
       {isDamaged && <Notice tone="warning" icon="alert-triangle" message={t('editor.damaged')} />}
       {/* A mark made while saving would be lost. */}
-      <View className={`flex-1 ${isLying ? 'flex-row' : ''}`} style={{ pointerEvents: saving ? 'none' : 'auto' }}>
-        <View className="flex-1" style={{ backgroundColor: BACKDROP }}>
-          <EditorCanvas baseFile={photo.baseFile} />
-          <StatusLine />
-        </View>
-        <Panel save={<Button variant="primary" label={t(saving ? 'common.saving' : 'common.save')} onPress={save} />} />
+      <View className="flex-1" style={{ pointerEvents: saving ? 'none' : 'auto' }}>
+        <WithPanel
+          save={<Button variant="primary" label={t(saving ? 'common.saving' : 'common.save')} onPress={save} />}
+        >
+          <View className="flex-1" style={{ backgroundColor: BACKDROP }}>
+            <EditorCanvas baseFile={photo.baseFile} />
+            <StatusLine />
+          </View>
+        </WithPanel>
       </View>
       <LabelDialog />
     </Screen>

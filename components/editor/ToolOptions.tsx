@@ -74,7 +74,7 @@ function Weights({ forText }: { forText: boolean }): ReactNode {
   );
 }
 
-function Ratios(): ReactNode {
+function Ratios({ stacked }: { stacked: boolean }): ReactNode {
   const { t } = useTexts();
   const act = useAct();
   const chosen = useSession(({ ratio }) => ratio);
@@ -87,7 +87,7 @@ function Ratios(): ReactNode {
           label={nameOf(ratio)}
           checked={ratio === chosen}
           onPress={() => act(chooseRatio, ratio)}
-          className="basis-14"
+          className={stacked ? 'basis-[30%]' : 'basis-14'}
         >
           <Label>{nameOf(ratio)}</Label>
         </Pad>
@@ -109,12 +109,12 @@ function BlackoutWarning(): ReactNode {
   );
 }
 
-/** One row high on a narrow screen whatever it shows, so that the picture does not move under the finger. */
-export function ToolOptions(): ReactNode {
+/** Unless `stacked`, one row high whatever it shows, so that the picture does not move under the finger. */
+export function ToolOptions({ stacked = false }: { stacked?: boolean }): ReactNode {
   const subject = useSession(subjectOf);
   return (
     <View className="min-h-12 flex-row flex-wrap">
-      {subject === 'crop' && <Ratios />}
+      {subject === 'crop' && <Ratios stacked={stacked} />}
       {subject === 'blackout' && <BlackoutWarning />}
       {subject !== 'crop' && subject !== 'blackout' && (
         <>

@@ -25,7 +25,7 @@ export const editor = defineTexts({
       label: 'Tap where the text should go.',
       blackout: 'Drag across faces, names or drawings.',
       select: 'Tap a mark, or drag to move it.',
-      crop: 'Drag the frame or a handle.',
+      crop: 'Drag a frame or a handle.',
       selected: 'Drag the mark or one of its handles.',
     },
     colors: 'Colour',

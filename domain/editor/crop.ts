@@ -47,19 +47,28 @@ function axis(side: number, start: number, length: number, by: number, total: nu
   };
 }
 
-/** Drags one of `cropHandles`. The opposite side or corner stays. */
-export function resizeCrop(crop: Rect, handle: number, by: Point, ratio: CropRatio, picture: Size): Rect {
-  const side = HANDLE_SIDES[handle]!;
+function dragSides(crop: Rect, side: Point, by: Point, ratio: CropRatio, picture: Size): Rect {
   const across = axis(side.x, crop.x, crop.width, by.x, picture.width);
   const down = axis(side.y, crop.y, crop.height, by.y, picture.height);
-  let width = clamp(across.wanted, across.least, across.most);
-  let height = clamp(down.wanted, down.least, down.most);
+  let width = Math.max(across.least, Math.min(across.wanted, across.most));
+  let height = Math.max(down.least, Math.min(down.wanted, down.most));
   if (ratio !== 'free') {
     const shape = CROP_RATIOS[ratio];
     const wishes = [...(side.x ? [across.wanted] : []), ...(side.y ? [down.wanted * shape] : [])];
     const wanted = wishes.reduce((sum, wish) => sum + wish) / wishes.length;
-    width = clamp(wanted, Math.max(across.least, down.least * shape), Math.min(across.most, down.most * shape));
+    const least = Math.min(Math.max(across.least, down.least * shape), picture.width, picture.height * shape);
+    width = Math.max(least, Math.min(wanted, across.most, down.most * shape));
     height = width / shape;
   }
   return settle({ x: across.startFor(width), y: down.startFor(height), width, height }, picture);
+}
+
+/** Drags one of `cropHandles`. The opposite side or corner stays. */
+export const resizeCrop = (crop: Rect, handle: number, by: Point, ratio: CropRatio, picture: Size): Rect =>
+  dragSides(crop, HANDLE_SIDES[handle]!, by, ratio, picture);
+
+/** A new frame, pulled open from one corner. */
+export function drawCrop(from: Point, by: Point, ratio: CropRatio, picture: Size): Rect {
+  const side = { x: by.x < 0 ? -1 : 1, y: by.y < 0 ? -1 : 1 };
+  return dragSides({ ...from, width: 0, height: 0 }, side, by, ratio, picture);
 }

@@ -3,7 +3,7 @@ import { boundsOf, centreOf, distance, distanceToRect, minus, nearestIn, type Po
 import { extendStroke } from '@/domain/drawing/stroke';
 import { keptRect, pictureRect, type Mark } from '@/domain/photos/edits';
 
-import { cropHandles, moveCrop, resizeCrop } from './crop';
+import { cropHandles, drawCrop, moveCrop, resizeCrop } from './crop';
 import { aimLens, toPicture } from './lens';
 import { handleAt, handlesOf, markAt, markBounds, moveMark, resizeMark, shownMarks } from './marks';
 import {
@@ -76,9 +76,9 @@ function preview(session: Session, drag: Drag, spot: Point): Pick<Drag, 'mark' |
   const picture = pictureRect(edits, base);
   if (grip.on === 'crop') {
     const [crop, by] = [keptRect(edits, base), minus(spot, start)];
-    return {
-      crop: grip.handle === null ? moveCrop(crop, by, picture) : resizeCrop(crop, grip.handle, by, ratio, picture),
-    };
+    if (grip.handle !== null) return { crop: resizeCrop(crop, grip.handle, by, ratio, picture) };
+    // A frame around the whole picture has nowhere to move to.
+    return { crop: edits.crop ? moveCrop(crop, by, picture) : drawCrop(start, by, ratio, picture) };
   }
   const [from, to] = [nearestIn(lens.subject, start), nearestIn(lens.subject, spot)];
   if (grip.on === 'mark') {

@@ -10,7 +10,7 @@ import { INKS } from './style';
 
 /** In line widths. */
 const EDGED_WIDTH = 1.6;
-const HEAD_LENGTH = 4.5;
+const HEAD_LENGTH = 5.5;
 
 /** Rounded outwards: a partly covered pixel would keep a trace of what it showed. */
 export function blackoutRect({ points }: Mark): Rect {

@@ -15,7 +15,7 @@ export type Weight = (typeof WEIGHTS)[number];
 /** Shares of the saved picture's long side, so that a mark reads the same in the report whatever the crop. */
 const SHARES = {
   line: { thin: 0.004, medium: 0.007, thick: 0.012 },
-  font: { thin: 0.026, medium: 0.038, thick: 0.055 },
+  font: { thin: 0.023, medium: 0.032, thick: 0.046 },
 };
 
 export function markSize(kind: MarkKind, weight: Weight, kept: Size): number {
