@@ -8,6 +8,7 @@ export const limits = {
   textLength: 20_000,
   stepsPerAudit: 50,
   archiveEntries: 100_000,
+  archiveDatabaseBytes: 512 * MEGABYTE,
   photoLongSide: 2048,
   reportPhotosPerSlot: 4,
   marksPerPhoto: 1000,

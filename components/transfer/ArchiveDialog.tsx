@@ -1,8 +1,116 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { notify } from '@/components/ui/toasts';
+import { Body, Strong } from '@/components/ui/Type';
+import { colors } from '@/config/tokens';
+import { describeError } from '@/domain/errors';
+import { useObservable } from '@/hooks/useObservable';
+import { useTexts } from '@/hooks/useTexts';
 import type { IncomingFile } from '@/services/device/files.types';
+import { archiveVisit } from '@/services/transfer/archiveVisit';
+import type { ImportChoice } from '@/services/transfer/importPackage';
+import type { IncomingArchive } from '@/services/transfer/incoming';
+import { loadTransfers } from '@/services/transfer/loadTransfers';
+
+import { BackupSummary } from './BackupSummary';
+import { JobProgress } from './JobProgress';
+import { PackageSummary } from './PackageSummary';
+import { useDataSwitch } from './useDataSwitch';
+
+interface ArchiveDialogProps {
+  file: IncomingFile;
+  onClose: () => void;
+}
+
+function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
+  const { t } = useTexts();
+  const dataSwitch = useDataSwitch();
+  const [visit] = useState(() => archiveVisit(file.uri));
+  useEffect(() => visit.begin(), [visit]);
+  const state = useObservable(visit.state);
+
+  async function apply(work: (archive: IncomingArchive) => Promise<string | void>, done: string): Promise<void> {
+    dataSwitch.before();
+    const applied = await visit.apply(work);
+    if (!applied) return;
+    onClose();
+    dataSwitch.after(applied.result ?? undefined);
+    notify(done);
+  }
+
+  const restore = (): Promise<void> =>
+    apply(async (archive) => (await loadTransfers()).restoreBackup(archive), t('transfer.restore.done'));
+  const importAs = (choice: ImportChoice) => (): Promise<void> =>
+    apply(async (archive) => (await loadTransfers()).importPackage(archive, choice, t), t('transfer.package.done'));
+  const cancel = <Button label={t('common.cancel')} onPress={onClose} />;
+
+  if (state.step === 'checking') {
+    return (
+      <Dialog title={t('transfer.checking')} onClose={onClose} footer={cancel}>
+        <JobProgress label={file.name} percent={state.percent} />
+      </Dialog>
+    );
+  }
+  if ('error' in state) {
+    return (
+      <Dialog title={t(`transfer.${state.step}`)} onClose={onClose}>
+        <Strong>{file.name}</Strong>
+        <Notice tone="bad" icon="alert-circle" message={describeError(state.error, t)} />
+        <Body>{t('transfer.unchanged')}</Body>
+      </Dialog>
+    );
+  }
+
+  const { preview, archive } = state;
+  const isBackup = preview.kind === 'backup';
+  const title = t(isBackup ? 'transfer.restore.title' : 'transfer.package.importTitle');
+  if (state.step === 'applying') {
+    return (
+      <Dialog title={t(isBackup ? 'transfer.restore.running' : 'transfer.package.running')} onClose={() => {}}>
+        <View className="py-6">
+          <ActivityIndicator size="large" color={colors.brand} aria-label={t('common.loading')} />
+        </View>
+      </Dialog>
+    );
+  }
+
+  const lost = archive.manifest.missingFiles.length;
+  const choices = isBackup ? (
+    <Button variant="danger" label={t('transfer.restore.confirm')} onPress={restore} />
+  ) : preview.present ? (
+    <>
+      <Button variant="danger" label={t('transfer.package.replace')} onPress={importAs('replace')} />
+      <Button variant="primary" label={t('transfer.package.keepBoth')} onPress={importAs('keepBoth')} />
+    </>
+  ) : (
+    <Button variant="primary" label={t('transfer.package.add')} onPress={importAs('add')} />
+  );
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {cancel}
+          {choices}
+        </>
+      }
+    >
+      {isBackup ? (
+        <BackupSummary preview={preview} madeAt={archive.manifest.createdAt} />
+      ) : (
+        <PackageSummary preview={preview} />
+      )}
+      {lost > 0 && <Notice tone="warning" icon="alert-triangle" message={t('transfer.lostFiles', { count: lost })} />}
+    </Dialog>
+  );
+}
 
 /** Leads a backup or audit package through its own flow. */
-export function ArchiveDialog(_props: { file: IncomingFile; onClose: () => void }): ReactNode {
-  return null;
+export function ArchiveDialog(props: ArchiveDialogProps): ReactNode {
+  return <ArchiveFlow key={props.file.uri} {...props} />;
 }

@@ -1,6 +1,85 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconPlate } from '@/components/ui/IconPlate';
+import { whenNoDialog } from '@/components/ui/Overlays';
+import { afterDialogCloses } from '@/components/ui/questions';
+import { Caption, Subtitle } from '@/components/ui/Type';
+import { useLive } from '@/hooks/useLive';
+import { useObservable } from '@/hooks/useObservable';
+import { useTexts } from '@/hooks/useTexts';
+import type { IncomingFile } from '@/services/device/files.types';
+import { fileStore } from '@/services/device/fileStore';
+import { pickFiles } from '@/services/device/picker';
+import { reportProblem } from '@/services/problems';
+import { readPreferences, setPreference } from '@/services/settings';
+import { jobRunner } from '@/services/transfer/jobRunner';
+import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { formatInstant } from '@/utils/dates';
+
+import { ArchiveDialog } from './ArchiveDialog';
+import { JobProgress } from './JobProgress';
+import { RestoreUndoNotice } from './RestoreUndoNotice';
+import { useDeliver } from './useDeliver';
+
+/** Outlives the card, so that the user can go on working during a backup. */
+const backingUp = jobRunner();
 
 /** Back up and restore, for Documents and Settings. */
 export function BackupCard(): ReactNode {
-  return null;
+  const { t, language } = useTexts();
+  const deliver = useDeliver();
+  const last = useLive(readPreferences)?.lastBackupAt;
+  const percent = useObservable(backingUp.percent);
+  const [picked, setPicked] = useState<IncomingFile>();
+
+  async function backUp(): Promise<void> {
+    const made = await backingUp.run(async (job) => (await loadTransfers()).makeBackup(t, job));
+    if (!made) return;
+    await whenNoDialog();
+    if (await deliver(made, { mustBeKept: true })) await setPreference('lastBackupAt', made.manifest.createdAt);
+  }
+
+  async function pick(): Promise<void> {
+    const [file] = await pickFiles({ multiple: false });
+    await afterDialogCloses();
+    setPicked(file);
+  }
+
+  function closeDialog(file: IncomingFile): void {
+    setPicked(undefined);
+    fileStore.release(file.uri).catch(reportProblem);
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconPlate name="archive" />
+        <View className="flex-1">
+          <Subtitle>{t('transfer.backup.title')}</Subtitle>
+          <Caption>
+            {last ? t('transfer.backup.last', { time: formatInstant(last, language) }) : t('transfer.backup.never')}
+          </Caption>
+        </View>
+      </View>
+      <Caption>{t('transfer.backup.about')}</Caption>
+      {percent === null ? (
+        <>
+          <View className="flex-row flex-wrap gap-2">
+            <Button variant="primary" icon="download" label={t('transfer.backup.make')} onPress={backUp} />
+            <Button icon="upload" label={t('transfer.restore.pick')} onPress={pick} />
+          </View>
+          <RestoreUndoNotice />
+        </>
+      ) : (
+        <>
+          <JobProgress label={t('transfer.backup.making')} percent={percent} />
+          <Button className="self-start" label={t('common.cancel')} onPress={backingUp.cancel} />
+        </>
+      )}
+      {picked && <ArchiveDialog file={picked} onClose={() => closeDialog(picked)} />}
+    </Card>
+  );
 }

@@ -1,1 +1,20 @@
-export async function expireRestoreUndo(): Promise<void> {}
+import { read, write } from '@/services/db/database';
+import { discardFiles } from '@/services/media/mediaFiles';
+import { now } from '@/utils/dates';
+
+import { clearRestoreUndo, keptFiles, readRestoreUndo, undoEnds } from './restoreUndo';
+
+/** Deletes the data from before the last restore. */
+export async function forgetRestoreUndo(): Promise<void> {
+  const files = await write(async (sql) => {
+    const kept = await keptFiles(sql);
+    await clearRestoreUndo(sql);
+    return kept;
+  });
+  await discardFiles(files);
+}
+
+export async function expireRestoreUndo(): Promise<void> {
+  const undo = await read(readRestoreUndo);
+  if (undo && undoEnds(undo) <= now()) await forgetRestoreUndo();
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Caption, Label } from '@/components/ui/Type';
+
+interface ComparisonProps {
+  /** One for each column of values. */
+  heads: string[];
+  rows: { label: string; values: (string | number)[] }[];
+}
+
+/** What a file holds, beside what the device has. */
+export function Comparison({ heads, rows }: ComparisonProps): ReactNode {
+  return (
+    <View role="table" className="overflow-hidden rounded-control border border-line">
+      <View role="row" className="flex-row gap-2 bg-inset px-3 py-2">
+        <View role="cell" className="flex-1" />
+        {heads.map((head) => (
+          <Label key={head} role="columnheader" className="flex-1 text-right">
+            {head}
+          </Label>
+        ))}
+      </View>
+      {rows.map(({ label, values }) => (
+        <View key={label} role="row" className="flex-row gap-2 border-t border-line px-3 py-2">
+          <Label role="rowheader" className="flex-1">
+            {label}
+          </Label>
+          {values.map((value, index) => (
+            <Caption key={index} role="cell" className="flex-1 text-right">
+              {value}
+            </Caption>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

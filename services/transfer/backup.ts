@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+
+import type { Translate } from '@/config/texts';
+import { hasCode } from '@/domain/errors';
+import type { Sql } from '@/services/db/sql';
+import type { Job } from '@/services/device/archive.types';
+import { finishShots, stuckShots } from '@/services/photos/shots';
+import { settingRows, type Preferences } from '@/services/settings';
+
+import { packArchive, type MadeArchive } from './outgoing';
+import { clearRestoreUndo } from './restoreUndo';
+
+/** Consent is given on a device, and neither leaves it nor arrives on it. */
+const DEVICE_SETTINGS: (keyof Preferences)[] = ['crashReports'];
+
+/** Removes what belongs to a device and not to the user's work. */
+export async function removeDeviceState(copy: Sql): Promise<void> {
+  await clearRestoreUndo(copy);
+  for (const id of DEVICE_SETTINGS) await settingRows.remove(copy, id);
+}
+
+/** Gives a database that is about to go live this device's own state. */
+export async function adoptDeviceState(copy: Sql, live: Sql): Promise<void> {
+  await removeDeviceState(copy);
+  for (const id of DEVICE_SETTINGS) await settingRows.insert(copy, await settingRows.select(live, 'WHERE id = ?', id));
+}
+
+/** A shot that cannot become a photo is its only copy, so it is backed up as it is and does not hold up the rest. */
+async function awaitShots(): Promise<void> {
+  if (stuckShots.get().size > 0) return;
+  try {
+    await finishShots();
+  } catch (error) {
+    if (!hasCode(error, 'photos.errors.unfinished')) throw error;
+  }
+}
+
+export async function makeBackup(t: Translate, job?: Job): Promise<MadeArchive> {
+  await awaitShots();
+  const name = `${t('transfer.names.backup', { time: format(new Date(), 'yyyy-MM-dd HHmm') })}.zip`;
+  return packArchive({ kind: 'backup', name, narrow: removeDeviceState }, job);
+}

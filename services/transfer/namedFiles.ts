@@ -1,0 +1,20 @@
+import type { Sql } from '@/services/db/sql';
+import { isFileColumn, readColumns } from '@/services/db/structure';
+
+/** Every media file that a row names. */
+export const namedFiles = async (sql: Sql): Promise<string[]> =>
+  (await sql.all<{ file: string }>('SELECT DISTINCT file FROM mediaFiles')).map(({ file }) => file);
+
+/** Makes the rows name other files. */
+export async function renameFiles(sql: Sql, renamed: Map<string, string>): Promise<void> {
+  if (renamed.size === 0) return;
+  for (const [table, columns] of await readColumns(sql)) {
+    for (const column of columns.filter(isFileColumn)) {
+      await sql.run(
+        `WITH renamed AS MATERIALIZED (SELECT value ->> 0 AS old, value ->> 1 AS new FROM json_each(?))
+         UPDATE ${table} SET ${column} = renamed.new FROM renamed WHERE ${column} = renamed.old`,
+        JSON.stringify([...renamed]),
+      );
+    }
+  }
+}

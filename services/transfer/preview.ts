@@ -1,0 +1,89 @@
+import type { Audit } from '@/domain/audits/audit';
+import { AppError } from '@/domain/errors';
+import { flushDrafts } from '@/services/autosave';
+import { read } from '@/services/db/database';
+import type { Sql } from '@/services/db/sql';
+import { audits } from '@/services/db/tables';
+
+import type { IncomingArchive } from './incoming';
+import { readRestoreUndo } from './restoreUndo';
+
+export type Holdings = Record<'audits' | 'answers' | 'photos' | 'documents' | 'points' | 'catalogues', number>;
+
+export interface BackupPreview {
+  kind: 'backup';
+  incoming: Holdings;
+  present: Holdings;
+  /** Titles of this device's audits that the backup lacks, or has in an older state. */
+  workNotInBackup: string[];
+  /** Only the last restore can be undone. */
+  endsEarlierUndo: boolean;
+}
+
+export interface AuditPreview {
+  audit: Audit;
+  holdings: Holdings;
+}
+
+export interface PackagePreview {
+  kind: 'package';
+  incoming: AuditPreview;
+  /** The same audit on this device. */
+  present: AuditPreview | null;
+}
+
+/** Of everything, or of one audit. */
+async function countHoldings(sql: Sql, auditId: string | null = null): Promise<Holdings> {
+  const owned = '(wanted.id IS NULL OR auditId = wanted.id)';
+  const row = await sql.first<Holdings>(
+    `SELECT (SELECT count(*) FROM audits) AS audits,
+       (SELECT count(*) FROM answers WHERE ${owned} AND (rating IS NOT NULL OR notEvaluated)) AS answers,
+       (SELECT count(*) FROM photos WHERE ${owned}) + (SELECT count(*) FROM shots WHERE ${owned}) AS photos,
+       (SELECT count(*) FROM documents
+         WHERE ${owned} OR id IN (SELECT documentId FROM documentLinks WHERE auditId = wanted.id)) AS documents,
+       (SELECT count(*) FROM openPoints WHERE ${owned}) AS points,
+       (SELECT count(*) FROM catalogues WHERE NOT builtIn AND status <> 'superseded') AS catalogues
+     FROM (SELECT ? AS id) wanted`,
+    auditId,
+  );
+  return row as Holdings;
+}
+
+const changeTimes = (sql: Sql): Promise<Pick<Audit, 'id' | 'title' | 'updatedAt'>[]> =>
+  sql.all('SELECT id, title, updatedAt FROM audits ORDER BY updatedAt DESC');
+
+async function previewBackup(copy: Sql, live: Sql): Promise<BackupPreview> {
+  const backedUp = new Map((await changeTimes(copy)).map(({ id, updatedAt }) => [id, updatedAt]));
+  const newer = (await changeTimes(live)).filter(({ id, updatedAt }) => updatedAt > (backedUp.get(id) ?? ''));
+  return {
+    kind: 'backup',
+    incoming: await countHoldings(copy),
+    present: await countHoldings(live),
+    workNotInBackup: newer.map(({ title }) => title),
+    endsEarlierUndo: (await readRestoreUndo(live)) !== null,
+  };
+}
+
+export async function packagedAudit(copy: Sql): Promise<Audit> {
+  const [audit, another] = await audits.select(copy, 'LIMIT 2');
+  if (!audit || another) throw new AppError('transfer.errors.invalidData');
+  return audit;
+}
+
+async function previewPackage(copy: Sql, live: Sql): Promise<PackagePreview> {
+  const audit = await packagedAudit(copy);
+  const present = await audits.find(live, audit.id);
+  return {
+    kind: 'package',
+    incoming: { audit, holdings: await countHoldings(copy, audit.id) },
+    present: present && { audit: present, holdings: await countHoldings(live, audit.id) },
+  };
+}
+
+/** What an archive holds, beside what it would replace. */
+export async function previewArchive({ manifest, copy }: IncomingArchive): Promise<BackupPreview | PackagePreview> {
+  await flushDrafts();
+  return read<BackupPreview | PackagePreview>((live) =>
+    manifest.kind === 'backup' ? previewBackup(copy, live) : previewPackage(copy, live),
+  );
+}
