@@ -1,10 +1,11 @@
-import type { Size } from '@/domain/photos/sizes';
-
-export type { Size };
-
 export interface Point {
   x: number;
   y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
 }
 
 export interface Rect extends Point, Size {}
