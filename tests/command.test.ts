@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { serveBuild } from '@/bin/server';
+import { dependencies } from '@/package.json';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'audit-serve-'));
 const build = path.join(folder, 'dist');
@@ -48,6 +49,10 @@ describe('the server', () => {
 });
 
 describe('the command', () => {
+  it("installs with its server alone, since the app's libraries are compiled into the build", () => {
+    expect(Object.keys(dependencies)).toEqual(['sirv']);
+  });
+
   it('stops if its port is taken, since another port would show no audits', () => {
     const { port } = new URL(server.url);
     expect(runCommand(port)).toMatchObject({ status: 1, stderr: expect.stringContaining(`Port ${port} is in use`) });
