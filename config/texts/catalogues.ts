@@ -57,7 +57,6 @@ export const catalogues = defineTexts({
       noElements: 'An element is a chapter with its own result. Add the first one, then its questions.',
       noQuestions: 'This element has no questions yet.',
       versionNote: 'Saving makes a new version. Existing audits keep the questions that they were started with.',
-      drag: 'Drag to reorder',
       up: 'Move up',
       down: 'Move down',
       toStart: 'Move to the start',
@@ -196,7 +195,6 @@ export const catalogues = defineTexts({
       noQuestions: 'Dieses Element hat noch keine Fragen.',
       versionNote:
         'Speichern erzeugt eine neue Version. Bestehende Audits behalten die Fragen, mit denen sie begonnen wurden.',
-      drag: 'Zum Umsortieren ziehen',
       up: 'Nach oben',
       down: 'Nach unten',
       toStart: 'An den Anfang',

@@ -39,8 +39,10 @@ export interface CatalogueDraft extends CatalogueSettings {
 export const SCHEMES = ['score0to10', 'traffic'] as const;
 export const KEYWORD_SEPARATOR = '|';
 
-/** Names, codes and numbers that differ only in case or padding are the same. */
-export const identity = (text: string): string => text.trim().normalize().toLowerCase();
+const tidy = (text: string): string => text.trim().replace(/\s+/g, ' ');
+
+/** Names, codes and numbers that differ only in case or spacing are the same. */
+export const identity = (text: string): string => tidy(text).normalize().toLowerCase();
 
 export const blankSettings = (name: string, language: Language): CatalogueSettings => ({
   name,
@@ -49,11 +51,13 @@ export const blankSettings = (name: string, language: Language): CatalogueSettin
   downgrade: true,
 });
 
+export const elementLabel = ({ code, title }: ElementContent): string => `${code} ${title}`.trim();
+
 export const countQuestions = (elements: readonly { questions: readonly unknown[] }[]): number =>
   elements.reduce((sum, { questions }) => sum + questions.length, 0);
 
 export function splitKeywords(text: string): string[] {
-  const words = text.split(KEYWORD_SEPARATOR).map((word) => word.trim().replace(/\s+/g, ' '));
+  const words = text.split(KEYWORD_SEPARATOR).map(tidy);
   return [...new Set(words.filter((word) => fold(word) !== ''))];
 }
 

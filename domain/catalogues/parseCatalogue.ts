@@ -30,6 +30,9 @@ const DATE = new RegExp(
   'i',
 );
 
+/** 0 or 1, also from a column that is formatted with decimals. */
+const KEY_MARK = /^[01]([.,]0+)?$/;
+
 const excerpt = (text: string): string => (text.length > 60 ? `${text.slice(0, 60)}…` : text);
 
 const refusal = (line: number | null, code: ErrorCode, values?: AppError['values']): CsvReading => ({
@@ -65,7 +68,7 @@ function cellReader(header: CsvRow, rows: CsvRow[]): (row: CsvRow, complain: Com
   function faultOf({ cells, misquoted }: CsvRow): ErrorCode | null {
     if (misquoted) return 'catalogues.errors.misquoted';
     if (cells.length > widest || !cells.slice(expected).every(isBlank)) return 'catalogues.errors.tooManyCells';
-    const keyMarkSlipped = cells.length <= named.indexOf('key_question') && /^[01]$/.test(cells.at(-1)?.trim() ?? '');
+    const keyMarkSlipped = cells.length <= named.indexOf('key_question') && KEY_MARK.test(cells.at(-1)?.trim() ?? '');
     return keyMarkSlipped ? 'catalogues.errors.tooFewCells' : null;
   }
 
@@ -87,7 +90,7 @@ function checkCells(cells: Cells, complain: Complain): void {
   for (const column of ['element_code', 'question_no'] as const) {
     if (DATE.test(cells[column])) complain('catalogues.errors.cellIsDate', { column, value: cells[column] });
   }
-  if (!/^[01]?$/.test(cells.key_question)) {
+  if (cells.key_question && !KEY_MARK.test(cells.key_question)) {
     complain('catalogues.errors.keyMarkInvalid', { value: excerpt(cells.key_question) });
   }
 }
@@ -108,7 +111,7 @@ function addQuestion(element: ElementSoFar, cells: Cells, line: number, complain
     text: cells.question_text,
     info: cells.info,
     keywords: splitKeywords(cells.keywords),
-    isStar: cells.key_question === '1',
+    isStar: cells.key_question.startsWith('1'),
   });
 }
 
