@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useSortable } from '@/components/ui/gestureLibraries';
 import { Icon } from '@/components/ui/Icon';
 import { Caption } from '@/components/ui/Type';
 import { limits } from '@/config/limits';
@@ -28,7 +28,9 @@ interface OrderTileProps extends ThumbnailProps {
 
 function OrderTile({ photo, index, isLast, onPlace }: OrderTileProps): ReactNode {
   const { t } = useTexts();
+  const Sortable = useSortable();
   const number = index + 1;
+  if (!Sortable) return null;
   return (
     <View className="rounded-control border border-line bg-inset p-1">
       <Sortable.Handle>
@@ -66,8 +68,10 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
   const { t } = useTexts();
   const auditId = useAuditId();
   const { photos } = usePhotosAt(placement);
+  const Sortable = useSortable();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const most = limits.reportPhotosPerSlot;
+  const columns = useLayout() === 'phone' ? 2 : most;
   const place = (id: string, index: number): Promise<void> => placePhoto(auditId, id, index);
   const hints = [t('photos.order.hint'), placement.questionId !== null && t('photos.grid.firstHint', { most })];
   return (
@@ -79,22 +83,24 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
     >
       <Caption className="px-1">{joinFilled(hints, ' ')}</Caption>
       <Animated.ScrollView ref={scroller}>
-        <Sortable.Grid
-          customHandle
-          dragActivationDelay={0}
-          scrollableRef={scroller}
-          columns={useLayout() === 'phone' ? 2 : most}
-          rowGap={8}
-          columnGap={8}
-          data={photos}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <OrderTile photo={item} index={index} isLast={index === photos.length - 1} onPlace={place} />
-          )}
-          onDragEnd={({ key, fromIndex, toIndex }) => {
-            if (toIndex !== fromIndex) place(key, toIndex).catch(reportProblem);
-          }}
-        />
+        {Sortable && (
+          <Sortable.Grid
+            customHandle
+            dragActivationDelay={0}
+            scrollableRef={scroller}
+            columns={columns}
+            rowGap={8}
+            columnGap={8}
+            data={photos}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => (
+              <OrderTile photo={item} index={index} isLast={index === photos.length - 1} onPlace={place} />
+            )}
+            onDragEnd={({ key, fromIndex, toIndex }) => {
+              if (toIndex !== fromIndex) place(key, toIndex).catch(reportProblem);
+            }}
+          />
+        )}
       </Animated.ScrollView>
     </Dialog>
   );

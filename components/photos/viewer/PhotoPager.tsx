@@ -1,15 +1,18 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { Button } from '@/components/ui/Button';
+import { useZoomKit } from '@/components/ui/gestureLibraries';
 import { StoredPicture } from '@/components/ui/StoredPicture';
-import { MOST_ZOOM } from '@/components/ui/Zoomable';
 import type { Size } from '@/domain/drawing/geometry';
 import { containedSize } from '@/domain/photos/sizes';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { readPhoto } from '@/services/photos/album';
+
+/** Also where a double tap leads. */
+const MOST_ZOOM = 4;
 
 interface PhotoPagerProps {
   /** Must not change while it is mounted: the gallery counts by index. */
@@ -37,6 +40,7 @@ function Page({ id, frame, isShown }: { id: string; frame: Size; isShown: boolea
 /** Swiping or the arrows turn the page; pinch and double tap zoom. */
 export function PhotoPager({ ids, index, onShow }: PhotoPagerProps): ReactNode {
   const { t } = useTexts();
+  const kit = useZoomKit();
   const gallery = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState<Size>();
   const arrow = (step: -1 | 1): ReactNode =>
@@ -53,8 +57,8 @@ export function PhotoPager({ ids, index, onShow }: PhotoPagerProps): ReactNode {
     );
   return (
     <View className="flex-1 justify-center bg-black" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      {frame && (
-        <Gallery
+      {kit && frame && (
+        <kit.Gallery
           ref={gallery}
           data={ids}
           initialIndex={index}

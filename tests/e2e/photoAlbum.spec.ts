@@ -1,0 +1,156 @@
+import AxeBuilder from '@axe-core/playwright';
+import JSZip from 'jszip';
+import sharp from 'sharp';
+
+import { expect, test } from './support/app';
+import { button, createAudit, field, shown } from './support/flows';
+import { chooseFromLibrary, jpegFile, mediaFiles, share, tiles } from './support/photos';
+
+const LETTERS = ['A', 'B', 'C', 'D', 'E'];
+
+/** Opens Photos with pictures that differ in width: 400, 410 and so on. */
+async function openWithPhotos(page, count) {
+  await createAudit(page);
+  await button(page, 'Photos').click();
+  await expect(shown(page, 'No photos yet')).toBeVisible();
+  const files = LETTERS.slice(0, count).map(async (letter, index) => {
+    const create = { width: 400 + 10 * index, height: 300, channels: 3, background: '#3366cc' };
+    return jpegFile(`${letter}.jpg`, await sharp({ create }).jpeg().toBuffer());
+  });
+  await chooseFromLibrary(page, await Promise.all(files));
+  await expect(tiles(page)).toHaveCount(count);
+}
+
+async function captionAll(page, count) {
+  await tiles(page).first().click();
+  for (const [index, letter] of LETTERS.slice(0, count).entries()) {
+    if (index > 0) await button(page, 'Next photo').click();
+    await expect(shown(page, `Photo ${index + 1} of ${count}`)).toBeVisible();
+    await field(page, 'Caption').fill(letter);
+  }
+  await button(page, 'Back').click();
+}
+
+async function assignAll(page) {
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Assign').click();
+  await page.getByRole('searchbox').fill('6.4.1');
+  await button(page.getByRole('dialog'), '6.4.1').click();
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([/^6\.4\.1/]);
+}
+
+/** The captions in their order, those that the report leaves out in lower case. */
+function expectOrder(page, order) {
+  const read = async () => {
+    const names = await tiles(page).evaluateAll((all) => all.map((tile) => tile.ariaLabel).sort());
+    return names.map((name) => (name.endsWith('In the report') ? name[9] : name[9].toLowerCase())).join('');
+  };
+  return expect.poll(read).toBe(order);
+}
+
+async function drag(page, from, to) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: 25 });
+}
+
+async function middleOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+test('photos are ticked, assigned and ordered, and the screen shows which go into the report', async ({ page }) => {
+  await openWithPhotos(page, 5);
+  await captionAll(page, 5);
+  await expectOrder(page, 'abcde');
+  await page.getByRole('checkbox', { name: 'In the report' }).nth(1).click();
+  await expectOrder(page, 'aBcde');
+
+  await assignAll(page);
+  await expectOrder(page, 'ABCDe');
+  await button(page, 'Undo').click();
+  await expectOrder(page, 'aBcde');
+  await assignAll(page);
+
+  await button(page, 'Order').click();
+  const picture = (name) => page.getByRole('dialog').getByRole('img', { name });
+  await button(page, 'Move photo 5 earlier').click();
+  await expect(picture('Photo 4, E')).toBeVisible();
+  await expect
+    .poll(async () => (await middleOf(picture('Photo 5, D'))).x)
+    .toBe((await middleOf(picture('Photo 1, A'))).x);
+  const target = await middleOf(picture('Photo 1, A'));
+  await drag(page, await middleOf(picture('Photo 3, C')), target);
+  await expect.poll(async () => (await middleOf(picture('Photo 1, A'))).x).toBeGreaterThan(target.x + 100);
+  await page.mouse.up();
+  await expect(picture('Photo 1, C')).toBeVisible();
+  await button(page, 'Done').click();
+
+  await page.reload();
+  await expectOrder(page, 'CABEd');
+});
+
+test('several photos are shared and deleted, with undo, and leave no file behind (F8)', async ({ page }) => {
+  await openWithPhotos(page, 5);
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  const { name, bytes } = await share(page);
+  expect(name).toBe('Brake line series audit - Photos.zip');
+  const entries = Object.values((await JSZip.loadAsync(bytes)).files);
+  const widths = entries.map(async (entry) => (await sharp(await entry.async('nodebuffer')).metadata()).width);
+  expect(await Promise.all(widths)).toEqual([400, 410, 420, 430, 440]);
+
+  await page.getByRole('checkbox', { name: 'Photo 1,' }).click();
+  await expect(shown(page, '4 selected')).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(tiles(page)).toHaveCount(1);
+  await button(page, 'Undo').click();
+  await expect(tiles(page)).toHaveCount(5);
+
+  await tiles(page).nth(1).click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'Photo 2 of 4')).toBeVisible();
+  expect((await sharp((await share(page)).bytes).metadata()).width).toBe(420);
+  await expect.poll(() => mediaFiles(page)).toHaveLength(12);
+});
+
+test('the viewer swipes and zooms, and a caption stays with its photo', async ({ page }) => {
+  await openWithPhotos(page, 3);
+  await tiles(page).nth(1).click();
+  await field(page, 'Caption').fill('Burr on the <flange>');
+  const picture = page.getByRole('img', { name: 'Burr on the <flange>' });
+  const middle = await middleOf(picture);
+  await drag(page, { ...middle, x: middle.x + 330 }, { ...middle, x: middle.x - 330 });
+  await page.mouse.up();
+  await expect(shown(page, 'Photo 3 of 3')).toBeVisible();
+  await expect(field(page, 'Caption')).toHaveValue('');
+
+  await button(page, 'Previous photo').click();
+  await expect(field(page, 'Caption')).toHaveValue('Burr on the <flange>');
+  const { width } = await picture.boundingBox();
+  await page.mouse.dblclick(middle.x, middle.y);
+  await expect.poll(async () => Math.round((await picture.boundingBox()).width / width)).toBe(4);
+  expect((await share(page)).name).toBe('Brake line series audit - Burr on the _flange_.jpg');
+});
+
+test('the photo screens have no serious accessibility fault', async ({ page }) => {
+  await openWithPhotos(page, 2);
+  await expectAccessible(page);
+  await button(page, 'Order').click();
+  await expect(button(page, 'Move photo 1 later')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Done').click();
+  await tiles(page).first().click();
+  await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Edit photo 2')).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,0 +1,46 @@
+import { expect, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+import { button } from './flows';
+
+export const jpegFile = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
+
+/** The thumbnails on the screen in front. */
+export const tiles = (page) => page.getByRole('button', { name: /^Photo \d+,/ });
+
+export async function chooseFromLibrary(page: Page, files, opener = button(page, 'Choose from library')) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
+  await chooser.setFiles(files);
+}
+
+/** On the camera screen. Resolves once the shutter is free again. */
+export async function pressShutter(page: Page) {
+  await expect(button(page, 'Photos go to')).toBeVisible();
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Take photo')).toHaveAttribute('aria-busy', 'false');
+}
+
+/** Presses Share, and returns the download. */
+export async function share(page: Page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share').click()]);
+  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+}
+
+export const mediaFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('media', { create: true });
+    return Array.fromAsync(folder.keys());
+  });
+
+/** Drops or pastes a file, as the system would. */
+export function handOver(page: Page, how: 'drop' | 'paste', { name, mimeType, buffer }) {
+  return page.evaluate(
+    ({ how, name, mimeType, bytes }) => {
+      const data = new DataTransfer();
+      data.items.add(new File([new Uint8Array(bytes)], name, { type: mimeType }));
+      const options = { bubbles: true, cancelable: true, dataTransfer: data, clipboardData: data };
+      document.body.dispatchEvent(how === 'drop' ? new DragEvent(how, options) : new ClipboardEvent(how, options));
+    },
+    { how, name, mimeType, bytes: [...buffer] },
+  );
+}
