@@ -39,6 +39,9 @@ const scoreColors = {
 
 export const ratingColors = { ...scoreColors, green: scoreColors[10], yellow: scoreColors[6], red: scoreColors[0] };
 
+/** Fills that stay apart in a greyscale print. */
+export const printColors = { warning: '#FCD34D', poor: '#FB923C', secondSeries: '#93C5FD' } as const;
+
 export const gradeTones = {
   A: 'good',
   B: 'warning',

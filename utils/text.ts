@@ -26,13 +26,10 @@ export const joinFilled = (parts: (string | null | undefined | false)[], separat
 
 export const appendLine = (text: string, addition: string): string => joinFilled([text.trimEnd(), addition], '\n');
 
-/** On one line, and ending in an ellipsis if it had more than `most` characters. */
+/** On one line. Past `most` characters it ends in an ellipsis, after a whole word if one ends nearby. */
 export function shorten(text: string, most: number): string {
   const characters = [...text.trim().replace(/\s+/g, ' ')];
-  return characters.length <= most
-    ? characters.join('')
-    : `${characters
-        .slice(0, most - 1)
-        .join('')
-        .trimEnd()}…`;
+  if (characters.length <= most) return characters.join('');
+  const space = characters.lastIndexOf(' ', most - 1);
+  return `${characters.slice(0, space > most * 0.85 ? space : most - 1).join('')}…`;
 }

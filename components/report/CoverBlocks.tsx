@@ -28,7 +28,7 @@ export function Facts({ facts }: BlockOf<'facts'>): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2">
       {facts.map(({ label, value }) => (
-        <View key={label} className="shrink grow basis-52 rounded-control bg-inset px-3 py-2">
+        <View key={label} className="shrink grow basis-32 rounded-control bg-inset px-3 py-2 md:basis-56">
           <Caption>{label}</Caption>
           <Body color={colors.title}>{value}</Body>
         </View>

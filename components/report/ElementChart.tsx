@@ -8,7 +8,7 @@ import { colors } from '@/config/tokens';
 import type { ChartBlock, ChartRow } from '@/domain/report/blocks';
 import { joinFilled, shorten } from '@/utils/text';
 
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
 const BAR_PITCH = 34;
 const AXIS_HEIGHT = 52;
 const LABELLED_FROM_WIDTH = 640;

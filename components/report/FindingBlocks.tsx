@@ -61,7 +61,7 @@ export function Finding({
           alt={label}
           contentFit="contain"
           contentPosition="left"
-          style={{ width: '100%', maxWidth: 480, maxHeight: 200, aspectRatio: width / height }}
+          style={{ width: '100%', maxWidth: Math.min(640, width / 2), aspectRatio: width / height }}
         />
       ))}
       {references.map(({ label, value }) => (

@@ -113,7 +113,6 @@ export const report = defineTexts({
       disclaimer:
         'These rules are simpler than those of VDA 6.3. This report is not an official or licensed VDA document.',
     },
-    signer: { leadAuditor: 'Lead auditor', coAuditor: 'Co-auditor', auditee: 'Audited organisation' },
     signHere: 'Name, date, signature',
     exportPdf: 'Export PDF',
     exportCsv: 'Export CSV',
@@ -245,7 +244,6 @@ export const report = defineTexts({
       disclaimer:
         'Diese Regeln sind einfacher als die von VDA 6.3. Dieser Bericht ist kein offizielles oder lizenziertes Dokument des VDA.',
     },
-    signer: { leadAuditor: 'Leitender Auditor', coAuditor: 'Co-Auditor', auditee: 'Auditierte Organisation' },
     signHere: 'Name, Datum, Unterschrift',
     exportPdf: 'PDF exportieren',
     exportCsv: 'CSV exportieren',

@@ -1,5 +1,5 @@
 import type { Translate } from '@/config/texts';
-import { colors, gradeTones, ratingColors, toneColors } from '@/config/tokens';
+import { colors, gradeTones, printColors, ratingColors, toneColors } from '@/config/tokens';
 import { gradeLabel, ratingLabel } from '@/domain/scoring/describe';
 import type { Grade, Rating } from '@/domain/scoring/ratings';
 import type { Rated } from '@/domain/scoring/tally';
@@ -15,11 +15,11 @@ const warning = (fill: string): Paint => ({ fill, text: colors.title });
 export const RATING_PAINTS: Record<Rating, Paint> = {
   10: ratingColors[10],
   8: ratingColors[8],
-  6: warning(ratingColors[6].border),
-  4: warning(ratingColors[4].border),
+  6: warning(printColors.warning),
+  4: warning(printColors.poor),
   0: solid(ratingColors[0].text),
   green: ratingColors.green,
-  yellow: warning(ratingColors.yellow.border),
+  yellow: warning(printColors.warning),
   red: solid(ratingColors.red.text),
 };
 
@@ -33,7 +33,8 @@ export function gradeMark(grade: Grade | null, t: Translate): Mark {
   const tone = gradeTones[grade];
   return {
     label: gradeLabel(grade, t),
-    paint: tone === 'warning' ? RATING_PAINTS.yellow : solid(toneColors[tone].text),
+    paint:
+      tone === 'warning' ? RATING_PAINTS.yellow : solid(tone === 'bad' ? ratingColors.red.text : toneColors.good.text),
   };
 }
 

@@ -5,13 +5,13 @@ import type { ChartBlock, ChartLine, Mark } from '../blocks';
 import { el, type Child, type Markup } from './markup';
 import { CONTENT_WIDTH } from './sheet';
 
-const PLOT = { left: 196, width: 244, top: 18 };
+const PLOT = { left: 210, width: 232, top: 18 };
 const BAR_HEIGHT = 11;
 const LINE_HEIGHT = 15;
 const ROW_GAP = 4;
 const LEGEND_HEIGHT = 20;
-const LEGEND_PITCH = 104;
-const LABEL_LENGTH = 44;
+const LEGEND_PITCH = 96;
+const LABEL_LENGTH = 52;
 
 const label = (x: number, y: number, text: string, size: number, more = {}): Child =>
   text && el('text', { x, y, 'font-size': size, fill: colors.title, ...more }, text);
@@ -62,12 +62,12 @@ function drawKey({ label: text, paint }: Mark, index: number, top: number): Chil
 export function chartSvg(chart: ChartBlock): Markup {
   let bottom = chart.thresholds.length > 0 ? PLOT.top : 8;
   const rows = chart.rows.map((row) => {
-    const pitch = LINE_HEIGHT + (row.lines.length > 1 && row.lines.some(({ note }) => note) ? 2 : 0);
+    const pitch = LINE_HEIGHT + (row.lines.some(({ note }) => note) ? 3 : 0);
     const top = bottom;
     const height = row.lines.length * pitch;
     bottom += height + ROW_GAP;
     return [
-      label(0, top + height / 2 + 1, shorten(row.label, LABEL_LENGTH), 8.5),
+      label(0, top + height / 2 + 1, shorten(row.label, LABEL_LENGTH), 8),
       // Ends a label of unusually wide letters before the bars.
       box(PLOT.left - 4, top - 2, CONTENT_WIDTH - PLOT.left + 4, height + 2, colors.card),
       row.lines.map((line, index) => drawLine(line, top + index * pitch, chart)),

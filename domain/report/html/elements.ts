@@ -15,12 +15,13 @@ export interface Look {
   top?: number;
   left?: number;
   right?: number;
+  bottom?: number;
   paint?: Paint;
 }
 
 export const SMALL: Look = { size: 7.5, color: colors.body };
 
-export function css({ size, bold, color, align, top, left, right, paint }: Look): string | undefined {
+export function css({ size, bold, color, align, top, left, right, bottom = 0, paint }: Look): string | undefined {
   const ink = paint?.text ?? color;
   const declarations = [
     size !== undefined && `font-size:${size}pt`,
@@ -28,7 +29,7 @@ export function css({ size, bold, color, align, top, left, right, paint }: Look)
     ink && `color:${ink}`,
     paint && `background-color:${paint.fill}`,
     align && `text-align:${align}`,
-    (top ?? left ?? right) !== undefined && `margin:${top ?? 0}pt ${right ?? 0}pt 0pt ${left ?? 0}pt`,
+    (top ?? left ?? right) !== undefined && `margin:${top ?? 0}pt ${right ?? 0}pt ${bottom}pt ${left ?? 0}pt`,
   ];
   return joinFilled(declarations, ';') || undefined;
 }

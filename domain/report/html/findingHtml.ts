@@ -3,7 +3,7 @@ import { chunk } from '@/utils/collections';
 
 import type { BlockOf, FindingBlock, Picture, SignatureLine } from '../blocks';
 import { PHOTOS_PER_ROW } from '../sections/findings';
-import { evenly, fitted, grid, keep, line, padded, picture, SMALL, strong, td } from './elements';
+import { evenly, fitted, grid, keep, line, padded, picture, SMALL, strong, td, type Look, type Size } from './elements';
 import type { Child } from './markup';
 import { CONTENT_WIDTH, TABLE_LOOKS } from './sheet';
 
@@ -11,29 +11,36 @@ const MARK_WIDTH = 8;
 /** A finding's text and pictures start below its title. */
 const INDENT = (CONTENT_WIDTH * MARK_WIDTH) / 100 + TABLE_LOOKS.ruled.padX;
 const PHOTO_BOX = { width: 222, height: 167 };
-const INK_BOX = { width: 340, height: 110 };
+const INK_BOX = { width: 440, height: 190 };
+/** Brings writing on the pad down to the size of writing on paper. */
+const INK_POINTS_PER_PIXEL = 0.3;
 const SIGNATURE_BOX = { width: 145, height: 52 };
 
-const indented = (top: number, ...children: Child[]): Child =>
-  grid({ look: 'bare', widths: [(INDENT / CONTENT_WIDTH) * 100, 100 - (INDENT / CONTENT_WIDTH) * 100], top }, [
-    [td({}), td({}, children)],
-  ]);
+/** Text up to this length stays on a page with the first photos, and stands beside a single one. */
+const SHORT_TEXT = 600;
 
-function photoRow(photos: Picture[], indent: number): Child {
-  const cells = photos.map((photo) =>
-    td(
-      {},
-      picture(photo, photo.label, PHOTO_BOX),
-      line([strong(photo.label), photo.caption && `: ${photo.caption}`], { ...SMALL, top: 2, right: 10 }),
-    ),
-  );
-  const margin = (indent / CONTENT_WIDTH) * 100;
-  const widths = [margin, ...evenly(PHOTOS_PER_ROW).map((width) => width - margin / PHOTOS_PER_ROW)];
-  return grid({ look: 'bare', widths, top: 6 }, [[td({}), padded(cells, PHOTOS_PER_ROW)]]);
+/** Columns of equal width, right of the marks. */
+function indented(columns: Child[], count = columns.length): Child {
+  const margin = (INDENT / CONTENT_WIDTH) * 100;
+  const widths = [margin, ...evenly(count).map((width) => width - margin / count)];
+  const cells = columns.map((content) => td({}, content));
+  return grid({ look: 'bare', widths, top: 5 }, [[td({}), padded(cells, count)]]);
 }
 
+const captioned = (photo: Picture): Child => [
+  picture(photo, photo.label, PHOTO_BOX),
+  line([strong(photo.label), photo.caption && `: ${photo.caption}`], { ...SMALL, top: 2, right: 8 }),
+];
+
+const inkBox = ({ width }: Picture): Size => ({
+  ...INK_BOX,
+  width: Math.min(INK_BOX.width, width * INK_POINTS_PER_PIXEL),
+});
+
+const photoRow = (photos: Picture[]): Child => indented(photos.map(captioned), PHOTOS_PER_ROW);
+
 function findingHead({ mark, title, tags, question }: FindingBlock): Child {
-  const size = mark.label.length > 3 ? 9 : 13;
+  const size = mark.label.length > 2 ? 9 : 13;
   return grid({ look: 'ruled', widths: [MARK_WIDTH, 100 - MARK_WIDTH], top: 10 }, [
     [
       td({ paint: mark.paint, align: 'center', middle: true, bold: true, size }, mark.label),
@@ -46,25 +53,27 @@ function findingHead({ mark, title, tags, question }: FindingBlock): Child {
   ]);
 }
 
-/** The title stays with the text and the first photos. */
 export function findingHtml(finding: FindingBlock, title: Child): Child {
   const { text, inks, references, photos, morePhotos } = finding;
-  const [firstRow, ...otherRows] = chunk(photos, PHOTOS_PER_ROW).map((row) => photoRow(row, INDENT));
+  const head = [title, findingHead(finding)];
   const cited = references.map(({ label, value }, index) => [index > 0 && ' · ', strong(`${label}: `), value]);
+  const words = (look: Look): Child => line(text, { size: 9.5, ...look });
+  const citations = (look: Look): Child =>
+    cited.length > 0 && line(cited, { size: 8, color: colors.body, top: 4, ...look });
+  const isShort = text.length <= SHORT_TEXT && inks.length === 0;
+  if (isShort && text && photos.length === 1) {
+    return keep(head, indented([[words({ right: 12 }), citations({ right: 12 })], photos.map(captioned)]));
+  }
+  const [firstRow, secondRow] = chunk(photos, PHOTOS_PER_ROW).map(photoRow);
+  const handwriting = inks.map((ink) => indented([picture(ink, ink.label, inkBox(ink))]));
+  const opening = [head, words({ top: 5, left: INDENT }), handwriting, citations({ left: INDENT })];
   return [
-    keep(
-      title,
-      findingHead(finding),
-      line(text, { size: 9.5, top: 5, left: INDENT }),
-      inks.map((ink) => indented(4, picture(ink, ink.label, INK_BOX))),
-      cited.length > 0 && line(cited, { size: 8, color: colors.body, top: 3, left: INDENT }),
-      firstRow,
-    ),
-    otherRows.map((row) => keep(row, line(morePhotos, { ...SMALL, top: 3, left: INDENT }))),
+    isShort ? keep(opening, firstRow) : [keep(opening), firstRow],
+    secondRow && keep(secondRow, line(morePhotos, { ...SMALL, top: 3, left: INDENT })),
   ];
 }
 
-export const photosHtml = ({ photos }: BlockOf<'photos'>, title: Child): Child => keep(title, photoRow(photos, INDENT));
+export const photosHtml = ({ photos }: BlockOf<'photos'>, title: Child): Child => keep(title, photoRow(photos));
 
 function signatureLine({ role, picture: signature, caption }: SignatureLine): Child {
   const room = SIGNATURE_BOX.height - (signature ? fitted(signature, SIGNATURE_BOX).height : 12);

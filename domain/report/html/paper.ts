@@ -31,7 +31,11 @@ function heading({ title, intro }: Section, outdent = 0): Child {
   const look = { left: -outdent };
   return (
     title && [
-      el('h2', { style: css({ size: 12.5, bold: true, color: colors.brand, top: 15, ...look }) }, title),
+      el(
+        'h2',
+        { style: css({ size: 12.5, bold: true, color: colors.brand, top: 14, ...look, bottom: intro ? 0 : 2 }) },
+        title,
+      ),
       line(intro, { size: 8, color: colors.body, ...look }),
     ]
   );

@@ -5,9 +5,15 @@ import { PLAIN } from '../marks';
 import { css, grid, keep, line, padded, SMALL, td, type Look } from './elements';
 import { el, type Child, type Markup } from './markup';
 
-const SCORE_WIDTH = 6.6;
+const SCORE_WIDTH = 6.2;
 const FIGURE_WIDTH = 14;
+/** A table within these bounds is not split over two pages. */
+const SMALL_TABLE = { rows: 5, characters: 1200 };
+const SMALL_MATRIX_ROWS = 12;
+const SMALL_INDEX_CHARACTERS = 3000;
 const HEAD = { size: 7.5, bold: true, paint: { fill: colors.page, text: colors.label } };
+
+const lengthOf = (texts: string[]): number => texts.reduce((sum, text) => sum + text.length, 0);
 
 function cellHtml({ text, note, strong, paint }: Cell, look: Look & { middle?: boolean }): Markup {
   const frame = { ...look, paint: paint ?? look.paint, middle: look.middle || Boolean(paint) };
@@ -18,10 +24,12 @@ function cellHtml({ text, note, strong, paint }: Cell, look: Look & { middle?: b
 export function tableHtml({ columns, rows }: TableBlock, title: Child): Child {
   const looks = columns.map(({ centred }): Look => ({ align: centred ? 'center' : undefined }));
   const head = columns.map(({ label }, index) => el('th', { style: css({ ...HEAD, ...looks[index] }) }, label));
-  return grid(
+  const characters = lengthOf(rows.flat().map(({ text }) => text));
+  const table = grid(
     { look: 'ruled', widths: columns.map(({ width }) => width), title, head },
     rows.map((cells) => cells.map((cell, index) => cellHtml(cell, { size: 8.5, ...looks[index] }))),
   );
+  return rows.length <= SMALL_TABLE.rows && characters <= SMALL_TABLE.characters ? keep(table) : table;
 }
 
 export function matrixHtml({ caption, width, rows }: MatrixBlock, title: Child): Child {
@@ -32,13 +40,14 @@ export function matrixHtml({ caption, width, rows }: MatrixBlock, title: Child):
       td(
         { paint, align: 'center', middle: true },
         line(number, { size: 6.5 }),
-        line(score, { size: score.length > 3 ? 7.5 : 9.5, bold: true }),
+        line(score, { size: score.length > 2 ? 7.5 : 9.5, bold: true }),
       ),
     );
     return [cellHtml(label, side), padded(tiles, width), cellHtml(figure, { ...side, size: 9, align: 'center' })];
   });
-  if (!caption) return grid({ look: 'tiles', widths, title }, body);
-  return keep(grid({ look: 'tiles', widths, title: [title, line(caption, { bold: true, top: 8 })] }, body));
+  const head = caption ? [title, line(caption, { bold: true, top: 8 })] : title;
+  const matrix = grid({ look: 'tiles', widths, title: head }, body);
+  return rows.length <= SMALL_MATRIX_ROWS ? keep(matrix) : matrix;
 }
 
 /** Two columns, read downwards. */
@@ -49,5 +58,6 @@ export function indexHtml({ entries }: BlockOf<'index'>, title: Child): Child {
     td({ size: 7.5, color: colors.label }, line(entry?.value, { right: 10 })),
   ];
   const rows = entries.slice(0, half).map((entry, index) => [pair(entry), pair(entries[half + index])]);
-  return grid({ look: 'bare', widths: [6.5, 43.5, 6.5, 43.5], title, top: title ? 0 : 8 }, rows);
+  const index = grid({ look: 'bare', widths: [6.5, 43.5, 6.5, 43.5], title, top: title ? 0 : 8 }, rows);
+  return lengthOf(entries.map(({ value }) => value)) <= SMALL_INDEX_CHARACTERS ? keep(index) : index;
 }

@@ -1,4 +1,4 @@
-import { colors } from '@/config/tokens';
+import { colors, printColors } from '@/config/tokens';
 import { isTrack } from '@/domain/audits/slots';
 import { headingLabel, TRACKS, type Heading } from '@/domain/catalogues/catalogue';
 import { coverageLabel, figureLabel, ratingLabel } from '@/domain/scoring/describe';
@@ -14,7 +14,7 @@ import { section } from './parts';
 /** A chart is a picture, which cannot run over two pages. */
 const ROWS_PER_CHART = 16;
 const POOLED = solid(colors.hint);
-const TRACK_PAINTS = { product: solid(colors.brand), process: { fill: '#93C5FD', text: colors.title } };
+const TRACK_PAINTS = { product: solid(colors.brand), process: { fill: printColors.secondSeries, text: colors.title } };
 
 function percentLine(tally: Tally, { t, language }: Source, paint?: Paint, series = 0): ChartLine {
   return {

@@ -28,7 +28,7 @@ export function rulesSection(source: Source): Section {
   const { t, workbook } = source;
   const { scheme } = workbook.catalogue;
   const ratings = RATINGS[scheme].map(
-    (rating) => `${ratingLabel(rating, t)} = ${t(`scoring.ratingMeaning.${rating}`)}`,
+    (rating) => `${ratingLabel(rating, t)}\u00a0=\u00a0${t(`scoring.ratingMeaning.${rating}`)}`,
   );
   const rules = [
     t('report.rule.ratings', { ratings: ratings.join('; ') }),
@@ -41,7 +41,7 @@ export function rulesSection(source: Source): Section {
 export function signaturesSection(source: Source): Section {
   const { t, language, signatures, workbook } = source;
   const lines = SIGNER_ROLES.map((signer): SignatureLine => {
-    const role = t(`report.signer.${signer}`);
+    const role = t(`ink.role.${signer}`);
     const given = signatures.find((signature) => signature.role === signer);
     if (!given) return { role, picture: null, caption: t('report.signHere') };
     const { file, width, height, name, signedAt } = given;

@@ -14,7 +14,7 @@ import { paragraphs, questionCell, section, table } from './parts';
 
 export const PHOTOS_PER_ROW = 2;
 const FINDINGS_ON_COVER = 3;
-const EXCERPT_LENGTH = 170;
+const EXCERPT_LENGTH = 240;
 
 /** Only the reduced copy of the flattened photo, never its base. */
 function pictureOf({ id, reportFile, width, height, caption }: Photo, { t, released }: Source): Picture {
@@ -68,9 +68,9 @@ const lowFindings = ({ findings }: Source): Entry[] => findings.filter(({ answer
 export function mainFindingsSection(source: Source): Section {
   const { t } = source;
   const columns = [
-    { label: t('report.column.score'), width: 11, centred: true },
-    { label: t('report.column.question'), width: 32 },
-    { label: t('report.column.finding'), width: 57 },
+    { label: t('report.column.score'), width: 10.5, centred: true },
+    { label: t('report.column.question'), width: 26.5 },
+    { label: t('report.column.finding'), width: 63 },
   ];
   const rows = lowFindings(source)
     .slice(0, FINDINGS_ON_COVER)
@@ -78,7 +78,7 @@ export function mainFindingsSection(source: Source): Section {
       const question = questionCell(entry, source);
       return [
         markCell(ratingMark(entry.answer, t)),
-        { ...question, text: shorten(question.text, EXCERPT_LENGTH / 2), strong: true },
+        { ...question, text: shorten(question.text, EXCERPT_LENGTH / 3), strong: true },
         { text: shorten(findingText(entry, source), EXCERPT_LENGTH) || t('report.handwriting') },
       ];
     });

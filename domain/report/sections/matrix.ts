@@ -8,7 +8,7 @@ import { ratingMark } from '../marks';
 import type { Entry, Source } from '../source';
 import { section, starredNumber } from './parts';
 
-const SCORES_PER_ROW = 9;
+const SCORES_PER_ROW = 10;
 const INDEX_ENTRIES_PER_BLOCK = 60;
 
 /** The rows of one element in one scope. */

@@ -9,7 +9,7 @@ import { formatDay } from '@/utils/dates';
 import { joinFilled } from '@/utils/text';
 
 import type { Cell, Section } from '../blocks';
-import { markCell, ratingMark } from '../marks';
+import { markCell, PLAIN, ratingMark } from '../marks';
 import type { Entry, Source } from '../source';
 import { milestoneName, questionCell, section, table } from './parts';
 
@@ -20,7 +20,7 @@ interface Change {
   steps: number;
 }
 
-/** The slots rated differently than at the milestone before, the steepest fall first. */
+/** The slots rated differently than at the milestone before, the worse ones and the larger steps first. */
 function listChanges({ entries, workbook }: Source): Change[] {
   const changes = entries.flatMap((entry): Change[] => {
     const before = workbook.earlier.get(entry.slot.key);
@@ -28,7 +28,7 @@ function listChanges({ entries, workbook }: Source): Change[] {
     if (!before || before.rating === null || rating === null || rating === before.rating) return [];
     return [{ entry, before, steps: severity(rating) - severity(before.rating) }];
   });
-  return changes.sort((a, b) => b.steps - a.steps);
+  return changes.sort((a, b) => Math.sign(b.steps) - Math.sign(a.steps) || Math.abs(b.steps) - Math.abs(a.steps));
 }
 
 export function sinceLastMilestone(source: Source): string {
@@ -82,7 +82,7 @@ function changesSection(source: Source): Section {
     questionCell(entry, source),
     markCell(ratingMark(before, t)),
     markCell(ratingMark(entry.answer, t)),
-    steps > 0 ? worse : { text: t('report.better') },
+    steps > 0 ? worse : { text: t('report.better'), paint: PLAIN },
   ]);
   return section(source, 'changes', table(columns, rows, t('report.noChanges')));
 }

@@ -7,7 +7,7 @@ import { addAudit, rateAll } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
 import { answerAt, documentAt, pointAt, sign } from '@/tests/support/reports';
 
-import { drawScene, type Scene } from './scenes';
+import { drawScene, type Scene } from './shopFloorScenes';
 
 interface Example {
   number: string;

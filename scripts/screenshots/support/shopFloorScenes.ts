@@ -49,7 +49,7 @@ const SCENES = {
     text(500, 315, 28, 'Gauge G-114', 'font-weight="bold"') +
     text(500, 352, 24, 'Calibration due') +
     text(500, 392, 32, '09/2026', 'font-weight="bold"') +
-    ring(575, 380, 110, 36),
+    ring(612, 340, 178, 102),
   chart:
     room('#A8B3C1', '#A8B3C1', 800) +
     box(50, 40, 700, 520, '#FAFAF7') +
@@ -62,7 +62,7 @@ const SCENES = {
     `<polyline points="${MEASURES.map((y, index) => `${110 + index * 52},${y}`).join(' ')}" fill="none" stroke="#1D4ED8" stroke-width="4"/>` +
     MEASURES.map((y, index) => `<circle cx="${110 + index * 52}" cy="${y}" r="7" fill="#1D4ED8"/>`).join('') +
     text(80, 530, 24, 'Action taken: ______________________') +
-    ring(605, 140, 120, 42),
+    ring(605, 140, 115, 34),
   sheet:
     room('#64748B', '#64748B', 800) +
     box(60, 50, 480, 700, '#FAFAF7') +
