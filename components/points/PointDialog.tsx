@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -37,6 +37,8 @@ export function PointDialog({ target, onClose }: { target: PointTarget; onClose:
   const { control } = form;
   const { field: dueDate, fieldState } = useController({ control, name: 'dueDate' });
   const { field: status } = useController({ control, name: 'status' });
+  // A browser would put the caret before the prefilled text.
+  const [caret, setCaret] = useState<{ start: number } | undefined>({ start: target.description.length });
   useDiscardGuard(useFormState({ control }).isDirty);
 
   async function store(entry: PointEntry): Promise<void> {
@@ -58,7 +60,7 @@ export function PointDialog({ target, onClose }: { target: PointTarget; onClose:
       onClose={onClose}
     >
       {place ? <Caption>{place}</Caption> : null}
-      <BoundField multiline autoFocus control={control} name="description" label={t('points.field.description')} />
+      <BoundField multiline autoFocus control={control} name="description" label={t('points.field.description')} selection={caret} onFocus={() => setCaret(undefined)} />
       <View className="flex-row flex-wrap gap-3">
         <BoundField control={control} name="owner" label={t('points.field.owner')} className="grow basis-52" />
         <DayField

@@ -2,7 +2,7 @@ import { boundsOf, longSide, withMargin, type Size } from '@/domain/drawing/geom
 import type { PathFigure, Scene } from '@/domain/drawing/scene';
 import { strokeFigure, type Stroke } from '@/domain/drawing/stroke';
 
-const PEN = { color: '#000000', width: 3.5 };
+const PEN = { color: '#000000', width: 4.5 };
 const MARGIN = 20;
 const PIXELS_PER_POINT = 1.5;
 const MOST_PIXELS = 1400;

@@ -62,8 +62,8 @@ test.each([
   close();
 });
 
-test('with nothing recognised the ink is kept, and counts as a finding', async () => {
-  reading.next = ' \n';
+test.each(['', ' \n', '©)'])('with only %j recognised the ink is kept, and counts as a finding', async (text) => {
+  reading.next = text;
   expect(await writeAndRecognise()).toBe(false);
   expect((await workbookOf(auditId)).audit.state).toBe('InProgress');
   changeAnswer(auditId, slot.key, rate(4));

@@ -75,7 +75,8 @@ async function appendToFinding(auditId: string, key: string, addition: string): 
 export async function transcribeInk(target: InkTarget, ink: Ink, language: Language): Promise<boolean> {
   const lines = (await recognise(await fileStore.uri(ink.file), language)).split('\n');
   const text = joinFilled(lines, '\n').trim();
-  if (text === '') return false;
+  // The engines read a sketch as signs such as "©".
+  if (!/[\p{L}\d]/u.test(text)) return false;
   await ('note' in target ? appendToNote(target.note, text) : appendToFinding(ink.auditId, slotKey(ink), text));
   return true;
 }
