@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { GuardedDialog } from '@/components/ui/GuardedDialog';
 import { notify } from '@/components/ui/toasts';
+import { Caption } from '@/components/ui/Type';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { Ink } from '@/domain/audits/attachments';
 import type { Stroke } from '@/domain/drawing/stroke';
@@ -54,7 +55,9 @@ export function HandwritingDialog({ target, onClose }: { target: InkTarget; onCl
         </>
       }
     >
-      <InkPad strokes={strokes} onChange={setStrokes} hint={t('ink.hint')} locked={locked} />
+      <InkPad strokes={strokes} onChange={setStrokes} locked={locked}>
+        <Caption>{t('ink.hint')}</Caption>
+      </InkPad>
     </GuardedDialog>
   );
 }

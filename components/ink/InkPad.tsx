@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { FigureLayer } from '@/components/drawing/FigureLayer';
 import { StrokeSurface } from '@/components/drawing/StrokeSurface';
 import { Button } from '@/components/ui/Button';
-import { Caption } from '@/components/ui/Type';
 import { nearestIn, times, wholeOf, type Point, type Size } from '@/domain/drawing/geometry';
 import type { PathFigure, Scene } from '@/domain/drawing/scene';
 import { extendStroke, type Stroke } from '@/domain/drawing/stroke';
@@ -30,13 +29,14 @@ function PenLayer({ pen, ...shown }: { pen: Observable<Stroke> } & Pick<Scene, '
 interface InkPadProps {
   strokes: readonly Stroke[];
   onChange: (change: (strokes: readonly Stroke[]) => readonly Stroke[]) => void;
-  hint: string;
   /** While the strokes are being saved. */
   locked: boolean;
+  /** Beside Undo and Clear, so that a low screen keeps room for the pad. */
+  children: ReactNode;
 }
 
 /** Fills the room that it is given. */
-export function InkPad({ strokes, onChange, hint, locked }: InkPadProps): ReactNode {
+export function InkPad({ strokes, onChange, locked, children }: InkPadProps): ReactNode {
   const { t } = useTexts();
   const [pen] = useState(() => observable(NO_STROKE));
   const [size, setSize] = useState<Size>({ width: 1, height: 1 });
@@ -56,8 +56,8 @@ export function InkPad({ strokes, onChange, hint, locked }: InkPadProps): ReactN
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <Caption className="shrink grow basis-64">{hint}</Caption>
+      <View className="flex-row flex-wrap items-end justify-end gap-2">
+        <View className="min-h-12 shrink grow basis-64 justify-center">{children}</View>
         <Button
           icon="corner-up-left"
           label={t('common.undo')}

@@ -44,14 +44,15 @@ export function SigningDialog({ role, knownName, onClose }: SigningDialogProps):
       onClose={onClose}
       footer={<Button variant="primary" label={t('ink.sign')} disabled={strokes.length === 0} onPress={sign} />}
     >
-      <Field
-        label={t('ink.name')}
-        autoCapitalize="words"
-        error={tried && isBlank(name) ? t('ink.errors.nameRequired') : undefined}
-        value={name}
-        onChangeText={setName}
-      />
-      <InkPad strokes={strokes} onChange={setStrokes} hint={t('ink.signingHint')} locked={signing} />
+      <InkPad strokes={strokes} onChange={setStrokes} locked={signing}>
+        <Field
+          label={t('ink.name')}
+          autoCapitalize="words"
+          error={tried && isBlank(name) ? t('ink.errors.nameRequired') : undefined}
+          value={name}
+          onChangeText={setName}
+        />
+      </InkPad>
     </GuardedDialog>
   );
 }

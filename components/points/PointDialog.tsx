@@ -60,7 +60,15 @@ export function PointDialog({ target, onClose }: { target: PointTarget; onClose:
       onClose={onClose}
     >
       {place ? <Caption>{place}</Caption> : null}
-      <BoundField multiline autoFocus control={control} name="description" label={t('points.field.description')} selection={caret} onFocus={() => setCaret(undefined)} />
+      <BoundField
+        multiline
+        autoFocus
+        control={control}
+        name="description"
+        label={t('points.field.description')}
+        selection={caret}
+        onFocus={() => setCaret(undefined)}
+      />
       <View className="flex-row flex-wrap gap-3">
         <BoundField control={control} name="owner" label={t('points.field.owner')} className="grow basis-52" />
         <DayField

@@ -43,7 +43,9 @@ test('with the stand-in, "Gap" is appended to the finding and the ink is attache
   await expect(ink(page)).toBeHidden();
 });
 
-test('the real engine reads a drawn "Gap", loads on first use only, and makes no text of a sketch', async ({ page }) => {
+test('the real engine reads a drawn "Gap", loads on first use only, and makes no text of a sketch', async ({
+  page,
+}) => {
   const loaded = [];
   page.context().on('request', (request) => request.url().includes('/tesseract/') && loaded.push(request.url()));
   await openQuestion(page);

@@ -9,7 +9,10 @@ export async function exportPdf(page: Page) {
   const file = await download.path();
   const run = (command, ...args) => execFileSync(command, args, { encoding: 'utf8' });
   const images = run('pdfimages', '-list', file).split('\n');
-  return { text: run('pdftotext', '-layout', file, '-'), images: images.filter((row) => /^\s*\d+\s+\d+ image/.test(row)) };
+  return {
+    text: run('pdftotext', '-layout', file, '-'),
+    images: images.filter((row) => /^\s*\d+\s+\d+ image/.test(row)),
+  };
 }
 
 /** The names in the app's media folder. */
