@@ -19,7 +19,7 @@ import { addLink } from './links';
 
 export interface Destination {
   place: Place;
-  /** The files also become evidence at this slot of the audit. */
+  /** The files also become evidence at this slot of the audit; for one that is skipped, its stored namesake does. */
   slot?: SlotRef;
 }
 
@@ -49,14 +49,19 @@ async function acceptedType(file: IncomingFile): Promise<string> {
   throw new AppError(code, { limit: limit / MEGABYTE });
 }
 
+async function linkIfAsked(sql: Sql, { place, slot }: Destination, documentId: string): Promise<void> {
+  if (slot && place !== null) await addLink(sql, place, slot, documentId);
+}
+
 /** A replaced document keeps its id, and so its links. Returns the file that it had. */
-async function storeRow(sql: Sql, content: Content, { place, slot }: Destination, replace: boolean) {
+async function storeRow(sql: Sql, content: Content, destination: Destination, replace: boolean) {
+  const { place } = destination;
   if (place !== null) await audits.get(sql, place);
   const earlier = replace ? await findByName(sql, place, content.name) : undefined;
   const name = earlier ? content.name : uniqueName(content.name, await namesIn(sql, place));
   const document = { ...content, name, id: earlier?.id ?? newId(), auditId: place };
   await documents.upsert(sql, document);
-  if (slot && place !== null) await addLink(sql, place, slot, document.id);
+  await linkIfAsked(sql, destination, document.id);
   await touchAuditsOf(sql, document);
   return { name, earlierFile: earlier?.file };
 }
@@ -67,7 +72,10 @@ async function importFile(incoming: IncomingFile, destination: Destination, job:
   const existing = await read((sql) => findByName(sql, destination.place, name));
   const choice = existing ? await job.onClash(existing, incoming) : 'keepBoth';
   if (job.signal?.aborted) return { status: 'cancelled' };
-  if (choice === 'skip') return { status: 'skipped' };
+  if (existing && choice === 'skip') {
+    await write((sql) => linkIfAsked(sql, destination, existing.id));
+    return { status: 'skipped' };
+  }
 
   const stored = await withNewFiles(async (add) => {
     const { file, size } = await add(incoming.uri, storedEnding(mime));
