@@ -15,7 +15,11 @@ describe('the picker', () => {
     const uri = phoneDisk.write('Caches/DocumentPicker/1.csv', 'a;b');
     getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'Maße.csv' }] });
     expect(await pickFiles({ multiple: true })).toEqual([{ uri, name: 'Maße.csv', mime: '', size: 3 }]);
-    expect(getDocumentAsync.mock.calls[0][0]).toMatchObject({ type: '*/*', multiple: true, copyToCacheDirectory: true });
+    expect(getDocumentAsync.mock.calls[0][0]).toMatchObject({
+      type: '*/*',
+      multiple: true,
+      copyToCacheDirectory: true,
+    });
   });
 
   test('gives nothing when cancelled', async () => {

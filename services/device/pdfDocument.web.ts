@@ -1,11 +1,17 @@
 import type * as PdfJs from 'pdfjs-dist';
 
+import { MEGABYTE } from '@/config/limits';
+
 import { blobOf } from './fileStore.web';
 
 const VENDOR = '/vendor/pdfjs/';
-/** pdf.js asks for pieces of this size as it needs them, so a large file is never read whole. */
-const PIECE_BYTES = 128 * 1024;
 const ERRORS_ONLY = 0;
+
+/**
+ * pdf.js reads a file in pieces as it needs them, and on opening needs a little of every page. Few large pieces are
+ * quickest, but would bring all of a large file into memory.
+ */
+const pieceBytes = (fileBytes: number): number => (fileBytes <= 32 * MEGABYTE ? 2 * MEGABYTE : MEGABYTE / 16);
 
 let engine: { library: typeof PdfJs; worker: PdfJs.PDFWorker } | undefined;
 
@@ -25,7 +31,7 @@ export async function openPdf(uri: string, password?: string): Promise<PdfJs.PDF
     range,
     worker,
     password,
-    rangeChunkSize: PIECE_BYTES,
+    rangeChunkSize: pieceBytes(blob.size),
     disableAutoFetch: true,
     disableStream: true,
     isEvalSupported: false,

@@ -1,11 +1,11 @@
 import type { IncomingFile } from '@/services/device/files.types';
 import { fileStore } from '@/services/device/fileStore';
-import { recogniseArchive } from '@/services/transfer/recognise';
+import { loadTransfers } from '@/services/transfer/loadTransfers';
 
 async function isOurArchive(file: IncomingFile): Promise<boolean> {
   const mayBeZip =
     /\.zip$/i.test(file.name) || String.fromCharCode(...(await fileStore.readBytes(file.uri, 2))) === 'PK';
-  return mayBeZip && recogniseArchive(file);
+  return mayBeZip && (await loadTransfers()).recogniseArchive(file);
 }
 
 /** Backups and audit packages have a flow of their own. Any other zip is an ordinary document. */

@@ -4,4 +4,6 @@ export { importPackage } from './importPackage';
 export { openArchive } from './incoming';
 export { makePackage } from './makePackage';
 export { previewArchive } from './preview';
+export { recogniseArchive } from './recognise';
 export { restoreBackup, undoRestore } from './restore';
+export { zipFiles } from './zipFiles';

@@ -63,7 +63,9 @@ test('what comes out is what went in, alone or in a zip, also after a restart', 
   await expect(button(page, 'no ending')).toContainText('PDF');
   await expect(button(page, 'Control plan.xlsx')).toContainText(/XLSX · 3\sMB/);
   await expect(shown(page, /of which documents take 3.0\sMB/)).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+  expect(
+    (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => /serious|critical/.test(impact)),
+  ).toEqual([]);
 
   await button(page, 'Select').click();
   await button(page, 'Select all').click();
@@ -133,7 +135,11 @@ test('files at the limits pass, and one byte more is refused', async ({ profile 
 
 test('search, filter, sort, rename, and delete with undo', async ({ page }) => {
   await page.goto('/documents');
-  await importAll(page, [file('Prüfung 10.csv', 'a;b'), file('Prüfung 9.pdf', await makePdf(1)), file('Zeichnung.dxf', '12345')]);
+  await importAll(page, [
+    file('Prüfung 10.csv', 'a;b'),
+    file('Prüfung 9.pdf', await makePdf(1)),
+    file('Zeichnung.dxf', '12345'),
+  ]);
   await button(page, 'Sort').click();
   await radio(page, 'By name').click();
   await expect.poll(() => listed(page)).toEqual(['Prüfung 9.pdf', 'Prüfung 10.csv', 'Zeichnung.dxf']);
@@ -171,6 +177,22 @@ test('a dropped file joins the open list, or elsewhere asks where it belongs', a
   await expect.poll(() => listed(page)).toEqual(['for the audit.txt']);
   await page.goto('/documents');
   await expect.poll(() => listed(page)).toEqual(['second.txt']);
+});
+
+test('an imported backup leads to its own flow, after the ordinary files', async ({ page }) => {
+  await page.goto('/documents');
+  await importAll(page, [file('before.txt', 'a')]);
+  const backup = await downloadOf(page, () => button(page, 'Back up').click());
+  await page.reload();
+  await pick(page, [file('renamed', backup.bytes), file('after.txt', 'b')]);
+  await expect.poll(() => listed(page)).toEqual(['after.txt', 'before.txt']);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Restore|Replace)/ })
+    .click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Documents').click();
+  await expect.poll(() => listed(page)).toEqual(['before.txt']);
 });
 
 test('deleting an audit removes its documents’ files, and no others', async ({ page }) => {

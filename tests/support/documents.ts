@@ -16,6 +16,9 @@ export const documentNamed = async (place, name) =>
 
 /** A place's documents as `{ name: text }`. */
 export async function textsIn(place) {
-  const textOf = async ({ name, file }) => [name, `${Buffer.from(await fileStore.readBytes(await fileStore.uri(file)))}`];
+  const textOf = async ({ name, file }) => [
+    name,
+    `${Buffer.from(await fileStore.readBytes(await fileStore.uri(file)))}`,
+  ];
   return Object.fromEntries(await Promise.all((await read((sql) => documentsIn(sql, place))).map(textOf)));
 }

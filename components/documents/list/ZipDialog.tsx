@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 
+import { JobProgress } from '@/components/transfer/JobProgress';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Meter } from '@/components/ui/Meter';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
-import type { Observable } from '@/utils/observable';
+import type { JobRunner } from '@/services/transfer/jobRunner';
 
-export function ZipDialog({ progress, onCancel }: { progress: Observable<number>; onCancel: () => void }): ReactNode {
+export function ZipDialog({ runner: { percent, cancel } }: { runner: JobRunner }): ReactNode {
   const { t } = useTexts();
-  const percent = Math.round(useObservable(progress) * 100);
+  const done = useObservable(percent) ?? 100;
   return (
     <Dialog
-      title={t('documents.zipping')}
-      onClose={onCancel}
-      footer={<Button label={t('common.cancel')} onPress={onCancel} />}
+      title={t('documents.exportZip')}
+      onClose={cancel}
+      footer={<Button label={t('common.cancel')} onPress={cancel} />}
     >
-      <Meter label={t('documents.zipping')} value={percent} total={100} />
+      <JobProgress label={t('documents.zipping')} percent={done} />
     </Dialog>
   );
 }

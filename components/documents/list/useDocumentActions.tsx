@@ -3,15 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { afterDialogCloses, confirmAction, showMenu } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
 import type { ListedDocument, Place } from '@/domain/documents/listing';
-import { hasCode } from '@/domain/errors';
 import { useTexts } from '@/hooks/useTexts';
 import { documentFile } from '@/services/documents/documentFile';
 import { deleteDocuments, moveDocuments } from '@/services/documents/manageDocuments';
 import { zipDocuments } from '@/services/documents/zipDocuments';
 import { reportProblem } from '@/services/problems';
+import { jobRunner } from '@/services/transfer/jobRunner';
 import { today } from '@/utils/dates';
 import { joinFilled } from '@/utils/text';
-import { observable } from '@/utils/observable';
 
 import { PlaceDialog } from '../PlaceDialog';
 import { useSendFiles } from '../useSendFiles';
@@ -40,13 +39,10 @@ export function useDocumentActions(): DocumentActions {
 
   async function send(chosen: ListedDocument[]): Promise<unknown> {
     if (chosen.length < 2) return sendFiles(await Promise.all(chosen.map(documentFile)));
-    const stop = new AbortController();
-    const progress = observable(0);
-    setDialog(<ZipDialog progress={progress} onCancel={() => stop.abort()} />);
+    const runner = jobRunner();
+    setDialog(<ZipDialog runner={runner} />);
     const title = `${t('common.places.documents')} ${today()}`;
-    const zip = await zipDocuments(chosen, title, { onProgress: progress.set, signal: stop.signal })
-      .catch((error: unknown) => (hasCode(error, 'transfer.errors.cancelled') ? null : Promise.reject(error)))
-      .finally(close);
+    const zip = await runner.run((job) => zipDocuments(chosen, title, job)).finally(close);
     await afterDialogCloses();
     return zip && sendFiles(zip);
   }
