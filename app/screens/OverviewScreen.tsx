@@ -23,13 +23,14 @@ function Overview(): ReactNode {
     <AuditFrame actions={<AuditMenu />}>
       <OverviewHead />
       <FlaggedNotice />
-      <SubjectTiles />
+      {isWide && <SubjectTiles />}
       <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>
         <Card className={isWide ? 'w-[360px]' : ''}>
           <ResultSummary />
           <ScopeResults />
         </Card>
         <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
+          {!isWide && <SubjectTiles />}
           <ElementTree />
           {kind === 'development' && <MilestoneRow />}
         </View>

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Strong } from '@/components/ui/Type';
 import { scopeLabel } from '@/domain/audits/labels';
 import { currentSlot, otherTrack, pageOf } from '@/domain/audits/run';
+import { isTrack } from '@/domain/audits/slots';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 
@@ -57,6 +58,7 @@ export function QuestionPage({ sideBySide, run, request, onOpenDocument, childre
               key={position}
               slot={shown}
               highlighted={panels.length > 1 && shown === slot}
+              named={isTrack(shown.scope) && (sideBySide || !pair)}
               request={request?.slotKey === shown.key ? request : null}
               onTouch={run.turnTo}
               onOpenDocument={onOpenDocument}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import type { IconName } from '@/types/icons';
 
 import { CARD } from './Card';
+import { Icon } from './Icon';
 import { IconPlate } from './IconPlate';
 import { Touch } from './Touch';
 import { Caption, Strong } from './Type';
@@ -17,15 +19,19 @@ interface TileProps {
 
 /** A small card that shares a wrapping row with others. */
 export function Tile({ icon, title, caption, onPress }: TileProps): ReactNode {
+  const isPhone = useLayout() === 'phone';
   return (
     <Touch
       aria-label={`${title}, ${caption}`}
       onPress={onPress}
-      className={`${CARD} grow basis-36 flex-row items-center gap-2.5 p-3`}
+      className={`${CARD} max-w-full grow flex-row items-center gap-2.5 px-3 ${isPhone ? 'min-w-[45%] py-2' : 'min-w-44 py-3'}`}
     >
-      <IconPlate name={icon} />
+      {!isPhone && <IconPlate name={icon} />}
       <View className="shrink">
-        <Strong>{title}</Strong>
+        <View className="flex-row items-center gap-1.5">
+          {isPhone && <Icon name={icon} size={16} />}
+          <Strong className="shrink">{title}</Strong>
+        </View>
         <Caption>{caption}</Caption>
       </View>
     </Touch>
