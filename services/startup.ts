@@ -1,7 +1,7 @@
 import { seedCatalogues } from '@/services/catalogues/builtIn';
 import { closeDatabase, openDatabase } from '@/services/db/database';
 import { fileStore } from '@/services/device/fileStore';
-import { sweepMedia } from '@/services/media/mediaFiles';
+import { spareExistingFiles, sweepMedia } from '@/services/media/sweep';
 import { recoverPick } from '@/services/photos/library';
 import { resumeShots } from '@/services/photos/resume';
 import { reportProblem } from '@/services/problems';
@@ -11,9 +11,9 @@ import { expireRestoreUndo } from '@/services/transfer/undoExpiry';
 export async function openStorage(): Promise<() => Promise<void>> {
   await closeDatabase();
   const { isNew } = await openDatabase();
+  if (isNew) await spareExistingFiles();
   await seedCatalogues();
   return async () => {
-    // Beside a new database, files that no row names may be all that is left of a lost one.
     if (isNew) return;
     await recoverPick().catch(reportProblem);
     await fileStore.clearScratch();

@@ -22,8 +22,6 @@ export async function discardFiles(files: string[]): Promise<void> {
   for (const { file } of unnamed) if (!isHeld(file)) await fileStore.remove(file);
 }
 
-export const sweepMedia = async (): Promise<void> => discardFiles(await fileStore.list());
-
 /** Keeps files until the returned function is called, which discards those that no row names by then. */
 export function holdFiles(files: string[], undoOf?: string | null): () => Promise<void> {
   const hold = { files: new Set(files), undoOf };

@@ -1,0 +1,19 @@
+import { read, write } from '@/services/db/database';
+import { fileStore } from '@/services/device/fileStore';
+import { settingRows } from '@/services/settings';
+
+import { discardFiles } from './mediaFiles';
+
+const STRANDED = 'strandedFiles';
+
+/** Files that lie beside a new database may be all that is left of a lost one, so no sweep takes them. */
+export async function spareExistingFiles(): Promise<void> {
+  const value = await fileStore.list();
+  if (value.length > 0) await write((sql) => settingRows.upsert(sql, { id: STRANDED, value }));
+}
+
+/** Removes the files that no row names. */
+export async function sweepMedia(): Promise<void> {
+  const spared = new Set((await read((sql) => settingRows.find(sql, STRANDED)))?.value as string[] | undefined);
+  await discardFiles((await fileStore.list()).filter((file) => !spared.has(file)));
+}
