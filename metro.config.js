@@ -9,6 +9,10 @@ defaults.resolver.assetExts.push('wasm');
 defaults.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
+defaults.resolver.resolveRequest = (context, name, platform) => {
+  const wanted = name === './wa-sqlite/AccessHandlePoolVFS' ? path.join(__dirname, 'services/db/browserVfs.js') : name;
+  return context.resolveRequest(context, wanted, platform);
+};
 // The DSN is compiled into the code, and Metro's cache would otherwise keep the previous one.
 defaults.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
 

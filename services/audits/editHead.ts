@@ -2,14 +2,16 @@ import { isAnswered } from '@/domain/audits/answer';
 import { assertEditable, type AuditHead } from '@/domain/audits/audit';
 import { searchTextOf, tidyHead } from '@/domain/audits/head';
 import { assertValidHead } from '@/domain/audits/headSchema';
-import { listSlots, type Slot } from '@/domain/audits/slots';
+import { listSlots, WHOLE_AUDIT, type Slot } from '@/domain/audits/slots';
 import { answerOf, type Workbook } from '@/domain/audits/workbook';
 import { flushDrafts } from '@/services/autosave';
+import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
 import { requireWorkbook, touchAudit } from '@/services/db/auditRows';
 import { read, write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
 import { discardFiles } from '@/services/media/mediaFiles';
+import { nextPosition } from '@/services/photos/arrange';
 import { finishShots } from '@/services/photos/shots';
 import { isBlank } from '@/utils/text';
 
@@ -63,7 +65,8 @@ async function vacate(sql: Sql, auditId: string, slots: Slot[]): Promise<string[
   const inkFiles = await sql.all<{ file: string }>(`SELECT file FROM inks ${AT_SLOTS}`, ...values);
   for (const table of ['answers', 'inks', 'documentLinks'])
     await sql.run(`DELETE FROM ${table} ${AT_SLOTS}`, ...values);
-  await sql.run(`UPDATE photos SET inReport = 0 ${AT_SLOTS}`, ...values);
+  const end = await nextPosition(sql, { auditId, ...WHOLE_AUDIT });
+  await sql.run(`UPDATE photos SET inReport = 0, position = ? + rowid ${AT_SLOTS}`, end, ...values);
   for (const table of ['photos', 'shots', 'openPoints']) {
     await sql.run(`UPDATE ${table} SET questionId = NULL, scope = '' ${AT_SLOTS}`, ...values);
   }
@@ -80,6 +83,7 @@ export async function updateHead(auditId: string, given: AuditHead): Promise<voi
     const orphaned = await vacate(sql, auditId, droppedSlots(workbook, head));
     await audits.update(sql, auditId, { ...head, searchText: searchTextOf(head) });
     await refreshResult(sql, auditId);
+    await dropUnusedVersions(sql);
     await touchAudit(sql, auditId);
     return orphaned;
   });

@@ -1,6 +1,7 @@
 import { listGaps, storedResult, type Gap } from '@/domain/audits/workbook';
 import { AppError } from '@/domain/errors';
 import { flushDrafts } from '@/services/autosave';
+import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
 import { requireWorkbook, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { audits, signatures } from '@/services/db/tables';
@@ -47,6 +48,7 @@ export async function deleteAudit(auditId: string): Promise<void> {
   const files = await write(async (sql) => {
     const owned = await surrenderFilesOf(sql, auditId);
     await audits.remove(sql, auditId);
+    await dropUnusedVersions(sql);
     return owned;
   });
   await discardFiles(files);
