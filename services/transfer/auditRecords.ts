@@ -15,7 +15,8 @@ export async function auditTables(sql: Sql): Promise<Map<string, string>> {
 export async function readRecords(sql: Sql, auditId: string): Promise<AuditRecords> {
   const records: AuditRecords = new Map();
   for (const [table, column] of await auditTables(sql)) {
-    records.set(table, await sql.all<Row>(`SELECT * FROM ${table} WHERE ${column} = ?`, auditId));
+    // Without an index, rows come in the order in which they were added, which some lists show.
+    records.set(table, await sql.all<Row>(`SELECT * FROM ${table} NOT INDEXED WHERE ${column} = ?`, auditId));
   }
   return records;
 }

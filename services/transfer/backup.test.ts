@@ -1,0 +1,166 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { translator } from '@/config/texts';
+import { rate } from '@/domain/audits/answer';
+import { NO_EDITS } from '@/domain/photos/edits';
+import { changeAnswer } from '@/services/audits/answers';
+import { deleteAudit } from '@/services/audits/lifecycle';
+import { read, write } from '@/services/db/database';
+import { archive } from '@/services/device/archive';
+import { fileStore } from '@/services/device/fileStore';
+import { saveEdits } from '@/services/editor/saveEdits';
+import { deletePhotos } from '@/services/photos/arrange';
+import { finishShots, stuckShots } from '@/services/photos/shots';
+import { setPreference } from '@/services/settings';
+import { disk } from '@/tests/standIns/disk';
+import { backupBytes, bytesOf, restoreFrom, storedState } from '@/tests/support/archives';
+import { addAudit, freshDevice, workbookOf } from '@/tests/support/device';
+import { addWaitingShot, fillDevice } from '@/tests/support/fullDevice';
+import { addTestPhoto, photosOf } from '@/tests/support/photos';
+import { rowsOf, sha256, unzipped, workOf } from '@/tests/support/zips';
+
+import { makeBackup } from './backup';
+import { overdueSince } from './backupDue';
+
+const t = translator('en');
+const mediaIn = (files) => Object.keys(files).flatMap((path) => (path.startsWith('media/') ? path.slice(6) : []));
+const scratchFiles = () =>
+  readdirSync(disk.folder('scratch'), { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+
+beforeEach(freshDevice);
+afterEach(() => {
+  jest.restoreAllMocks();
+  stuckShots.set(new Set());
+});
+
+test('a backup passes unzip -t, and holds the manifest, every row and every file', async () => {
+  await fillDevice();
+  const { file, manifest } = await makeBackup(t);
+  expect(file.name).toMatch(/^Audit backup \d{4}-\d\d-\d\d \d{4}\.zip$/);
+  expect(String(execFileSync('unzip', ['-t', fileURLToPath(file.uri)]))).toContain('No errors detected');
+
+  const { 'manifest.json': written, 'audits.db': database, ...media } = await unzipped(bytesOf(file));
+  expect(JSON.parse(written)).toEqual({
+    app: 'vehicle-audit-checklist',
+    kind: 'backup',
+    format: 1,
+    appVersion: '1.0.0',
+    createdAt: manifest.createdAt,
+    missingFiles: [],
+  });
+  const files = Object.fromEntries(Object.entries(media).map(([path, bytes]) => [path.slice(6), sha256(bytes)]));
+  expect({ rows: rowsOf(database), files }).toEqual(storedState());
+});
+
+test('the last keystroke is in it', async () => {
+  const auditId = await addAudit();
+  changeAnswer(auditId, (await workbookOf(auditId)).slots[0].key, { ...rate(4), finding: 'Typed just now' });
+  const { answers } = rowsOf((await unzipped(await backupBytes()))['audits.db']);
+  expect(answers).toMatchObject([{ rating: 4, finding: 'Typed just now' }]);
+});
+
+test('it holds the moment at which it began, although the user deletes an audit meanwhile', async () => {
+  const { freeze } = await fillDevice();
+  const before = storedState();
+  const { pack } = archive;
+  jest.spyOn(archive, 'pack').mockImplementation(async (...order) => {
+    await deleteAudit(freeze);
+    await addAudit({ title: 'Begun meanwhile' });
+    return pack(...order);
+  });
+  const bytes = await backupBytes();
+  // F8: the deleted audit's files go as soon as the backup has let go of them.
+  expect(await fileStore.list()).toHaveLength(3 + 2);
+
+  await freshDevice();
+  await restoreFrom(bytes);
+  expect(workOf(storedState())).toEqual(workOf(before));
+});
+
+test('it reveals nothing deleted, blacked out, awaiting an undo or from before a restore', async () => {
+  const empty = await backupBytes();
+  await addTestPhoto(await addAudit({ title: 'SECRET before the restore' }));
+  await restoreFrom(empty);
+  await setPreference('crashReports', true);
+  await write((sql) => sql.script('PRAGMA secure_delete = OFF'));
+  await deleteAudit(await addAudit({ title: `SECRET deleted ${'long '.repeat(3000)}` }));
+
+  const auditId = await addAudit();
+  const removal = await deletePhotos(auditId, [(await addTestPhoto(auditId)).id]);
+  const photo = await addTestPhoto(auditId);
+  const revealing = readFileSync(fileURLToPath(await fileStore.uri(photo.baseFile)));
+  const points = [0, 200].map((at) => ({ x: at, y: at }));
+  await saveEdits(photo.id, { ...NO_EDITS, marks: [{ kind: 'blackout', color: 'red', size: 1, points }] });
+
+  const bytes = await backupBytes();
+  await removal.settle();
+  const files = await unzipped(bytes);
+  const [{ baseFile, reportFile, thumbFile }] = await photosOf(auditId);
+  expect(mediaIn(files).sort()).toEqual([baseFile, reportFile, thumbFile].sort());
+  expect([bytes.includes('SECRET'), bytes.includes('secret'), bytes.includes(revealing)]).toEqual([false, false, false]);
+  const { keptFiles, settings } = rowsOf(files['audits.db']);
+  expect([keptFiles, settings.map(({ id }) => id)]).toEqual([[], ['lastBackupAt']]);
+});
+
+test('a lost file is named in the manifest, and everything else is backed up and restored', async () => {
+  const { thumbFile, file } = await addTestPhoto(await addAudit());
+  await fileStore.remove(thumbFile);
+  const made = await makeBackup(t);
+  expect(made.manifest.missingFiles).toEqual([thumbFile]);
+  const bytes = bytesOf(made.file);
+  await freshDevice();
+  await restoreFrom(bytes);
+  expect(await fileStore.list()).toContain(file);
+});
+
+test('a waiting shot becomes a photo first; a stuck one travels as it is and becomes a photo there', async () => {
+  const auditId = await addAudit();
+  await addWaitingShot(auditId);
+  expect(rowsOf((await unzipped(await backupBytes()))['audits.db'])).toMatchObject({ shots: [], photos: [{}] });
+
+  stuckShots.set(new Set([await addWaitingShot(auditId)]));
+  const bytes = await backupBytes();
+  expect(rowsOf((await unzipped(bytes))['audits.db']).shots).toHaveLength(1);
+  await freshDevice();
+  await restoreFrom(bytes);
+  await finishShots();
+  expect(await photosOf(auditId)).toHaveLength(2);
+});
+
+test('progress rises to the end, and cancelling or a full disk leaves no file behind', async () => {
+  await fillDevice();
+  const progress = [];
+  await backupBytes({ onProgress: (done) => progress.push(done) });
+  expect(progress).toEqual([...progress].sort((a, b) => a - b));
+  expect([progress.length > 10, progress.at(-1)]).toEqual([true, 1]);
+
+  await fileStore.clearScratch();
+  const cancelling = new AbortController();
+  const job = { signal: cancelling.signal, onProgress: (done) => done > 0.5 && cancelling.abort() };
+  await expect(makeBackup(t, job)).rejects.toMatchObject({ code: 'transfer.errors.cancelled' });
+  await expect(makeBackup(t, { onProgress: () => (disk.full = true) })).rejects.toMatchObject({
+    code: 'common.errors.storageFull',
+  });
+  expect(scratchFiles()).toEqual([]);
+});
+
+test('the reminder comes when work is a week old and in no backup', async () => {
+  const dueOn = (day) => read((sql) => overdueSince(sql, day));
+  const at = (day) => `2027-03-${day}T12:00:00.000Z`;
+  expect(await dueOn('2030-01-01')).toBeNull();
+
+  const auditId = await addAudit();
+  await write((sql) => sql.run('UPDATE audits SET createdAt = ?, updatedAt = ?', at('01'), at('05')));
+  expect([await dueOn('2027-03-07'), await dueOn('2027-03-09')]).toEqual([null, at('01')]);
+
+  await setPreference('lastBackupAt', at('09'));
+  expect(await dueOn('2030-01-01')).toBeNull();
+
+  // Work that goes on every day must not put the reminder off.
+  changeAnswer(auditId, (await workbookOf(auditId)).slots[0].key, rate(10));
+  await backupBytes();
+  await write((sql) => sql.script(`UPDATE answers SET updatedAt = '${at(20)}'; UPDATE audits SET updatedAt = '${at(28)}'`));
+  expect([await dueOn('2027-03-26'), await dueOn('2027-03-28')]).toEqual([null, at(20)]);
+});

@@ -1,0 +1,40 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { translator } from '@/config/texts';
+import { DATABASE_NAME } from '@/services/db/database';
+import { importPackage, makeBackup, makePackage, openArchive, restoreBackup } from '@/services/transfer/transfers';
+
+import { disk } from '../standIns/disk';
+import { incomingFile } from '../standIns/picker';
+import { rowsOf, sha256 } from './zips';
+
+const t = translator('en');
+
+export const bytesOf = ({ uri }) => readFileSync(fileURLToPath(uri));
+
+export const backupBytes = async (job?) => bytesOf((await makeBackup(t, job)).file);
+export const packageBytes = async (auditId) => bytesOf((await makePackage(auditId, t)).file);
+
+/** Checks a backup or package, and drops what was unpacked after `use`. */
+export async function withArchive(bytes, use, job?) {
+  const archive = await openArchive((await incomingFile('archive.zip', bytes)).uri, job);
+  try {
+    return await use(archive);
+  } finally {
+    await archive.discard();
+  }
+}
+
+export const restoreFrom = (bytes, job?) => withArchive(bytes, restoreBackup, job);
+export const importFrom = (bytes, choice = 'add') => withArchive(bytes, (archive) => importPackage(archive, choice, t));
+
+/** Every row, and every media file's hash, as they are on the disk. */
+export function storedState() {
+  const media = disk.folder('data/media');
+  return {
+    rows: rowsOf(readFileSync(path.join(disk.folder('data'), DATABASE_NAME))),
+    files: Object.fromEntries(readdirSync(media).map((name) => [name, sha256(readFileSync(path.join(media, name)))])),
+  };
+}

@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+
+import Database from 'better-sqlite3';
+import JSZip from 'jszip';
+
+export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+/** Every row of every table of an SQLite file, read without the app's code. */
+export function rowsOf(databaseBytes) {
+  const database = new Database(Buffer.from(databaseBytes));
+  const tables = database.prepare(`SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name`).pluck().all();
+  const rows = tables.map((table) => [table, JSON.stringify(database.prepare(`SELECT * FROM ${table}`).all())]);
+  database.close();
+  return Object.fromEntries(rows.map(([table, json]) => [table, JSON.parse(json)]));
+}
+
+/** A device's rows and file hashes, without what only records its backups and restores. */
+export function workOf({ rows: { keptFiles, settings, ...rows }, files }) {
+  const named = JSON.stringify(rows);
+  const isKeptOnly = (name) => keptFiles.some(({ file }) => file === name) && !named.includes(name);
+  return {
+    rows: { ...rows, settings: settings.filter(({ id }) => !['lastBackupAt', 'restoreUndo'].includes(id)) },
+    files: Object.fromEntries(Object.entries(files).filter(([name]) => !isKeptOnly(name))),
+  };
+}
+
+/** A zip's files by path, read by another library than ours. */
+export async function unzipped(bytes): Promise<Record<string, Buffer>> {
+  const files = Object.values((await JSZip.loadAsync(bytes, { checkCRC32: true })).files).filter(({ dir }) => !dir);
+  return Object.fromEntries(await Promise.all(files.map(async (file) => [file.name, await file.async('nodebuffer')])));
+}
+
+/** A valid zip of the same files after `change` has had its way with them. */
+export async function rezipped(bytes, change, compression = 'STORE') {
+  const files = await unzipped(bytes);
+  change(files);
+  const zip = new JSZip();
+  for (const [path, content] of Object.entries(files)) zip.file(path, content, { createFolders: false });
+  return zip.generateAsync({ type: 'nodebuffer', compression });
+}
+
+export const withManifest = (bytes, change) =>
+  rezipped(bytes, (files) => {
+    files['manifest.json'] = JSON.stringify({ ...JSON.parse(files['manifest.json']), ...change });
+  });
+
+export const withSql = (bytes, statements) =>
+  rezipped(bytes, (files) => {
+    const database = new Database(files['audits.db']);
+    database.exec(`PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON; ${statements}`);
+    files['audits.db'] = database.serialize();
+    database.close();
+  });
+
+export function withByteChanged(bytes, position) {
+  const changed = Buffer.from(bytes);
+  changed[position] ^= 0x10;
+  return changed;
+}
+
+/** A position inside the first JPEG of a zip whose entries are stored. */
+export const insidePhoto = (bytes) => bytes.indexOf(Buffer.from([0xff, 0xd8, 0xff])) + 100;
