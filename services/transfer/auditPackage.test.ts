@@ -24,7 +24,8 @@ const t = translator('en');
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 const isOf = (auditId) => (row) => row.auditId === auditId || row.id === auditId;
-const filtered = (rows, keep) => Object.fromEntries(Object.entries(rows).map(([table, own]) => [table, own.filter(keep)]));
+const filtered = (rows, keep) =>
+  Object.fromEntries(Object.entries(rows).map(([table, own]) => [table, own.filter(keep)]));
 const filledTables = (rows) => Object.keys(rows).filter((table) => rows[table].length > 0);
 
 /** An audit's rows, with the hash of each file in place of its name. */
@@ -43,7 +44,9 @@ beforeEach(async () => {
 test('every table is either part of an audit or known to stay behind, and every file column is known as one', () => {
   const { rows, files } = storedState();
   const others = Object.keys(rows).filter((table) => !filledTables(filtered(rows, isOf(ids.freeze))).includes(table));
-  expect(others.join(' ')).toBe('catalogues elements keptFiles processSteps productGroups questions settings shots tags');
+  expect(others.join(' ')).toBe(
+    'catalogues elements keptFiles processSteps productGroups questions settings shots tags',
+  );
   const cells = Object.values(rows).flat().flatMap(Object.entries);
   const naming = cells.filter(([, value]) => Object.keys(files).some((file) => String(value).includes(file)));
   expect(naming).toEqual(cells.filter(([column]) => isFileColumn(column)));
@@ -57,7 +60,11 @@ test('a package is labelled private, and holds one audit with its catalogue and 
   const bytes = bytesOf(file);
   const files = await unzipped(bytes);
   const rows = rowsOf(files['audits.db']);
-  expect(filledTables(filtered(rows, (row) => !isOf(ids.freeze)(row)))).toEqual(['catalogues', 'elements', 'questions']);
+  expect(filledTables(filtered(rows, (row) => !isOf(ids.freeze)(row)))).toEqual([
+    'catalogues',
+    'elements',
+    'questions',
+  ]);
   expect(rows.catalogues.map(({ id }) => id)).toEqual(['process-1']);
   expect(rows.documents.map(({ name }) => name)).toEqual(['Prüfplan.txt', 'Customer requirements.txt']);
   expect(Object.keys(files)).toHaveLength(2 + 10 + 3 + 2);
@@ -97,14 +104,22 @@ test('replacing gives the package’s state, removes later files, and does not d
   await importFrom(bytes, 'replace');
   expect(contentOf(ids.custom)).toEqual(original);
   await importFrom(await packageBytes(ids.freeze), 'replace');
-  const sorted = ({ rows, files }) => [Object.values(rows).map((own) => own.map((row) => JSON.stringify(row)).sort()), files];
+  const sorted = ({ rows, files }) => [
+    Object.values(rows).map((own) => own.map((row) => JSON.stringify(row)).sort()),
+    files,
+  ];
   expect(sorted(storedState())).toEqual(sorted(before));
 });
 
 test.each(['concept', 'freeze'])('keeping both of the %s milestone leaves the project as it was', async (milestone) => {
   const auditId = ids[milestone];
   const before = storedState();
-  const standing = () => read(async (sql) => [await pointsOfAudit(sql, ids.concept), await pointsOfAudit(sql, ids.freeze), await milestonesOf(sql, ids.concept)]);
+  const standing = () =>
+    read(async (sql) => [
+      await pointsOfAudit(sql, ids.concept),
+      await pointsOfAudit(sql, ids.freeze),
+      await milestonesOf(sql, ids.concept),
+    ]);
   const project = await standing();
 
   const copyId = await importFrom(await packageBytes(auditId), 'keepBoth');
@@ -129,7 +144,10 @@ test('a failure at any step of replacing leaves the device as it was', async () 
   for (; ; failures += 1) {
     let count = 0;
     disk.beforeStep = (step) => (disk.full ||= !/^\s*SELECT/.test(step) && count++ === failures);
-    const failed = await importFrom(bytes, 'replace').then(() => false, () => true);
+    const failed = await importFrom(bytes, 'replace').then(
+      () => false,
+      () => true,
+    );
     disk.full = false;
     if (!failed) break;
     expect(storedState()).toEqual(before);
@@ -138,7 +156,10 @@ test('a failure at any step of replacing leaves the device as it was', async () 
 });
 
 describe('a custom catalogue', () => {
-  const versions = () => storedState().rows.catalogues.filter(({ builtIn }) => !builtIn).map(({ version, status }) => `${version} ${status}`);
+  const versions = () =>
+    storedState()
+      .rows.catalogues.filter(({ builtIn }) => !builtIn)
+      .map(({ version, status }) => `${version} ${status}`);
 
   async function reword(auditId) {
     const { catalogue } = await workbookOf(auditId);
@@ -170,7 +191,10 @@ describe('a custom catalogue', () => {
     const bytes = await withSql(await packageBytes(ids.custom), `UPDATE questions SET isStar = 1`);
     const copyId = await importFrom(bytes, 'keepBoth');
     const stars = async (id) => (await workbookOf(id)).slots.map(({ question }) => question.isStar);
-    expect([await stars(ids.custom), await stars(copyId)]).toEqual([[true, false, false], [true, true, true]]);
+    expect([await stars(ids.custom), await stars(copyId)]).toEqual([
+      [true, false, false],
+      [true, true, true],
+    ]);
     expect(versions()).toEqual(['1 active', '1 superseded']);
   });
 

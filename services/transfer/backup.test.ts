@@ -99,7 +99,11 @@ test('it reveals nothing deleted, blacked out, awaiting an undo or from before a
   const files = await unzipped(bytes);
   const [{ baseFile, reportFile, thumbFile }] = await photosOf(auditId);
   expect(mediaIn(files).sort()).toEqual([baseFile, reportFile, thumbFile].sort());
-  expect([bytes.includes('SECRET'), bytes.includes('secret'), bytes.includes(revealing)]).toEqual([false, false, false]);
+  expect([bytes.includes('SECRET'), bytes.includes('secret'), bytes.includes(revealing)]).toEqual([
+    false,
+    false,
+    false,
+  ]);
   const { keptFiles, settings } = rowsOf(files['audits.db']);
   expect([keptFiles, settings.map(({ id }) => id)]).toEqual([[], ['lastBackupAt']]);
 });
@@ -161,6 +165,8 @@ test('the reminder comes when work is a week old and in no backup', async () => 
   // Work that goes on every day must not put the reminder off.
   changeAnswer(auditId, (await workbookOf(auditId)).slots[0].key, rate(10));
   await backupBytes();
-  await write((sql) => sql.script(`UPDATE answers SET updatedAt = '${at(20)}'; UPDATE audits SET updatedAt = '${at(28)}'`));
+  await write((sql) =>
+    sql.script(`UPDATE answers SET updatedAt = '${at(20)}'; UPDATE audits SET updatedAt = '${at(28)}'`),
+  );
   expect([await dueOn('2027-03-26'), await dueOn('2027-03-28')]).toEqual([null, at(20)]);
 });

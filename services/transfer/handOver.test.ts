@@ -35,7 +35,11 @@ test('a hand-over holds the report, the flattened photos and the ticked document
   expect(sha256(files['Photos/P2 2.2 - Photo 1.jpg'])).toBe(hashes[marked.file]);
   expect(hashes[marked.file]).not.toBe(hashes[marked.baseFile]);
   expect(sha256(files['Photos/Audit - Photo 2.jpg'])).toBe(hashes[ticked.file]);
-  expect(['Maß zu groß', 'night shift', 'Workplace check'].map((text) => bytes.includes(text))).toEqual([true, false, false]);
+  expect(['Maß zu groß', 'night shift', 'Workplace check'].map((text) => bytes.includes(text))).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });
 
 test('names are in the chosen language, stay inside their folder and never clash', async () => {

@@ -85,7 +85,11 @@ test.each([
   ['a database without a version', 'invalidData', changed('PRAGMA user_version = 0')],
   ['a damaged page', 'invalidData', () => rezipped(backup, (files) => files['audits.db'].fill(7, 40960, 45056))],
   ['a trigger', 'invalidData', changed('CREATE TRIGGER t AFTER INSERT ON answers BEGIN DELETE FROM notes; END')],
-  ['another view', 'invalidData', changed('DROP VIEW mediaFiles; CREATE VIEW mediaFiles (auditId, file) AS SELECT 1, 2 WHERE 0')],
+  [
+    'another view',
+    'invalidData',
+    changed('DROP VIEW mediaFiles; CREATE VIEW mediaFiles (auditId, file) AS SELECT 1, 2 WHERE 0'),
+  ],
   ['a missing table', 'invalidData', changed('DROP TABLE tags')],
   ['a score that does not exist', 'invalidData', changed('UPDATE answers SET rating = 7')],
   ['answers without their audit', 'invalidData', changed('DELETE FROM audits')],
@@ -110,7 +114,10 @@ test('each limit lets its own value pass and refuses one more', async () => {
   jest.replaceProperty(limits, 'archiveEntries', entries);
 
   const space = jest.spyOn(fileStore, 'space').mockResolvedValue({ used: 0, free: 1000 });
-  await expect(restoreFrom(backup)).rejects.toMatchObject({ code: 'transfer.errors.tooLarge', values: { needed: 1, free: 0 } });
+  await expect(restoreFrom(backup)).rejects.toMatchObject({
+    code: 'transfer.errors.tooLarge',
+    values: { needed: 1, free: 0 },
+  });
   space.mockRestore();
 
   const database = jest.replaceProperty(limits, 'archiveDatabaseBytes', 1000);

@@ -71,7 +71,11 @@ export async function fillDevice() {
   await rateAll(custom, (_slot, index) => [10, 8, 6][index]);
   await addTestPhoto(custom, await slotAt(custom, '1.3'), await plainPicture('#ccbb44'));
   const { audit, slots } = await workbookOf(custom);
-  await addTags((await read((sql) => catalogues.get(sql, audit.catalogueId))).familyId, slots[0].questionId, 'Tidiness');
+  await addTags(
+    (await read((sql) => catalogues.get(sql, audit.catalogueId))).familyId,
+    slots[0].questionId,
+    'Tidiness',
+  );
   await documentAt(null, 'Travel plan.txt');
   return { ...project, custom, steps: await addStepAudit() };
 }

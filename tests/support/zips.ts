@@ -30,6 +30,14 @@ export async function unzipped(bytes): Promise<Record<string, Buffer>> {
   return Object.fromEntries(await Promise.all(files.map(async (file) => [file.name, await file.async('nodebuffer')])));
 }
 
+/** The same for a backup: its rows, and the hashes of the files that they name. */
+export async function workIn(bytes) {
+  const { 'audits.db': database, ...entries } = await unzipped(bytes);
+  const rows = rowsOf(database);
+  const hashes = Object.entries(entries).map(([path, content]) => [path.replace('media/', ''), sha256(content)]);
+  return workOf({ rows, files: Object.fromEntries(hashes.filter(([name]) => JSON.stringify(rows).includes(name))) });
+}
+
 /** A valid zip of the same files after `change` has had its way with them. */
 export async function rezipped(bytes, change, compression = 'STORE') {
   const files = await unzipped(bytes);

@@ -1,0 +1,201 @@
+import AxeBuilder from '@axe-core/playwright';
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { insidePhoto, rezipped, withByteChanged, withManifest, withSql, workIn } from '../support/zips';
+import { expect, test } from './support/app';
+import { offerBackup, pickWith, restore, sampleBytes, storedWork, zipFile, zipFrom } from './support/archives';
+import { button, createAudit, saved, score, shown } from './support/flows';
+
+const MEGABYTE = 2 ** 20;
+
+async function addOwnWork(page) {
+  await createAudit(page, { title: 'Own work' });
+  await button(page, 'Start').click();
+  await score(page, 4, 'Burr on the flange');
+  await saved(page);
+  await page.goto('/documents');
+  await pickWith(page, 'Import files', { name: 'Own.bin', mimeType: '', buffer: randomBytes(3 * MEGABYTE) });
+  await expect.poll(async () => (await storedWork(page)).rows.documents.at(-1)?.name).toBe('Own.bin');
+  return storedWork(page);
+}
+
+/** The sample without its waiting shot, and with further documents of a megabyte each. */
+async function largeBackup(count) {
+  const names = Array.from({ length: count }, () => `${randomUUID()}.bin`);
+  const rows = names.map((file) => `('${file}', '${file}', '', '${file}', ${MEGABYTE}, '2027-01-06T09:00:00.000Z')`);
+  const insert = `INSERT INTO documents (id, name, mime, file, sizeBytes, addedAt) VALUES ${rows}`;
+  const bytes = await withSql(sampleBytes('backup'), `DELETE FROM shots; ${insert}`);
+  return zipFile(
+    await rezipped(bytes, (files) => names.forEach((name) => (files[`media/${name}`] = randomBytes(MEGABYTE)))),
+  );
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+}
+
+test('a backup carries every row and file to an empty profile', async ({ profile, secondProfile }) => {
+  const first = await profile.open();
+  await restore(first);
+  const original = await addOwnWork(first);
+  expect([original.rows.audits.length, original.rows.photos.length]).toEqual([5, 5]);
+  await first.goto('/settings');
+  const backup = await zipFrom(first, 'Back up');
+  expect(backup.name).toMatch(/^Audit backup .*\.zip$/);
+  await expect(shown(first, 'Last backup made')).toBeVisible();
+  await expectAccessible(first);
+
+  let second = await secondProfile.open();
+  await offerBackup(second, backup);
+  await expect(second.getByRole('row', { name: /^Audits/ }).getByRole('cell')).toHaveText(['5', '0']);
+  await expectAccessible(second);
+  await button(second, 'Restore and replace').click();
+  await expect(shown(second, 'Own work')).toBeVisible();
+  await secondProfile.kill();
+  second = await secondProfile.open();
+  await expect(shown(second, 'Door module, concept')).toBeVisible();
+  expect(await storedWork(second)).toEqual(original);
+
+  // Over the same files again: none is doubled or renamed.
+  await restore(second, backup);
+  expect(await storedWork(second)).toEqual(original);
+});
+
+test('a restore warns of newer work, and can be undone after a kill', async ({ profile }) => {
+  let page = await profile.open();
+  const own = await addOwnWork(page);
+  await offerBackup(page, zipFile(sampleBytes('backup')));
+  await expect(shown(page, 'The backup lacks the latest work on 1 audit: Own work')).toBeVisible();
+  await button(page, 'Cancel').click();
+  expect(await storedWork(page)).toEqual(own);
+  await restore(page);
+  await expect(shown(page, 'Bending cell')).toBeVisible();
+  await expect(shown(page, 'Own work')).toHaveCount(0);
+
+  await profile.kill();
+  page = await profile.open();
+  await button(page, 'Settings').click();
+  await button(page, 'Undo last restore').click();
+  await expect(shown(page, 'All work done since then is lost')).toBeVisible();
+  await button(page, 'Undo and lose later work').click();
+  await expect(shown(page, 'Own work')).toBeVisible();
+  expect(await storedWork(page)).toEqual(own);
+});
+
+test('F10: each refusal says its cause and changes nothing', async ({ page }) => {
+  const own = await addOwnWork(page);
+  const good = await rezipped(sampleBytes('backup'), () => {});
+  for (const [bytes, cause] of [
+    [Buffer.from('Not a zip'), 'is not a backup'],
+    [good.subarray(0, good.length - 500), 'is cut off'],
+    [withByteChanged(good, insidePhoto(good)), 'has changed since it was made'],
+    [await withManifest(good, { format: 2 }), 'newer version of the app'],
+    [await rezipped(good, (files) => (files['../note.txt'] = 'x')), 'outside the app’s folder: “../note.txt”'],
+    [await withSql(good, `UPDATE inks SET file = '../note.txt'`), 'outside the app’s folder: “../note.txt”'],
+    [await withSql(good, 'UPDATE answers SET rating = 7'), 'was changed outside the app'],
+    [await rezipped(good, (files) => (files['audits.db'] = 'x'.repeat(5000))), 'was changed outside the app'],
+  ]) {
+    await offerBackup(page, zipFile(bytes));
+    await expect(page.getByRole('alert')).toContainText(cause);
+    await expect(shown(page, 'Nothing on this device has been changed.')).toBeVisible();
+  }
+  expect(await storedWork(page)).toEqual(own);
+});
+
+test('F11: a backup that was zipped again is recognised by "Import files" and restores', async ({ page }) => {
+  const again = await rezipped(
+    sampleBytes('backup'),
+    (files) => {
+      for (const name of Object.keys(files)) {
+        files[`Sicherung/${name}`] = files[name];
+        files[`__MACOSX/Sicherung/._${name}`] = 'extra';
+        delete files[name];
+      }
+    },
+    'DEFLATE',
+  );
+  await page.goto('/documents');
+  await pickWith(page, 'Import files', zipFile(again, 'Archive.zip'));
+  await button(page, 'Restore and replace').click();
+  await expect(shown(page, 'Bending cell')).toBeVisible();
+  expect((await storedWork(page)).rows.photos).toHaveLength(5);
+});
+
+test('F10: a kill during the check or the switch leaves the old data or the new', async ({ profile }) => {
+  const backup = await largeBackup(40);
+  let page = await profile.open();
+  const own = await addOwnWork(page);
+  const moments = [
+    () => expect(page.getByRole('dialog')).toBeVisible(),
+    () => button(page, 'Restore and replace').click(),
+    async () => {
+      await button(page, 'Restore and replace').click();
+      // The earlier database is the last file before the switch.
+      await page.evaluate(async () => {
+        const media = await (await navigator.storage.getDirectory()).getDirectoryHandle('media');
+        while (!(await Array.fromAsync(media.keys())).some((name) => name.endsWith('.db')));
+      });
+    },
+  ];
+  for (const moment of moments) {
+    await offerBackup(page, backup);
+    await moment();
+    await profile.kill();
+    page = await profile.open();
+    await expect(shown(page, /^(Own work|Bending cell)$/)).toBeVisible();
+    const found = await storedWork(page);
+    if (found.rows.audits.length > 1) {
+      expect(found).toEqual(await workIn(backup.buffer));
+      await button(page, 'Settings').click();
+      await button(page, 'Undo last restore').click();
+      await button(page, 'Undo and lose later work').click();
+      await expect(shown(page, 'Own work')).toBeVisible();
+    }
+    expect(await storedWork(page)).toEqual(own);
+  }
+});
+
+test('a full disk stops a restore or a backup with its cause, and loses nothing', async ({ profile, baseURL }) => {
+  const backup = await largeBackup(20);
+  const page = await profile.open();
+  const own = await addOwnWork(page);
+  const devTools = await page.context().newCDPSession(page);
+  async function leaveFree(bytes) {
+    const { usage } = await devTools.send('Storage.getUsageAndQuota', { origin: baseURL });
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: usage + bytes });
+  }
+
+  await leaveFree(MEGABYTE);
+  await offerBackup(page, backup);
+  await expect(page.getByRole('alert')).toContainText(/the file needs 21 MB|storage is full/);
+  await button(page, 'Close').click();
+  await button(page, 'Back up').click();
+  await expect(page.getByRole('alert')).toContainText('the storage is full');
+  await expect(shown(page, 'No backup made yet')).toBeVisible();
+
+  await leaveFree(200 * MEGABYTE);
+  await offerBackup(page, backup);
+  await expect(button(page, 'Restore and replace')).toBeVisible();
+  await leaveFree(1);
+  await button(page, 'Restore and replace').click();
+  await expect(page.getByRole('alert')).toContainText('the storage is full');
+  expect(await storedWork(page)).toEqual(own);
+});
+
+test('Home reminds after a week without a backup, until one is made', async ({ page }) => {
+  await createAudit(page);
+  await page.goto('/');
+  await expect(shown(page, 'Brake line series audit')).toBeVisible();
+  await expect(shown(page, 'is in no backup')).toHaveCount(0);
+
+  await page.clock.setFixedTime(Date.now() + 8 * 24 * 3_600_000);
+  await page.goto('/');
+  await expect(shown(page, 'is in no backup')).toBeVisible();
+  await button(page, 'Go to backup').click();
+  await zipFrom(page, 'Back up');
+  await expect(shown(page, 'Last backup made')).toBeVisible();
+  await button(page, 'Audits').click();
+  await expect(shown(page, 'Brake line series audit')).toBeVisible();
+  await expect(shown(page, 'is in no backup')).toHaveCount(0);
+});
