@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Body } from '@/components/ui/Type';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { slotLabel } from '@/domain/audits/labels';
 import type { Gap } from '@/domain/audits/workbook';
 import { useOpenQuestion } from '@/hooks/useNavigate';
@@ -39,7 +39,7 @@ export function GapsDialog({ gaps, onClose }: { gaps: Gap[]; onClose: () => void
   return (
     <Dialog title={t('audits.gapsTitle')} size={isShort ? 'narrow' : 'tall'} onClose={onClose}>
       <Body>{t('audits.gapsMessage', { count: gaps.length })}</Body>
-      {isShort ? gaps.map(row) : <FlashList data={gaps} renderItem={({ item }) => row(item)} />}
+      {isShort ? gaps.map(row) : <VirtualList data={gaps} renderItem={({ item }) => row(item)} />}
     </Dialog>
   );
 }

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 
+import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
 import { outline, sectionOf, type Section } from '@/domain/audits/outline';
 import { currentSlot, passes, type RunFilter } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
@@ -43,7 +43,7 @@ function linesOf(sections: Section[], listed: string, isOpen: (key: string) => b
 /** Every question with its score, by element or step. A tap jumps there. */
 export function QuestionList({ filter, expanded, onJump }: QuestionListProps): ReactNode {
   const source = useWorkbookSource();
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<VirtualListRef<Line>>(null);
   const sections = outline(useWorkbook(({ slots }) => slots));
   // The question itself is painted first; the list follows.
   const here = useDeferredValue(useWorkbook((workbook) => sectionOf(currentSlot(workbook))));
@@ -70,12 +70,11 @@ export function QuestionList({ filter, expanded, onJump }: QuestionListProps): R
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={list}
         data={lines}
         keyExtractor={({ key }) => key}
         getItemType={(line) => ('page' in line ? 'page' : 'section')}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) =>
           'page' in item ? (
             <PageRow slots={item.page} onJump={jump} />
@@ -92,7 +91,7 @@ export function QuestionList({ filter, expanded, onJump }: QuestionListProps): R
 const SCROLL_DELAY_MS = 150;
 
 /** Scrolls the list along with the question, without drawing it again. */
-function KeepInView({ list }: { list: { current: FlashListRef<Line> | null } }): ReactNode {
+function KeepInView({ list }: { list: { current: VirtualListRef<Line> | null } }): ReactNode {
   const key = useWorkbook((workbook) => currentSlot(workbook).key);
   useEffect(() => {
     const timer = setTimeout(() => {
