@@ -20,7 +20,7 @@ import { SigningDialog } from './SigningDialog';
 function Signed({ signature }: { signature: Signature }): ReactNode {
   const { t, language } = useTexts();
   const { id, name, file, signedAt } = signature;
-  const role = t(`report.signer.${signature.role}`);
+  const role = t(`ink.role.${signature.role}`);
 
   async function remove(): Promise<void> {
     const question = { title: t('ink.removeTitle', { name }), action: t('ink.remove'), destructive: true };
@@ -49,7 +49,7 @@ function Unsigned({ role, onSign }: { role: SignerRole; onSign: () => void }): R
         <Button
           icon="edit-3"
           label={t('ink.sign')}
-          aria-label={t('ink.signAs', { role: t(`report.signer.${role}`) })}
+          aria-label={t('ink.signAs', { role: t(`ink.role.${role}`) })}
           disabled={!useIsCompleted()}
           onPress={onSign}
         />
@@ -76,7 +76,7 @@ export function SignaturePanel(): ReactNode {
       <View className="flex-row flex-wrap gap-3">
         {SIGNER_ROLES.map((role) => {
           const signature = signatures.find((signed) => signed.role === role);
-          const label = t(`report.signer.${role}`);
+          const label = t(`ink.role.${role}`);
           return (
             <View
               key={role}

@@ -39,7 +39,7 @@ export function SigningDialog({ role, knownName, onClose }: SigningDialogProps):
   return (
     <GuardedDialog
       size="tall"
-      title={t('ink.signatureOf', { role: t(`report.signer.${role}`) })}
+      title={t('ink.signatureOf', { role: t(`ink.role.${role}`) })}
       hasChanges={hasChanges}
       onClose={onClose}
       footer={<Button variant="primary" label={t('ink.sign')} disabled={strokes.length === 0} onPress={sign} />}

@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { VirtualList } from './VirtualList';
 
 const FIRST_PAGE = 20;
 const COLUMN = 'w-full max-w-form self-center px-4';
@@ -29,14 +30,12 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
   const { items, paging, head, empty, renderItem } = props;
   return (
-    <FlashList
+    <VirtualList
       data={items ?? []}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View className={`${COLUMN} pb-3`}>{renderItem(item)}</View>}
       ListHeaderComponent={<View className={`${COLUMN} gap-4 py-4`}>{head}</View>}
       ListEmptyComponent={items && <View className={COLUMN}>{empty}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
       onEndReached={items?.length === paging.limit ? paging.extend : null}
     />
