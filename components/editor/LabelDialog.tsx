@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
-import { confirmDiscard } from '@/components/ui/useDiscardGuard';
+import { GuardedDialog } from '@/components/ui/GuardedDialog';
 import { limits } from '@/config/limits';
 import { finishTyping, stopTyping } from '@/domain/editor/session';
 import { useTexts } from '@/hooks/useTexts';
@@ -20,20 +19,12 @@ function LabelForm({ initial }: { initial: string }): ReactNode {
     if (!isTooLong) act(finishTyping, text);
   }
 
-  async function close(): Promise<void> {
-    if (text === initial || (await confirmDiscard(t))) act(stopTyping);
-  }
-
   return (
-    <Dialog
+    <GuardedDialog
       title={t(initial ? 'editor.retype' : 'editor.newLabel')}
-      onClose={close}
-      footer={
-        <>
-          <Button label={t('common.cancel')} onPress={() => act(stopTyping)} />
-          <Button variant="primary" label={t('common.done')} onPress={finish} />
-        </>
-      }
+      hasChanges={text !== initial}
+      onClose={() => act(stopTyping)}
+      footer={<Button variant="primary" label={t('common.done')} onPress={finish} />}
     >
       <Field
         autoFocus
@@ -44,7 +35,7 @@ function LabelForm({ initial }: { initial: string }): ReactNode {
         onChangeText={setText}
         onSubmitEditing={finish}
       />
-    </Dialog>
+    </GuardedDialog>
   );
 }
 
