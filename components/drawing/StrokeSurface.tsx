@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, PointerType, type PanGesture } from 'react-native-gesture-handler';
 
 import { TouchSorter, type StrokeHandlers } from '@/domain/drawing/touches';
@@ -24,6 +24,11 @@ function rawTouches(sorter: TouchSorter): PanGesture {
     .onFinalize((_event, succeeded) => (succeeded ? sorter.finish() : sorter.cancel()));
 }
 
+/** A browser follows a tap with a click, which would land on any dialog that the tap opened. */
+function withholdClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 /** Reports strokes of a finger, stylus or mouse, in points from its top left. Its children only show. */
 export function StrokeSurface(props: StrokeSurfaceProps): ReactNode {
   const { label, onLayout, style, className, children, ref } = props;
@@ -33,7 +38,7 @@ export function StrokeSurface(props: StrokeSurfaceProps): ReactNode {
   return (
     <View ref={ref} accessible role="img" aria-label={label} onLayout={onLayout} style={style} className={className}>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.surface}>
+        <View collapsable={false} onTouchEnd={withholdClick} style={styles.surface}>
           <View style={styles.content}>{children}</View>
         </View>
       </GestureDetector>

@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import type { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { FigureLayer } from '@/components/drawing/FigureLayer';
 import { PictureLayer } from '@/components/drawing/PictureLayer';
@@ -9,6 +9,7 @@ import type { Figure } from '@/domain/drawing/scene';
 import { cancelDrag, dragTo, press, release } from '@/domain/editor/dragging';
 import { figuresOf, inPaintOrder } from '@/domain/editor/figures';
 import { draggedMark, guidesOf, surround } from '@/domain/editor/guides';
+import { toScreen, type Lens } from '@/domain/editor/lens';
 import { shownMarks } from '@/domain/editor/marks';
 import { setFrame, zoom } from '@/domain/editor/session';
 import { AppError } from '@/domain/errors';
@@ -20,10 +21,10 @@ import { reportProblem } from '@/services/problems';
 import { useAct, useSession } from './useEditor';
 
 const NOTHING: Figure = { path: '' };
+const REPAINT_AFTER_MS = 120;
 
-function Picture({ baseFile }: { baseFile: string }): ReactNode {
+function Picture({ baseFile, lens: { area, scale } }: { baseFile: string; lens: Lens }): ReactNode {
   const uri = useMediaUri(baseFile);
-  const { area, scale } = useSession(({ lens }) => lens);
   const base = useSession((session) => session.base);
   const quarterTurns = useSession(({ edits }) => edits.quarterTurns);
   if (!uri) return null;
@@ -48,9 +49,28 @@ function useRestingFigures(): Figure[] {
   );
 }
 
-function RestingMarks(): ReactNode {
-  const { area, scale } = useSession(({ lens }) => lens);
-  return <FigureLayer area={area} scale={scale} figures={useRestingFigures()} />;
+/** Painting the picture and every mark anew takes longer than a frame, so while the lens moves the last painting is stretched. */
+function RestingLayer({ baseFile }: { baseFile: string }): ReactNode {
+  const lens = useSession((session) => session.lens);
+  const [painted, setPainted] = useState(lens);
+  // A turn, a crop or a new frame is a single step, and is painted at once.
+  if (painted.subject !== lens.subject || painted.frame !== lens.frame) setPainted(lens);
+  useEffect(() => {
+    const timer = setTimeout(() => setPainted(lens), REPAINT_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [lens]);
+  const figures = useRestingFigures();
+  const { x, y } = toScreen(lens, painted.area);
+  const transform = [{ translateX: x }, { translateY: y }, { scale: lens.scale / painted.scale }];
+  return (
+    <View
+      className="absolute web:will-change-transform"
+      style={{ ...painted.frame, transformOrigin: 'left top', transform }}
+    >
+      <Picture baseFile={baseFile} lens={painted} />
+      <FigureLayer area={painted.area} scale={painted.scale} figures={figures} />
+    </View>
+  );
 }
 
 function DraggedMark(): ReactNode {
@@ -91,8 +111,7 @@ export function EditorCanvas({ baseFile }: { baseFile: string }): ReactNode {
     >
       {isMeasured && (
         <>
-          <Picture baseFile={baseFile} />
-          <RestingMarks />
+          <RestingLayer baseFile={baseFile} />
           <DraggedMark />
           <Surround />
           <Guides />

@@ -20,7 +20,7 @@ import { useSaveAndLeave } from './useSaveAndLeave';
 
 function Workbench({ photo, isDamaged }: { photo: Photo; isDamaged: boolean }): ReactNode {
   const { t } = useTexts();
-  const [save, saving] = useSaveAndLeave(photo.id);
+  const [save, saving] = useSaveAndLeave(photo);
   return (
     <Screen title={t('editor.title')} body="fill" actions={!saving && <ViewActions />}>
       {isDamaged && <Notice tone="warning" icon="alert-triangle" message={t('editor.damaged')} />}

@@ -3,18 +3,31 @@ import { useEffect } from 'react';
 import { confirmAction } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import type { Translate } from '@/config/texts';
 import { hasChanges } from '@/domain/editor/session';
 import { isBlackout } from '@/domain/photos/edits';
+import type { Photo } from '@/domain/photos/photo';
 import { useCommand } from '@/hooks/useCommand';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { warnBeforeClosing } from '@/services/device/page';
-import { saveEdits } from '@/services/editor/saveEdits';
+import { isKeptForUndo, saveEdits } from '@/services/editor/saveEdits';
 
 import { useSession, useSessionSource } from './useEditor';
 
+async function confirmBurning(count: number, { baseFile }: Photo, t: Translate): Promise<boolean> {
+  const message = t('editor.burnMessage');
+  return confirmAction({
+    title: t('editor.burnTitle', { count }),
+    message: (await isKeptForUndo(baseFile)) ? `${message} ${t('editor.burnKept')}` : message,
+    action: t('editor.burnAction'),
+    cancelLabel: t('common.keepEditing'),
+    destructive: true,
+  });
+}
+
 /** Saves and goes back. Any other way out asks first if there are changes; a failed save stays in the editor. */
-export function useSaveAndLeave(photoId: string): [save: () => void, saving: boolean] {
+export function useSaveAndLeave(photo: Photo): [save: () => void, saving: boolean] {
   const { t } = useTexts();
   const navigation = useNavigate();
   const source = useSessionSource();
@@ -25,16 +38,9 @@ export function useSaveAndLeave(photoId: string): [save: () => void, saving: boo
   return useCommand(async () => {
     const { edits } = source.get();
     const count = edits.marks.filter(isBlackout).length;
-    const warning = {
-      title: t('editor.burnTitle', { count }),
-      message: t('editor.burnMessage'),
-      action: t('editor.burnAction'),
-      cancelLabel: t('common.keepEditing'),
-      destructive: true,
-    };
-    if (count > 0 && !(await confirmAction(warning))) return;
+    if (count > 0 && !(await confirmBurning(count, photo, t))) return;
     if (isChanged) {
-      await saveEdits(photoId, edits);
+      await saveEdits(photo.id, edits);
       notify(t('editor.saved'));
     }
     markSaved();

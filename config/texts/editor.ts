@@ -50,6 +50,7 @@ export const editor = defineTexts({
     burnTitle_other: 'Black out these {{count}} areas for good?',
     burnMessage:
       'What lies underneath is erased from the photo, and “Revert to original” cannot bring it back. Reports, backups and copies that you made earlier still show it.',
+    burnKept: 'So does the data that is kept for undoing the last restore, until you delete it in Settings.',
     burnAction: 'Black out and save',
     saved: 'Photo saved',
     readOnly: 'This photo cannot be edited',
@@ -113,6 +114,8 @@ export const editor = defineTexts({
     burnTitle_other: 'Diese {{count}} Bereiche endgültig schwärzen?',
     burnMessage:
       'Was darunter liegt, wird aus dem Foto gelöscht; auch „Original wiederherstellen“ holt es nicht zurück. Früher erstellte Berichte, Sicherungen und Kopien zeigen es weiterhin.',
+    burnKept:
+      'Das gilt auch für die Daten von vor der letzten Wiederherstellung, bis Sie diese in den Einstellungen löschen.',
     burnAction: 'Schwärzen und speichern',
     saved: 'Foto gespeichert',
     readOnly: 'Dieses Foto lässt sich nicht bearbeiten',

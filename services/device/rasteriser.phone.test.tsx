@@ -9,6 +9,7 @@ import { phoneDisk } from '@/tests/native/expoFileSystem';
 import { editsWith, mark } from '@/tests/support/marks';
 
 import { rasteriser } from './rasteriser';
+import { stagedScene } from './stagedScene';
 
 // A "picture" here is a file that holds its size as JSON.
 const mockNative = { held: 0, savesNothing: false };
@@ -20,7 +21,10 @@ jest.mock('expo-image-manipulator', () => {
   function manipulate(uri) {
     let size = JSON.parse(disk.read(uri).toString());
     const saveAsync = async (options) => ({
-      uri: disk.write('Caches/ImageManipulator/1', mockNative.savesNothing ? '' : JSON.stringify({ ...size, ...options })),
+      uri: disk.write(
+        'Caches/ImageManipulator/1',
+        mockNative.savesNothing ? '' : JSON.stringify({ ...size, ...options }),
+      ),
     });
     const context = held({
       crop: ({ width, height }) => ((size = { width, height }), context),
@@ -85,7 +89,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  expect([screen.toJSON(), mockNative.held]).toEqual([null, 0]);
+  expect([stagedScene.get(), mockNative.held]).toEqual([null, 0]);
   jest.useRealTimers();
 });
 

@@ -9,7 +9,7 @@ export const expectMarks = (page: Page, count) =>
 
 /** Gives the place on the screen of a pixel, while a picture of this size is shown whole. */
 export async function placeOf(page: Page, { width, height }) {
-  await expect(canvas(page).locator('svg').first()).toBeAttached();
+  await canvas(page).locator('svg').first().waitFor();
   const box = await canvas(page).boundingBox();
   const scale = Math.min((box.width - 2 * LENS_MARGIN) / width, (box.height - 2 * LENS_MARGIN) / height);
   return (x, y) => ({
