@@ -1,15 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { QuestionDialog } from '@/components/catalogues/QuestionDialog';
 import { Badge } from '@/components/ui/Badge';
 import { Dialog } from '@/components/ui/Dialog';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { shortTitle, worded } from '@/domain/catalogues/catalogue';
 import type { KeywordEntry, KeywordHit } from '@/domain/keywords/keywordIndex';
 import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import type { KeywordIndex } from '@/services/keywords/keywordIndex';
+
+const LONG_FROM = 10;
+
+const keyOf = ({ catalogue, question }: KeywordHit): string => `${catalogue.id}/${question.id}`;
 
 interface KeywordDialogProps extends Pick<KeywordIndex, 'slotKeys'> {
   entry: KeywordEntry;
@@ -30,21 +35,26 @@ export function KeywordDialog({ entry, slotKeys, auditId, onClose }: KeywordDial
     openQuestion(auditId, slot);
   }
 
+  const row = (hit: KeywordHit): ReactElement => (
+    <ListRow
+      key={keyOf(hit)}
+      title={`${hit.question.number} ${shortTitle(hit.question, language)}`}
+      caption={worded(hit.catalogue, language).name}
+      onPress={() => open(hit)}
+    >
+      {slotKeys.has(hit.question) && <Badge tone="active" label={t('keywords.inThisAudit')} />}
+      <Icon name="chevron-right" />
+    </ListRow>
+  );
+
+  const isLong = entry.hits.length > LONG_FROM;
   return (
-    <Dialog size="tall" title={entry.label} onClose={onClose}>
-      <FlashList
-        data={entry.hits}
-        keyExtractor={({ catalogue, question }) => `${catalogue.id}/${question.id}`}
-        renderItem={({ item }) => (
-          <ListRow
-            title={`${item.question.number} ${shortTitle(item.question, language)}`}
-            caption={worded(item.catalogue, language).name}
-            onPress={() => open(item)}
-          >
-            {slotKeys.has(item.question) && <Badge tone="active" label={t('keywords.inThisAudit')} />}
-          </ListRow>
-        )}
-      />
+    <Dialog size={isLong ? 'tall' : 'narrow'} title={entry.label} onClose={onClose}>
+      {isLong ? (
+        <FlashList data={entry.hits} keyExtractor={keyOf} renderItem={({ item }) => row(item)} />
+      ) : (
+        entry.hits.map(row)
+      )}
       {reading && <QuestionDialog {...reading} onClose={() => setReading(null)} />}
     </Dialog>
   );

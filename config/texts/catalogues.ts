@@ -174,7 +174,7 @@ export const catalogues = defineTexts({
       language: 'Sprache',
       scheme: 'Bewertungsschema',
       downgrade: 'Abstufung',
-      downgradeHint: 'Ein schwaches Element oder eine Schlüsselfrage mit 0 senkt die Einstufung',
+      downgradeHint: 'Ein schwaches Element oder eine Sternfrage mit 0 senkt die Einstufung',
       code: 'Kürzel',
       title: 'Titel des Elements',
       number: 'Nummer',

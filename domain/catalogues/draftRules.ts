@@ -60,9 +60,9 @@ const hasRepeats = (texts: readonly string[]): boolean => new Set(texts.map(iden
 
 export function assertValidDraft(draft: CatalogueDraft, takenNames: readonly string[]): void {
   assertFits(settingsRules(takenNames), draft);
-  const count = countQuestions(draft.elements);
-  if (count === 0) throw new AppError('catalogues.errors.noQuestions');
-  if (count > limits.catalogueQuestions) throw new AppError('catalogues.errors.tooManyQuestions');
+  if (draft.elements.length === 0) throw new AppError('catalogues.errors.noQuestions');
+  if (countQuestions(draft.elements) > limits.catalogueQuestions)
+    throw new AppError('catalogues.errors.tooManyQuestions');
   if (hasRepeats(draft.elements.map(({ code }) => code))) throw new AppError('catalogues.errors.codeTaken');
 
   const [anElement, aQuestion] = [elementRules([]), questionRules([])];

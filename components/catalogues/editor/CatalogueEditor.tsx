@@ -39,6 +39,7 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
   const [{ elements: original, ...defaultValues }] = useState(draft);
   const [elements, setElements] = useState(original);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [listsTop, setListsTop] = useState(0);
   const { control, handleSubmit } = useForm<CatalogueSettings>({
     resolver: yupResolver(settingsRules(takenNames(versions, familyId))),
     defaultValues,
@@ -60,7 +61,7 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
 
   function show(elementId: string | null): void {
     setSelectedId(elementId);
-    if (isPhone || elementId === null) scroller.current?.scrollTo({ y: 0, animated: false });
+    scroller.current?.scrollTo({ y: isPhone || elementId === null ? 0 : listsTop, animated: !isPhone });
   }
 
   return (
@@ -87,7 +88,10 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
                 <SettingsFields withDowngrade control={control} />
               </Card>
             )}
-            <View className="flex-row items-start gap-4">
+            <View
+              className="flex-row items-start gap-4"
+              onLayout={({ nativeEvent }) => setListsTop(nativeEvent.layout.y - 16)}
+            >
               {!showsQuestionsOnly && (
                 <View className="flex-[2]">
                   <ElementList elements={elements} selectedId={selected?.id} onSelect={show} onChange={setElements} />

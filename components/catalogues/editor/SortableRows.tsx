@@ -2,9 +2,9 @@ import { createContext, useContext, useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
 import { Button } from '@/components/ui/Button';
+import { useSortable } from '@/components/ui/gestureLibraries';
 import { Icon } from '@/components/ui/Icon';
 import { showMenu, type MenuAction } from '@/components/ui/questions';
 import { Touch } from '@/components/ui/Touch';
@@ -30,17 +30,25 @@ interface RowProps extends RowLook {
   onMenu: () => unknown;
 }
 
+function DragHandle(): ReactNode {
+  const Sortable = useSortable();
+  if (!Sortable) return null;
+  return (
+    <Sortable.Handle>
+      <View aria-hidden testID="drag-handle" className="h-12 w-12 items-center justify-center">
+        <Icon name="menu" color={colors.hint} />
+      </View>
+    </Sortable.Handle>
+  );
+}
+
 function Row({ title, caption, active, onPress, onMenu }: RowProps): ReactNode {
   const { t } = useTexts();
   return (
     <View
       className={`flex-row items-center rounded-control border ${active ? 'border-brand bg-page' : 'border-line bg-card'}`}
     >
-      <Sortable.Handle>
-        <View aria-hidden testID="drag-handle" className="h-12 w-12 items-center justify-center">
-          <Icon name="menu" color={colors.hint} />
-        </View>
-      </Sortable.Handle>
+      <DragHandle />
       <Touch className="flex-1 justify-center py-1.5" onPress={onPress}>
         <Text numberOfLines={2} className={`text-[15px] text-title ${active ? 'font-semibold' : ''}`}>
           {title}
@@ -95,6 +103,7 @@ interface SortableRowsProps<Item> {
 export function SortableRows<Item extends { id: string }>(props: SortableRowsProps<Item>): ReactNode {
   const { items, lookOf, actionsOf, onPress, onReorder } = props;
   const { t } = useTexts();
+  const Sortable = useSortable();
   const scroller = useContext(ScrollerContext);
   const total = items.length;
   const [view, setView] = useState({ index: 0, total });
@@ -119,6 +128,7 @@ export function SortableRows<Item extends { id: string }>(props: SortableRowsPro
     ]);
   }
 
+  if (!Sortable || total === 0) return null;
   return (
     <>
       {total > PAGE && <Pager start={start} total={total} onTurn={turnTo} />}
