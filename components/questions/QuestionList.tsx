@@ -1,10 +1,11 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
 import { outline, sectionOf, type Section } from '@/domain/audits/outline';
 import { currentSlot, passes, type RunFilter } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
 import type { Workbook } from '@/domain/audits/workbook';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 
 import { PageRow, SectionRow } from './ListRows';
@@ -46,8 +47,8 @@ export function QuestionList({ filter, expanded, onJump }: QuestionListProps): R
   const list = useRef<VirtualListRef<Line>>(null);
   const sections = outline(useWorkbook(({ slots }) => slots));
   // The question itself is painted first; the list follows.
-  const here = useDeferredValue(useWorkbook((workbook) => sectionOf(currentSlot(workbook))));
-  const listed = useDeferredValue(useWorkbook((workbook) => listedKeys(workbook, filter)));
+  const here = useAfterPaint(useWorkbook((workbook) => sectionOf(currentSlot(workbook))));
+  const listed = useAfterPaint(useWorkbook((workbook) => listedKeys(workbook, filter)));
   const [toggled, setToggled] = useState({ at: '', keys: [] as string[] });
   const view = `${here} ${expanded} ${filter}`;
   const flipped = toggled.at === view ? toggled.keys : [];
