@@ -28,7 +28,7 @@ export function PhotoButtons({ ids, current, onMoved, onDeleted }: PhotoButtonsP
   const [moveTo] = useCommand((target: Placement) => move(ids, target).then(onMoved));
   return (
     <>
-      {editable && <Button {...look} icon="map-pin" label={t('photos.assign')} onPress={() => setAssigning(true)} />}
+      {editable && <Button {...look} icon="link" label={t('photos.assign')} onPress={() => setAssigning(true)} />}
       <Button {...look} icon="share-2" label={t('common.share')} onPress={() => share(ids)} />
       {editable && (
         <Button

@@ -68,6 +68,7 @@ export const photos = defineTexts({
     order: {
       action: 'Order',
       hint: 'Drag a photo or use the arrows.',
+      cut: 'Only the first {{most}} photos are shown here.',
       earlier: 'Move photo {{number}} earlier',
       later: 'Move photo {{number}} later',
     },
@@ -83,6 +84,7 @@ export const photos = defineTexts({
       broken: 'Not added, because damaged or not a supported picture: {{names}}',
       empty: 'Not added, because the file is empty: {{names}}',
       tooLarge: 'Not added, because a picture may have at most {{limit}} MB: {{names}}',
+      notCopied: 'Not added, because the file could not be copied: {{names}} ({{detail}})',
       emptyShot: 'The camera delivered no picture. Take the photo again.',
       unfinished_one: '{{count}} photo could not be processed. Open the audit’s photos to try again or discard it.',
       unfinished_other:
@@ -156,6 +158,7 @@ export const photos = defineTexts({
     order: {
       action: 'Sortieren',
       hint: 'Ziehen Sie ein Foto oder verwenden Sie die Pfeile.',
+      cut: 'Hier stehen nur die ersten {{most}} Fotos.',
       earlier: 'Foto {{number}} nach vorn',
       later: 'Foto {{number}} nach hinten',
     },
@@ -171,6 +174,7 @@ export const photos = defineTexts({
       broken: 'Nicht hinzugefügt, weil beschädigt oder kein unterstütztes Bild: {{names}}',
       empty: 'Nicht hinzugefügt, weil die Datei leer ist: {{names}}',
       tooLarge: 'Nicht hinzugefügt, weil ein Bild höchstens {{limit}} MB haben darf: {{names}}',
+      notCopied: 'Nicht hinzugefügt, weil sich die Datei nicht kopieren ließ: {{names}} ({{detail}})',
       emptyShot: 'Die Kamera hat kein Bild geliefert. Nehmen Sie das Foto erneut auf.',
       unfinished_one:
         '{{count}} Foto ließ sich nicht verarbeiten. Unter den Fotos des Audits können Sie es erneut versuchen oder es verwerfen.',

@@ -7,7 +7,6 @@ import type { CameraPermission, Lens, ViewfinderProps } from './camera.types';
 
 // expo-camera's browser version records at the browser's default of 640 × 480, too little to read a label.
 const WANTED_SIZE = { width: { ideal: limits.photoLongSide }, height: { ideal: (limits.photoLongSide * 3) / 4 } };
-const SHOT_QUALITY = 0.95;
 const MOST_ZOOM = 3;
 
 /** Opening the stream is what asks, and a refusal arrives through `onFailed`. */
@@ -23,13 +22,26 @@ function stop(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
 }
 
+let encoder: Worker | undefined;
+
+/** In a worker of its own, which is never busy with earlier shots. The shutter sends one frame at a time. */
+function encode(frame: ImageBitmap): Promise<Blob> {
+  const worker = (encoder ??= new Worker(new URL('./frameWorker', window.location.href)));
+  return new Promise((resolve, reject) => {
+    worker.onmessage = ({ data }) => (data instanceof Blob ? resolve(data) : reject(new Error(String(data))));
+    worker.onerror = ({ message }) => {
+      encoder = undefined;
+      reject(new Error(message));
+    };
+    worker.postMessage(frame, [frame]);
+  });
+}
+
 /** The middle of the current frame. Few browsers can zoom the lens itself. */
 async function grabFrame(video: HTMLVideoElement, magnification: number): Promise<string> {
   const [width, height] = [Math.round(video.videoWidth / magnification), Math.round(video.videoHeight / magnification)];
-  const canvas = new OffscreenCanvas(width, height);
-  const [left, top] = [Math.round((video.videoWidth - width) / 2), Math.round((video.videoHeight - height) / 2)];
-  canvas.getContext('2d', { alpha: false })?.drawImage(video, -left, -top);
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: SHOT_QUALITY }));
+  const [left, top] = [(video.videoWidth - width) / 2, (video.videoHeight - height) / 2];
+  return URL.createObjectURL(await encode(await createImageBitmap(video, left, top, width, height)));
 }
 
 function useStream(facing: Lens['facing'], onFailed: ViewfinderProps['onFailed']): MediaStream | undefined {
@@ -57,6 +69,7 @@ function useStream(facing: Lens['facing'], onFailed: ViewfinderProps['onFailed']
 export function Viewfinder({ ref, facing, torch, zoom, onReady, onFailed }: ViewfinderProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
   const stream = useStream(facing, onFailed);
+  const [ratio, setRatio] = useState(4 / 3);
   const track = stream?.getVideoTracks()[0];
   const magnification = MOST_ZOOM ** zoom;
 
@@ -71,17 +84,20 @@ export function Viewfinder({ ref, facing, torch, zoom, onReady, onFailed }: View
 
   const margin = `${(50 * (magnification - 1)) / magnification}%`;
   return (
-    <div aria-hidden style={{ position: 'absolute', inset: 0, display: 'flex', overflow: 'hidden' }}>
+    <div
+      aria-hidden
+      style={{ position: 'absolute', inset: 0, display: 'flex', overflow: 'hidden', containerType: 'size' }}
+    >
       <video
         ref={video}
         autoPlay
         muted
         playsInline
+        onResize={({ currentTarget }) => setRatio(currentTarget.videoWidth / currentTarget.videoHeight)}
         onLoadedData={() => onReady({ hasTorch: hasTorch(track) })}
         style={{
           margin: 'auto',
-          maxWidth: '100%',
-          maxHeight: '100%',
+          width: `min(100cqw, ${100 * ratio}cqh)`,
           scale: magnification,
           clipPath: `inset(${margin})`,
         }}

@@ -31,7 +31,7 @@ function DestinationBar({ placement, onChangePlacement }: CameraStageProps): Rea
         onPress={() => setChoosing(true)}
         className="flex-row items-center gap-3 bg-card px-4 py-1.5"
       >
-        <Icon name={placement.questionId === null ? 'folder' : 'map-pin'} />
+        <Icon name={placement.questionId === null ? 'folder' : 'link'} />
         <View className="shrink">
           <Caption>{t('photos.camera.goTo')}</Caption>
           <Strong numberOfLines={3}>{place}</Strong>
@@ -56,14 +56,15 @@ export function CameraStage(props: CameraStageProps): ReactNode {
   const { access, lose, retry } = useCameraAccess();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
+  const refused = access === 'denied' || access === 'unavailable';
   return (
     <View className="flex-1 bg-title">
       <DestinationBar {...props} />
       <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
-        <ShotStrip placement={placement} upright={sideways} />
+        <ShotStrip placement={placement} upright={sideways} keepsRoom={!refused} />
         <View className="flex-1">
           {access === 'granted' && <LiveCamera placement={placement} sideways={sideways} onFailed={lose} />}
-          {access && access !== 'granted' && <CameraRefused reason={access} placement={placement} onRetry={retry} />}
+          {refused && <CameraRefused reason={access} placement={placement} onRetry={retry} />}
         </View>
       </View>
       <DropHint placement={placement} />

@@ -21,6 +21,9 @@ import { photoName, Thumbnail, type ThumbnailProps } from '../Thumbnail';
 import { usePhotosAt } from '../useAlbum';
 import { usePlacementLabel } from '../usePhotoIntake';
 
+/** Dragging needs every tile drawn at once. */
+const MOST_ORDERED = 60;
+
 interface OrderTileProps extends ThumbnailProps {
   isLast: boolean;
   onPlace: (id: string, index: number) => unknown;
@@ -67,13 +70,18 @@ function OrderTile({ photo, index, isLast, onPlace }: OrderTileProps): ReactNode
 export function OrderDialog({ placement, onClose }: { placement: Placement; onClose: () => void }): ReactNode {
   const { t } = useTexts();
   const auditId = useAuditId();
-  const { photos } = usePhotosAt(placement);
+  const all = usePhotosAt(placement).photos;
+  const photos = all.slice(0, MOST_ORDERED);
   const Sortable = useSortable();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const most = limits.reportPhotosPerSlot;
   const columns = useLayout() === 'phone' ? 2 : most;
   const place = (id: string, index: number): Promise<void> => placePhoto(auditId, id, index);
-  const hints = [t('photos.order.hint'), placement.questionId !== null && t('photos.grid.firstHint', { most })];
+  const hints = [
+    t('photos.order.hint'),
+    placement.questionId !== null && t('photos.grid.firstHint', { most }),
+    all.length > photos.length && t('photos.order.cut', { most: MOST_ORDERED }),
+  ];
   return (
     <Dialog
       size="tall"
