@@ -49,7 +49,7 @@ function MenuButton(): ReactNode {
   );
 }
 
-function BackButton(): ReactNode {
+function WayBack(): ReactNode {
   const { t } = useTexts();
   const navigation = useNavigate();
   const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'));
@@ -71,7 +71,7 @@ export function Screen({ title, actions, side, body = 'content', footer, childre
               <Icon name="clipboard" size={24} color={colors.card} />
             </View>
           )}
-          {!menuDocked && (hasMenu ? <MenuButton /> : <BackButton />)}
+          {!menuDocked && (hasMenu ? <MenuButton /> : <WayBack />)}
           <Text numberOfLines={1} className="flex-1 text-[17px] font-semibold text-white">
             {title ?? t('common.appName')}
           </Text>
