@@ -51,7 +51,7 @@ export function ReportActions({ language }: { language: Language }): ReactNode {
       <Button creates className="grow" icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
       <Button creates className="grow" icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
       <Button className="grow" icon="package" label={t('report.handOver')} onPress={() => setHandingOver(true)} />
-      {handingOver && <AuditExportDialog kind="handOver" onClose={() => setHandingOver(false)} />}
+      {handingOver && <AuditExportDialog kind="handOver" language={language} onClose={() => setHandingOver(false)} />}
     </View>
   );
 }

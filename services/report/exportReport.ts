@@ -68,11 +68,3 @@ export async function reportFiles(report: Report): Promise<LabelledFile[]> {
 
 /** Every photo of a question, and the ticked ones of the whole audit, in the report's order and with its numbers. */
 export const releasedPhotos = ({ source }: Report): ReleasedPhoto[] => [...source.released.values()];
-
-export async function makeReportPdf(auditId: string, language: Language): Promise<LabelledFile> {
-  const report = await loadReport(auditId, language);
-  return pdfFile(report, paperOf(report));
-}
-
-export const makeReportCsv = async (auditId: string, language: Language): Promise<LabelledFile> =>
-  csvFile(await loadReport(auditId, language));

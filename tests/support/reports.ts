@@ -95,3 +95,9 @@ export function documentAt(auditId, name, slots = [], ownerId = auditId) {
     );
   });
 }
+
+/** A process-step audit over "Step 1", "Step 2" and so on, whose ids are "s1", "s2" and so on. */
+export function addStepAudit(count, head = {}) {
+  const steps = Array.from({ length: count }, (_, index) => ({ id: `s${index + 1}`, name: `Step ${index + 1}` }));
+  return addAudit({ kind: 'processStep', productGroupId: 'group', productGroupName: 'Brake lines', steps, ...head });
+}
