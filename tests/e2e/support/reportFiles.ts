@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+/** The next `count` downloads that `act` starts. */
+export async function downloads(page: Page, count, act) {
+  const started = [];
+  const all = page.waitForEvent('download', { predicate: (one) => started.push(one) === count, timeout: 90_000 });
+  await Promise.all([all, act()]);
+  return Promise.all(
+    started.map(async (one) => ({ name: one.suggestedFilename(), bytes: readFileSync(await one.path()) })),
+  );
+}
+
+const poppler = (tool, options, pdf) => execFileSync(tool, options, { input: pdf, encoding: 'utf8' });
+
+/** Each page's text, with single plain spaces. */
+export const pdfPages = (pdf: Buffer) =>
+  poppler('pdftotext', ['-raw', '-', '-'], pdf)
+    .split('\f')
+    .slice(0, -1)
+    .map((text) => text.replace(/\s+/g, ' ').trim());
+
+/** In points. */
+export const pdfPageSize = (pdf: Buffer) =>
+  /Page size:\s+([\d.]+) x ([\d.]+)/
+    .exec(poppler('pdfinfo', ['-'], pdf))
+    .slice(1)
+    .map(Number)
+    .map(Math.round);
+
+/** How far any word reaches to the right, in points. */
+export const pdfRightEdge = (pdf: Buffer) =>
+  Math.max(
+    ...[...poppler('pdftotext', ['-bbox', '-', '-'], pdf).matchAll(/xMax="([\d.]+)"/g)].map(([, x]) => Number(x)),
+  );
+
+/** Each picture's pixels, and the pixels per inch at which it is drawn across and down. */
+export const pdfPictures = (pdf: Buffer) =>
+  poppler('pdfimages', ['-list', '-'], pdf)
+    .split('\n')
+    .map((row) => row.trim().split(/\s+/))
+    .filter((cells) => cells[2] === 'image')
+    .map((cells) => ({
+      width: Number(cells[3]),
+      height: Number(cells[4]),
+      ppi: [Number(cells[12]), Number(cells[13])],
+    }));
