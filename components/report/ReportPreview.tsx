@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignaturePanel } from '@/components/ink/SignaturePanel';
@@ -13,6 +13,7 @@ import type { Language } from '@/types/language';
 
 import { PreviewRow } from './PreviewRow';
 import { SummaryFields } from './SummaryFields';
+import { useSettled } from './useSettled';
 
 const COLUMN = 'w-full max-w-[1000px] self-center px-4';
 
@@ -21,9 +22,10 @@ const FIXED_SECTIONS = ['cover', 'summary', 'signatures'];
 
 export function ReportPreview({ language, head }: { language: Language; head: ReactNode }): ReactNode {
   const today = useToday();
-  // Every keystroke in the summary changes both, and must not wait for the report to be built again.
-  const workbook = useDeferredValue(useWorkbook((whole) => whole));
-  const attachments = useDeferredValue(useLive(readAttachments, useAuditId()));
+  // Every keystroke in the summary changes both, and the next must not wait for the report to be built again.
+  const workbook = useSettled(useWorkbook((whole) => whole));
+  const latest = useLive(readAttachments, useAuditId());
+  const attachments = useSettled(latest);
   const sections = attachments ? buildReport(workbook, attachments, language, today).sections : [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
   return (
@@ -42,7 +44,7 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
           {cover.map((item) => (
             <PreviewRow key={item.key} item={item} />
           ))}
-          {attachments && <SummaryFields signed={attachments.signatures.length > 0} />}
+          {latest && <SummaryFields signed={latest.signatures.length > 0} />}
         </View>
       }
       ListFooterComponent={<View className={`${COLUMN} pb-4`}>{attachments && <SignaturePanel />}</View>}

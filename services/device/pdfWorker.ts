@@ -14,12 +14,13 @@ export interface PdfJob {
 
 export type PdfReply = { pdf: Blob } | { failure: string };
 
-declare const pdfMake: typeof Pdfmake;
+declare const pdfMake: typeof Pdfmake & { setUrlResourceCaching(enabled: boolean): void };
 declare function importScripts(url: string): void;
 
 const VENDOR = `${self.location.origin}/vendor/pdfmake`;
 
 importScripts(`${VENDOR}/pdfmake.min.js`);
+pdfMake.setUrlResourceCaching(true);
 pdfMake.setFonts({ Roboto: { normal: `${VENDOR}/Roboto-Regular.ttf`, bold: `${VENDOR}/Roboto-Medium.ttf` } });
 
 const layoutOf = ({ padX, padY, rowLine, columnLine, lineColor }: TableLook): CustomTableLayout => ({
@@ -59,8 +60,21 @@ async function render({ document, footer, looks, pictureUris }: PdfJob): Promise
     .getBlob();
 }
 
+/** pdfmake's first document takes twice as long as its second. Whatever fails here fails again for a real one. */
+function warmUp(): Promise<unknown> {
+  const words = (row: number): string => `Finding ${row}: the gauge at workstation ${row * 37} was not calibrated.`;
+  const body = Array.from({ length: 60 }, (_, row) => [{ text: words(row), bold: true }, words(-row)]);
+  const svg = '<svg width="9" height="9"><rect width="9" height="9"/><text>1</text></svg>';
+  const content = [{ svg }, { table: { widths: ['40%', '60%'], dontBreakRows: true, body } }];
+  return Promise.allSettled([pdfMake.createPdf({ content }).getBlob()]);
+}
+
+const ready = warmUp();
+
 self.onmessage = ({ data, ports: [port] }: MessageEvent<PdfJob>) =>
-  render(data).then(
-    (pdf) => port?.postMessage({ pdf } satisfies PdfReply),
-    (error: unknown) => port?.postMessage({ failure: String(error) } satisfies PdfReply),
-  );
+  ready
+    .then(() => render(data))
+    .then(
+      (pdf) => port?.postMessage({ pdf } satisfies PdfReply),
+      (error: unknown) => port?.postMessage({ failure: String(error) } satisfies PdfReply),
+    );

@@ -39,10 +39,14 @@ function render(job: PdfJob): Promise<Blob> {
 }
 
 export const printer: Printer = {
-  prepare: () => void pdfWorker(),
+  prepare() {
+    pdfWorker();
+    // `toPdf` asks again, and reports a failure.
+    void Promise.allSettled([import('./pdfJob')]);
+  },
   canDraw: fitsPdfFont,
   async toPdf(paper) {
-    printer.prepare();
+    pdfWorker();
     const { pdfJob } = await import('./pdfJob');
     const uris = await Promise.all(paper.pictures.map(async (file) => [file, await fileStore.uri(file)] as const));
     return URL.createObjectURL(await render(pdfJob(paper, Object.fromEntries(uris))));
