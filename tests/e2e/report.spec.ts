@@ -2,7 +2,6 @@ import AxeBuilder from '@axe-core/playwright';
 import Papa from 'papaparse';
 import sharp from 'sharp';
 
-import { shopFloorPicture } from '../support/shopFloor';
 import { expect, test } from './support/app';
 import { button, complete, createAudit, field, radio, saved, score, scoreAll, shown } from './support/flows';
 import { chooseFromLibrary, jpegFile } from './support/photos';
@@ -90,6 +89,9 @@ test('the preview shows the running result, keeps the summary, and switches the 
 
 test('long text, markup and photos come out whole through both print engines', async ({ page, context }) => {
   const longWord = 'Spritzgießwerkzeuginstandhaltung'.repeat(8);
+  const tall = await sharp({ create: { width: 1200, height: 1600, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
   const finding = `<b>Burr</b> & "flash" 示例 ${longWord} ${'The gate was not trimmed. '.repeat(400)}The end.`;
   await context.addInitScript(() => {
     window.print = () => void (window.top.printedText = document.body.textContent);
