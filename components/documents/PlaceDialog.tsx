@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
@@ -26,7 +27,8 @@ interface PlaceDialogProps {
 export function PlaceDialog({ purpose, files, onChoose, onClose }: PlaceDialogProps): ReactNode {
   const { t, language } = useTexts();
   const [search, setSearch] = useState('');
-  const audits = useLive(listAuditChoices) ?? [];
+  const audits = useLive(listAuditChoices);
+  if (!audits) return null;
   const places = [
     { id: null, title: t('documents.general'), caption: t('documents.place.generalHint') },
     ...audits.map(({ id, title, organisation, date }) => ({
@@ -37,24 +39,30 @@ export function PlaceDialog({ purpose, files, onChoose, onClose }: PlaceDialogPr
   ]
     .filter(({ id }) => files.some(({ auditId }) => auditId !== id))
     .filter(({ title, caption }) => matchesSearch(`${title} ${caption}`, search));
+  const isLong = audits.length >= SEARCH_FROM;
+  const row = ({ id, title, caption }: (typeof places)[number]) => (
+    <ListRow key={id} icon={id ? 'clipboard' : 'folder'} title={title} caption={caption} onPress={() => onChoose(id)} />
+  );
   return (
-    <Dialog size="tall" title={t(`documents.place.${purpose}`, { count: files.length })} onClose={onClose}>
-      <Body numberOfLines={2} className="px-1">
-        {files.map(({ name }) => name).join(', ')}
-      </Body>
-      {audits.length >= SEARCH_FROM && (
-        <SearchField label={t('documents.place.search')} value={search} onChangeText={setSearch} />
+    <Dialog
+      size={isLong ? 'tall' : 'narrow'}
+      title={t(`documents.place.${purpose}`, { count: files.length })}
+      onClose={onClose}
+    >
+      <Body numberOfLines={2}>{files.map(({ name }) => name).join(', ')}</Body>
+      {isLong && <SearchField label={t('documents.place.search')} value={search} onChangeText={setSearch} />}
+      {places.length === 0 && <Body>{t('documents.place.none')}</Body>}
+      {isLong ? (
+        <FlashList
+          data={places}
+          keyExtractor={({ id }) => id ?? ''}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => row(item)}
+        />
+      ) : (
+        <View>{places.map(row)}</View>
       )}
-      <FlashList
-        data={places}
-        keyExtractor={({ id }) => id ?? ''}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<Body className="p-1">{t('documents.place.none')}</Body>}
-        renderItem={({ item: { id, title, caption } }) => (
-          <ListRow icon={id ? 'clipboard' : 'folder'} title={title} caption={caption} onPress={() => onChoose(id)} />
-        )}
-      />
     </Dialog>
   );
 }

@@ -29,7 +29,7 @@ function LinkChip({ link, onOpen }: { link: NamedLink; onOpen: (documentId: stri
         className="shrink flex-row items-center gap-2 pl-3"
       >
         <Icon name={iconOf(mime)} size={18} />
-        <Label numberOfLines={2} color={colors.brand} className="shrink">
+        <Label numberOfLines={2} color={colors.brand} className="min-w-0 shrink">
           {name}
         </Label>
       </Touch>

@@ -86,10 +86,11 @@ if (Platform.OS === 'android') {
   });
 }
 
-test('a cancelled or failed save is not called saved', async () => {
+test('a cancelled or failed save is not called saved, and leaves no part behind', async () => {
   expect(await send(file, { via: 'folder' })).toBe('cancelled');
   Object.assign(phoneDisk, { pickedFolder: phoneDisk.folder('Stick'), full: true });
-  await expect(send(file, { via: 'folder' })).rejects.toThrow(/space/);
+  await expect(send({ ...file, name: '1234.pdf' }, { via: 'folder' })).rejects.toThrow(/space/);
+  expect(inFolder()).toEqual([]);
   expect(notify).not.toHaveBeenCalled();
 });
 

@@ -1,3 +1,4 @@
+import { goBack } from '@/tests/e2e/support/documents';
 import { button } from '@/tests/e2e/support/flows';
 import { addAudit, workbookOf } from '@/tests/support/device';
 import { addDocuments } from '@/tests/support/documents';
@@ -22,7 +23,7 @@ export default async function documents() {
   await button(page, 'Control plan.pdf').waitFor();
   await shoot(page, 'documents');
 
-  await button(page, 'Back').click();
+  await goBack(page);
   await button(page, 'Start').click();
   await button(page, 'Open Control plan.pdf').click();
   await page.locator('canvas').first().waitFor();

@@ -1,5 +1,5 @@
 import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist';
-import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 
 import { shapeOf } from './pdfDocument.web';
 
@@ -12,7 +12,8 @@ interface PdfPageProps {
   label: string;
   frame: CSSProperties & { width: number };
   onShape: (shape: number) => void;
-  onFailure: () => void;
+  /** Shown in place of a page that cannot be drawn. The others stay readable. */
+  failedText: string;
 }
 
 /** Draws on a canvas of its own, so that the page's earlier picture stays until the new one is whole. */
@@ -36,19 +37,26 @@ async function drawPage(
   return canvas;
 }
 
-export function PdfPage({ pdf, number, label, frame, onShape, onFailure }: PdfPageProps): ReactNode {
+export function PdfPage({ pdf, number, label, frame, onShape, failedText }: PdfPageProps): ReactNode {
   const holder = useRef<HTMLDivElement>(null);
   const tellShape = useEffectEvent(onShape);
-  const fail = useEffectEvent(onFailure);
+  const [failed, setFailed] = useState(false);
   useEffect(() => {
     const stop = new AbortController();
     drawPage({ pdf, number, onShape: (shape) => tellShape(shape) }, frame.width, stop.signal).then(
       (canvas) => stop.signal.aborted || holder.current?.replaceChildren(canvas),
-      () => stop.signal.aborted || fail(),
+      () => stop.signal.aborted || setFailed(true),
     );
     return () => stop.abort();
   }, [pdf, number, frame.width]);
+  const style: CSSProperties = { position: 'absolute', background: 'white', ...frame };
   return (
-    <div ref={holder} role="img" aria-label={label} style={{ position: 'absolute', background: 'white', ...frame }} />
+    <div style={style}>
+      {failed ? (
+        <p style={{ margin: 24, fontFamily: 'system-ui' }}>{failedText}</p>
+      ) : (
+        <div ref={holder} role="img" aria-label={label} style={{ height: '100%' }} />
+      )}
+    </div>
   );
 }

@@ -17,6 +17,7 @@ export interface PdfViewProps {
   /** For a screen reader: the name of the whole, and of a page. */
   label: string;
   pageLabel: (page: number) => string;
+  damagedPageText: string;
   onOpened: (pageCount: number) => void;
   onPage: (page: number) => void;
   onFailure: (reason: 'password' | 'damaged') => void;

@@ -123,7 +123,7 @@ function Pages({ ref, pdf, firstShape, zoom, startPage, ...props }: Omit<PdfView
                 height: (shapes[index] ?? 1) * width,
               }}
               onShape={(shape) => learnShape(index, shape)}
-              onFailure={() => props.onFailure('damaged')}
+              failedText={props.damagedPageText}
             />
           ))}
       </div>

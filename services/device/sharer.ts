@@ -1,4 +1,4 @@
-import { Directory } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';
@@ -21,14 +21,21 @@ async function pickFolder(): Promise<Directory | null> {
   }
 }
 
+/** Half a backup must not pass for a whole one. The name was free before the copy began. */
+async function removePart(folder: Directory, whole: File): Promise<void> {
+  const part = folder.list().find(({ name }) => name === whole.name);
+  if (part instanceof File && part.size < whole.size) part.delete();
+}
+
 async function copyInto(folder: Directory, file: LabelledFile, freeName: (name: string) => string): Promise<string> {
-  const name = freeName(safeFileName(file.name));
+  const source = await underItsName({ ...file, name: freeName(safeFileName(file.name)) });
   try {
-    await (await underItsName({ ...file, name })).copy(folder);
-    return name;
+    await source.copy(folder);
+    return source.name;
   } catch (error) {
     // Some of Android's storage providers list ids in place of names, so a clash shows only here.
     if (codeOf(error) === NAME_TAKEN) return copyInto(folder, file, freeName);
+    await Promise.allSettled([removePart(folder, source)]);
     throw error;
   }
 }

@@ -5,7 +5,7 @@ import { rmSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { makePdf } from '../support/pdfs';
 import { expect, test } from './support/app';
-import { downloadOf, file, importAll, pick } from './support/documents';
+import { downloadOf, file, goBack, importAll, pick } from './support/documents';
 import { button, createAudit, field, radio, shown } from './support/flows';
 
 const MEGABYTE = 1024 * 1024;
@@ -202,7 +202,7 @@ test('deleting an audit removes its documents’ files, and no others', async ({
   await button(page, 'Documents').click();
   await importAll(page, [file('kept.txt', 'a'), file('deleted.txt', 'b')]);
   await choose(page, 'deleted.txt', 'Delete');
-  await button(page, 'Back').click();
+  await goBack(page);
   await button(page, 'More actions').click();
   await button(page, 'Delete').click();
   await button(page, 'Delete').click();

@@ -52,7 +52,7 @@ export function DocumentList({ place, children }: { place: Place; children: Reac
           <Button
             variant={selecting ? 'selected' : 'secondary'}
             icon="check-square"
-            label={t(selecting ? 'documents.endSelection' : 'documents.select')}
+            label={t(selecting ? 'common.done' : 'documents.select')}
             disabled={shown.length === 0}
             onPress={() => setSelection(selecting ? null : [])}
           />

@@ -9,6 +9,7 @@ import { Option } from '@/components/ui/Option';
 import { Touch } from '@/components/ui/Touch';
 import { Caption, Strong } from '@/components/ui/Type';
 import type { ListedDocument, Place } from '@/domain/documents/listing';
+import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { joinFilled } from '@/utils/text';
 
@@ -28,6 +29,7 @@ interface DocumentRowProps {
 export function DocumentRow({ document, place, selected, onPress, onMenu }: DocumentRowProps): ReactNode {
   const texts = useTexts();
   const { t } = texts;
+  const isPhone = useLayout() === 'phone';
   const { name, mime, auditId, auditTitle, linkCount } = document;
   const facts = factsOf(document, texts);
   const elsewhere = auditId !== place && (auditTitle ?? t('documents.general'));
@@ -39,7 +41,7 @@ export function DocumentRow({ document, place, selected, onPress, onMenu }: Docu
   return (
     <View className={`${CARD} flex-row items-center pr-1`}>
       <Touch onPress={onPress} className="flex-1 flex-row items-center gap-3 py-3 pl-3">
-        <IconPlate name={iconOf(mime)} />
+        {!isPhone && <IconPlate name={iconOf(mime)} />}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="shrink grow">
             <Strong numberOfLines={3}>{name}</Strong>

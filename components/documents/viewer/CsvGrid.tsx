@@ -6,10 +6,10 @@ import type { CsvRow } from '@/domain/csv/readCsv';
 import { shownText, type CsvTable } from '@/domain/documents/csvTable';
 import { useTexts } from '@/hooks/useTexts';
 
-const LETTER_WIDTH = 8.5;
+const LETTER_WIDTH = 10;
 const CELL_PADDING = 26;
 const LINE_COLUMN = 72;
-const [FEWEST_LETTERS, MOST_LETTERS] = [6, 40];
+const [FEWEST_LETTERS, MOST_LETTERS] = [4, 34];
 
 interface RowProps {
   cells: string[];

@@ -48,6 +48,7 @@ function Reader({ document: { file, name }, uri, password, onFailure }: ReaderPr
         zoom={zoom}
         label={name}
         pageLabel={(number) => t('documents.viewer.pageNumber', { number })}
+        damagedPageText={t('documents.viewer.pageDamaged')}
         onOpened={setPageCount}
         onPage={notePage}
         onFailure={onFailure}

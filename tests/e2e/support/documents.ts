@@ -28,3 +28,6 @@ export async function downloadOf(page: Page, act: () => Promise<unknown>) {
   const path = await download.path();
   return { name: download.suggestedFilename(), path, bytes: readFileSync(path) };
 }
+
+/** Not "Back up". */
+export const goBack = (page: Page) => page.getByRole('button', { name: 'Back', exact: true }).click();
