@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Option } from '@/components/ui/Option';
 import { afterDialogCloses } from '@/components/ui/questions';
 import { SearchField } from '@/components/ui/SearchField';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { slotLabel } from '@/domain/audits/labels';
 import { slotKey, slotRef, type Slot } from '@/domain/audits/slots';
 import { filterDocuments, NO_FILTER } from '@/domain/documents/listing';
@@ -59,11 +59,9 @@ export function LinkDialog({ slot, onClose }: { slot: Slot; onClose: () => void 
       footer={footer}
     >
       {Boolean(all?.length) && <SearchField label={t('documents.search')} value={search} onChangeText={setSearch} />}
-      <FlashList
+      <VirtualList
         data={shown}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={all && empty}
         renderItem={({ item }) => (
           <Option

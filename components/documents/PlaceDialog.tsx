@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Body } from '@/components/ui/Type';
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { Place } from '@/domain/documents/listing';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
@@ -53,13 +53,7 @@ export function PlaceDialog({ purpose, files, onChoose, onClose }: PlaceDialogPr
       {isLong && <SearchField label={t('documents.place.search')} value={search} onChangeText={setSearch} />}
       {places.length === 0 && <Body>{t('documents.place.none')}</Body>}
       {isLong ? (
-        <FlashList
-          data={places}
-          keyExtractor={({ id }) => id ?? ''}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => row(item)}
-        />
+        <VirtualList data={places} keyExtractor={({ id }) => id ?? ''} renderItem={({ item }) => row(item)} />
       ) : (
         <View>{places.map(row)}</View>
       )}

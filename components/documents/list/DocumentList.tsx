@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PageHead } from '@/components/frame/PageHead';
 import { Button } from '@/components/ui/Button';
 import { EmptyCard } from '@/components/ui/EmptyCard';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { filterDocuments, NO_FILTER, type Place } from '@/domain/documents/listing';
 import { useDroppedFiles } from '@/hooks/useDroppedFiles';
 import { useLive } from '@/hooks/useLive';
@@ -75,11 +75,9 @@ export function DocumentList({ place, children }: { place: Place; children: Reac
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={shown}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={head}
         ListEmptyComponent={all && <View className={`${COLUMN} pb-2`}>{empty}</View>}
         ListFooterComponent={all && <View className={`${COLUMN} gap-4 pb-4 pt-2`}>{children}</View>}

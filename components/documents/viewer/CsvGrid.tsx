@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { CsvRow } from '@/domain/csv/readCsv';
 import { shownText, type CsvTable } from '@/domain/documents/csvTable';
 import { useTexts } from '@/hooks/useTexts';
@@ -49,12 +49,11 @@ export function CsvGrid({ table: { head, rows, lengths }, label }: { table: CsvT
     <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
       <View role="table" aria-label={label} className="grow" style={{ width }}>
         {head && <Row isHead cells={[t('documents.viewer.line'), ...head.cells]} widths={widths} />}
-        <FlashList<CsvRow>
+        <VirtualList<CsvRow>
           role="rowgroup"
           tabIndex={0}
           data={rows}
           keyExtractor={({ line }) => String(line)}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <Row cells={[String(item.line), ...item.cells]} widths={widths} />}
         />
       </View>
