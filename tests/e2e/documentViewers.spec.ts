@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
 
 import { bandColor, makePdf } from '../support/pdfs';
 import { expect, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { downloadOf, file, importAll, pick } from './support/documents';
 import { button, createAudit, field, radio, score, shown } from './support/flows';
 
@@ -27,11 +27,6 @@ async function expectSheet(page, number) {
 async function jumpTo(page, number) {
   await field(page, 'Page').fill(`${number}`);
   await field(page, 'Page').press('Enter');
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
 }
 
 test('a long PDF draws only the pages in view, jumps, zooms and keeps its place', async ({ page }) => {

@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import JSZip from 'jszip';
 import { createHash, randomBytes } from 'node:crypto';
 import { rmSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { makePdf } from '../support/pdfs';
 import { expect, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { downloadOf, file, goBack, importAll, pick } from './support/documents';
 import { button, createAudit, field, radio, shown } from './support/flows';
 
@@ -63,9 +63,7 @@ test('what comes out is what went in, alone or in a zip, also after a restart', 
   await expect(button(page, 'no ending')).toContainText('PDF');
   await expect(button(page, 'Control plan.xlsx')).toContainText(/XLSX · 3\sMB/);
   await expect(shown(page, /of which documents take 3.0\sMB/)).toBeVisible();
-  expect(
-    (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => /serious|critical/.test(impact)),
-  ).toEqual([]);
+  await expectAccessible(page);
 
   await button(page, 'Select').click();
   await button(page, 'Select all').click();
