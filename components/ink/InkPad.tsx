@@ -23,7 +23,12 @@ function figureOf(stroke: Stroke): PathFigure {
 }
 
 function PenLayer({ pen, ...shown }: { pen: Observable<Stroke> } & Pick<Scene, 'area' | 'scale'>): ReactNode {
-  return <FigureLayer {...shown} figures={[inkFigure(useObservable(pen))]} />;
+  // Hiding the back face makes a browser keep this layer apart, and so not repaint the strokes below it.
+  return (
+    <View style={{ flex: 1, backfaceVisibility: 'hidden' }}>
+      <FigureLayer {...shown} figures={[inkFigure(useObservable(pen))]} />
+    </View>
+  );
 }
 
 interface InkPadProps {

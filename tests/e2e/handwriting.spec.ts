@@ -2,7 +2,8 @@ import { handwritten } from '../support/handwriting';
 import { expect, test } from './support/app';
 import { button, complete, createAudit, field, radio, saved, scoreAll, shown } from './support/flows';
 import { drawStrokes, pad, standInRecogniser } from './support/pen';
-import { exportPdf, mediaFiles } from './support/results';
+import { mediaFiles } from './support/photos';
+import { exportPdf } from './support/results';
 
 const NOTHING_RECOGNISED = 'No text recognised – ink saved as image';
 const GAP = handwritten('Gap');
