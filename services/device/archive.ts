@@ -4,6 +4,7 @@ import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-nativ
 
 import { limits } from '@/config/limits';
 import { AppError, toAppError, type ErrorCode } from '@/domain/errors';
+import { lane } from '@/utils/promises';
 
 import type { Archive, ArchiveEntry, ArchiveSource, Job } from './archive.types';
 import { scratchFile } from './fileStore';
@@ -11,12 +12,16 @@ import { mediaDirectory, plainPath } from './folders';
 
 const PROGRESS_EVERY_MS = 200;
 
+/** The library has one cancel switch and one progress event for all its work, so it gets one job at a time. */
+const library = lane();
+
 function newFolder(): Directory {
   return scratchFile('unused').parentDirectory;
 }
 
-function remove(folder: Directory): void {
-  if (folder.exists) folder.delete();
+/** After a cancel the library may still be writing there. What cannot be removed now goes at the next start. */
+async function remove(folder: Directory): Promise<void> {
+  await Promise.allSettled([Promise.resolve().then(() => folder.delete())]);
 }
 
 /** The library's codes do not tell a full disk from a damaged zip on iOS; its message does. */
@@ -56,21 +61,22 @@ async function pack(name: string, sources: ArchiveSource[], { onProgress, signal
     await stage(sources, staged, { signal, onProgress: (done) => onProgress?.(done / 2) });
     if (Paths.availableDiskSpace < total) throw new AppError('common.errors.storageFull');
     // Android reports a whole folder as one step, so progress is read from the growing zip.
-    timer = setInterval(() => onProgress?.(0.5 + Math.min(1, target.size / total) / 2), PROGRESS_EVERY_MS);
+    timer = setInterval(() => onProgress?.(0.5 + Math.min(1, target.size / Math.max(1, total)) / 2), PROGRESS_EVERY_MS);
     // Given as a list, since iOS can cancel only that form.
-    await zip([plainPath(staged.uri)], plainPath(target.uri), { compressionLevel: NO_COMPRESSION, signal });
+    await library.run(() => zip([plainPath(staged.uri)], plainPath(target.uri), { compressionLevel: NO_COMPRESSION, signal }));
     return target.uri;
   } catch (cause) {
-    remove(target.parentDirectory);
-    throw explain(cause, signal, 'common.errors.unexpected');
+    await remove(target.parentDirectory);
+    // All that iOS says of a full disk is "unable to zip".
+    throw explain(cause, signal, Paths.availableDiskSpace < total ? 'common.errors.storageFull' : 'common.errors.unexpected');
   } finally {
     clearInterval(timer);
-    remove(staged);
+    await remove(staged);
   }
 }
 
 async function list(uri: string): Promise<ArchiveEntry[]> {
-  const entries = await listContents(plainPath(uri)).catch((cause: unknown) => {
+  const entries = await library.run(() => listContents(plainPath(uri))).catch((cause: unknown) => {
     throw new AppError('transfer.errors.cutOff', {}, cause);
   });
   if (entries.length > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
@@ -81,19 +87,20 @@ async function list(uri: string): Promise<ArchiveEntry[]> {
 async function extract(uri: string, selection: string, entries: ArchiveEntry[], job: Job = {}): Promise<Directory> {
   const folder = newFolder();
   if (entries.length === 0) return folder;
-  const progress = subscribe((event) => job.onProgress?.(event.progress));
   try {
-    await unzip(plainPath(uri), plainPath(folder.uri), { entries: [selection], signal: job.signal });
+    await library.run(() => {
+      const progress = subscribe((event) => job.onProgress?.(event.progress));
+      const options = { entries: [selection], signal: job.signal };
+      return unzip(plainPath(uri), plainPath(folder.uri), options).finally(() => progress.remove());
+    });
     for (const { path, size } of entries) {
       const file = fileBelow(folder, path);
       if (!file.exists || file.size !== size) throw new AppError('transfer.errors.changed', { file: path });
     }
     return folder;
   } catch (cause) {
-    remove(folder);
+    await remove(folder);
     throw explain(cause, job.signal, 'transfer.errors.changed', { file: selection });
-  } finally {
-    progress.remove();
   }
 }
 
@@ -107,7 +114,7 @@ export const archive: Archive = {
     try {
       return await fileBelow(folder, entry.path).bytes();
     } finally {
-      remove(folder);
+      await remove(folder);
     }
   },
   async unpack(uri, path, entries, job) {
@@ -125,7 +132,7 @@ export const archive: Archive = {
       async keep(pairs) {
         for (const [name, mediaFile] of pairs) await unpacked(name).move(new File(mediaDirectory(), mediaFile));
       },
-      discard: async () => remove(folder),
+      discard: () => remove(folder),
     };
   },
 };
