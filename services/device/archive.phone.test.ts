@@ -38,7 +38,9 @@ async function packed(given = sources()) {
 
 async function unpack(bytes, job?, root = '') {
   const uri = picked(bytes);
-  const entries = (await archive.list(uri)).filter(({ path }) => path.startsWith(`${root}media/`) && path.endsWith('.jpg'));
+  const entries = (await archive.list(uri)).filter(
+    ({ path }) => path.startsWith(`${root}media/`) && path.endsWith('.jpg'),
+  );
   return archive.unpack(uri, `${root}media/`, entries, job);
 }
 
@@ -71,14 +73,20 @@ test('lists a zip and reads one entry', async () => {
 
 test('unpacks a folder below any root, compares with the media folder and moves files into it', async () => {
   const root = 'Audit backup [1]/';
-  const again = await rezipped(await packed(), (files) => Object.entries(files).forEach(([path, bytes]) => (files[root + path] = bytes)));
+  const again = await rezipped(await packed(), (files) =>
+    Object.entries(files).forEach(([path, bytes]) => (files[root + path] = bytes)),
+  );
   const progress = [];
   const unpacked = await unpack(again, { onProgress: (done) => progress.push(done) }, root);
   phoneDisk.write('Documents/data/media/b.jpg', 'SECOND PHOTO');
   expect(await unpacked.differing(['a.jpg', 'b.jpg'])).toEqual(['b.jpg']);
   await unpacked.keep([['b.jpg', 'c.jpg']]);
   await unpacked.discard();
-  expect([String(phoneDisk.read(mediaUri('c.jpg'))), leftInScratch(), progress.at(-1)]).toEqual(['second photo', [], 1]);
+  expect([String(phoneDisk.read(mediaUri('c.jpg'))), leftInScratch(), progress.at(-1)]).toEqual([
+    'second photo',
+    [],
+    1,
+  ]);
 });
 
 test('a backup without files unpacks, although the library refuses an empty selection', async () => {

@@ -63,12 +63,18 @@ async function pack(name: string, sources: ArchiveSource[], { onProgress, signal
     // Android reports a whole folder as one step, so progress is read from the growing zip.
     timer = setInterval(() => onProgress?.(0.5 + Math.min(1, target.size / Math.max(1, total)) / 2), PROGRESS_EVERY_MS);
     // Given as a list, since iOS can cancel only that form.
-    await library.run(() => zip([plainPath(staged.uri)], plainPath(target.uri), { compressionLevel: NO_COMPRESSION, signal }));
+    await library.run(() =>
+      zip([plainPath(staged.uri)], plainPath(target.uri), { compressionLevel: NO_COMPRESSION, signal }),
+    );
     return target.uri;
   } catch (cause) {
     await remove(target.parentDirectory);
     // All that iOS says of a full disk is "unable to zip".
-    throw explain(cause, signal, Paths.availableDiskSpace < total ? 'common.errors.storageFull' : 'common.errors.unexpected');
+    throw explain(
+      cause,
+      signal,
+      Paths.availableDiskSpace < total ? 'common.errors.storageFull' : 'common.errors.unexpected',
+    );
   } finally {
     clearInterval(timer);
     await remove(staged);
@@ -76,9 +82,11 @@ async function pack(name: string, sources: ArchiveSource[], { onProgress, signal
 }
 
 async function list(uri: string): Promise<ArchiveEntry[]> {
-  const entries = await library.run(() => listContents(plainPath(uri))).catch((cause: unknown) => {
-    throw new AppError('transfer.errors.cutOff', {}, cause);
-  });
+  const entries = await library
+    .run(() => listContents(plainPath(uri)))
+    .catch((cause: unknown) => {
+      throw new AppError('transfer.errors.cutOff', {}, cause);
+    });
   if (entries.length > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
   return entries.map(({ path, size, isEncrypted }) => ({ path, size, encrypted: isEncrypted }));
 }

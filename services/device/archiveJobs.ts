@@ -16,22 +16,50 @@ interface WorkerFileHandle extends FileSystemFileHandle {
   }>;
 }
 
+const BLOCK_BYTES = 4 * MEGABYTE;
+const BLOCKS_KEPT = 4;
+
 const fileIn = async (folder: FileSystemDirectoryHandle, name: string, create = false): Promise<WorkerFileHandle> =>
   (await folder.getFileHandle(name, { create })) as WorkerFileHandle;
 
 const workFolder = async (name: string): Promise<FileSystemDirectoryHandle> =>
   (await opfsFolder('scratch')).getDirectoryHandle(name, { create: true });
 
+/** Every read of a blob is a round trip to another process, so neighbouring reads share a block. */
 async function blobSource(uri: string): Promise<ByteSource> {
   const blob = await blobOf(uri);
-  return {
-    size: blob.size,
-    read: async (position, length) => new Uint8Array(await blob.slice(position, position + length).arrayBuffer()),
-  };
+  const recent = new Map<number, Promise<ArrayBuffer>>();
+
+  function block(start: number): Promise<ArrayBuffer> {
+    const bytes = recent.get(start) ?? blob.slice(start, start + BLOCK_BYTES).arrayBuffer();
+    recent.delete(start);
+    recent.set(start, bytes);
+    for (const old of [...recent.keys()].slice(0, -BLOCKS_KEPT)) recent.delete(old);
+    return bytes;
+  }
+
+  async function read(position: number, length: number): Promise<Uint8Array> {
+    const within = position % BLOCK_BYTES;
+    if (length === 0 || within + length > BLOCK_BYTES) {
+      return new Uint8Array(await blob.slice(position, position + length).arrayBuffer());
+    }
+    return new Uint8Array(await block(position - within), within, length);
+  }
+
+  return { size: blob.size, read };
+}
+
+const busyFiles = new Set<WorkerFileHandle>();
+
+/** Chromium may never answer if the file's handle is garbage-collected meanwhile, so it is held until then. */
+function holding<Result>(file: WorkerFileHandle, call: Promise<Result>): Promise<Result> {
+  busyFiles.add(file);
+  return call.finally(() => busyFiles.delete(file));
 }
 
 async function fileSource(folder: FileSystemDirectoryHandle, name: string): Promise<ByteSource> {
-  const access = await (await fileIn(folder, name)).createSyncAccessHandle({ mode: 'read-only' });
+  const file = await fileIn(folder, name);
+  const access = await holding(file, file.createSyncAccessHandle({ mode: 'read-only' }));
   function read(at: number, length: number): Uint8Array {
     const bytes = new Uint8Array(length);
     return bytes.subarray(0, access.read(bytes, { at }));
@@ -40,7 +68,7 @@ async function fileSource(folder: FileSystemDirectoryHandle, name: string): Prom
 }
 
 async function fileSink(file: WorkerFileHandle): Promise<ByteSink> {
-  const access = await file.createSyncAccessHandle();
+  const access = await holding(file, file.createSyncAccessHandle());
   function write(chunk: Uint8Array): void {
     if (access.write(chunk) !== chunk.length) throw new AppError('common.errors.storageFull');
   }
@@ -99,7 +127,10 @@ export const archiveJobs = {
 
   async keep({ work, pairs }: { work: string; pairs: MediaPair[] }): Promise<void> {
     const [unpacked, media] = await Promise.all([workFolder(work), opfsFolder('media')]);
-    await forEachAtOnce(pairs, async ([name, mediaFile]) => (await fileIn(unpacked, name)).move(media, mediaFile));
+    await forEachAtOnce(pairs, async ([name, mediaFile]) => {
+      const file = await fileIn(unpacked, name);
+      await holding(file, file.move(media, mediaFile));
+    });
   },
 };
 

@@ -5,8 +5,11 @@ import { AppError, toAppError } from '@/domain/errors';
 
 import type { ArchiveEntry, Job } from './archive.types';
 
+/** Files that are opened or unpacked at once, so that waiting for one overlaps with work on another. */
+const AT_ONCE = 8;
+
 // This module runs in a worker already; handing each chunk to a further one would only copy it.
-zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE, maxWorkers: 4 });
+zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE, maxWorkers: AT_ONCE });
 
 /** Bytes that can be read at any position. */
 export interface ByteSource {
@@ -24,9 +27,6 @@ export interface ZipInput {
   path: string;
   open(): Promise<ByteSource>;
 }
-
-/** Files that are opened or unpacked at once, so that waiting for one overlaps with work on another. */
-const AT_ONCE = 4;
 
 class SourceReader extends zip.Reader<ByteSource> {
   constructor(private readonly source: ByteSource) {
