@@ -1,9 +1,10 @@
-/** Like `Promise.all`, but a failure waits for the others to end, so that cleaning up cannot overtake them. */
-export async function allFinished<const Jobs extends readonly Promise<unknown>[]>(
-  jobs: Jobs,
-): Promise<{ -readonly [Index in keyof Jobs]: Awaited<Jobs[Index]> }> {
-  await Promise.allSettled(jobs);
-  return Promise.all(jobs);
+/** Like `Promise.all`, but a failure waits for the other to end, so that cleaning up cannot overtake it. */
+export async function bothFinished<First, Second>(
+  first: Promise<First>,
+  second: Promise<Second>,
+): Promise<[First, Second]> {
+  await Promise.allSettled([first, second]);
+  return Promise.all([first, second]);
 }
 
 export interface Lane {

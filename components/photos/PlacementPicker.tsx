@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/Dialog';
@@ -6,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Body } from '@/components/ui/Type';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { slotLabel } from '@/domain/audits/labels';
 import { slotKey, WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import { shortTitle, worded } from '@/domain/catalogues/catalogue';
@@ -68,13 +68,11 @@ export function PlacementPicker({ title, current, onPick, onClose }: PlacementPi
   return (
     <Dialog size="tall" title={title} onClose={onClose}>
       <SearchField label={t('photos.searchQuestions')} value={query} onChangeText={setQuery} />
-      <FlashList
+      <VirtualList
         data={found}
         keyExtractor={({ placement }) => slotKey(placement)}
         renderItem={({ item }) => <>{row(item)}</>}
         ListEmptyComponent={<Body className="p-3">{t('photos.noQuestionFound')}</Body>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </Dialog>
   );

@@ -11,3 +11,9 @@ export function containedSize({ width, height }: Size, frame: Size): Size {
   const scale = Math.min(frame.width / width, frame.height / height);
   return { width: width * scale, height: height * scale };
 }
+
+/** The sizes on the way to a smaller one. Bilinear scaling skips pixels, and garbles fine print, in steps beyond half. */
+export function stepsDown(from: Size, to: Size): Size[] {
+  const half = { width: Math.ceil(from.width / 2), height: Math.ceil(from.height / 2) };
+  return half.width > to.width || half.height > to.height ? [half, ...stepsDown(half, to)] : [to];
+}

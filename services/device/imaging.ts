@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import type { Size } from '@/domain/drawing/geometry';
 import { AppError } from '@/domain/errors';
-import { reducedSize } from '@/domain/photos/sizes';
+import { reducedSize, stepsDown } from '@/domain/photos/sizes';
 
 import { fileStore } from './fileStore';
 import type { Imaging, Jpeg } from './imaging.types';
@@ -14,10 +14,11 @@ import { rasteriser } from './rasteriser';
 const OPAQUE_FORMATS = /^(\xff\xd8|[^]{4}ftypheic)/;
 
 /** The manipulator turns a picture upright as it loads it. */
-async function render(source: string | ImageRef, size?: Size): Promise<ImageRef> {
+async function render(source: string | ImageRef, sizes: Size[] = []): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
-    return await (size ? context.resize(size) : context).renderAsync();
+    for (const size of sizes) context.resize(size);
+    return await context.renderAsync();
   } finally {
     context.release();
   }
@@ -26,7 +27,7 @@ async function render(source: string | ImageRef, size?: Size): Promise<ImageRef>
 /** The picture itself if it is small enough, else a reduced copy. */
 async function within(image: ImageRef, longSide: number): Promise<ImageRef> {
   const size = reducedSize(image, longSide);
-  return size.width === image.width && size.height === image.height ? image : render(image, size);
+  return size.width === image.width && size.height === image.height ? image : render(image, stepsDown(image, size));
 }
 
 async function encode(master: ImageRef, longSide: number, compress: number): Promise<Jpeg> {

@@ -1,5 +1,5 @@
 import type { Size } from '@/domain/drawing/geometry';
-import { reducedSize } from '@/domain/photos/sizes';
+import { reducedSize, stepsDown } from '@/domain/photos/sizes';
 
 export type ImagingTask =
   | { step: 'open'; uri: string; longSide: number }
@@ -18,19 +18,24 @@ export interface ImagingReply {
   failure?: { unreadable: boolean; detail: string };
 }
 
+type Picture = ImageBitmap | OffscreenCanvas;
+
 /** By picture, the sizes drawn so far, each smaller than the one before. */
 const pictures = new Map<number, OffscreenCanvas[]>();
 
-function draw(source: ImageBitmap | OffscreenCanvas, { width, height }: Size): OffscreenCanvas {
+function paint(source: Picture, { width, height }: Size): OffscreenCanvas {
   const canvas = new OffscreenCanvas(width, height);
   // Keeps the pixels in memory, where the encoder needs them.
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   if (!context) throw new Error('No canvas');
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
   context.drawImage(source, 0, 0, width, height);
   return canvas;
+}
+
+function draw(source: Picture, size: Size): OffscreenCanvas {
+  return paint(stepsDown(source, size).slice(0, -1).reduce<Picture>(paint, source), size);
 }
 
 async function open(uri: string, longSide: number): Promise<OffscreenCanvas> {

@@ -5,7 +5,7 @@ import { write } from '@/services/db/database';
 import { photos, shots } from '@/services/db/tables';
 import { fileStore } from '@/services/device/fileStore';
 import { withNewFiles } from '@/services/media/mediaFiles';
-import { allFinished } from '@/utils/promises';
+import { bothFinished } from '@/utils/promises';
 
 import { nextPosition } from './arrange';
 import { addCopiesOf, keepJpeg, withPicture } from './reducedCopies';
@@ -17,12 +17,12 @@ export async function developShot({ id, file: shotFile, takenAt }: Shot): Promis
   const uri = await fileStore.uri(shotFile);
   await withNewFiles(async (add) => {
     const [{ file, width, height }, copies] = await withPicture(uri, (picture) =>
-      allFinished([
+      bothFinished(
         picture
           .jpeg(limits.photoLongSide, PHOTO_QUALITY)
           .then(async (jpeg) => ({ ...jpeg, file: await keepJpeg(jpeg, add) })),
         addCopiesOf(picture, add),
-      ]),
+      ),
     );
     await write(async (sql) => {
       // The audit may have been completed since: the photo was taken before that, and still belongs to it.

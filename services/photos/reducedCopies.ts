@@ -4,6 +4,7 @@ import { fileStore } from '@/services/device/fileStore';
 import { imaging } from '@/services/device/imaging';
 import type { Jpeg, OpenPicture } from '@/services/device/imaging.types';
 import type { NewFile } from '@/services/media/mediaFiles';
+import { bothFinished } from '@/utils/promises';
 
 /** A hundred report copies then leave room for the rest of a 6 MB report. */
 export const REPORT_COPY_BYTES = 54_000;
@@ -54,8 +55,12 @@ async function reportCopy(picture: OpenPicture, step = 0): Promise<Jpeg> {
 }
 
 export async function addCopiesOf(picture: OpenPicture, add: AddFile): Promise<ReducedCopies> {
-  const reportFile = await keepJpeg(await reportCopy(picture), add);
-  return { reportFile, thumbFile: await keepJpeg(await picture.jpeg(...THUMBNAIL), add) };
+  const keep = (jpeg: Jpeg): Promise<string> => keepJpeg(jpeg, add);
+  const [reportFile, thumbFile] = await bothFinished(
+    reportCopy(picture).then(keep),
+    picture.jpeg(...THUMBNAIL).then(keep),
+  );
+  return { reportFile, thumbFile };
 }
 
 /** Adds the report copy and the thumbnail of a picture to the media folder. Call it inside `withNewFiles`. */

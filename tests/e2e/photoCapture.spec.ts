@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
 import { expect, test } from './support/app';
@@ -103,6 +105,30 @@ test('pictures are stored upright, within 2048 px, on white and without metadata
   expect(await quadrantColours(flattened)).toEqual(Array(4).fill('#ffffff'));
   // Each photo has its two small copies, and nothing is left of the files with their metadata.
   expect((await mediaFiles(page)).map((name) => name.split('.').at(-1))).toEqual(Array(6).fill('jpg'));
+});
+
+test('thirty full-size photos are all kept, and the PDF gets four small upright copies (F3, F4)', async ({
+  page,
+}, testInfo) => {
+  const upright = await quadrants(3000, 4000).png().toBuffer();
+  const sideways = await sharp(upright).rotate(90).withMetadata({ orientation: 8 }).jpeg().toBuffer();
+  await startAudit(page);
+  await chooseFromLibrary(page, Array(30).fill(jpegFile('large.jpg', sideways)));
+  await button(page, 'Back').click();
+  await button(page, 'Report').click();
+  const exported = page.waitForEvent('download', { timeout: 180_000 });
+  await button(page, 'Export PDF').click({ timeout: 180_000 });
+  const pdf = await (await exported).path();
+
+  expect(execFileSync('pdftotext', [pdf, '-'], { encoding: 'utf8' })).toContain('26 more photos');
+  execFileSync('pdfimages', ['-j', pdf, testInfo.outputPath('picture')]);
+  const printed = readdirSync(testInfo.outputDir).filter((name) => name.endsWith('.jpg'));
+  expect(printed).toHaveLength(4);
+  for (const bytes of printed.map((name) => readFileSync(testInfo.outputPath(name)))) {
+    await expectBareJpeg(bytes, 600, 800);
+    expect(await quadrantColours(bytes)).toEqual(QUADRANTS);
+  }
+  await expect.poll(() => mediaFiles(page)).toHaveLength(90);
 });
 
 test('broken, empty and unsupported files are named, and the others arrive (F2)', async ({ page }) => {

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { Placement } from '@/domain/audits/slots';
 import { gridRows, type GridRow, type PhotoGroup } from '@/domain/photos/album';
 
@@ -13,6 +13,8 @@ import type { Selection } from './selection';
 export const GRID_COLUMN = 'w-full max-w-content self-center px-3';
 const CONTENT_WIDTH = 1200;
 const LEAST_TILE_WIDTH = 175;
+/** Rows beyond the screen are drawn only once it scrolls, so that they do not slow the opening. */
+const DRAW_AHEAD = 400;
 
 interface PhotoGridProps {
   groups: PhotoGroup[];
@@ -25,6 +27,7 @@ export function PhotoGrid({ groups, selection, head }: PhotoGridProps): ReactNod
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(1, Math.floor(Math.min(width, CONTENT_WIDTH) / (LEAST_TILE_WIDTH * Math.max(1, fontScale))));
   const [ordering, setOrdering] = useState<Placement | null>(null);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   function drawRow({ item }: { item: GridRow }): ReactElement {
     if (item.kind === 'heading') {
@@ -52,14 +55,15 @@ export function PhotoGrid({ groups, selection, head }: PhotoGridProps): ReactNod
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={gridRows(groups, columns)}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={drawRow}
+        drawDistance={hasScrolled ? DRAW_AHEAD : 0}
+        onScroll={() => setHasScrolled(true)}
         ListHeaderComponent={head}
         ListFooterComponent={<View className="h-4" />}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {ordering && <OrderDialog placement={ordering} onClose={() => setOrdering(null)} />}
     </>
