@@ -3,14 +3,10 @@ import { execFileSync } from 'node:child_process';
 
 import { downloadOf } from './documents';
 import { button } from './flows';
+import { pdfPictures } from './reportFiles';
 
-/** From the report screen: the exported PDF's text, and a row for each picture in it. */
+/** From the report screen: the exported PDF's text as it is laid out, and its pictures. */
 export async function exportPdf(page: Page) {
-  const { path: file } = await downloadOf(page, () => button(page, 'Export PDF').click());
-  const run = (command, ...args) => execFileSync(command, args, { encoding: 'utf8' });
-  const images = run('pdfimages', '-list', file).split('\n');
-  return {
-    text: run('pdftotext', '-layout', file, '-'),
-    images: images.filter((row) => /^\s*\d+\s+\d+ image/.test(row)),
-  };
+  const { path, bytes } = await downloadOf(page, () => button(page, 'Export PDF').click());
+  return { text: execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' }), images: pdfPictures(bytes) };
 }
