@@ -19,8 +19,12 @@ function anonymousEvent({ event_id, timestamp, level, release }: Sentry.ErrorEve
 
 export const capture = (error: unknown): void => void Sentry.captureException(error);
 
-// The SDK's handlers see a browser's rejected promises, but not its uncaught errors.
-const capturePageError = (event: ErrorEvent): void => capture(event.error);
+// In a browser the SDK's handlers miss uncaught errors, and report a rejection's event in place of its reason.
+const IN_BROWSER = Platform.OS === 'web';
+const PAGE_EVENTS = ['error', 'unhandledrejection'] as const;
+
+const capturePageEvent = (event: ErrorEvent | PromiseRejectionEvent): void =>
+  capture('reason' in event ? event.reason : event.error);
 
 export function start({ dsn, release, hasConsent }: ReporterSettings): void {
   Sentry.init({
@@ -31,13 +35,13 @@ export function start({ dsn, release, hasConsent }: ReporterSettings): void {
     enableNativeNagger: false,
     sendClientReports: false,
     defaultIntegrations: false,
-    integrations: [Sentry.reactNativeErrorHandlersIntegration()],
+    integrations: IN_BROWSER ? [] : [Sentry.reactNativeErrorHandlersIntegration()],
     beforeSend: (event, hint) => (hasConsent() ? anonymousEvent(event, hint.originalException) : null),
   });
-  if (Platform.OS === 'web') addEventListener('error', capturePageError);
+  if (IN_BROWSER) for (const type of PAGE_EVENTS) addEventListener(type, capturePageEvent);
 }
 
 export function stop(): Promise<void> {
-  if (Platform.OS === 'web') removeEventListener('error', capturePageError);
+  if (IN_BROWSER) for (const type of PAGE_EVENTS) removeEventListener(type, capturePageEvent);
   return Sentry.close();
 }
