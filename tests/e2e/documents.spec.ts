@@ -63,7 +63,9 @@ test('what comes out is what went in, alone or in a zip, also after a restart', 
   await expect(button(page, 'no ending')).toContainText('PDF');
   await expect(button(page, 'Control plan.xlsx')).toContainText(/XLSX · 3\sMB/);
   await expect(shown(page, /of which documents take 3.0\sMB/)).toBeVisible();
+  await page.getByRole('searchbox').fill('p');
   await expectAccessible(page);
+  await page.getByRole('searchbox').clear();
 
   await button(page, 'Select').click();
   await button(page, 'Select all').click();
