@@ -1,29 +1,51 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore, type ContextType } from 'react';
 
 import { liveQuery, type LiveQuery, type Query } from '@/services/db/liveQuery';
+
+type Navigation = NonNullable<ContextType<typeof NavigationContext>>;
+
+function followInFront<Value>(live: LiveQuery<Value>, navigation: Navigation, listener: () => void): () => void {
+  let inFront = navigation.isFocused();
+  let unsubscribe: (() => void) | undefined;
+
+  function pause(): void {
+    unsubscribe?.();
+    unsubscribe = undefined;
+  }
+
+  // A screen that opens behind another still reads once, to have something to show.
+  const isWanted = (): boolean => inFront || !('value' in live.get());
+
+  function resume(): void {
+    unsubscribe ??= live.subscribe(() => {
+      listener();
+      if (!isWanted()) pause();
+    });
+  }
+
+  const stops = [
+    live.retain(),
+    pause,
+    navigation.addListener('focus', () => {
+      inFront = true;
+      resume();
+      listener();
+    }),
+    navigation.addListener('blur', () => {
+      inFront = false;
+      if (!isWanted()) pause();
+    }),
+  ];
+  if (isWanted()) resume();
+  return () => stops.forEach((stop) => stop());
+}
 
 /** Follows a query while its screen is in front. A screen behind keeps what it shows, and catches up on return. */
 export function useLiveSubscription<Value>(live: LiveQuery<Value>): (listener: () => void) => () => void {
   const navigation = useContext(NavigationContext);
   return useCallback(
-    (listener) => {
-      if (!navigation) return live.subscribe(listener);
-      const release = live.retain();
-      let unsubscribe = navigation.isFocused() || !('value' in live.get()) ? live.subscribe(listener) : undefined;
-      const pause = (): void => {
-        unsubscribe?.();
-        unsubscribe = undefined;
-      };
-      const stops = [
-        navigation.addListener('blur', pause),
-        navigation.addListener('focus', () => {
-          unsubscribe ??= live.subscribe(listener);
-          listener();
-        }),
-      ];
-      return () => [...stops, pause, release].forEach((stop) => stop());
-    },
+    (listener) => (navigation ? followInFront(live, navigation, listener) : live.subscribe(listener)),
     [live, navigation],
   );
 }

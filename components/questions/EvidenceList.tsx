@@ -40,8 +40,9 @@ function EvidenceTicks({ slot, items }: { slot: Slot; items: string[] }): ReactN
   const change = useAnswerChange(slot);
 
   function toggle(position: number, tick: EvidenceTick): void {
-    const { [position]: before, ...others } = ticks;
-    change({ evidence: before === tick ? others : { ...others, [position]: tick } });
+    const evidence = { ...ticks, [position]: tick };
+    if (ticks[position] === tick) delete evidence[position];
+    change({ evidence });
   }
 
   return (

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { Touch } from '@/components/ui/Touch';
 import { colors, ratingColors } from '@/config/tokens';
 import { ratingLabel } from '@/domain/scoring/describe';
 import { RATINGS, type Rating } from '@/domain/scoring/ratings';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 
@@ -14,7 +15,7 @@ interface TileProps {
   onRate: (rating: Rating) => void;
 }
 
-function RatingTile({ rating, checked, onRate }: TileProps): ReactNode {
+const RatingTile = memo(function RatingTile({ rating, checked, onRate }: TileProps): ReactNode {
   const { t } = useTexts();
   const completed = useIsCompleted();
   const { fill, border, text } = ratingColors[rating];
@@ -26,13 +27,12 @@ function RatingTile({ rating, checked, onRate }: TileProps): ReactNode {
       aria-checked={checked}
       disabled={completed}
       onPress={() => onRate(rating)}
-      className="min-w-12 grow basis-auto items-center justify-center rounded-control py-2"
+      className="min-w-12 grow basis-0 items-center justify-center rounded-control py-2"
       style={{
         backgroundColor: checked ? fill : colors.card,
         borderColor: checked ? border : colors.edge,
         borderWidth: checked ? 3 : 1,
         marginVertical: checked ? 0 : 2,
-        flexBasis: 0,
       }}
     >
       <Text className="text-[22px] font-bold" style={{ color: text }}>
@@ -43,15 +43,16 @@ function RatingTile({ rating, checked, onRate }: TileProps): ReactNode {
       </Text>
     </Touch>
   );
-}
+});
 
 export function RatingTiles({ value, onRate }: { value: Rating | null; onRate: (rating: Rating) => void }): ReactNode {
   const { t } = useTexts();
+  const rate = useStableHandler(onRate);
   const scheme = useWorkbook(({ catalogue }) => catalogue.scheme);
   return (
     <View role="radiogroup" aria-label={t('question.score')} className="flex-row flex-wrap gap-1.5">
       {RATINGS[scheme].map((rating) => (
-        <RatingTile key={rating} rating={rating} checked={rating === value} onRate={onRate} />
+        <RatingTile key={rating} rating={rating} checked={rating === value} onRate={rate} />
       ))}
     </View>
   );

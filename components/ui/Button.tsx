@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, Text } from 'react-native';
 
 import { colors, toneColors } from '@/config/tokens';
 import { DOUBLE_TAP_MS, useCommand } from '@/hooks/useCommand';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import type { IconName } from '@/types/icons';
 
 import { Icon } from './Icon';
@@ -34,7 +35,7 @@ export interface ButtonProps extends Omit<TouchProps, 'onPress' | 'children'> {
   creates?: boolean;
 }
 
-export function Button(props: ButtonProps): ReactNode {
+const ButtonFace = memo(function ButtonFace(props: ButtonProps): ReactNode {
   const {
     label,
     onPress,
@@ -65,4 +66,9 @@ export function Button(props: ButtonProps): ReactNode {
       {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
     </Touch>
   );
+});
+
+/** A new handler alone does not redraw it, which keeps the step from one question to the next quick. */
+export function Button({ onPress, ...face }: ButtonProps): ReactNode {
+  return <ButtonFace {...face} onPress={useStableHandler(onPress)} />;
 }
