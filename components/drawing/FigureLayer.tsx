@@ -5,7 +5,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 import { FIGURE_FONT, type Figure, type Scene } from '@/domain/drawing/scene';
 
 /** The phones take one family's name. */
-const FONT_FAMILY = Platform.select({ ios: 'Arial', android: 'sans-serif', default: FIGURE_FONT.family });
+const LABEL_TYPEFACE = Platform.select({ ios: 'Arial', android: 'sans-serif', default: FIGURE_FONT.family });
 
 const FigureShape = memo(function FigureShape({ figure }: { figure: Figure }): ReactNode {
   if ('path' in figure) {
@@ -28,7 +28,7 @@ const FigureShape = memo(function FigureShape({ figure }: { figure: Figure }): R
       y={at.y}
       fill={fill}
       fontSize={fontSize}
-      fontFamily={FONT_FAMILY}
+      fontFamily={LABEL_TYPEFACE}
       fontWeight={FIGURE_FONT.weight}
       textAnchor="middle"
     >

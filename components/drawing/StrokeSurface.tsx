@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector, PointerType, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType, State, type PanGesture } from 'react-native-gesture-handler';
 
 import { TouchSorter, type StrokeHandlers } from '@/domain/drawing/touches';
 
@@ -10,7 +10,10 @@ interface StrokeSurfaceProps extends StrokeHandlers, Pick<ViewProps, 'onLayout' 
   ref?: Ref<View>;
 }
 
-/** A pan wins against scrolling at once. Its raw touches are read, since its own events miss dots and average fingers. */
+/**
+ * A pan wins against scrolling at once. Its raw touches are read, since its own events average the fingers. A dot
+ * may end it as failed, and still counts.
+ */
 function rawTouches(sorter: TouchSorter): PanGesture {
   return Gesture.Pan()
     .withTestId('strokes')
@@ -20,8 +23,7 @@ function rawTouches(sorter: TouchSorter): PanGesture {
     .onTouchesDown(({ changedTouches, pointerType }) => sorter.down(changedTouches, pointerType === PointerType.STYLUS))
     .onTouchesMove(({ changedTouches }) => sorter.move(changedTouches))
     .onTouchesUp(({ changedTouches }) => sorter.up(changedTouches))
-    .onTouchesCancelled(() => sorter.cancel())
-    .onFinalize((_event, succeeded) => (succeeded ? sorter.finish() : sorter.cancel()));
+    .onFinalize(({ state }) => (state === State.CANCELLED ? sorter.cancel() : sorter.finish()));
 }
 
 /** A browser follows a tap with a click, which would land on any dialog that the tap opened. */

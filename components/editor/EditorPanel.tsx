@@ -29,7 +29,7 @@ export function StatusLine(): ReactNode {
   const size = useSession(savedSize);
   const showsSize = useLayout() !== 'phone' || hint === 'crop';
   return (
-    <View className="flex-row gap-3 px-5 pb-2">
+    <View className="flex-row gap-3 px-5 py-1.5">
       <Caption numberOfLines={1} color={colors.edge} className="flex-1">
         {t(`editor.hint.${hint}`)}
       </Caption>

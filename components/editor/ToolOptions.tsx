@@ -113,7 +113,7 @@ function BlackoutWarning(): ReactNode {
 export function ToolOptions({ stacked = false }: { stacked?: boolean }): ReactNode {
   const subject = useSession(subjectOf);
   return (
-    <View className="min-h-12 flex-row flex-wrap">
+    <View className="min-h-12 flex-row flex-wrap gap-y-1">
       {subject === 'crop' && <Ratios stacked={stacked} />}
       {subject === 'blackout' && <BlackoutWarning />}
       {subject !== 'crop' && subject !== 'blackout' && (

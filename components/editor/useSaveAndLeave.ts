@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { confirmAction } from '@/components/ui/questions';
-import { notify } from '@/components/ui/toasts';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { Translate } from '@/config/texts';
 import { hasChanges } from '@/domain/editor/session';
@@ -39,10 +38,7 @@ export function useSaveAndLeave(photo: Photo): [save: () => void, saving: boolea
     const { edits } = source.get();
     const count = edits.marks.filter(isBlackout).length;
     if (count > 0 && !(await confirmBurning(count, photo, t))) return;
-    if (isChanged) {
-      await saveEdits(photo.id, edits);
-      notify(t('editor.saved'));
-    }
+    if (isChanged) await saveEdits(photo.id, edits);
     markSaved();
     if (navigation.isFocused()) navigation.goBack();
   });

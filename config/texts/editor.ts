@@ -52,7 +52,6 @@ export const editor = defineTexts({
       'What lies underneath is erased from the photo, and “Revert to original” cannot bring it back. Reports, backups and copies that you made earlier still show it.',
     burnKept: 'So does the data that is kept for undoing the last restore, until you delete it in Settings.',
     burnAction: 'Black out and save',
-    saved: 'Photo saved',
     readOnly: 'This photo cannot be edited',
     damaged: 'The earlier edits of this photo cannot be read, so you see the original. Saving a change replaces them.',
     errors: {
@@ -117,7 +116,6 @@ export const editor = defineTexts({
     burnKept:
       'Das gilt auch für die Daten von vor der letzten Wiederherstellung, bis Sie diese in den Einstellungen löschen.',
     burnAction: 'Schwärzen und speichern',
-    saved: 'Foto gespeichert',
     readOnly: 'Dieses Foto lässt sich nicht bearbeiten',
     damaged:
       'Die früheren Bearbeitungen dieses Fotos sind nicht lesbar, daher sehen Sie das Original. Eine gespeicherte Änderung ersetzt sie.',

@@ -144,6 +144,13 @@ describe('a label', () => {
     });
   });
 
+  it('is pulled in by a crop that would cut it, and left out by one that misses it', () => {
+    const label = mark('label', [500, 520], { text: 'Crack', size: 60 });
+    const [cutting, missing] = [500, 460].map((height) => wholeOf({ width: 1000, height }));
+    expect(isInside(markBounds(shownMark(label, cutting)), cutting)).toBe(true);
+    expect(shownMark(label, missing)).toBe(label);
+  });
+
   it('breaks between words, and inside a word only if it must', () => {
     const linesOf = (text) => layOutLabel(mark('label', [0, 0], { text })).lines.map((line) => line.text);
     expect(linesOf('Crack  at the second hole,\n12 mm long')).toEqual(['Crack at the second hole, 12 mm', 'long']);

@@ -51,11 +51,12 @@ export function turnEdits(edits: PhotoEdits, base: Size): PhotoEdits {
   };
 }
 
-/** A label whose spot is kept is shown whole: it is pushed in from the edge, and shrunk if it must be. */
+/** A label is shown whole or not at all: it is pushed in from the edge that would cut it, and shrunk if it must be. */
 export function shownMark(mark: Mark, kept: Rect): Mark {
+  if (mark.kind !== 'label') return mark;
   const spot = mark.points[0]!;
-  if (mark.kind !== 'label' || distanceToRect(spot, kept) > 0) return mark;
   const plate = withMargin(markBounds(mark), mark.size / 8);
+  if (distanceToRect(nearestIn(kept, spot), plate) > 0) return mark;
   const shrink = Math.min(1, kept.width / plate.width, kept.height / plate.height);
   const [width, height] = [plate.width * shrink, plate.height * shrink];
   const room = {

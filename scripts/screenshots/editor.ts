@@ -16,7 +16,7 @@ export default async function editor() {
   await page.goto(address);
   const at = await placeOf(page, PART_SIZE);
 
-  await drag(page, at(1180, 170), at(1490, 330));
+  await drag(page, at(1180, 170), at(1440, 320));
   await addLabel(page, at(900, 140), 'Crack at hole 2, 12 mm long');
   await pick(page, 'Black out');
   await drag(page, at(755, 1040), at(1285, 1098));

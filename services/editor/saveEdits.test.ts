@@ -4,12 +4,14 @@ import { read } from '@/services/db/database';
 import { fileStore } from '@/services/device/fileStore';
 import { rasteriser } from '@/services/device/rasteriser';
 import { disk } from '@/tests/standIns/disk';
+import { backupBytes, packageBytes, restoreFrom } from '@/tests/support/archives';
 import { addAudit, freshDevice, rateAll, restartApp } from '@/tests/support/device';
 import { editsWith, mark } from '@/tests/support/marks';
 import { addTestPhoto } from '@/tests/support/photos';
 import { decode, greyPicture } from '@/tests/support/pixels';
+import { unzipped } from '@/tests/support/zips';
 
-import { readPhoto, saveEdits } from './saveEdits';
+import { isKeptForUndo, readPhoto, saveEdits } from './saveEdits';
 
 const arrow = mark('arrow', [200, 250, 380, 250]);
 const overSecret = mark('blackout', [35.5, 15.5, 125, 85]);
@@ -94,6 +96,18 @@ describe('a black-out', () => {
     expect(photo.edits.marks).toEqual([line]);
     expect((await pixelsOf(photo.file)).colorAt(10, 50)).toBe('red');
     await expectNoSecret();
+  });
+
+  it('is in every later backup and package, also while the undo of a restore keeps the old files', async () => {
+    expect(await isKeptForUndo(original.baseFile)).toBe(false);
+    await restoreFrom(await backupBytes());
+    expect(await isKeptForUndo((await stored()).baseFile)).toBe(true);
+    await saveEdits(original.id, editsWith(overSecret, arrow));
+    for (const archive of [await backupBytes(), await packageBytes(original.auditId)]) {
+      const pictures = Object.entries(await unzipped(archive)).filter(([path]) => path.endsWith('.jpg'));
+      const secrets = await Promise.all(pictures.map(async ([, bytes]) => (await decode(bytes)).count('secret')));
+      expect(secrets).toEqual([0, 0, 0, 0]);
+    }
   });
 
   it('is not undone by a slower save that began before it', async () => {

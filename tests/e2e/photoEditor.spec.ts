@@ -70,7 +70,13 @@ test('every kind of mark is saved where it was drawn, and as the screen showed i
   const photo = await savedPhoto(page);
   expect(photo.size).toEqual([1000, 750]);
   expect(colorsAt(photo, [200, 100], [345, 118], [700, 50], [100, 400], [900, 450], [600, 500], [500, 623])).toEqual([
-    ...['red', 'red', 'yellow', 'green', 'blue', 'blue', 'blue'],
+    'red',
+    'red',
+    'yellow',
+    'green',
+    'blue',
+    'blue',
+    'blue',
   ]);
   expect(colorsAt(photo, [200, 118], [700, 150], [110, 310], [700, 450])).toEqual(Array(4).fill('grey'));
   const reduce = async (image) => decode(await image.resize(250, 188, { fit: 'fill' }).png().toBuffer());
@@ -142,7 +148,9 @@ test('marks keep their spot through crop and rotation, and are edited again afte
   const turned = await savedPhoto(page);
   expect([turned.size, ...colorsAt(turned, [400, 225], [400, 155], [470, 225])]).toEqual([
     [600, 600],
-    ...['secret', 'red', 'red'],
+    'secret',
+    'red',
+    'red',
   ]);
 
   const address = page.url();
@@ -234,6 +242,25 @@ test('undo, redo and delete work, and leaving with changes asks first', async ({
   await button(page, 'Discard').click();
   await expect(canvas(page)).toBeHidden();
   expect(await mediaFiles(page)).toEqual(files);
+});
+
+test('a save that fails for lack of room says so, keeps the marks, and can be repeated', async ({ page }) => {
+  await openEditor(page, greyPicture(1000, 750));
+  const at = await placeOf(page, SMALL);
+  await drag(page, at(100, 100), at(500, 100));
+  await page.evaluate(() => {
+    const stream = FileSystemWritableFileStream.prototype;
+    const { write } = stream;
+    stream.write = async () => {
+      stream.write = write;
+      throw new DOMException('No room', 'QuotaExceededError');
+    };
+  });
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Saving failed: the storage is full.')).toBeVisible();
+  await expectMarks(page, 1);
+  await save(page);
+  expect((await savedPhoto(page)).colorAt(300, 100)).toBe('red');
 });
 
 test('the wheel zooms about the pointer', async ({ page }) => {
