@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSendFiles } from '@/components/documents/useSendFiles';
@@ -8,7 +8,6 @@ import { notify } from '@/components/ui/toasts';
 import { reportMail } from '@/domain/report/report';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId } from '@/hooks/useWorkbook';
-import { printer } from '@/services/device/printer';
 import { csvFile, loadReport, pdfOrDialog, reportFiles } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
 
@@ -17,7 +16,6 @@ export function ReportActions({ language }: { language: Language }): ReactNode {
   const auditId = useAuditId();
   const send = useSendFiles();
   const [handingOver, setHandingOver] = useState(false);
-  useEffect(() => printer.prepare(), []);
 
   async function exportPdf(): Promise<unknown> {
     const report = await loadReport(auditId, language);

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignaturePanel } from '@/components/ink/SignaturePanel';
@@ -9,6 +9,7 @@ import { useLive } from '@/hooks/useLive';
 import { useToday } from '@/hooks/useToday';
 import { useAuditId, useWorkbook } from '@/hooks/useWorkbook';
 import { readAttachments } from '@/services/report/attachments';
+import { preparePdf } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
 
 import { PreviewRow } from './PreviewRow';
@@ -26,7 +27,9 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
   const workbook = useSettled(useWorkbook((whole) => whole));
   const latest = useLive(readAttachments, useAuditId());
   const attachments = useSettled(latest);
-  const sections = attachments ? buildReport(workbook, attachments, language, today).sections : [];
+  const report = attachments && buildReport(workbook, attachments, language, today);
+  useEffect(() => report && preparePdf(report), [report]);
+  const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
   return (
     <FlashList

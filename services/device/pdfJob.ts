@@ -34,7 +34,7 @@ function complete({ element, ret: node }: htmlToPdfmake.CustomTagParams): Conver
 }
 
 /** The report's HTML as plain data for pdfmake's worker. */
-export function pdfJob({ name, language, body, pageLabel }: Paper, pictureUris: Record<string, string>): PdfJob {
+export function pdfJob({ name, language, body, pageLabel }: Paper): PdfJob {
   const content = htmlToPdfmake(inPdfFont(body), {
     defaultStyles: { h1: null, h2: null, table: null, th: null },
     removeTagClasses: true,
@@ -57,6 +57,5 @@ export function pdfJob({ name, language, body, pageLabel }: Paper, pictureUris: 
       style: { fontSize: FOOTER.size, color: FOOTER.color, margin: [left, 18, right, 0] },
     },
     looks: TABLE_LOOKS,
-    pictureUris,
   };
 }

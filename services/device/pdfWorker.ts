@@ -8,8 +8,12 @@ export interface PdfJob {
   /** The label holds `{page}` and `{pages}`. */
   footer: { text: string; pageLabel: string; style: Style };
   looks: Record<string, TableLook>;
-  /** By the name under which the document uses them. */
-  pictureUris: Record<string, string>;
+}
+
+/** The files in the browser's storage that the next job uses, under their own names. */
+export interface PictureOrder {
+  folder: string;
+  files: string[];
 }
 
 export type PdfReply = { pdf: Blob } | { failure: string };
@@ -34,17 +38,17 @@ const layoutOf = ({ padX, padY, rowLine, columnLine, lineColor }: TableLook): Cu
   paddingBottom: () => padY,
 });
 
-async function mapValues<From, To>(
-  record: Record<string, From>,
-  convert: (value: From) => To | Promise<To>,
-): Promise<Record<string, To>> {
-  const entries = Object.entries(record).map(async ([key, value]) => [key, await convert(value)] as const);
-  return Object.fromEntries(await Promise.all(entries));
+async function readPictures({ folder, files }: PictureOrder): Promise<Record<string, ArrayBuffer>> {
+  const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
+  const read = async (name: string) => [
+    name,
+    await (await (await directory.getFileHandle(name)).getFile()).arrayBuffer(),
+  ];
+  return Object.fromEntries(await Promise.all(files.map(read)));
 }
 
-async function render({ document, footer, looks, pictureUris }: PdfJob): Promise<Blob> {
-  pdfMake.setTableLayouts(await mapValues(looks, layoutOf));
-  const images = await mapValues(pictureUris, async (uri) => (await fetch(uri)).arrayBuffer());
+function render({ document, footer, looks }: PdfJob, images: Record<string, ArrayBuffer>): Promise<Blob> {
+  pdfMake.setTableLayouts(Object.fromEntries(Object.entries(looks).map(([name, look]) => [name, layoutOf(look)])));
   const label = (page: number, pages: number): string =>
     footer.pageLabel.replace('{page}', String(page)).replace('{pages}', String(pages));
   return pdfMake
@@ -60,21 +64,15 @@ async function render({ document, footer, looks, pictureUris }: PdfJob): Promise
     .getBlob();
 }
 
-/** pdfmake's first document takes twice as long as its second. Whatever fails here fails again for a real one. */
-function warmUp(): Promise<unknown> {
-  const words = (row: number): string => `Finding ${row}: the gauge at workstation ${row * 37} was not calibrated.`;
-  const body = Array.from({ length: 60 }, (_, row) => [{ text: words(row), bold: true }, words(-row)]);
-  const svg = '<svg width="9" height="9"><rect width="9" height="9"/><text>1</text></svg>';
-  const content = [{ svg }, { table: { widths: ['40%', '60%'], dontBreakRows: true, body } }];
-  return Promise.allSettled([pdfMake.createPdf({ content }).getBlob()]);
-}
+let pictures: Promise<Record<string, ArrayBuffer>>;
 
-const ready = warmUp();
-
-self.onmessage = ({ data, ports: [port] }: MessageEvent<PdfJob>) =>
-  ready
-    .then(() => render(data))
+/** A job's pictures are named first, so that they are read while the page still converts its HTML. */
+self.onmessage = ({ data, ports: [port] }: MessageEvent<PdfJob | PictureOrder>) => {
+  if ('files' in data) return void (pictures = readPictures(data));
+  void pictures
+    .then((images) => render(data, images))
     .then(
       (pdf) => port?.postMessage({ pdf } satisfies PdfReply),
       (error: unknown) => port?.postMessage({ failure: String(error) } satisfies PdfReply),
     );
+};

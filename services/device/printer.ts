@@ -19,7 +19,7 @@ async function printOptions(paper: Paper) {
 }
 
 export const printer: Printer = {
-  prepare() {},
+  prepare: () => () => {},
   canDraw: () => true,
   async toPdf(paper) {
     const options = await printOptions(paper);

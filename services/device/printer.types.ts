@@ -1,8 +1,8 @@
 import type { Paper } from '@/domain/report/html/paper';
 
 export interface Printer {
-  /** Starts loading the print engine, so that the first PDF need not wait for it. */
-  prepare(): void;
+  /** May start on the PDF while its preview is read. The returned function drops that work. */
+  prepare(makePaper: () => Paper): () => void;
   /** Whether `toPdf` can draw all of this text. */
   canDraw(text: string): boolean;
   /** Writes a temporary A4 PDF and returns its URI. Characters that it cannot draw become "[?]". */

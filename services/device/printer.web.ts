@@ -1,11 +1,19 @@
 import { AppError } from '@/domain/errors';
+import type { Paper } from '@/domain/report/html/paper';
 
-import { fileStore } from './fileStore';
 import { fitsPdfFont } from './pdfFont';
-import type { PdfJob, PdfReply } from './pdfWorker';
+import type { PdfReply, PictureOrder } from './pdfWorker';
 import type { Printer } from './printer.types';
 import { selfContainedHtml } from './selfContainedHtml';
 
+/** Lets the preview paint first. */
+const PREPARE_AFTER_MS = 300;
+/** Converting more HTML than this holds the page up noticeably, which only a tap may cause. */
+const MOST_PREPARED_CHARACTERS = 200_000;
+
+let prepared: { paper: Paper; pdf: Promise<Blob | null> } | undefined;
+/** How many PDFs the user is waiting for. */
+let asked = 0;
 let worker: Worker | undefined;
 let dialogFrame: HTMLIFrameElement | undefined;
 
@@ -22,7 +30,9 @@ function pdfWorker(): Worker {
   return (worker = started);
 }
 
-function render(job: PdfJob): Promise<Blob> {
+async function render(paper: Paper): Promise<Blob> {
+  pdfWorker();
+  const { pdfJob } = await import('./pdfJob');
   return new Promise((resolve, reject) => {
     const { port1, port2 } = new MessageChannel();
     const renderer = pdfWorker();
@@ -34,22 +44,37 @@ function render(job: PdfJob): Promise<Blob> {
       if ('pdf' in data) resolve(data.pdf);
       else reject(new Error(data.failure));
     };
-    renderer.postMessage(job, [port2]);
+    renderer.postMessage({ folder: 'media', files: paper.pictures } satisfies PictureOrder);
+    renderer.postMessage(pdfJob(paper), [port2]);
   });
 }
 
+/** Stored pictures never change, so the same text gives the same PDF. */
+const isPrepared = ({ name, body }: Paper): boolean => prepared?.paper.name === name && prepared.paper.body === body;
+
 export const printer: Printer = {
-  prepare() {
+  prepare(makePaper) {
     pdfWorker();
-    // `toPdf` asks again, and reports a failure.
-    void Promise.allSettled([import('./pdfJob')]);
+    const timer = setTimeout(() => {
+      const isTyping = document.activeElement instanceof HTMLTextAreaElement;
+      const paper = isTyping || asked > 0 ? null : makePaper();
+      if (!paper || paper.body.length > MOST_PREPARED_CHARACTERS) return;
+      // After a failure `toPdf` tries for itself, and reports its own.
+      prepared = { paper, pdf: render(paper).catch(() => null) };
+    }, PREPARE_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      prepared = undefined;
+    };
   },
   canDraw: fitsPdfFont,
   async toPdf(paper) {
-    pdfWorker();
-    const { pdfJob } = await import('./pdfJob');
-    const uris = await Promise.all(paper.pictures.map(async (file) => [file, await fileStore.uri(file)] as const));
-    return URL.createObjectURL(await render(pdfJob(paper, Object.fromEntries(uris))));
+    asked += 1;
+    try {
+      return URL.createObjectURL((isPrepared(paper) && (await prepared?.pdf)) || (await render(paper)));
+    } finally {
+      asked -= 1;
+    }
   },
   async openDialog(paper) {
     const frame = Object.assign(document.createElement('iframe'), { title: paper.name, inert: true });

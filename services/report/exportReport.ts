@@ -47,6 +47,8 @@ const pdfFile = async (report: Report, paper: Paper): Promise<LabelledFile> => (
   uri: await withPictures(paper, printer.toPdf),
 });
 
+export const preparePdf = (report: Report): (() => void) => printer.prepare(() => paperOf(report));
+
 export const csvFile = (report: Report): Promise<LabelledFile> => textFile(report, 'csv', reportCsv(report));
 
 /** The PDF; or, where it would lack characters, the print dialog that can make a whole one. */
