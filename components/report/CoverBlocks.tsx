@@ -70,7 +70,7 @@ export function Counts({ counts }: BlockOf<'counts'>): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2">
       {counts.map(({ label, paint, count }) => (
-        <Painted key={label} paint={paint} className="min-w-24 grow">
+        <Painted key={label} paint={paint} className="min-w-20 grow">
           <Strong color={paint.text}>{count}</Strong>
           <Caption color={paint.text}>{label}</Caption>
         </Painted>

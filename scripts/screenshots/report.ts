@@ -6,7 +6,7 @@ import { button, field } from '@/tests/e2e/support/flows';
 import { openApp, storeData } from '../bench/harness';
 import { ROOT } from '../lib/project';
 import { addExampleAudit } from './support/exampleReport';
-import { saveImage, shoot } from './support/shoot';
+import { saveImage } from './support/shoot';
 
 const SAMPLE = path.join(ROOT, 'docs/sample-report.pdf');
 
@@ -16,7 +16,9 @@ export default async function report() {
   const page = await openApp({ data, viewport: { width: 1280, height: 1000 } });
   await page.goto(`/report?auditId=${auditId}`);
   await field(page, 'Strengths').waitFor();
-  await shoot(page, 'report-preview');
+  await page.evaluate('document.fonts.ready');
+  // `shoot` would wait for the photos further down, which load only when they come into view.
+  await saveImage(await page.screenshot(), 'report-preview');
 
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export PDF').click()]);
   await download.saveAs(SAMPLE);

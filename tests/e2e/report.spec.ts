@@ -99,14 +99,7 @@ test('long text, markup and photos come out whole through both print engines', a
   await createAudit(page, { organisation: 'A "quoted" </style> name' });
   await button(page, 'Start').click();
   await score(page, 4, finding);
-  await chooseFromLibrary(page, [
-    jpegFile(
-      'tall.jpg',
-      await sharp(await shopFloorPicture())
-        .rotate(90)
-        .toBuffer(),
-    ),
-  ]);
+  await chooseFromLibrary(page, [jpegFile('tall.jpg', tall)]);
   await expect(page.getByRole('button', { name: /^Photo 1/ })).toBeVisible();
   await openReportFromQuestion(page);
 

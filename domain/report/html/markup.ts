@@ -9,7 +9,6 @@ type Attributes = Record<string, string | number | false | undefined>;
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const VOID_TAGS = ['img', 'col', 'meta'];
 
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\ufeff\ufffe\uffff]/g;
 const LINE_BREAK = /\r\n?|[\n\v\f\u2028\u2029]/g;
 

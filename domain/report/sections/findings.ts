@@ -68,9 +68,9 @@ const lowFindings = ({ findings }: Source): Entry[] => findings.filter(({ answer
 export function mainFindingsSection(source: Source): Section {
   const { t } = source;
   const columns = [
-    { label: t('report.column.score'), width: 10.5, centred: true },
-    { label: t('report.column.question'), width: 26.5 },
-    { label: t('report.column.finding'), width: 63 },
+    { label: t('report.column.score'), width: 12, centred: true },
+    { label: t('report.column.question'), width: 27 },
+    { label: t('report.column.finding'), width: 61 },
   ];
   const rows = lowFindings(source)
     .slice(0, FINDINGS_ON_COVER)

@@ -53,12 +53,12 @@ export function pointsSection(source: Source): Section {
   const { t, language, points, entries } = source;
   const entryByKey = new Map(entries.map((entry) => [entry.slot.key, entry]));
   const columns = [
-    { label: t('report.column.number'), width: 6, centred: true },
-    { label: t('points.field.description'), width: 36 },
-    { label: t('report.column.question'), width: 15 },
-    { label: t('points.field.owner'), width: 17 },
-    { label: t('points.field.dueDate'), width: 12.5 },
-    { label: t('points.field.status'), width: 13.5, centred: true },
+    { label: t('report.column.number'), width: 5.5, centred: true },
+    { label: t('points.field.description'), width: 34 },
+    { label: t('report.column.question'), width: 17 },
+    { label: t('points.field.owner'), width: 16 },
+    { label: t('points.field.dueDate'), width: 13 },
+    { label: t('points.field.status'), width: 14.5, centred: true },
   ];
   const rows = points.map((point) => {
     const entry = entryByKey.get(slotKey(point));
