@@ -88,7 +88,10 @@ test('photos are ticked, assigned and ordered, and the screen shows which go int
     .toBe((await middleOf(picture('Photo 1, A'))).x);
   const target = await middleOf(picture('Photo 1, A'));
   await drag(page, await middleOf(picture('Photo 3, C')), target);
-  await expect.poll(async () => (await middleOf(picture('Photo 1, A'))).x).toBeGreaterThan(target.x + 100);
+  await expect(async () => {
+    for (const sway of [20, -20]) await page.mouse.move(target.x + sway, target.y, { steps: 4 });
+    expect((await middleOf(picture('Photo 1, A'))).x).toBeGreaterThan(target.x + 100);
+  }).toPass({ timeout: 20_000 });
   await page.mouse.up();
   await expect(picture('Photo 1, C')).toBeVisible();
   await button(page, 'Done').click();

@@ -95,6 +95,8 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
           <Sortable.Grid
             customHandle
             dragActivationDelay={0}
+            // Or a drag that starts briskly is taken for scrolling.
+            dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
             scrollableRef={scroller}
             columns={columns}
             rowGap={8}
