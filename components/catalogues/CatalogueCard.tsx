@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { CARD } from '@/components/ui/Card';
 import { confirmAction, showMenu } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
@@ -13,6 +12,7 @@ import { useTexts } from '@/hooks/useTexts';
 import type { CatalogueSummary } from '@/services/catalogues/catalogueList';
 import { deleteCatalogue, duplicateCatalogue, setCatalogueArchived } from '@/services/catalogues/customCatalogues';
 
+import { ActionsButton } from './ActionsButton';
 import { CatalogueFacts } from './CatalogueFacts';
 
 export function CatalogueCard({ catalogue }: { catalogue: CatalogueSummary }): ReactNode {
@@ -66,13 +66,7 @@ export function CatalogueCard({ catalogue }: { catalogue: CatalogueSummary }): R
         <Strong>{name}</Strong>
         <CatalogueFacts catalogue={catalogue} />
       </Touch>
-      <Button
-        iconOnly
-        variant="quiet"
-        icon="more-vertical"
-        label={t('catalogues.actionsFor', { name })}
-        onPress={offerActions}
-      />
+      <ActionsButton name={name} onPress={offerActions} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ActionsButton } from '@/components/catalogues/ActionsButton';
 import { OutcomeBadge } from '@/components/results/OutcomeBadge';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirmAction, showMenu } from '@/components/ui/questions';
 import { Body, Caption, Strong, Subtitle } from '@/components/ui/Type';
@@ -64,13 +64,7 @@ export function GroupCard({ group, results, onEdit }: GroupCardProps): ReactNode
           {note ? <Body>{note}</Body> : null}
         </View>
         {archived && <Badge tone="warning" icon="archive" label={t('catalogues.archived')} />}
-        <Button
-          iconOnly
-          variant="quiet"
-          icon="more-vertical"
-          label={t('catalogues.actionsFor', { name })}
-          onPress={offerActions}
-        />
+        <ActionsButton name={name} onPress={offerActions} />
       </View>
       {steps.length === 0 ? (
         <Caption>{t('steps.noSteps')}</Caption>

@@ -5,6 +5,7 @@ import { choose, dialog, DIE_SHOP, downloadText, HEADER, importCsv, pickCsv } fr
 import { button, createAudit, field, radio, shown } from './support/flows';
 
 const cards = (page) => page.getByRole('button', { name: /^More actions: / });
+const handleOf = (page, name) => button(page, name).locator('..').getByTestId('drag-handle');
 const rowOrder = (page) => page.getByRole('button', { name: /^\d[\d.]* / }).allTextContents();
 const numbersOf = async (page) => (await rowOrder(page)).map((text) => text.split(' ')[0]).join(' ');
 
@@ -120,7 +121,7 @@ test('the editor reorders by dragging and by menu, and asks before changes are l
   await expect.poll(() => numbersOf(page)).toBe('1.1 1.2 1.10');
   await expectAccessible(page);
 
-  const handle = button(page, '1.1 Is').locator('..').getByTestId('drag-handle');
+  const handle = handleOf(page, '1.1 Is');
   await handle.hover();
   const [from, to] = [await handle.boundingBox(), await button(page, '1.10').boundingBox()];
   await page.mouse.down();
@@ -152,4 +153,26 @@ test('the editor pages through a long element, and follows a moved question', as
   await expect.poll(() => numbersOf(page)).toMatch(/ 499 500 21$/);
   await button(page, 'Add question').click();
   await expect(shown(page, 'A catalogue holds at most 500 questions.')).toBeVisible();
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, viewport: { width: 800, height: 1280 } });
+
+  test('a finger drags a question by its handle', async ({ page }) => {
+    await page.goto('/catalogues');
+    await importCsv(page, 'Die shop', DIE_SHOP);
+    await choose(page, 'Die shop', 'Edit');
+    await handleOf(page, '1.10').hover();
+    const [from, to] = [await handleOf(page, '1.10').boundingBox(), await handleOf(page, '1.1 Is').boundingBox()];
+    const devTools = await page.context().newCDPSession(page);
+    const touch = (type, ...heights) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints: heights.map((y) => ({ x: from.x + 24, y })) });
+    await touch('touchStart', from.y + 24);
+    await expect(async () => {
+      for (let y = from.y + 24; y > to.y; y -= 4) await touch('touchMove', y);
+      expect((await handleOf(page, '1.1 Is').boundingBox()).y).toBeGreaterThan(to.y + 20);
+    }).toPass();
+    await touch('touchEnd');
+    await expect.poll(() => numbersOf(page)).toBe('1.10 1.1 1.2');
+  });
 });

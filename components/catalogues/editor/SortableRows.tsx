@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
+import { ActionsButton } from '@/components/catalogues/ActionsButton';
 import { Button } from '@/components/ui/Button';
 import { useSortable } from '@/components/ui/gestureLibraries';
 import { Icon } from '@/components/ui/Icon';
@@ -43,7 +44,6 @@ function DragHandle(): ReactNode {
 }
 
 function Row({ title, caption, active, onPress, onMenu }: RowProps): ReactNode {
-  const { t } = useTexts();
   return (
     <View
       className={`flex-row items-center rounded-control border ${active ? 'border-brand bg-page' : 'border-line bg-card'}`}
@@ -55,13 +55,7 @@ function Row({ title, caption, active, onPress, onMenu }: RowProps): ReactNode {
         </Text>
         {caption ? <Caption>{caption}</Caption> : null}
       </Touch>
-      <Button
-        iconOnly
-        variant="quiet"
-        icon="more-vertical"
-        label={t('catalogues.actionsFor', { name: title })}
-        onPress={onMenu}
-      />
+      <ActionsButton name={title} onPress={onMenu} />
     </View>
   );
 }
