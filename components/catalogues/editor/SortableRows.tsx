@@ -134,6 +134,8 @@ export function SortableRows<Item extends { id: string }>(props: SortableRowsPro
         overDrag="vertical"
         activeItemScale={1}
         dragActivationDelay={0}
+        // Otherwise a drag that starts fast is dropped.
+        dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
         itemEntering={null}
         itemExiting={null}
         scrollableRef={scroller}
