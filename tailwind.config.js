@@ -1,4 +1,4 @@
-const { colors, ratingColors, toneColors } = require('./config/tokens');
+const { colors, toneColors } = require('./config/tokens');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -7,7 +7,8 @@ module.exports = {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: { ...colors, ...toneColors, rating: ratingColors },
+      // Tailwind's base styles colour placeholders with gray-400.
+      colors: { ...colors, ...toneColors, gray: { 400: colors.hint } },
       borderRadius: { chip: '8px', control: '12px', card: '16px' },
       maxWidth: { content: '1200px', form: '900px' },
     },
