@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignaturePanel } from '@/components/ink/SignaturePanel';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { previewItems } from '@/domain/report/previewItems';
 import { buildReport } from '@/domain/report/report';
 import { useLive } from '@/hooks/useLive';
@@ -32,7 +32,7 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
   const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
   return (
-    <FlashList
+    <VirtualList
       data={previewItems(sections.filter(({ id }) => !FIXED_SECTIONS.includes(id)))}
       keyExtractor={({ key }) => key}
       getItemType={({ block }) => block.kind}
@@ -51,8 +51,6 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
         </View>
       }
       ListFooterComponent={<View className={`${COLUMN} pb-4`}>{attachments && <SignaturePanel />}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }
