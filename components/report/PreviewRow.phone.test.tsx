@@ -9,6 +9,7 @@ import { bundledCatalogues } from '@/services/catalogues/bundled';
 
 import { PreviewRow } from './PreviewRow';
 
+jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/components/ui/StoredPicture', () => ({ StoredPicture: () => null }));
 
 function itemsOfAudit() {
@@ -29,7 +30,7 @@ function itemsOfAudit() {
 test('every part of a report draws with native components, the chart too', () => {
   const rows = itemsOfAudit().map((item) => <PreviewRow key={item.key} item={item} />);
   render(<>{rows}</>);
-  const [chartFrame] = screen.UNSAFE_root.findAll(({ props }) => props.onLayout);
+  const [chartFrame] = screen.UNSAFE_root.findAll(({ props }) => props?.onLayout);
   fireEvent(chartFrame, 'layout', { nativeEvent: { layout: { width: 700 } } });
 
   expect(screen.getByText('40.0\u00a0% · Not capable')).toBeTruthy();

@@ -151,7 +151,7 @@ describe('findings', () => {
       text: '',
       inks: [{ file: ink }],
       references: [
-        { label: 'Open points', value: '1' },
+        { label: 'Open points', value: 'No. 1' },
         { label: 'Documents', value: 'Ratings.xlsx, Agreement.pdf' },
       ],
     });

@@ -1,5 +1,6 @@
 import { colors } from '@/config/tokens';
 import { chunk } from '@/utils/collections';
+import { shorten } from '@/utils/text';
 
 import type { BlockOf, FindingBlock, Picture, SignatureLine } from '../blocks';
 import { PHOTOS_PER_ROW } from '../sections/findings';
@@ -18,6 +19,7 @@ const SIGNATURE_BOX = { width: 145, height: 52 };
 
 /** Text up to this length stays on a page with the first photos, and stands beside a single one. */
 const SHORT_TEXT = 600;
+const REMINDER_LENGTH = 100;
 
 /** Columns of equal width, right of the marks. */
 function indented(columns: Child[], count = columns.length): Child {
@@ -66,10 +68,12 @@ export function findingHtml(finding: FindingBlock, title: Child): Child {
   }
   const [firstRow, secondRow] = chunk(photos, PHOTOS_PER_ROW).map(photoRow);
   const handwriting = inks.map((ink) => indented([picture(ink, ink.label, inkBox(ink))]));
+  // These photos may open a new page.
+  const reminder = line(shorten(finding.title, REMINDER_LENGTH), { ...SMALL, top: 5, left: INDENT });
   const opening = [head, words({ top: 5, left: INDENT }), handwriting, citations({ left: INDENT })];
   return [
     isShort ? keep(opening, firstRow) : [keep(opening), firstRow],
-    secondRow && keep(secondRow, line(morePhotos, { ...SMALL, top: 3, left: INDENT })),
+    secondRow && keep(reminder, secondRow, line(morePhotos, { ...SMALL, top: 3, left: INDENT })),
   ];
 }
 

@@ -26,6 +26,9 @@ export interface Paper {
 /** Text cannot look like this, since its brackets and quotes are escaped. */
 export const PICTURE_SOURCE = /<img src="([^"]+)"/g;
 
+/** The rules and the signatures share a page, so that nobody signs an empty one. */
+const CLOSING_SECTIONS = 2;
+
 /** `outdent` undoes the padding of the table whose head it is in. */
 function heading({ title, intro }: Section, outdent = 0): Child {
   const look = { left: -outdent };
@@ -84,7 +87,11 @@ export function paperOf({ name, source, sections }: Report, notice = ''): Paper 
   const blocks = sections.map((section) =>
     section.blocks.map((block, index) => blockHtml(block, index === 0 ? section : null)),
   );
-  const body = toHtml([notice && warningHtml(notice), blocks]);
+  const body = toHtml([
+    notice && warningHtml(notice),
+    blocks.slice(0, -CLOSING_SECTIONS),
+    keep(blocks.slice(-CLOSING_SECTIONS)),
+  ]);
   return {
     name,
     language: source.language,

@@ -33,7 +33,7 @@ function lastTime({ slot }: Entry, { t, workbook }: Source): string {
 function referencesOf(entry: Entry, source: Source, documentNames: Map<string, string>): Fact[] {
   const { t } = source;
   const references = [
-    { label: t('report.column.points'), value: entry.points.map(({ seq }) => seq).join(', ') },
+    { label: t('report.column.points'), value: entry.points.map(({ seq }) => t('points.number', { seq })).join(', ') },
     { label: t('report.documents'), value: entry.documentIds.map((id) => documentNames.get(id)).join(', ') },
     { label: t('report.lastTime'), value: lastTime(entry, source) },
   ];
