@@ -189,6 +189,7 @@ test('a completed report is signed with name and time, and reopening removes the
   await expect(page.getByRole('group', { name: 'Audited organisation' })).toContainText(
     /Plant manager.*10 Mar 2027, 16:05/,
   );
+  await expect(field(page, 'Strengths')).not.toBeEditable();
   const { text, images } = await exportPdf(page);
   expect(text).toMatch(/Plant manager.*10 Mar 2027, 16:05/s);
   expect(images).toHaveLength(1);
