@@ -2,11 +2,11 @@ import './global.css';
 
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RasterStage } from '@/components/drawing/RasterStage';
 import { StartFailure } from '@/components/frame/StartFailure';
+import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Overlays } from '@/components/ui/Overlays';
 import { useCrashReports } from '@/hooks/useCrashReports';
 import { useLive } from '@/hooks/useLive';
@@ -40,7 +40,7 @@ function RunningApp(): ReactNode {
 export function AuditApp(): ReactNode {
   const startup = useStartup();
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>
         <StatusBar style={startup.status === 'failed' ? 'dark' : 'light'} />
         {startup.status === 'ready' && <RunningApp />}
@@ -50,6 +50,6 @@ export function AuditApp(): ReactNode {
           </InLanguage>
         )}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

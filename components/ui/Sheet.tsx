@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -8,6 +7,7 @@ import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
 import { FormScroll } from './FormScroll';
+import { GestureRoot } from './GestureRoot';
 import { Subtitle } from './Type';
 
 const PANELS = {
@@ -48,7 +48,7 @@ export function Sheet({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.5)' }}>
+      <GestureRoot style={{ flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.5)' }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
             className={`flex-1 items-center ${isPhone ? 'm-2 justify-end' : 'm-6 justify-center'}`}
@@ -79,7 +79,7 @@ export function Sheet({
           </View>
         </KeyboardAvoidingView>
         {above}
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
