@@ -20,13 +20,17 @@ let queue: Promise<unknown> = Promise.resolve();
 const listeners = new Set<(commit: Commit) => void>();
 
 /** One job at a time, in order. A job that waits for another job never ends: pass its `sql` on instead. */
+function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+  const result = queue.then(job);
+  queue = Promise.allSettled([result]);
+  return result;
+}
+
 function enqueue<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
-  const result = queue.then(() => {
+  return inTurn(() => {
     if (!current) throw new AppError('common.errors.databaseClosed');
     return job(current);
   });
-  queue = Promise.allSettled([result]);
-  return result;
 }
 
 function announce(commit: Commit): void {
@@ -62,8 +66,14 @@ export function withConnection<Result>(
   });
 }
 
-/** A database that cannot be opened is reported and left as it is. */
-export async function openDatabase(): Promise<{ isNew: boolean }> {
+async function close(): Promise<void> {
+  const connection = current;
+  current = null;
+  await connection?.close();
+}
+
+async function open(): Promise<{ isNew: boolean }> {
+  await close();
   const directory = await claimDataFolder();
   let connection: Connection | undefined;
   try {
@@ -82,9 +92,7 @@ export async function openDatabase(): Promise<{ isNew: boolean }> {
   }
 }
 
-export async function closeDatabase(): Promise<void> {
-  await queue;
-  const connection = current;
-  current = null;
-  await connection?.close();
-}
+/** Jobs may be queued at once: they wait for it. A database that cannot be opened is reported and left as it is. */
+export const openDatabase = (): Promise<{ isNew: boolean }> => inTurn(open);
+
+export const closeDatabase = (): Promise<void> => inTurn(close);

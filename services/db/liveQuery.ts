@@ -27,17 +27,23 @@ function createLiveQuery<Value>(run: (sql: Sql) => Promise<Value>, key: string):
   let holders = 0;
   let stopListening: (() => void) | undefined;
 
+  /** An outcome that arrives after the last holder has left would be out of date by the time of the next. */
+  function publish(outcome: QueryState<Value>): void {
+    if (holders > 0) state.set(outcome);
+    else stale = true;
+  }
+
   function refresh(): void {
     if (!stale || queued || viewers === 0) return;
     queued = true;
     read(async (sql) => {
       stale = queued = false;
       tables = new Set();
-      state.set({ value: await run(watching(sql, tablesRead, tables)) });
+      publish({ value: await run(watching(sql, tablesRead, tables)) });
     }).catch((error: unknown) => {
       stale = true;
       queued = false;
-      state.set({ error });
+      publish({ error });
     });
   }
 
