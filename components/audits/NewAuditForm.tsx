@@ -9,6 +9,7 @@ import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
 import { createAudit } from '@/services/audits/createAudit';
+import { draftValue } from '@/services/autosave';
 import { BUILT_IN_IDS } from '@/services/catalogues/builtIn';
 import { readPreferences } from '@/services/settings';
 
@@ -31,6 +32,8 @@ export function NewAuditForm(): ReactNode {
     navigation.replace('Overview', { auditId });
   }
 
-  const initial = { ...blankHead(today, BUILT_IN_IDS.process), auditors: preferences.auditorName, tracks: [...TRACKS] };
+  // A name just typed in Settings may still be on its way to the database.
+  const auditors = draftValue<string>('auditorName') ?? preferences.auditorName;
+  const initial = { ...blankHead(today, BUILT_IN_IDS.process), auditors, tracks: [...TRACKS] };
   return <HeadForm title={t('audits.newAudit')} initial={initial} onSave={create} />;
 }
