@@ -9,10 +9,20 @@ defaults.resolver.assetExts.push('wasm');
 defaults.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
+
+/** Modules of libraries that the browser build takes from this project instead. Each file says why. */
+const BROWSER_SUBSTITUTES = new Map([
+  ['./wa-sqlite/AccessHandlePoolVFS', 'services/db/browserVfs.js'],
+  [defaults.transformer.asyncRequireModulePath, 'app/browser/asyncRequire.js'],
+  ...['nativewind', 'react-native-css-interop']
+    .flatMap((name) => [name, `${name}/jsx-runtime`, `${name}/jsx-dev-runtime`])
+    .map((name) => [name, 'app/browser/jsxRuntime.js']),
+]);
 defaults.resolver.resolveRequest = (context, name, platform) => {
-  const wanted = name === './wa-sqlite/AccessHandlePoolVFS' ? path.join(__dirname, 'services/db/browserVfs.js') : name;
-  return context.resolveRequest(context, wanted, platform);
+  const substitute = platform === 'web' && BROWSER_SUBSTITUTES.get(name);
+  return context.resolveRequest(context, substitute ? path.join(__dirname, substitute) : name, platform);
 };
+
 // The DSN is compiled into the code, and Metro's cache would otherwise keep the previous one.
 defaults.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
 

@@ -1,17 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 
 import { IncomingFiles } from '@/components/documents/IncomingFiles';
 import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
 import { MENU } from '@/config/menu';
+import { useIsStarted } from '@/hooks/useStartup';
 import { useTexts } from '@/hooks/useTexts';
 import type { Routes } from '@/types/routes';
 
 import { linking } from './linking';
 import { screens } from './screenTable';
-
-const Stack = createNativeStackNavigator<Routes>();
+import { Stack } from './Stack';
 
 const PRELOAD_DELAY_MS = 100;
 
@@ -29,7 +28,8 @@ const isInMenu = (name: string): boolean => MENU.some(({ route }) => route === n
 
 export function AppStack(): ReactNode {
   const { t } = useTexts();
-  useEffect(preloadCoreScreens, []);
+  const isStarted = useIsStarted();
+  useEffect(() => (isStarted ? preloadCoreScreens() : undefined), [isStarted]);
   return (
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack.Navigator
@@ -40,7 +40,7 @@ export function AppStack(): ReactNode {
           <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
-      <IncomingFiles />
+      {isStarted && <IncomingFiles />}
     </NavigationContainer>
   );
 }

@@ -2,52 +2,66 @@ import './global.css';
 
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RasterStage } from '@/components/drawing/RasterStage';
 import { StartFailure } from '@/components/frame/StartFailure';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Overlays } from '@/components/ui/Overlays';
+import { i18nIn } from '@/config/texts';
 import { useCrashReports } from '@/hooks/useCrashReports';
-import { useLive } from '@/hooks/useLive';
-import { useStartup } from '@/hooks/useStartup';
-import { LanguageContext } from '@/hooks/useTexts';
+import { guardDrafts, startApp, useStartup } from '@/hooks/useStartup';
 import { deviceLanguage } from '@/services/device/appInfo';
 import { setPageLanguage } from '@/services/device/page';
-import { readPreferences, type Preferences } from '@/services/settings';
+import type { Preferences } from '@/services/settings';
 
 import { AppStack } from './AppStack';
 
-function InLanguage({ choice, children }: { choice: Preferences['language']; children: ReactNode }): ReactNode {
+const SHOWN = { flex: 1 };
+const UNSEEN = { flex: 1, opacity: 0, pointerEvents: 'none' } as const;
+
+function InLanguage({
+  choice = 'device',
+  children,
+}: {
+  choice?: Preferences['language'];
+  children: ReactNode;
+}): ReactNode {
   const language = choice === 'device' ? deviceLanguage() : choice;
   useEffect(() => setPageLanguage(language), [language]);
-  return <LanguageContext value={language}>{children}</LanguageContext>;
+  return <I18nextProvider i18n={i18nIn(language)}>{children}</I18nextProvider>;
 }
 
-function RunningApp(): ReactNode {
-  const preferences = useLive(readPreferences);
+/** The first screen is prepared while the database opens, and stays unseen until its language is known. */
+function RunningApp({ preferences }: { preferences?: Preferences }): ReactNode {
+  const isReady = preferences !== undefined;
   useCrashReports(preferences?.crashReports ?? false);
-  if (!preferences) return null;
   return (
-    <InLanguage choice={preferences.language}>
+    <InLanguage choice={preferences?.language}>
       <RasterStage />
-      <AppStack />
-      <Overlays />
+      <View aria-hidden={!isReady} style={isReady ? SHOWN : UNSEEN}>
+        <AppStack />
+      </View>
+      {isReady && <Overlays />}
     </InLanguage>
   );
 }
 
 export function AuditApp(): ReactNode {
   const startup = useStartup();
+  useEffect(guardDrafts, []);
   return (
     <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>
         <StatusBar style={startup.status === 'failed' ? 'dark' : 'light'} />
-        {startup.status === 'ready' && <RunningApp />}
-        {startup.status === 'failed' && (
-          <InLanguage choice="device">
-            <StartFailure error={startup.error} onRetry={startup.retry} />
+        {startup.status === 'failed' ? (
+          <InLanguage>
+            <StartFailure error={startup.error} onRetry={startApp} />
           </InLanguage>
+        ) : (
+          <RunningApp preferences={startup.status === 'ready' ? startup.preferences : undefined} />
         )}
       </SafeAreaProvider>
     </GestureRoot>

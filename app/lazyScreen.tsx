@@ -1,6 +1,7 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 import { Screen } from '@/components/frame/Screen';
+import { useIsStarted } from '@/hooks/useStartup';
 
 export type LazyScreen<Props> = ComponentType<Props> & { preload: () => Promise<unknown> };
 
@@ -14,6 +15,8 @@ export function lazyScreen<Props extends object>(
   function Lazy(props: Props): ReactNode {
     const [state, setState] = useState<{ module?: typeof loaded; error?: unknown }>({ module: loaded });
     const { module, error } = state;
+    // After a reload, the screen must not take its first state from a language or a database that is not yet known.
+    const isStarted = useIsStarted();
     useEffect(() => {
       if (module) return;
       preload().then(
@@ -22,7 +25,7 @@ export function lazyScreen<Props extends object>(
       );
     }, [module]);
     if (error) throw error;
-    return module ? <module.default {...props} /> : <Screen title="" />;
+    return module && isStarted ? <module.default {...props} /> : <Screen title="" />;
   }
 
   return Object.assign(Lazy, { preload });

@@ -1,21 +1,29 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { flushDrafts, saveState } from '@/services/autosave';
+import { liveQuery } from '@/services/db/liveQuery';
 import { warnBeforeClosing } from '@/services/device/page';
 import { reportProblem } from '@/services/problems';
+import { readPreferences, type Preferences } from '@/services/settings';
 import { openStorage } from '@/services/startup';
+import { observable } from '@/utils/observable';
+
+import { useObservable } from './useObservable';
 
 /** Lets the first screen have the database to itself. */
 const HOUSEKEEPING_DELAY_MS = 300;
 
-type Startup = { status: 'opening' | 'ready' } | { status: 'failed'; error: unknown; retry: () => void };
+type Startup =
+  { status: 'opening' } | { status: 'ready'; preferences: Preferences } | { status: 'failed'; error: unknown };
+
+const startup = observable<Startup>({ status: 'opening' });
 
 void SplashScreen.preventAutoHideAsync();
 
 /** Drafts that could not be stored get another try when the app leaves or returns; the warning shows the outcome. */
-function guardDrafts(): () => void {
+export function guardDrafts(): () => void {
   const subscription = AppState.addEventListener('change', () => void Promise.allSettled([flushDrafts()]));
   const stopWarning = warnBeforeClosing(() => saveState.get().status === 'failed');
   return () => {
@@ -24,26 +32,30 @@ function guardDrafts(): () => void {
   };
 }
 
-async function open(report: (startup: Startup) => void): Promise<void> {
-  try {
-    const housekeeping = await openStorage();
-    report({ status: 'ready' });
-    setTimeout(() => housekeeping().catch(reportProblem), HOUSEKEEPING_DELAY_MS);
-  } catch (error) {
-    const retry = (): void => {
-      report({ status: 'opening' });
-      void open(report);
-    };
-    report({ status: 'failed', error, retry });
+/** Called before the first render, so that the database opens while the first screen is being prepared. */
+export function startApp(): void {
+  startup.set({ status: 'opening' });
+  const opening = openStorage();
+  const preferences = liveQuery(readPreferences);
+  // This queues the query ahead of any screen's, and reports again whenever a preference changes.
+  const stop = preferences.subscribe(() => void report().finally(SplashScreen.hide));
+
+  async function report(): Promise<void> {
+    try {
+      const housekeeping = await opening;
+      const { value, error } = preferences.get();
+      if (!value) throw error;
+      const isFirst = startup.get().status === 'opening';
+      startup.set({ status: 'ready', preferences: value });
+      if (isFirst) setTimeout(() => housekeeping().catch(reportProblem), HOUSEKEEPING_DELAY_MS);
+    } catch (error) {
+      stop();
+      startup.set({ status: 'failed', error });
+    }
   }
-  SplashScreen.hide();
 }
 
-export function useStartup(): Startup {
-  const [startup, setStartup] = useState<Startup>({ status: 'opening' });
-  useEffect(() => {
-    void open(setStartup);
-    return guardDrafts();
-  }, []);
-  return startup;
-}
+export const useStartup = (): Startup => useObservable(startup);
+
+export const useIsStarted = (): boolean =>
+  useSyncExternalStore(startup.subscribe, () => startup.get().status === 'ready');

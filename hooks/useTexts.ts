@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
+import { I18nContext } from 'react-i18next';
 
 import { translator, type Translate } from '@/config/texts';
 import type { Language } from '@/types/language';
@@ -13,6 +14,7 @@ const TEXTS: Record<Language, Texts> = {
   en: { t: translator('en'), language: 'en' },
 };
 
-export const LanguageContext = createContext<Language>('en');
-
-export const useTexts = (): Texts => TEXTS[useContext(LanguageContext)];
+/** Reads react-i18next's provider directly: `useTranslation` would add subscriptions to every control. */
+export function useTexts(): Texts {
+  return TEXTS[(useContext(I18nContext)?.i18n.language ?? 'en') as Language];
+}

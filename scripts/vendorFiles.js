@@ -2,6 +2,7 @@
  * Files that the browser build serves itself: the path under /vendor/, then the file or folder in node_modules.
  */
 module.exports = {
+  'Feather.ttf': '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf',
   'pdfjs/pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfmake/pdfmake.min.js': 'pdfmake/build/pdfmake.min.js',

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { colors } from '@/config/tokens';
 import type { IconName } from '@/types/icons';
 
-interface GlyphProps {
+export interface GlyphProps {
   name: IconName;
   size?: number;
   color?: string;

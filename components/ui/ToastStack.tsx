@@ -8,11 +8,16 @@ import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
-import { endToast, toasts } from './toasts';
+import { endToast, toasts, type Toast } from './toasts';
 import { Body } from './Type';
 
 /** Keeps toasts above a pinned footer. */
 const FOOTER_CLEARANCE = 84;
+
+function retry(toast: Toast): void {
+  endToast(toast);
+  toast.retry?.();
+}
 
 export function ToastStack(): ReactNode {
   const { t } = useTexts();
@@ -36,6 +41,7 @@ export function ToastStack(): ReactNode {
           {toast.undoable && (
             <Button variant="onBrand" label={t('common.undo')} onPress={() => endToast(toast, { undo: true })} />
           )}
+          {toast.retry && <Button variant="onBrand" label={t('common.retry')} onPress={() => retry(toast)} />}
           <Button iconOnly variant="onBrand" icon="x" label={t('common.close')} onPress={() => endToast(toast)} />
         </View>
       ))}

@@ -11,6 +11,7 @@ export interface Toast {
   /** Put into words when it is drawn. */
   error?: unknown;
   undoable?: Undoable;
+  retry?: () => void;
 }
 
 export const toasts = observable<Toast[]>([]);
@@ -35,4 +36,4 @@ export function notify(message: string, undoable?: Undoable): void {
   show({ message, undoable }, undoable ? SHOWN_MS.undo : SHOWN_MS.plain);
 }
 
-latestProblem.subscribe(() => show({ error: latestProblem.get()?.error }, SHOWN_MS.error));
+latestProblem.subscribe(() => show({ ...latestProblem.get() }, SHOWN_MS.error));

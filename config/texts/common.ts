@@ -56,6 +56,8 @@ export const common = defineTexts({
         'The database cannot be opened. It has been left as it is. Restart the device and try again; do not uninstall the app or clear its data. ({{detail}})',
       databaseNewer:
         'Your data was saved by a newer version of this app. It has been left as it is. Update the app to open it.',
+      notLoaded:
+        'This part of the app could not be loaded. Check that the app’s server runs, then try again or reload.',
       otherTab: 'The app is open in another tab. Close that tab, then try again.',
       browserUnsupported: 'This browser cannot store the app’s data. Use a current browser, outside private mode.',
     },
@@ -115,6 +117,8 @@ export const common = defineTexts({
         'Die Datenbank lässt sich nicht öffnen. Sie wurde nicht verändert. Starten Sie das Gerät neu und versuchen Sie es erneut; deinstallieren Sie die App nicht und löschen Sie ihre Daten nicht. ({{detail}})',
       databaseNewer:
         'Ihre Daten stammen aus einer neueren Version dieser App. Sie wurden nicht verändert. Aktualisieren Sie die App, um sie zu öffnen.',
+      notLoaded:
+        'Dieser Teil der App ließ sich nicht laden. Prüfen Sie, ob der Server der App läuft, und versuchen Sie es erneut oder laden Sie die Seite neu.',
       otherTab: 'Die App ist in einem anderen Tab geöffnet. Schließen Sie ihn und versuchen Sie es erneut.',
       browserUnsupported:
         'Dieser Browser kann die Daten der App nicht speichern. Verwenden Sie einen aktuellen Browser ohne privaten Modus.',
