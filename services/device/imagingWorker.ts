@@ -1,5 +1,6 @@
 import type { Size } from '@/domain/drawing/geometry';
 import { reducedSize, stepsDown } from '@/domain/photos/sizes';
+import { lane } from '@/utils/promises';
 
 export type ImagingTask =
   | { step: 'open'; uri: string; longSide: number }
@@ -23,25 +24,30 @@ type Picture = ImageBitmap | OffscreenCanvas;
 /** By picture, the sizes drawn so far, each smaller than the one before. */
 const pictures = new Map<number, OffscreenCanvas[]>();
 
-function paint(source: Picture, { width, height }: Size): OffscreenCanvas {
+function paint(source: Picture, { width, height }: Size, onWhite: boolean): OffscreenCanvas {
   const canvas = new OffscreenCanvas(width, height);
   // Keeps the pixels in memory, where the encoder needs them.
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   if (!context) throw new Error('No canvas');
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
+  if (onWhite) {
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+  }
   context.drawImage(source, 0, 0, width, height);
   return canvas;
 }
 
-function draw(source: Picture, size: Size): OffscreenCanvas {
-  return paint(stepsDown(source, size).slice(0, -1).reduce<Picture>(paint, source), size);
+function draw(source: Picture, size: Size, onWhite = false): OffscreenCanvas {
+  const [first, ...rest] = stepsDown(source, size);
+  return rest.reduce<OffscreenCanvas>((larger, step) => paint(larger, step, false), paint(source, first!, onWhite));
 }
 
 async function open(uri: string, longSide: number): Promise<OffscreenCanvas> {
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  const blob = await (await fetch(uri)).blob();
+  const [start, bitmap] = await Promise.all([blob.slice(0, 1).arrayBuffer(), createImageBitmap(blob)]);
   try {
-    return draw(bitmap, reducedSize(bitmap, longSide));
+    // Only a JPEG starts like this, and it has nothing transparent.
+    return draw(bitmap, reducedSize(bitmap, longSide), new Uint8Array(start)[0] !== 0xff);
   } finally {
     bitmap.close();
   }
@@ -64,9 +70,14 @@ async function perform({ picture, task }: ImagingRequest): Promise<ImagingReply[
 
 const reply = (message: ImagingReply): void => self.postMessage(message);
 
+// One by one, so that the page can store the first JPEG while the next is made.
+const tasks = lane();
+
 self.onmessage = ({ data }: MessageEvent<ImagingRequest>) =>
-  perform(data).then(
-    (encoded) => reply({ id: data.id, encoded }),
-    (error: Error) =>
-      reply({ id: data.id, failure: { unreadable: error.name === 'InvalidStateError', detail: String(error) } }),
-  );
+  tasks
+    .run(() => perform(data))
+    .then(
+      (encoded) => reply({ id: data.id, encoded }),
+      (error: Error) =>
+        reply({ id: data.id, failure: { unreadable: error.name === 'InvalidStateError', detail: String(error) } }),
+    );
