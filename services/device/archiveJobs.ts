@@ -16,7 +16,7 @@ interface WorkerFileHandle extends FileSystemFileHandle {
   }>;
 }
 
-const BLOCK_BYTES = 4 * MEGABYTE;
+const BLOCK_BYTES = 2 * MEGABYTE;
 const BLOCKS_KEPT = 4;
 
 const fileIn = async (folder: FileSystemDirectoryHandle, name: string, create = false): Promise<WorkerFileHandle> =>
@@ -34,7 +34,11 @@ async function blobSource(uri: string): Promise<ByteSource> {
     const bytes = recent.get(start) ?? blob.slice(start, start + BLOCK_BYTES).arrayBuffer();
     recent.delete(start);
     recent.set(start, bytes);
-    for (const old of [...recent.keys()].slice(0, -BLOCKS_KEPT)) recent.delete(old);
+    for (const [oldStart, old] of [...recent].slice(0, -BLOCKS_KEPT)) {
+      recent.delete(oldStart);
+      // Frees it at once, after those who wait for it; the garbage collector would let dozens pile up.
+      void Promise.allSettled([old.then((buffer) => buffer.transfer(0))]);
+    }
     return bytes;
   }
 
@@ -43,10 +47,18 @@ async function blobSource(uri: string): Promise<ByteSource> {
     if (length === 0 || within + length > BLOCK_BYTES) {
       return new Uint8Array(await blob.slice(position, position + length).arrayBuffer());
     }
-    return new Uint8Array(await block(position - within), within, length);
+    return new Uint8Array(await block(position - within), within, length).slice();
   }
 
   return { size: blob.size, read };
+}
+
+let lastZip: { uri: string; source: ByteSource } | undefined;
+
+/** A check reads one zip several times; with the same source, its directory is parsed once. */
+async function zipSource(uri: string): Promise<ByteSource> {
+  if (lastZip?.uri !== uri) lastZip = { uri, source: await blobSource(uri) };
+  return lastZip.source;
 }
 
 const busyFiles = new Set<WorkerFileHandle>();
@@ -98,16 +110,16 @@ export const archiveJobs = {
     return target.getFile();
   },
 
-  list: async ({ uri }: { uri: string }): Promise<ArchiveEntry[]> => listZip(await blobSource(uri)),
+  list: async ({ uri }: { uri: string }): Promise<ArchiveEntry[]> => listZip(await zipSource(uri)),
 
   read: async ({ uri, entry }: { uri: string; entry: ArchiveEntry }): Promise<Uint8Array> =>
-    readZipEntry(await blobSource(uri), entry),
+    readZipEntry(await zipSource(uri), entry),
 
   async unpack(order: { work: string; uri: string; folder: string; entries: ArchiveEntry[] }, job: Job): Promise<void> {
     const target = await workFolder(order.work);
     const open = async ({ path }: ArchiveEntry): Promise<ByteSink> =>
       fileSink(await fileIn(target, path.slice(order.folder.length), true));
-    await readZip(await blobSource(order.uri), order.entries, open, job);
+    await readZip(await zipSource(order.uri), order.entries, open, job);
   },
 
   async differing({ work, names }: { work: string; names: string[] }): Promise<string[]> {

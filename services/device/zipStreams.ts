@@ -6,10 +6,10 @@ import { AppError, toAppError } from '@/domain/errors';
 import type { ArchiveEntry, Job } from './archive.types';
 
 /** Files that are opened or unpacked at once, so that waiting for one overlaps with work on another. */
-const AT_ONCE = 8;
+const AT_ONCE = 6;
 
 // This module runs in a worker already; handing each chunk to a further one would only copy it.
-zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE, maxWorkers: AT_ONCE });
+zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE / 4, maxWorkers: AT_ONCE });
 
 /** Bytes that can be read at any position. */
 export interface ByteSource {
@@ -79,7 +79,11 @@ export async function writeZip(inputs: ZipInput[], sink: ByteSink, { onProgress,
   }
 }
 
+const directories = new WeakMap<ByteSource, zip.Entry[]>();
+
 async function entriesOf(source: ByteSource): Promise<zip.Entry[]> {
+  const known = directories.get(source);
+  if (known) return known;
   // Names are judged by the caller, in the same way on every platform.
   const reader = new zip.ZipReader(new SourceReader(source), { checkSignature: true, filenameValidation: 'tolerant' });
   const entries: zip.Entry[] = [];
@@ -91,6 +95,7 @@ async function entriesOf(source: ByteSource): Promise<zip.Entry[]> {
     throw new AppError('transfer.errors.cutOff', {}, cause);
   }
   if (entries.length > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
+  directories.set(source, entries);
   return entries;
 }
 
