@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { Body } from '@/components/ui/Type';
+import { Body, Strong } from '@/components/ui/Type';
 import { useTexts } from '@/hooks/useTexts';
 import type { BackupPreview } from '@/services/transfer/preview';
 import type { Instant } from '@/types/time';
@@ -19,6 +19,7 @@ export function BackupSummary({ preview, madeAt }: { preview: BackupPreview; mad
   const newer = { count: workNotInBackup.length, titles: shorten(workNotInBackup.join('; '), MOST_TITLE_CHARACTERS) };
   return (
     <>
+      <Strong>{t('transfer.restore.madeAt', { time: formatInstant(madeAt, language) })}</Strong>
       <Body>{t('transfer.restore.replaces')}</Body>
       {newer.count > 0 && (
         <Notice tone="warning" icon="alert-triangle" message={t('transfer.restore.newerWork', newer)} />
@@ -33,7 +34,6 @@ export function BackupSummary({ preview, madeAt }: { preview: BackupPreview; mad
           values: [incoming[what], present[what]],
         }))}
       />
-      <Notice icon="check-circle" message={t('transfer.restore.madeAt', { time: formatInstant(madeAt, language) })} />
     </>
   );
 }

@@ -41,9 +41,9 @@ export const transfer = defineTexts({
     restore: {
       pick: 'Restore',
       title: 'Restore this backup?',
-      madeAt: 'Made on {{time}}. Every part of it has been checked.',
+      madeAt: 'Made on {{time}}',
       inBackup: 'In the backup',
-      replaces: 'The backup replaces everything on this device. You can undo that for a week.',
+      replaces: 'The backup is intact. It replaces everything on this device. You can undo that for a week.',
       newerWork_one: 'The backup lacks the latest work on {{count}} audit: {{titles}}',
       newerWork_other: 'The backup lacks the latest work on {{count}} audits: {{titles}}',
       endsEarlierUndo: 'The previous restore can then no longer be undone.',
@@ -68,7 +68,7 @@ export const transfer = defineTexts({
       about:
         'This audit complete, to carry on with on your other device. Open the file there with “Import files” in Documents.',
       private:
-        'Private: it holds your notes, all documents and the photos without their marks and crops. For the audited organisation, make a hand-over.',
+        'Private: it holds your notes, all documents and each photo’s original, before marks and crop. For the audited organisation, make a hand-over.',
       make: 'Make package',
       making: 'Making the package',
       importTitle: 'Import this audit?',
@@ -154,9 +154,9 @@ export const transfer = defineTexts({
     restore: {
       pick: 'Wiederherstellen',
       title: 'Diese Sicherung wiederherstellen?',
-      madeAt: 'Erstellt am {{time}}. Alle Teile wurden geprüft.',
+      madeAt: 'Erstellt am {{time}}',
       inBackup: 'In der Sicherung',
-      replaces: 'Die Sicherung ersetzt alles auf diesem Gerät. Das lässt sich eine Woche lang rückgängig machen.',
+      replaces: 'Die Sicherung ist unversehrt. Sie ersetzt alles auf diesem Gerät. Das lässt sich eine Woche lang rückgängig machen.',
       newerWork_one: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audit: {{titles}}',
       newerWork_other: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audits: {{titles}}',
       endsEarlierUndo: 'Die vorige Wiederherstellung lässt sich dann nicht mehr rückgängig machen.',
@@ -182,7 +182,7 @@ export const transfer = defineTexts({
       about:
         'Dieses Audit vollständig, zum Weiterarbeiten auf Ihrem anderen Gerät. Öffnen Sie die Datei dort unter Dokumente mit „Dateien importieren“.',
       private:
-        'Privat: Es enthält Ihre Notizen, alle Dokumente und die Fotos ohne Markierungen und Zuschnitt. Für die auditierte Organisation erstellen Sie eine Übergabe.',
+        'Privat: Es enthält Ihre Notizen, alle Dokumente und die Originale der Fotos, vor Markierung und Zuschnitt. Für die auditierte Organisation erstellen Sie eine Übergabe.',
       make: 'Paket erstellen',
       making: 'Das Paket wird erstellt',
       importTitle: 'Dieses Audit importieren?',

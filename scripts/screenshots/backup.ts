@@ -1,8 +1,9 @@
+import { importFiles } from '@/services/documents/importFiles';
 import { button, shown } from '@/tests/e2e/support/flows';
+import { incomingFile } from '@/tests/standIns/picker';
 import { backupBytes } from '@/tests/support/archives';
 import { addAudit } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
-import { documentAt } from '@/tests/support/reports';
 
 import { openApp, storeData } from '../bench/harness';
 import { addExampleAudits } from './support/exampleAudits';
@@ -11,9 +12,13 @@ import { shoot } from './support/shoot';
 export default async function backup() {
   let buffer!: Buffer;
   const data = await storeData(async () => {
-    const { process } = await addExampleAudits();
-    await addTestPhoto(process);
-    for (const name of ['Control plan.pdf', 'Gauge list.xlsx']) await documentAt(process, name);
+    const { process, development } = await addExampleAudits();
+    await addTestPhoto(development);
+    const papers = [
+      await incomingFile('Control plan.pdf', Buffer.alloc(412_000)),
+      await incomingFile('Gauge list.xlsx', Buffer.alloc(38_000)),
+    ];
+    await importFiles(papers, { place: process }, { onClash: async () => 'keepBoth' });
     buffer = await backupBytes();
     await addAudit({ title: 'Paint shop follow-up' });
   });

@@ -10,19 +10,20 @@ import { settingRows, type Preferences } from '@/services/settings';
 import { packArchive, type MadeArchive } from './outgoing';
 import { clearRestoreUndo } from './restoreUndo';
 
-/** Consent is given on a device, and neither leaves it nor arrives on it. */
-const DEVICE_SETTINGS: (keyof Preferences)[] = ['crashReports'];
+/** Every other setting, such as consent to crash reports, belongs to a device and neither leaves nor arrives. */
+const TRAVELLING: (keyof Preferences)[] = ['language', 'auditorName', 'lastBackupAt'];
+const OF_THE_DEVICE = `WHERE id NOT IN ('${TRAVELLING.join("', '")}')`;
 
-/** Removes what belongs to a device and not to the user's work. */
-export async function removeDeviceState(copy: Sql): Promise<void> {
+async function removeDeviceState(copy: Sql): Promise<void> {
   await clearRestoreUndo(copy);
-  for (const id of DEVICE_SETTINGS) await settingRows.remove(copy, id);
+  await copy.run(`DELETE FROM settings ${OF_THE_DEVICE}`);
 }
 
-/** Gives a database that is about to go live this device's own state. */
+/** Gives a database that is about to go live this device's own settings, and nothing to undo. */
 export async function adoptDeviceState(copy: Sql, live: Sql): Promise<void> {
   await removeDeviceState(copy);
-  for (const id of DEVICE_SETTINGS) await settingRows.insert(copy, await settingRows.select(live, 'WHERE id = ?', id));
+  await settingRows.insert(copy, await settingRows.select(live, OF_THE_DEVICE));
+  await clearRestoreUndo(copy);
 }
 
 /** A shot that cannot become a photo is its only copy, so it is backed up as it is and does not hold up the rest. */

@@ -92,6 +92,18 @@ test('consent to crash reports stays as it is on this device, through a restore 
   expect(await consent()).toBe(false);
 });
 
+test('files that were spared beside a new database are still spared after a restore and its undo', async () => {
+  await closeDatabase();
+  fs.rmSync(path.join(disk.folder('data'), 'audits.db'));
+  fs.writeFileSync(path.join(disk.folder('data/media'), 'stranded.jpg'), 'only copy');
+  await restartApp();
+  for (const step of [() => restoreFrom(backup), undoRestore]) {
+    await step();
+    await restartApp();
+    expect(await fileStore.list()).toContain('stranded.jpg');
+  }
+});
+
 test('a file that is there already is not doubled, and one with other bytes under its name is not trusted', async () => {
   await restoreFrom(backup);
   const [{ thumbFile }] = await photosOf(ids.custom);

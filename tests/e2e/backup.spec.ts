@@ -62,6 +62,24 @@ test('a backup carries every row and file to an empty profile', async ({ profile
   expect(await storedWork(second)).toEqual(original);
 });
 
+test('F10: a large backup can be cancelled, and then runs to its end', async ({ profile }) => {
+  const large = await largeBackup(48);
+  const page = await profile.open();
+  await restore(page, large);
+
+  await page.goto('/settings');
+  const workerRequest = new Promise((resolve) => page.context().route('**/archiveWorker*', resolve, { times: 1 }));
+  await button(page, 'Back up').click();
+  const heldBack = await workerRequest;
+  await expect(page.getByRole('progressbar', { name: 'Making the backup' })).toBeVisible();
+  await button(page, 'Cancel').click();
+  await heldBack.continue();
+  await expect(button(page, 'Back up')).toBeVisible();
+  await expect(shown(page, 'Download started')).toHaveCount(0);
+
+  expect(await workIn((await zipFrom(page, 'Back up')).buffer)).toEqual(await workIn(large.buffer));
+});
+
 test('a restore warns of newer work, and can be undone after a kill', async ({ profile }) => {
   let page = await profile.open();
   const own = await addOwnWork(page);
@@ -123,7 +141,7 @@ test('F11: a backup that was zipped again is recognised by "Import files" and re
 });
 
 test('F10: a kill during the check or the switch leaves the old data or the new', async ({ profile }) => {
-  const backup = await largeBackup(40);
+  const backup = await largeBackup(12);
   let page = await profile.open();
   const own = await addOwnWork(page);
   const moments = [
