@@ -2,22 +2,18 @@ import { MEGABYTE } from '@/config/limits';
 import { AppError } from '@/domain/errors';
 
 import type { ArchiveEntry, ArchiveSource, Job, MediaPair } from './archive.types';
+import { blobSource } from './blobSource';
 import { blobOf, opfsFolder } from './fileStore.web';
 import { forEachAtOnce, listZip, readZip, readZipEntry, writeZip, type ByteSink, type ByteSource } from './zipStreams';
 
 /** What a worker can do with a file, and the DOM's types leave out. */
 interface WorkerFileHandle extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-  createSyncAccessHandle(options?: { mode: 'read-only' }): Promise<{
-    getSize(): number;
-    read(into: Uint8Array, options: { at: number }): number;
+  createSyncAccessHandle(): Promise<{
     write(chunk: Uint8Array): number;
     close(): void;
   }>;
 }
-
-const BLOCK_BYTES = 2 * MEGABYTE;
-const BLOCKS_KEPT = 4;
 
 const fileIn = async (folder: FileSystemDirectoryHandle, name: string, create = false): Promise<WorkerFileHandle> =>
   (await folder.getFileHandle(name, { create })) as WorkerFileHandle;
@@ -25,39 +21,11 @@ const fileIn = async (folder: FileSystemDirectoryHandle, name: string, create = 
 const workFolder = async (name: string): Promise<FileSystemDirectoryHandle> =>
   (await opfsFolder('scratch')).getDirectoryHandle(name, { create: true });
 
-/** Every read of a blob is a round trip to another process, so neighbouring reads share a block. */
-async function blobSource(uri: string): Promise<ByteSource> {
-  const blob = await blobOf(uri);
-  const recent = new Map<number, Promise<ArrayBuffer>>();
-
-  function block(start: number): Promise<ArrayBuffer> {
-    const bytes = recent.get(start) ?? blob.slice(start, start + BLOCK_BYTES).arrayBuffer();
-    recent.delete(start);
-    recent.set(start, bytes);
-    for (const [oldStart, old] of [...recent].slice(0, -BLOCKS_KEPT)) {
-      recent.delete(oldStart);
-      // Frees it at once, after those who wait for it; the garbage collector would let dozens pile up.
-      void Promise.allSettled([old.then((buffer) => buffer.transfer(0))]);
-    }
-    return bytes;
-  }
-
-  async function read(position: number, length: number): Promise<Uint8Array> {
-    const within = position % BLOCK_BYTES;
-    if (length === 0 || within + length > BLOCK_BYTES) {
-      return new Uint8Array(await blob.slice(position, position + length).arrayBuffer());
-    }
-    return new Uint8Array(await block(position - within), within, length).slice();
-  }
-
-  return { size: blob.size, read };
-}
-
 let lastZip: { uri: string; source: ByteSource } | undefined;
 
 /** A check reads one zip several times; with the same source, its directory is parsed once. */
 async function zipSource(uri: string): Promise<ByteSource> {
-  if (lastZip?.uri !== uri) lastZip = { uri, source: await blobSource(uri) };
+  if (lastZip?.uri !== uri) lastZip = { uri, source: await blobSource(await blobOf(uri)) };
   return lastZip.source;
 }
 
@@ -69,15 +37,8 @@ function holding<Result>(file: WorkerFileHandle, call: Promise<Result>): Promise
   return call.finally(() => busyFiles.delete(file));
 }
 
-async function fileSource(folder: FileSystemDirectoryHandle, name: string): Promise<ByteSource> {
-  const file = await fileIn(folder, name);
-  const access = await holding(file, file.createSyncAccessHandle({ mode: 'read-only' }));
-  function read(at: number, length: number): Uint8Array {
-    const bytes = new Uint8Array(length);
-    return bytes.subarray(0, access.read(bytes, { at }));
-  }
-  return { size: access.getSize(), read, close: () => access.close() };
-}
+const fileSource = async (folder: FileSystemDirectoryHandle, name: string): Promise<ByteSource> =>
+  blobSource(await (await fileIn(folder, name)).getFile());
 
 async function fileSink(file: WorkerFileHandle): Promise<ByteSink> {
   const access = await holding(file, file.createSyncAccessHandle());
@@ -104,7 +65,7 @@ export const archiveJobs = {
     const target = await fileIn(await workFolder(work), 'archive.zip', true);
     const inputs = sources.map((source) => ({
       path: source.path,
-      open: () => ('uri' in source ? blobSource(source.uri) : fileSource(media, source.mediaFile)),
+      open: () => ('uri' in source ? blobOf(source.uri).then(blobSource) : fileSource(media, source.mediaFile)),
     }));
     await writeZip(inputs, await fileSink(target), job);
     return target.getFile();
