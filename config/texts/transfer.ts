@@ -156,7 +156,8 @@ export const transfer = defineTexts({
       title: 'Diese Sicherung wiederherstellen?',
       madeAt: 'Erstellt am {{time}}',
       inBackup: 'In der Sicherung',
-      replaces: 'Die Sicherung ist unversehrt. Sie ersetzt alles auf diesem Gerät. Das lässt sich eine Woche lang rückgängig machen.',
+      replaces:
+        'Die Sicherung ist unversehrt. Sie ersetzt alles auf diesem Gerät. Das lässt sich eine Woche lang rückgängig machen.',
       newerWork_one: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audit: {{titles}}',
       newerWork_other: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audits: {{titles}}',
       endsEarlierUndo: 'Die vorige Wiederherstellung lässt sich dann nicht mehr rückgängig machen.',

@@ -28,7 +28,9 @@ async function entriesOf(source) {
   try {
     return Object.values((await JSZip.loadAsync(fs.readFileSync(source))).files);
   } catch {
-    throw android ? failure('ERR_CORRUPT_ARCHIVE', 'Zip headers not found') : failure('ERR_FILE_NOT_FOUND', 'failed to open zip file');
+    throw android
+      ? failure('ERR_CORRUPT_ARCHIVE', 'Zip headers not found')
+      : failure('ERR_FILE_NOT_FOUND', 'failed to open zip file');
   }
 }
 
@@ -44,19 +46,26 @@ const nativeModule = {
     for (const name of fs.readdirSync(folder, { recursive: true })) {
       await nextEntry();
       if (phoneDisk.full) throw noSpace('ERR_ZIP', 'unable to zip');
-      if (fs.statSync(path.join(folder, name)).isFile()) zip.file(name, fs.readFileSync(path.join(folder, name), 'base64'), { base64: true });
+      if (fs.statSync(path.join(folder, name)).isFile())
+        zip.file(name, fs.readFileSync(path.join(folder, name), 'base64'), { base64: true });
     }
     fs.writeFileSync(target, await zip.generateAsync({ type: 'nodebuffer' }));
     return target;
   },
 
   listContents: async (source) =>
-    (await entriesOf(source)).map(({ name, dir, _data }) => ({ path: name, size: _data.uncompressedSize ?? 0, isDirectory: dir, isEncrypted: false })),
+    (await entriesOf(source)).map(({ name, dir, _data }) => ({
+      path: name,
+      size: _data.uncompressedSize ?? 0,
+      isDirectory: dir,
+      isEncrypted: false,
+    })),
 
   async unzip(source, target, _charset, selection) {
     const isWanted = ({ name }) => selection.some((wanted) => `${name}/`.startsWith(wanted.replace(/\/?$/, '/')));
     const entries = (await entriesOf(source)).filter((entry) => !entry.dir && isWanted(entry));
-    if (entries.length === 0) throw failure('ERR_INVALID_ARGS', 'None of the requested entries were found in the archive');
+    if (entries.length === 0)
+      throw failure('ERR_INVALID_ARGS', 'None of the requested entries were found in the archive');
     for (const [index, entry] of entries.entries()) {
       await nextEntry();
       if (phoneDisk.full) throw noSpace('ERR_UNZIP', 'failed to write extracted file');
