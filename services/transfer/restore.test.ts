@@ -23,6 +23,9 @@ import { forgetRestoreUndo } from './undoExpiry';
 const work = () => workOf(storedState());
 const titles = async (sql) => (await audits.select(sql)).map(({ title }) => title);
 
+// One test starts the app again for each step of a restore.
+jest.setTimeout(180_000);
+
 let backup, backedUp, ids;
 
 beforeAll(async () => {
