@@ -24,12 +24,16 @@ function preloadCoreScreens(): () => void {
   return () => clearTimeout(timer);
 }
 
+function OnceStarted(): ReactNode {
+  const isStarted = useIsStarted();
+  useEffect(() => (isStarted ? preloadCoreScreens() : undefined), [isStarted]);
+  return isStarted && <IncomingFiles />;
+}
+
 const isInMenu = (name: string): boolean => MENU.some(({ route }) => route === name);
 
 export function AppStack(): ReactNode {
   const { t } = useTexts();
-  const isStarted = useIsStarted();
-  useEffect(() => (isStarted ? preloadCoreScreens() : undefined), [isStarted]);
   return (
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack.Navigator
@@ -40,7 +44,7 @@ export function AppStack(): ReactNode {
           <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
-      {isStarted && <IncomingFiles />}
+      <OnceStarted />
     </NavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { flushDrafts, saveState } from '@/services/autosave';
+import { read } from '@/services/db/database';
 import { liveQuery } from '@/services/db/liveQuery';
 import { warnBeforeClosing } from '@/services/device/page';
 import { reportProblem } from '@/services/problems';
@@ -43,9 +44,11 @@ export function startApp(): void {
   async function report(): Promise<void> {
     try {
       const housekeeping = await opening;
+      const isFirst = startup.get().status === 'opening';
+      // Home's queries are in the queue by now. Waiting for them saves painting it empty first.
+      if (isFirst) await read(async () => undefined);
       const { value, error } = preferences.get();
       if (!value) throw error;
-      const isFirst = startup.get().status === 'opening';
       startup.set({ status: 'ready', preferences: value });
       if (isFirst) setTimeout(() => housekeeping().catch(reportProblem), HOUSEKEEPING_DELAY_MS);
     } catch (error) {

@@ -23,7 +23,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNo
   const [{ filter, limit }, setQuery] = useState({ filter: NO_FILTER, limit: FIRST_PAGE });
   const totals = useLatest(useLive(auditTotals, useToday()));
   const audits = useLatest(useLive(listAudits, filter, limit));
-  if (!totals || !audits) return <Screen />;
+  if (!totals || !audits) return <Screen body="fill" />;
 
   const setFilter = (next: AuditFilter): void => setQuery({ filter: next, limit: FIRST_PAGE });
   const newAudit = (
