@@ -1,30 +1,10 @@
 // Metro puts this in place of NativeWind's runtime in the browser, where a class name only has to reach the DOM.
 // NativeWind's loads all of react-native-web and wraps every primitive in a further component.
 import { createElement as plainElement } from 'react';
-import {
-  ActivityIndicator,
-  FlatList,
-  Image,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  Text,
-  TextInput,
-  View,
-} from 'react-native';
+import { FlatList, KeyboardAvoidingView, Pressable, ScrollView, Text, TextInput, View } from 'react-native';
 import { jsx as plainJsx, jsxs as plainJsxs } from 'react/jsx-runtime';
 
-const PRIMITIVES = new Set([
-  ActivityIndicator,
-  FlatList,
-  Image,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  Text,
-  TextInput,
-  View,
-]);
+const PRIMITIVES = new Set([FlatList, KeyboardAvoidingView, Pressable, ScrollView, Text, TextInput, View]);
 
 const styles = new Map();
 
