@@ -1,4 +1,12 @@
+const defaults = require('tailwindcss/defaultTheme');
+
 const { colors, toneColors } = require('./config/tokens');
+
+/** A phone enlarges text and leaves every other length alone. With only type in rem, a browser does the same. */
+const inPixels = (lengths) =>
+  Object.fromEntries(
+    Object.entries(lengths).map(([name, length]) => [name, length.replace(/(.+)rem/, (_, rem) => `${rem * 16}px`)]),
+  );
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -6,11 +14,20 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
+    spacing: inPixels(defaults.spacing),
     extend: {
       // Tailwind's base styles colour placeholders with gray-400.
       colors: { ...colors, ...toneColors, gray: { 400: colors.hint } },
       borderRadius: { chip: '8px', control: '12px', card: '16px' },
-      maxWidth: { content: '1200px', form: '900px' },
+      maxWidth: { sm: '384px', md: '448px', lg: '512px', xl: '576px', content: '1200px', form: '900px' },
+      fontSize: {
+        chip: '0.8125rem',
+        control: '0.9375rem',
+        field: '1rem',
+        bar: '1.0625rem',
+        score: '1.375rem',
+        grade: '2.75rem',
+      },
     },
   },
 };

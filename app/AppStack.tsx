@@ -6,6 +6,7 @@ import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
 import { MENU } from '@/config/menu';
 import { useIsStarted } from '@/hooks/useStartup';
 import { useTexts } from '@/hooks/useTexts';
+import { ScreenFocus } from '@/services/device/focus';
 import type { Routes } from '@/types/routes';
 
 import { linking } from './linking';
@@ -38,7 +39,11 @@ export function AppStack(): ReactNode {
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack.Navigator
         screenOptions={({ route }) => ({ headerShown: false, animation: isInMenu(route.name) ? 'none' : 'default' })}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => (
+          <ScreenFocus>
+            <ScreenBoundary>{children}</ScreenBoundary>
+          </ScreenFocus>
+        )}
       >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
 import { breakpoints } from '@/config/tokens';
+import { textScale } from '@/services/device/textScale';
 
 export type SizeClass = 'phone' | 'tablet' | 'wide';
 
@@ -11,11 +12,12 @@ function subscribe(listener: () => void): () => void {
 }
 
 function sizeClass(): SizeClass {
-  const { width, fontScale } = Dimensions.get('window');
   // Large text needs the layout of a smaller screen.
-  const room = width / Math.max(1, fontScale);
+  const room = Dimensions.get('window').width / Math.max(1, textScale());
   if (room >= breakpoints.wide) return 'wide';
   return room >= breakpoints.tablet ? 'tablet' : 'phone';
 }
 
 export const useLayout = (): SizeClass => useSyncExternalStore(subscribe, sizeClass);
+
+export const useTextScale = (): number => useSyncExternalStore(subscribe, textScale);

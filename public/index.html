@@ -40,6 +40,25 @@
       #root {
         display: flex;
       }
+      /* Inside the control, where no list clips it, and in two tones, so that it also shows on blue. */
+      body :focus-visible {
+        outline: 3px solid #1e293b;
+        outline-offset: -3px;
+        box-shadow: inset 0 0 0 5px #fff;
+      }
+      body input:focus-visible,
+      body textarea:focus-visible {
+        outline: 2px solid #00529b;
+        outline-offset: -2px;
+        box-shadow: none;
+      }
+      body [aria-invalid='true']:focus-visible {
+        outline-color: #be123c;
+      }
+      body [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
     </style>
   </head>
   <body>

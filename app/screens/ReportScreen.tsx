@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import { AuditFrame } from '@/components/frame/AuditFrame';
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
-import { ReportActions } from '@/components/report/ReportActions';
+import { ExportPdfButton, ReportActions } from '@/components/report/ReportActions';
 import { ReportPreview } from '@/components/report/ReportPreview';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { PageTitle } from '@/components/ui/Type';
+import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { LANGUAGES } from '@/types/language';
 import type { ScreenProps } from '@/types/routes';
@@ -15,18 +17,28 @@ export default function ReportScreen({ route }: ScreenProps<'Report'>): ReactNod
   const { t, language: appLanguage } = useTexts();
   const [language, setLanguage] = useState(appLanguage);
   const languages = LANGUAGES.map((value) => ({ value, label: t(`report.languageName.${value}`) }));
+  const isPhone = useLayout() === 'phone';
+  const actions = <ReportActions language={language} />;
   const head = (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-end justify-between gap-2">
-        <PageTitle className="py-2">{t('common.places.report')}</PageTitle>
+      <View className={isPhone ? 'gap-2' : 'flex-row items-center justify-between gap-2'}>
+        <PageTitle>{t('common.places.report')}</PageTitle>
         <RadioGroup label={t('report.language')} options={languages} value={language} onChange={setLanguage} />
       </View>
-      <ReportActions language={language} />
+      {isPhone && <ButtonRow>{actions}</ButtonRow>}
     </View>
   );
   return (
     <WorkbookGate auditId={route.params.auditId}>
-      <AuditFrame body="fill">
+      <AuditFrame
+        body="fill"
+        footer={
+          <>
+            {!isPhone && actions}
+            <ExportPdfButton language={language} />
+          </>
+        }
+      >
         <ReportPreview language={language} head={head} />
       </AuditFrame>
     </WorkbookGate>

@@ -40,6 +40,7 @@ export function HeadText({
     <Field
       ref={attach}
       label={t(`audits.field.${name}`)}
+      placeholder={name === 'title' || name === 'organisation' ? t('common.required') : undefined}
       value={value ?? ''}
       onChangeText={onChange}
       error={error}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { worded } from '@/domain/catalogues/catalogue';
 import { useLive } from '@/hooks/useLive';
@@ -50,10 +51,10 @@ export function CataloguePicker({ value, error, disabled, onChange }: CatalogueP
         {...{ options, value, error, disabled, onChange }}
       />
       {!disabled && (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <ImportButton onImported={({ id }) => onChange(id)} />
           <Button icon="plus" label={t('catalogues.new')} onPress={() => navigation.navigate('CatalogueEditor')} />
-        </View>
+        </ButtonRow>
       )}
     </View>
   );

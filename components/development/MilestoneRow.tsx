@@ -63,7 +63,7 @@ export function MilestoneRow(): ReactNode {
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Subtitle className="shrink">{t('development.milestones')}</Subtitle>
         {completed && milestones.at(-1)?.id === auditId && (
-          <Button variant="primary" icon="skip-forward" label={t('development.nextMilestone')} onPress={startNext} />
+          <Button icon="skip-forward" label={t('development.nextMilestone')} onPress={startNext} />
         )}
       </View>
       <ScrollView horizontal contentContainerClassName="gap-2">

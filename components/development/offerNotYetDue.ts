@@ -18,6 +18,7 @@ export async function offerNotYetDue(source: WorkbookSource, texts: Texts, aroun
   const { t } = texts;
   const choices = dueRanges(source.get(), around).map((range) => ({
     value: range,
+    icon: 'clock' as const,
     label: rangeLabel(range, texts),
     caption: t('development.unansweredCount', { count: range.slots.length }),
   }));

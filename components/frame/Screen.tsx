@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
@@ -72,7 +73,7 @@ export function Screen({ title, actions, side, body = 'content', footer, childre
             </View>
           )}
           {!menuDocked && (hasMenu ? <MenuButton /> : <WayBack />)}
-          <Text numberOfLines={1} className="flex-1 text-[17px] font-semibold text-white">
+          <Text numberOfLines={1} className="flex-1 text-bar font-semibold text-white">
             {title ?? t('common.appName')}
           </Text>
           {actions}
@@ -94,7 +95,11 @@ export function Screen({ title, actions, side, body = 'content', footer, childre
           )}
           {footer && (
             <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
-              <View className="flex-row flex-wrap items-center justify-end gap-2 px-4 py-3">{footer}</View>
+              <ButtonRow
+                className={`w-full items-center justify-end self-center px-4 py-3 ${body === 'form' ? 'max-w-form' : ''}`}
+              >
+                {footer}
+              </ButtonRow>
             </View>
           )}
         </View>

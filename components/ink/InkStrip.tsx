@@ -59,7 +59,10 @@ export function InkStrip({ target, inks, readOnly }: InkStripProps): ReactNode {
           onClose={() => setOpenId(null)}
           footer={
             !readOnly && (
-              <Button variant="danger" icon="trash-2" label={t('common.delete')} onPress={() => remove(opened)} />
+              <>
+                <Button variant="danger" icon="trash-2" label={t('common.delete')} onPress={() => remove(opened)} />
+                <Button label={t('common.close')} onPress={() => setOpenId(null)} />
+              </>
             )
           }
         >

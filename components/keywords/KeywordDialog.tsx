@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { QuestionDialog } from '@/components/catalogues/QuestionDialog';
-import { Badge } from '@/components/ui/Badge';
 import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { shortTitle, worded } from '@/domain/catalogues/catalogue';
 import type { KeywordEntry, KeywordHit } from '@/domain/keywords/keywordIndex';
 import { useOpenQuestion } from '@/hooks/useNavigate';
@@ -39,10 +38,10 @@ export function KeywordDialog({ entry, slotKeys, auditId, onClose }: KeywordDial
     <ListRow
       key={keyOf(hit)}
       title={`${hit.question.number} ${shortTitle(hit.question, language)}`}
-      caption={worded(hit.catalogue, language).name}
+      caption={slotKeys.has(hit.question) ? t('keywords.inThisAudit') : worded(hit.catalogue, language).name}
+      icon={slotKeys.has(hit.question) ? 'clipboard' : 'book-open'}
       onPress={() => open(hit)}
     >
-      {slotKeys.has(hit.question) && <Badge tone="active" label={t('keywords.inThisAudit')} />}
       <Icon name="chevron-right" />
     </ListRow>
   );
@@ -51,7 +50,7 @@ export function KeywordDialog({ entry, slotKeys, auditId, onClose }: KeywordDial
   return (
     <Dialog size={isLong ? 'tall' : 'narrow'} title={entry.label} onClose={onClose}>
       {isLong ? (
-        <FlashList data={entry.hits} keyExtractor={keyOf} renderItem={({ item }) => row(item)} />
+        <VirtualList data={entry.hits} keyExtractor={keyOf} renderItem={({ item }) => row(item)} />
       ) : (
         entry.hits.map(row)
       )}

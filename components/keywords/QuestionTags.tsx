@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
+import { GuardedDialog } from '@/components/ui/GuardedDialog';
 import { notify } from '@/components/ui/toasts';
 import { worded, type Question } from '@/domain/catalogues/catalogue';
 import type { Tag } from '@/domain/keywords/keywordIndex';
@@ -26,7 +26,8 @@ function TagDialog(props: Pick<Tag, 'familyId' | 'questionId'> & { onClose: () =
     onClose();
   });
   return (
-    <Dialog
+    <GuardedDialog
+      hasChanges={!isBlank(text)}
       title={t('keywords.addTag')}
       onClose={onClose}
       footer={<Button variant="primary" label={t('common.save')} onPress={save} />}
@@ -40,12 +41,19 @@ function TagDialog(props: Pick<Tag, 'familyId' | 'questionId'> & { onClose: () =
         onChangeText={setText}
         onSubmitEditing={() => save()}
       />
-    </Dialog>
+    </GuardedDialog>
   );
 }
 
+interface QuestionTagsProps {
+  familyId: string;
+  question: Question;
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
 /** A question's keywords and the user's own tags. */
-export function QuestionTags({ familyId, question }: { familyId: string; question: Question }): ReactNode {
+export function QuestionTags({ familyId, question, children }: QuestionTagsProps): ReactNode {
   const { t, language } = useTexts();
   const tags = useLive(listTags, familyId)?.filter(({ questionId }) => questionId === question.id);
   const [addingTo, setAddingTo] = useState<string | null>(null);
@@ -70,6 +78,7 @@ export function QuestionTags({ familyId, question }: { familyId: string; questio
         />
       ))}
       <Button variant="quiet" icon="tag" label={t('keywords.addTag')} onPress={() => setAddingTo(question.id)} />
+      {children}
       {addingTo && <TagDialog familyId={familyId} questionId={addingTo} onClose={() => setAddingTo(null)} />}
     </View>
   );

@@ -11,7 +11,7 @@ import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId, useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 
-import { COLUMN, ElementRow } from './ElementRow';
+import { ElementRow, useColumns } from './ElementRow';
 
 /** Progress and result per element; in a development audit also per track. */
 export function ElementTree(): ReactNode {
@@ -22,6 +22,7 @@ export function ElementTree(): ReactNode {
   const result = useWorkbook((workbook) => workbook.result);
   const allTracks = useWorkbook(({ audit }) => audit.tracks);
   const elements = useWorkbook(({ catalogue }) => catalogue.elements).filter(({ code }) => result.elements.has(code));
+  const columns = useColumns();
   const tracks = allTracks.length > 1 ? allTracks : [];
 
   function open(belongs: (slot: Slot) => boolean): void {
@@ -32,19 +33,21 @@ export function ElementTree(): ReactNode {
 
   return (
     <View className={`${CARD} px-4 py-2`}>
-      <View aria-hidden className="flex-row flex-wrap justify-end gap-2 py-2">
-        <Label className={COLUMN.title}>{t('audits.element')}</Label>
-        <View className={COLUMN.figures}>
-          <Label className={COLUMN.progress} numberOfLines={1}>
-            {t('audits.answered')}
-          </Label>
-          {tracks.map((track) => (
-            <Label key={track} className={`${COLUMN.track} text-right`}>
-              {t(`audits.trackShort.${track}`)}
-            </Label>
-          ))}
-          <Label className={`${COLUMN.result} text-right`}>{t('audits.result')}</Label>
-        </View>
+      <View aria-hidden className="flex-row gap-2 py-2">
+        <Label className="flex-1">{t('audits.element')}</Label>
+        {columns && (
+          <>
+            <Label style={columns.progress}>{t('audits.answered')}</Label>
+            {tracks.map((track) => (
+              <Label key={track} className="text-right" style={columns.track}>
+                {t(`audits.trackShort.${track}`)}
+              </Label>
+            ))}
+          </>
+        )}
+        <Label className="text-right" style={columns?.result}>
+          {t('audits.result')}
+        </Label>
       </View>
       {elements.map((element, index) => {
         const { code, group } = element;

@@ -41,9 +41,7 @@ export function OverviewHead(): ReactNode {
           )}
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <StateButtons />
-      </View>
+      <StateButtons />
     </View>
   );
 }

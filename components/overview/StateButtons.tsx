@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { confirmAction } from '@/components/ui/questions';
-import { notify } from '@/components/ui/toasts';
+import { notify, withdrawUndo } from '@/components/ui/toasts';
 import type { Gap } from '@/domain/audits/workbook';
 import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
@@ -20,11 +21,14 @@ export function StateButtons(): ReactNode {
   const state = useWorkbook(({ audit }) => audit.state);
   const [gaps, setGaps] = useState<Gap[]>([]);
   const completed = state === 'Completed';
+  const allAnswered = useWorkbook(({ result: { overall } }) => overall.answered === overall.total);
 
   async function complete(): Promise<void> {
     const missing = await completeAudit(auditId);
     setGaps(missing);
-    if (missing.length === 0) notify(t('audits.completed'));
+    if (missing.length > 0) return;
+    withdrawUndo();
+    notify(t('audits.completed'));
   }
 
   async function reopen(): Promise<void> {
@@ -34,23 +38,22 @@ export function StateButtons(): ReactNode {
   }
 
   return (
-    <>
+    <ButtonRow>
       {/* One button for both, so that the second tap of a double tap does not undo the first. */}
       <Button
         creates
+        variant={allAnswered && !completed ? 'primary' : 'secondary'}
         icon={completed ? 'unlock' : 'check'}
         label={t(completed ? 'audits.reopen' : 'audits.complete')}
-        className="grow"
         onPress={completed ? reopen : complete}
       />
       <Button
-        variant={completed ? 'secondary' : 'primary'}
+        variant={allAnswered ? 'secondary' : 'primary'}
         icon={completed ? 'list' : 'play'}
         label={t(completed ? 'audits.viewAnswers' : state === 'Draft' ? 'audits.start' : 'audits.resume')}
-        className="grow"
         onPress={() => openQuestion(auditId)}
       />
       {gaps.length > 0 && <GapsDialog gaps={gaps} onClose={() => setGaps([])} />}
-    </>
+    </ButtonRow>
   );
 }

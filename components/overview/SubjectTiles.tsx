@@ -7,7 +7,7 @@ import { useLive } from '@/hooks/useLive';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
-import { useAuditId } from '@/hooks/useWorkbook';
+import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
 import { auditCounts, type AuditCounts } from '@/services/audits/auditCounts';
 
 /** The ways from the overview to everything else that belongs to the audit. */
@@ -15,6 +15,7 @@ export function SubjectTiles(): ReactNode {
   const { t } = useTexts();
   const navigation = useNavigate();
   const auditId = useAuditId();
+  const completed = useIsCompleted();
   const counts = useLatest(useLive(auditCounts, auditId, useToday()));
   const counted = (describe: (known: AuditCounts) => string | number): string =>
     counts ? String(describe(counts) || t('audits.none')) : '\u00a0';
@@ -42,11 +43,17 @@ export function SubjectTiles(): ReactNode {
       title: t('common.places.documents'),
       caption: counted(({ documents }) => documents),
     },
-    { route: 'Report', icon: 'file-text', title: t('common.places.report'), caption: t('audits.reportHint') },
   ] as const;
+  const report = {
+    route: 'Report',
+    icon: 'file-text',
+    title: t('common.places.report'),
+    caption: t(completed ? 'audits.finalReportHint' : 'audits.reportHint'),
+    primary: completed,
+  } as const;
   return (
     <View className="flex-row flex-wrap gap-3">
-      {tiles.map(({ route, ...tile }) => (
+      {[...tiles, report].map(({ route, ...tile }) => (
         <Tile key={route} {...tile} onPress={() => navigation.navigate(route, { auditId })} />
       ))}
     </View>

@@ -26,7 +26,7 @@ function AddMissingButton({ slot }: { slot: Slot }): ReactNode {
   if (lines.length === 0) return null;
   return (
     <Button
-      icon="corner-left-down"
+      icon="plus"
       label={t('question.addMissing')}
       onPress={() => change({ finding: appendLine(answer.finding, lines.join('\n')) })}
     />

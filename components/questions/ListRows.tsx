@@ -35,7 +35,7 @@ export function SectionRow({
     ({ result }) => (stepId ? result.scopes.get(stepId) : result.elements.get(element.code))?.answered,
   );
   return (
-    <Touch aria-expanded={open} onPress={() => onToggle(key)} className="flex-row items-center gap-2 px-2 py-1">
+    <Touch aria-expanded={open} onPress={() => onToggle(key)} className="flex-row items-center gap-2 px-2 py-2.5">
       <Strong numberOfLines={2} className="flex-1 leading-5">
         {stepName ?? headingLabel(element, language)}
       </Strong>

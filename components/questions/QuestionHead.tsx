@@ -11,8 +11,17 @@ import { colors } from '@/config/tokens';
 import type { Slot } from '@/domain/audits/slots';
 import { headingLabel, worded } from '@/domain/catalogues/catalogue';
 import { useLayout } from '@/hooks/useLayout';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { useWorkbook } from '@/hooks/useWorkbook';
+import { useAuditId, useWorkbook } from '@/hooks/useWorkbook';
+
+function KeywordIndexButton(): ReactNode {
+  const { t } = useTexts();
+  const navigation = useNavigate();
+  const auditId = useAuditId();
+  const open = (): void => navigation.navigate('Keywords', { auditId });
+  return <Button variant="quiet" icon="book-open" label={t('common.places.keywords')} onPress={open} />;
+}
 
 /** The question with its guidance, which starts folded to a line where room is short. */
 export function QuestionHead({ slot: { question, element } }: { slot: Slot }): ReactNode {
@@ -28,7 +37,9 @@ export function QuestionHead({ slot: { question, element } }: { slot: Slot }): R
         <View className="flex-1 flex-row flex-wrap items-center gap-2 py-1">
           <Badge tone="active" label={question.number} />
           {question.isStar && <Badge tone="warning" icon="star" label={t('scoring.keyQuestion')} />}
-          <Caption className="shrink">{headingLabel(element, language)}</Caption>
+          <Caption numberOfLines={1} className="shrink grow basis-24">
+            {headingLabel(element, language)}
+          </Caption>
         </View>
         <Button
           iconOnly
@@ -42,7 +53,11 @@ export function QuestionHead({ slot: { question, element } }: { slot: Slot }): R
       <Subtitle aria-live="polite" className="-mt-2">
         {text}
       </Subtitle>
-      {tagsOpen && <QuestionTags familyId={familyId} question={question} />}
+      {tagsOpen && (
+        <QuestionTags familyId={familyId} question={question}>
+          <KeywordIndexButton />
+        </QuestionTags>
+      )}
       {info !== '' && (
         <Touch
           aria-label={`${t('question.guidance')}: ${info}`}

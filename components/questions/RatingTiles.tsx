@@ -35,7 +35,7 @@ const RatingTile = memo(function RatingTile({ rating, checked, onRate }: TilePro
         marginVertical: checked ? 0 : 2,
       }}
     >
-      <Text className="text-[22px] font-bold" style={{ color: text }}>
+      <Text className="text-score font-bold" style={{ color: text }}>
         {ratingLabel(rating, t)}
       </Text>
       <Text className="text-center text-xs" style={{ color: checked ? text : colors.body }}>

@@ -43,7 +43,7 @@ export function RunFooter({ filter, sideBySide, onStep }: Run & { onStep: (direc
   const isPhone = useLayout() === 'phone';
   const atStart = useWorkbook((workbook) => !neighbour(workbook, { filter, sideBySide }, -1));
   const atEnd = useWorkbook((workbook) => !neighbour(workbook, { filter, sideBySide }, 1));
-  const width = isPhone ? 'grow' : 'min-w-36';
+  const width = isPhone ? '' : 'min-w-36';
   return (
     <>
       {isPhone && <Progress className="-mt-1 w-full" />}

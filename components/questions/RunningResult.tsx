@@ -30,7 +30,7 @@ export function RunningResult(): ReactNode {
         onPress={() => setOpen(true)}
         className="my-1 shrink items-center justify-center rounded-control bg-card px-3"
       >
-        <Text className="text-center text-[15px] font-bold text-brand">{grade === band ? result : `↓ ${result}`}</Text>
+        <Text className="text-center text-control font-bold text-brand">{grade === band ? result : `↓ ${result}`}</Text>
         {basis !== '' && <Text className="text-center text-xs text-body">{basis}</Text>}
       </Touch>
       {open && (

@@ -53,10 +53,9 @@ export function SlotPanel({ slot, highlighted, named, request, onTouch, onOpenDo
           <EarlierScore slot={slot} />
         </View>
       )}
-      {/* On a phone the score tiles come first, to be in reach without scrolling. */}
+      {/* On a phone the score and the finding come first, to be in reach without scrolling. */}
       {!isPhone && <EvidenceList slot={slot} />}
       <ScoreControls slot={slot} />
-      {isPhone && <EvidenceList slot={slot} />}
       <EarlierFinding slot={slot} />
       <FindingField key={slot.key} slot={slot} request={request} onFocus={touch} />
       <SlotInks slot={slot} />
@@ -68,6 +67,7 @@ export function SlotPanel({ slot, highlighted, named, request, onTouch, onOpenDo
       </View>
       <SlotPhotos slot={slot} />
       <SlotDocuments slot={slot} onOpen={onOpenDocument} />
+      {isPhone && <EvidenceList slot={slot} />}
       <SlotPoints slot={slot} />
     </View>
   );

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useSendFiles } from '@/components/documents/useSendFiles';
 import { AuditExportDialog } from '@/components/transfer/AuditExportDialog';
@@ -11,11 +10,10 @@ import { useAuditId } from '@/hooks/useWorkbook';
 import { csvFile, loadReport, pdfOrDialog, reportFiles } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
 
-export function ReportActions({ language }: { language: Language }): ReactNode {
+export function ExportPdfButton({ language }: { language: Language }): ReactNode {
   const { t } = useTexts();
   const auditId = useAuditId();
   const send = useSendFiles();
-  const [handingOver, setHandingOver] = useState(false);
 
   async function exportPdf(): Promise<unknown> {
     const report = await loadReport(auditId, language);
@@ -24,6 +22,16 @@ export function ReportActions({ language }: { language: Language }): ReactNode {
     notify(t('report.printDialog'));
     return pdf();
   }
+
+  return <Button creates variant="primary" icon="file-text" label={t('report.exportPdf')} onPress={exportPdf} />;
+}
+
+/** The other ways in which the report leaves the app. */
+export function ReportActions({ language }: { language: Language }): ReactNode {
+  const { t } = useTexts();
+  const auditId = useAuditId();
+  const send = useSendFiles();
+  const [handingOver, setHandingOver] = useState(false);
 
   async function exportCsv(): Promise<unknown> {
     const report = await loadReport(auditId, language);
@@ -36,20 +44,12 @@ export function ReportActions({ language }: { language: Language }): ReactNode {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        creates
-        className="grow"
-        variant="primary"
-        icon="file-text"
-        label={t('report.exportPdf')}
-        onPress={exportPdf}
-      />
-      <Button creates className="grow" icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />
-      <Button creates className="grow" icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
-      <Button creates className="grow" icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
-      <Button className="grow" icon="package" label={t('report.handOver')} onPress={() => setHandingOver(true)} />
+    <>
+      <Button icon="package" label={t('report.handOver')} onPress={() => setHandingOver(true)} />
+      <Button creates icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
+      <Button creates icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
+      <Button creates icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />
       {handingOver && <AuditExportDialog kind="handOver" language={language} onClose={() => setHandingOver(false)} />}
-    </View>
+    </>
   );
 }

@@ -7,7 +7,7 @@ import { previewItems } from '@/domain/report/previewItems';
 import { buildReport } from '@/domain/report/report';
 import { useLive } from '@/hooks/useLive';
 import { useToday } from '@/hooks/useToday';
-import { useAuditId, useWorkbook } from '@/hooks/useWorkbook';
+import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import { readAttachments } from '@/services/report/attachments';
 import { preparePdf } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
@@ -18,7 +18,7 @@ import { useSettled } from './useSettled';
 
 const COLUMN = 'w-full max-w-[1000px] self-center px-4';
 
-/** The cover stays mounted above the summary's fields; the signature lines are the panel at the end. */
+/** The cover stays mounted above the summary's fields; the signature lines are a panel of their own. */
 const FIXED_SECTIONS = ['cover', 'summary', 'signatures'];
 
 export function ReportPreview({ language, head }: { language: Language; head: ReactNode }): ReactNode {
@@ -31,6 +31,8 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
   useEffect(() => report && preparePdf(report), [report]);
   const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
+  // Signing is the next step once the audit is completed, so it moves up from the end.
+  const completed = useIsCompleted();
   return (
     <VirtualList
       data={previewItems(sections.filter(({ id }) => !FIXED_SECTIONS.includes(id)))}
@@ -48,9 +50,14 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
             <PreviewRow key={item.key} item={item} />
           ))}
           {latest && <SummaryFields signed={latest.signatures.length > 0} />}
+          {latest && completed && (
+            <View className="pt-4">
+              <SignaturePanel />
+            </View>
+          )}
         </View>
       }
-      ListFooterComponent={<View className={`${COLUMN} pb-4`}>{attachments && <SignaturePanel />}</View>}
+      ListFooterComponent={<View className={`${COLUMN} pb-4`}>{attachments && !completed && <SignaturePanel />}</View>}
     />
   );
 }

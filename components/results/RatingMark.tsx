@@ -20,7 +20,7 @@ export function RatingMark({ rating, notEvaluated }: Rated): ReactNode {
   const unrated = notEvaluated ? t('scoring.notEvaluatedShort') : '–';
   return (
     <Text
-      className="min-w-[30px] overflow-hidden rounded-chip border px-1 py-1 text-center text-[13px] font-bold"
+      className="min-w-[30px] overflow-hidden rounded-chip border px-1 py-1 text-center text-chip font-bold"
       style={{ backgroundColor: fill, borderColor: border, color: text }}
     >
       {rating === null ? unrated : ratingLabel(rating, t)}

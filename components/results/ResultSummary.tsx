@@ -28,7 +28,7 @@ export function ResultSummary(): ReactNode {
           className="min-h-[88px] min-w-[88px] items-center justify-center rounded-card border px-3"
           style={{ backgroundColor: fill, borderColor: border }}
         >
-          <Text className={`font-bold ${isLight ? 'text-2xl' : 'text-[44px]'}`} style={{ color: text }}>
+          <Text className={`font-bold ${isLight ? 'text-2xl' : 'text-grade'}`} style={{ color: text }}>
             {grade ? gradeLabel(grade, t) : '–'}
           </Text>
         </View>

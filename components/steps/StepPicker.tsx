@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Labelled } from '@/components/ui/Labelled';
 import { Option } from '@/components/ui/Option';
 import { RadioGroup } from '@/components/ui/RadioGroup';
@@ -77,10 +78,10 @@ export function StepPicker({ value, error, onChange }: StepPickerProps): ReactNo
           </View>
         </Labelled>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button icon="plus" label={t('steps.newGroup')} onPress={() => setEdited(newGroup())} />
         {group && <Button icon="edit-2" label={t('steps.editGroup')} onPress={() => setEdited(group)} />}
-      </View>
+      </ButtonRow>
       {edited && <GroupDialog group={edited} groups={groups} onClose={() => setEdited(null)} onSaved={takeSaved} />}
     </View>
   );

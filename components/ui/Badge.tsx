@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
       style={{ backgroundColor: fill, borderColor: border }}
     >
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text className={`shrink text-[13px] ${tone === 'neutral' ? '' : 'font-semibold'}`} style={{ color: text }}>
+      <Text className={`shrink text-chip ${tone === 'neutral' ? '' : 'font-semibold'}`} style={{ color: text }}>
         {label}
       </Text>
     </View>

@@ -1,12 +1,15 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { ActivityIndicator, Text } from 'react-native';
 
 import { colors, toneColors } from '@/config/tokens';
 import { DOUBLE_TAP_MS, useCommand } from '@/hooks/useCommand';
+import { useObservable } from '@/hooks/useObservable';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import type { IconName } from '@/types/icons';
 
+import { ButtonsStretch } from './ButtonRow';
 import { Icon } from './Icon';
+import { openEnquiry } from './questions';
 import { Touch, type TouchProps } from './Touch';
 
 const VARIANTS = {
@@ -35,6 +38,12 @@ export interface ButtonProps extends Omit<TouchProps, 'onPress' | 'children'> {
   creates?: boolean;
 }
 
+/** Spins, unless it is the user who is being waited for. */
+function BusyIcon({ name, color }: { name: IconName; color: string }): ReactNode {
+  if (useObservable(openEnquiry)) return <Icon name={name} color={color} />;
+  return <ActivityIndicator aria-hidden size="small" color={color} />;
+}
+
 const ButtonFace = memo(function ButtonFace(props: ButtonProps): ReactNode {
   const {
     label,
@@ -49,17 +58,18 @@ const ButtonFace = memo(function ButtonFace(props: ButtonProps): ReactNode {
   } = props;
   const [run, busy] = useCommand(onPress, creates ? DOUBLE_TAP_MS : 0);
   const { box, ink } = VARIANTS[variant];
+  const padding = useContext(ButtonsStretch) ? 'grow px-3 py-2' : 'px-4 py-2';
   return (
     <Touch
       aria-label={label}
       aria-busy={busy}
       onPress={run}
-      className={`min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-control border ${box} ${iconOnly ? '' : 'px-4 py-2'} ${rest.disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-control border ${box} ${iconOnly ? '' : padding} ${rest.disabled ? 'opacity-50' : ''} ${className}`}
       {...rest}
     >
-      {icon && (busy ? <ActivityIndicator aria-hidden size="small" color={ink} /> : <Icon name={icon} color={ink} />)}
+      {icon && (busy ? <BusyIcon name={icon} color={ink} /> : <Icon name={icon} color={ink} />)}
       {!iconOnly && (
-        <Text className="shrink text-center text-[15px] font-semibold" style={{ color: ink }}>
+        <Text className="shrink text-center text-control font-semibold" style={{ color: ink }}>
           {label}
         </Text>
       )}

@@ -25,7 +25,7 @@ export function Field({ label, error, hint, className, onChangeText, ...input }:
   }
 
   return (
-    <Labelled label={label} error={problem} hint={hint} className={className}>
+    <Labelled label={label} error={problem} hint={hint} errorAbove={input.multiline} className={className}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(problem)}
@@ -33,7 +33,7 @@ export function Field({ label, error, hint, className, onChangeText, ...input }:
         placeholderTextColor={colors.hint}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         onChangeText={change}
-        className={`rounded-control border px-3 py-2.5 text-[16px] text-title ${input.multiline ? 'min-h-24' : 'min-h-12'} ${problem ? 'border-bad-text' : 'border-edge'} ${input.readOnly ? 'bg-inset' : 'bg-card'}`}
+        className={`rounded-control border px-3 py-2.5 text-field text-title ${input.multiline ? 'min-h-24' : 'min-h-12'} ${problem ? 'border-bad-text' : 'border-edge'} ${input.readOnly ? 'bg-inset' : 'bg-card'}`}
         {...input}
       />
     </Labelled>

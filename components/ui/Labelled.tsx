@@ -12,23 +12,25 @@ export interface LabelledProps {
   className?: string;
 }
 
+interface FrameProps extends LabelledProps {
+  /** For a tall control, whose lower end may be behind the keyboard or the footer. */
+  errorAbove?: boolean;
+  children: ReactNode;
+}
+
 /** A control with its label above and its error or hint below. */
-export function Labelled({
-  label,
-  error,
-  hint,
-  className = '',
-  children,
-}: LabelledProps & { children: ReactNode }): ReactNode {
+export function Labelled({ label, error, hint, errorAbove, className = '', children }: FrameProps): ReactNode {
+  const alert = error ? (
+    <Caption role="alert" color={toneColors.bad.text}>
+      {error}
+    </Caption>
+  ) : null;
   return (
     <View className={`gap-1.5 ${className}`}>
       <Label>{label}</Label>
+      {errorAbove && alert}
       {children}
-      {error ? (
-        <Caption role="alert" color={toneColors.bad.text}>
-          {error}
-        </Caption>
-      ) : null}
+      {!errorAbove && alert}
       {hint && !error ? <Caption>{hint}</Caption> : null}
     </View>
   );

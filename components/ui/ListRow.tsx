@@ -28,7 +28,7 @@ export function ListRow({ title, caption, icon, active, destructive, children, .
     >
       {icon && <Icon name={icon} color={ink} />}
       <View className="flex-1">
-        <Text className={`text-[15px] ${active ? 'font-semibold' : ''}`} style={{ color: ink }}>
+        <Text className={`text-control ${active ? 'font-semibold' : ''}`} style={{ color: ink }}>
           {title}
         </Text>
         {caption ? <Caption>{caption}</Caption> : null}

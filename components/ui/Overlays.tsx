@@ -46,7 +46,7 @@ function EnquirySheet({ enquiry }: { enquiry: NonNullable<ReturnType<typeof open
     </>
   );
   return (
-    <Sheet title={title} onClose={() => answer(null)} footer={buttons} above={<ToastStack />}>
+    <Sheet title={title} onClose={() => answer(null)} footer={buttons} above={<ToastStack overDialog />}>
       {message ? <Body>{message}</Body> : null}
       {layout === 'list' && (
         <View role={choices[0]?.checked === undefined ? undefined : 'radiogroup'}>
@@ -79,6 +79,7 @@ export function Overlays(): ReactNode {
     return () => hosts.set(hosts.get().filter((other) => other !== id));
   }, [id]);
   const enquiry = useObservable(openEnquiry);
-  if (useObservable(hosts).at(-1) !== id) return null;
-  return enquiry ? <EnquirySheet enquiry={enquiry} /> : <ToastStack />;
+  const open = useObservable(hosts);
+  if (open.at(-1) !== id) return null;
+  return enquiry ? <EnquirySheet enquiry={enquiry} /> : <ToastStack overDialog={open.length > 1} />;
 }

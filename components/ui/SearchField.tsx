@@ -30,7 +30,7 @@ export function SearchField({ label, value, onChangeText, className = '' }: Sear
         maxLength={200}
         value={value}
         onChangeText={onChangeText}
-        className="min-h-12 min-w-0 flex-1 rounded-control px-2 text-[16px] text-title"
+        className="min-h-12 min-w-0 flex-1 rounded-control px-2 text-field text-title"
       />
       {value !== '' && (
         <Button

@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
+import { useDialogLayer } from '@/services/device/focus';
 
 import { Button } from './Button';
+import { ButtonRow, ButtonsStretch } from './ButtonRow';
 import { FormScroll } from './FormScroll';
 import { GestureRoot } from './GestureRoot';
 import { Subtitle } from './Type';
@@ -22,7 +24,7 @@ export interface SheetProps {
   onClose: () => void;
   /** `tall` and `drawer` fill the height and do not scroll, for content that brings its own list. */
   size?: keyof typeof PANELS;
-  /** Buttons, pinned below the content. */
+  /** Buttons, pinned below the content. One of them closes the dialog, which then has no cross. */
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -39,6 +41,8 @@ export function Sheet({
   const { t } = useTexts();
   const insets = useSafeAreaInsets();
   const isPhone = useLayout() === 'phone';
+  const layer = useDialogLayer();
+  const content = <ButtonsStretch value={false}>{children}</ButtonsStretch>;
   return (
     <Modal
       transparent
@@ -60,20 +64,19 @@ export function Sheet({
             }}
           >
             <View className={`z-10 shrink overflow-hidden bg-card ${PANELS[size]}`}>
-              <View className="flex-row items-center gap-2 py-1 pl-4 pr-1">
+              {/* Takes the focus first, so that the title is read and no keyboard opens unasked. */}
+              <View ref={layer} tabIndex={-1} className="min-h-14 flex-row items-center gap-2 py-1 pl-4 pr-1">
                 <Subtitle className="flex-1 py-2" numberOfLines={3}>
                   {title}
                 </Subtitle>
-                <Button iconOnly variant="quiet" icon="x" label={t('common.close')} onPress={onClose} />
+                {!footer && <Button iconOnly variant="quiet" icon="x" label={t('common.close')} onPress={onClose} />}
               </View>
               {size === 'tall' || size === 'drawer' ? (
-                <View className="flex-1 gap-3 px-3 pb-3">{children}</View>
+                <View className="flex-1 gap-3 px-3 pb-3">{content}</View>
               ) : (
-                <FormScroll contentContainerClassName="gap-3 px-4 pb-4 pt-1">{children}</FormScroll>
+                <FormScroll contentContainerClassName="gap-3 px-4 pb-4 pt-1">{content}</FormScroll>
               )}
-              {footer && (
-                <View className="flex-row flex-wrap justify-end gap-2 border-t border-line p-3">{footer}</View>
-              )}
+              {footer && <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>}
             </View>
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute -inset-6" />
           </View>

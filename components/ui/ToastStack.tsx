@@ -13,21 +13,23 @@ import { Body } from './Type';
 
 /** Keeps toasts above a pinned footer. */
 const FOOTER_CLEARANCE = 84;
+const TOP_MARGIN = 8;
 
 function retry(toast: Toast): void {
   endToast(toast);
   toast.retry?.();
 }
 
-export function ToastStack(): ReactNode {
+/** Over a dialog they show at the top, since its fields and buttons are at the bottom. */
+export function ToastStack({ overDialog }: { overDialog: boolean }): ReactNode {
   const { t } = useTexts();
-  const { bottom, right } = useSafeAreaInsets();
+  const { top, bottom, right } = useSafeAreaInsets();
   return (
     <View
       aria-live="polite"
       pointerEvents="box-none"
       className="absolute w-full max-w-md gap-2 px-3"
-      style={{ bottom: bottom + FOOTER_CLEARANCE, right }}
+      style={overDialog ? { top: top + TOP_MARGIN, right } : { bottom: bottom + FOOTER_CLEARANCE, right }}
     >
       {useObservable(toasts).map((toast) => (
         <View
@@ -42,7 +44,7 @@ export function ToastStack(): ReactNode {
             <Button variant="onBrand" label={t('common.undo')} onPress={() => endToast(toast, { undo: true })} />
           )}
           {toast.retry && <Button variant="onBrand" label={t('common.retry')} onPress={() => retry(toast)} />}
-          <Button iconOnly variant="onBrand" icon="x" label={t('common.close')} onPress={() => endToast(toast)} />
+          <Button iconOnly variant="onBrand" icon="x" label={t('common.dismiss')} onPress={() => endToast(toast)} />
         </View>
       ))}
     </View>

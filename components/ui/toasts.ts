@@ -31,8 +31,14 @@ function show(content: Omit<Toast, 'id'>, shownMs: number): void {
   setTimeout(() => endToast(toast), shownMs);
 }
 
-/** Confirms something, with Undo where it can be taken back. Failures go to `reportProblem` instead. */
+/** For when what was offered can no longer be undone. */
+export function withdrawUndo(): void {
+  for (const toast of toasts.get()) if (toast.undoable) endToast(toast);
+}
+
+/** Confirms something, with Undo where it can be taken back. Only the latest plain one stays. */
 export function notify(message: string, undoable?: Undoable): void {
+  for (const old of toasts.get()) if (old.message && !old.undoable) endToast(old);
   show({ message, undoable }, undoable ? SHOWN_MS.undo : SHOWN_MS.plain);
 }
 

@@ -77,9 +77,10 @@ export const audits = defineTexts({
     flagged_one: 'One question is marked to come back to',
     flagged_other: '{{count}} questions are marked to come back to',
     pointCounts: '{{open}} open, {{overdue}} overdue',
-    photoCounts: '{{total}}, {{unassigned}} unassigned',
+    photoCounts: '{{total}} ({{unassigned}} unassigned)',
     none: 'None yet',
     reportHint: 'Preview and send',
+    finalReportHint: 'Sign and send',
     lossTitle: 'Remove {{scopes}}?',
     lossMessage:
       'Deleted with it: answers ({{answers}}) and handwriting ({{inks}}). Kept for the audit as a whole: photos ({{photos}}) and open points ({{points}}).',
@@ -177,9 +178,10 @@ export const audits = defineTexts({
     flagged_one: 'Eine Frage ist zur Wiedervorlage markiert',
     flagged_other: '{{count}} Fragen sind zur Wiedervorlage markiert',
     pointCounts: '{{open}} offen, {{overdue}} überfällig',
-    photoCounts: '{{total}}, {{unassigned}} ohne Frage',
+    photoCounts: '{{total}} ({{unassigned}} ohne Frage)',
     none: 'Noch keine',
     reportHint: 'Ansehen und senden',
+    finalReportHint: 'Unterschreiben und senden',
     lossTitle: '{{scopes}} entfernen?',
     lossMessage:
       'Mit gelöscht werden: Antworten ({{answers}}) und Handschrift ({{inks}}). Beim Audit bleiben: Fotos ({{photos}}) und offene Punkte ({{points}}).',

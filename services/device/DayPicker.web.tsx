@@ -10,7 +10,7 @@ const FRAME: CSSProperties = {
   display: 'flex',
   flex: 1,
   minWidth: 0,
-  font: '1rem system-ui, sans-serif',
+  font: '1rem -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 const INPUT: CSSProperties = {
   flex: 1,

@@ -17,7 +17,7 @@ export function KeyListener({ onKey, onSubmit }: KeyListenerProps): ReactNode {
       return false;
     }
     // Enter presses the control that has the focus.
-    return (event.key !== 'Enter' || target === document.body) && onKey(event.key);
+    return (event.key !== 'Enter' || target.tabIndex < 0) && onKey(event.key);
   });
 
   useEffect(() => {

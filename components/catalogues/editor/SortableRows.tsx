@@ -50,7 +50,7 @@ function Row({ title, caption, active, onPress, onMenu }: RowProps): ReactNode {
     >
       <DragHandle />
       <Touch className="flex-1 justify-center py-1.5" onPress={onPress}>
-        <Text numberOfLines={2} className={`text-[15px] text-title ${active ? 'font-semibold' : ''}`}>
+        <Text numberOfLines={2} className={`text-control text-title ${active ? 'font-semibold' : ''}`}>
           {title}
         </Text>
         {caption ? <Caption>{caption}</Caption> : null}

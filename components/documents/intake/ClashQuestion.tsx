@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Option } from '@/components/ui/Option';
 import { Caption, Strong } from '@/components/ui/Type';
 import { useTexts } from '@/hooks/useTexts';
@@ -31,11 +32,11 @@ export function ClashQuestion({ clash, othersFollow }: { clash: Clash; othersFol
           onPress={() => setForAll(!forAll)}
         />
       )}
-      <View className="flex-row flex-wrap justify-end gap-2">
+      <ButtonRow className="justify-end">
         <Button label={t('documents.clash.skip')} onPress={() => answer('skip', forAll)} />
         <Button variant="danger" label={t('documents.clash.replace')} onPress={() => answer('replace', forAll)} />
         <Button variant="primary" label={t('documents.clash.keepBoth')} onPress={() => answer('keepBoth', forAll)} />
-      </View>
+      </ButtonRow>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Select } from '@/components/ui/Select';
 import { DOCUMENT_KINDS } from '@/domain/documents/fileTypes';
@@ -20,7 +20,7 @@ export function DocumentFilters({ place, filter, onChange, children }: DocumentF
   const change = (part: Partial<DocumentFilter>): void => onChange({ ...filter, ...part });
   const kinds = DOCUMENT_KINDS.map((value) => ({ value, label: t(`documents.kind.${value}`) }));
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonRow>
       <SearchField
         className="grow basis-64"
         label={t('documents.search')}
@@ -49,6 +49,6 @@ export function DocumentFilters({ place, filter, onChange, children }: DocumentF
         onChange={(widened) => change({ widened })}
       />
       {children}
-    </View>
+    </ButtonRow>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { CsvRow } from '@/domain/csv/readCsv';
 import { shownText, type CsvTable } from '@/domain/documents/csvTable';
+import { useTextScale } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 
 const LETTER_WIDTH = 10;
@@ -39,7 +40,7 @@ function Row({ cells, widths, isHead }: RowProps): ReactNode {
 /** Scrolls both ways under a fixed head row, and draws only the rows in view. */
 export function CsvGrid({ table: { head, rows, lengths }, label }: { table: CsvTable; label: string }): ReactNode {
   const { t } = useTexts();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const columns = lengths.map(
     (length) => Math.min(MOST_LETTERS, Math.max(FEWEST_LETTERS, length)) * LETTER_WIDTH + CELL_PADDING,
   );

@@ -44,7 +44,7 @@ export function PdfControls({ page, pageCount, zoom, onPage, onZoom }: PdfContro
         value={typed ?? String(page)}
         onChangeText={(text) => setTyped(text.replace(/\D/g, ''))}
         onBlur={jump}
-        className="min-h-12 w-16 rounded-control border border-edge bg-card text-center text-[16px] text-title"
+        className="min-h-12 w-16 rounded-control border border-edge bg-card text-center text-field text-title"
       />
       <Body className="px-2">{t('documents.viewer.ofPages', { total: pageCount })}</Body>
       <Button
