@@ -1,8 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+export async function seriousFindings(page: Page) {
+  // Legacy mode stays in the page, where the default opens a second one for each run.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  return serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
+
+export const expectAccessible = async (page: Page) => expect(await seriousFindings(page)).toEqual([]);
