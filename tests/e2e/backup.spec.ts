@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 
 import { insidePhoto, rezipped, withByteChanged, withManifest, withSql, workIn } from '../support/zips';
 import { expect, test } from './support/app';
@@ -25,9 +26,13 @@ async function largeBackup(count) {
   const rows = names.map((file) => `('${file}', '${file}', '', '${file}', ${MEGABYTE}, '2027-01-06T09:00:00.000Z')`);
   const insert = `INSERT INTO documents (id, name, mime, file, sizeBytes, addedAt) VALUES ${rows}`;
   const bytes = await withSql(sampleBytes('backup'), `DELETE FROM shots; ${insert}`);
-  return zipFile(
-    await rezipped(bytes, (files) => names.forEach((name) => (files[`media/${name}`] = randomBytes(MEGABYTE)))),
+  const buffer = await rezipped(bytes, (files) =>
+    names.forEach((name) => (files[`media/${name}`] = randomBytes(MEGABYTE))),
   );
+  // As a file, since Playwright is slow to pass a large buffer.
+  const path = test.info().outputPath('Audit backup.zip');
+  writeFileSync(path, buffer);
+  return { path, buffer };
 }
 
 async function expectAccessible(page) {
@@ -65,7 +70,7 @@ test('a backup carries every row and file to an empty profile', async ({ profile
 test('F10: a large backup can be cancelled, and then runs to its end', async ({ profile }) => {
   const large = await largeBackup(48);
   const page = await profile.open();
-  await restore(page, large);
+  await restore(page, large.path);
 
   await page.goto('/settings');
   const workerRequest = new Promise((resolve) => page.context().route('**/archiveWorker*', resolve, { times: 1 }));
@@ -157,7 +162,7 @@ test('F10: a kill during the check or the switch leaves the old data or the new'
     },
   ];
   for (const moment of moments) {
-    await offerBackup(page, backup);
+    await offerBackup(page, backup.path);
     await moment();
     await profile.kill();
     page = await profile.open();
@@ -185,7 +190,7 @@ test('a full disk stops a restore or a backup with its cause, and loses nothing'
   }
 
   await leaveFree(MEGABYTE);
-  await offerBackup(page, backup);
+  await offerBackup(page, backup.path);
   await expect(page.getByRole('alert')).toContainText(/the file needs 21 MB|storage is full/);
   await button(page, 'Close').click();
   await button(page, 'Back up').click();
@@ -193,7 +198,7 @@ test('a full disk stops a restore or a backup with its cause, and loses nothing'
   await expect(shown(page, 'No backup made yet')).toBeVisible();
 
   await leaveFree(200 * MEGABYTE);
-  await offerBackup(page, backup);
+  await offerBackup(page, backup.path);
   await expect(button(page, 'Restore and replace')).toBeVisible();
   await leaveFree(1);
   await button(page, 'Restore and replace').click();
