@@ -1,46 +1,42 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, Pressable, Text, View } from 'react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Keyboard, Platform, Pressable, Text, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/config/tokens';
 import { formatDay, fromDay, toDay, today } from '@/utils/dates';
 
 import type { DayPickerProps } from './DayPicker.types';
 
-export function DayPicker({ label, placeholder, language, value, onChange }: DayPickerProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  const shown = value ? formatDay(value, language) : placeholder;
+const FIELD: ViewStyle = { flex: 1, minHeight: 48, justifyContent: 'center', paddingHorizontal: 12 };
+const LOCALES = { de: 'de-DE', en: 'en-GB' };
 
-  function toggle(): void {
+export function DayPicker({ label, placeholder, language, value, onChange }: DayPickerProps): ReactNode {
+  const shown = value ? formatDay(value, language) : placeholder;
+  const picker = {
+    mode: 'date',
+    value: fromDay(value ?? today()),
+    onValueChange: (_event: unknown, date: Date) => onChange(toDay(date)),
+  } as const;
+
+  // This form opens its calendar in a popover. The inline one is wider than a field in a dialog.
+  if (Platform.OS === 'ios' && value) {
+    return (
+      <View style={[FIELD, { alignItems: 'flex-start' }]}>
+        <DateTimePicker {...picker} display="compact" locale={LOCALES[language]} accessibilityLabel={label} />
+      </View>
+    );
+  }
+
+  function choose(): void {
     Keyboard.dismiss();
-    // The iOS calendar reports changes only, so the day that it opens on could never be chosen.
-    if (!open && !value && Platform.OS === 'ios') onChange(today());
-    setOpen(!open);
+    // The iOS picker cannot be empty, so it begins with today.
+    if (Platform.OS === 'ios') onChange(today());
+    else DateTimePickerAndroid.open(picker);
   }
 
   return (
-    <View style={{ flex: 1 }}>
-      <Pressable
-        role="button"
-        aria-label={`${label}, ${shown}`}
-        onPress={toggle}
-        style={{ minHeight: 48, justifyContent: 'center', paddingHorizontal: 12 }}
-      >
-        <Text style={{ fontSize: 16, color: value ? colors.title : colors.hint }}>{shown}</Text>
-      </Pressable>
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          locale={language}
-          value={fromDay(value ?? today())}
-          onValueChange={(_event, date) => {
-            setOpen(false);
-            onChange(toDay(date));
-          }}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
-    </View>
+    <Pressable role="button" aria-label={`${label}, ${shown}`} onPress={choose} style={FIELD}>
+      <Text style={{ fontSize: 16, color: value ? colors.title : colors.hint }}>{shown}</Text>
+    </Pressable>
   );
 }
