@@ -14,8 +14,6 @@ import { IncomingFiles } from './IncomingFiles';
 import './intake/takeIn';
 
 jest.mock('@/components/ui/toasts', () => ({ ...jest.requireActual('@/components/ui/toasts'), notify: jest.fn() }));
-jest.mock('expo-sqlite', () => require('@/tests/standIns/expoSqlite'));
-jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
 const PATIENT = { timeout: 30_000 };
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
-import { dataDirectory, mediaDirectory, plainPath } from './folders';
+import { dataDirectory, mediaDirectory } from './folders';
 
 /** Prepares the folder of the database and media, keeps it out of iCloud, and returns it for SQLite. */
 export async function claimDataFolder(): Promise<string | undefined> {
@@ -9,5 +9,6 @@ export async function claimDataFolder(): Promise<string | undefined> {
   const { uri } = dataDirectory();
   // The library puts `file://` in front and parses the result as a URL, so the path stays encoded.
   if (Platform.OS === 'ios') await ReactNativeBlobUtil.ios.excludeFromBackupKey(uri.replace(/^file:\/\//, ''));
-  return plainPath(uri);
+  // SQLite parses it as a URL, and on iOS decodes only one that begins with `file:`.
+  return uri;
 }

@@ -8,8 +8,6 @@ import { fileStoreContract } from '@/tests/support/fileStoreContract';
 import { claimDataFolder } from './dataFolder';
 import { fileStore } from './fileStore';
 
-jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
-
 beforeEach(async () => {
   jest.clearAllMocks();
   await claimDataFolder();
@@ -17,12 +15,12 @@ beforeEach(async () => {
 
 fileStoreContract(fileStore, (full) => (phoneDisk.full = full));
 
-test('SQLite gets a plain path, and iCloud is kept out of the same folder', async () => {
+test('SQLite gets the folder as a URL, and iCloud is kept out of the same folder', async () => {
   const uri = phoneDisk.folder('Documents/data');
   expect(ReactNativeBlobUtil.ios.excludeFromBackupKey.mock.calls.map(([path]) => `file://${path}`)).toEqual(
     Platform.OS === 'ios' ? [uri] : [],
   );
-  expect(await claimDataFolder()).toMatch(/^\/.*audit phone-.*\/Documents\/data\/$/);
+  expect(await claimDataFolder()).toBe(uri);
 });
 
 test('clearing removes what the libraries left in the cache, and nothing else there', async () => {

@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
 import { phoneDisk } from '@/tests/native/expoFileSystem';
+import { today } from '@/utils/dates';
 
 import { fileStore } from './fileStore';
 import { listenForOpenedFiles } from './openWith';
@@ -20,6 +21,18 @@ describe('the picker', () => {
       multiple: true,
       copyToCacheDirectory: true,
     });
+  });
+
+  test('on iOS it answers only once it has slid away, so that a dialog can follow', async () => {
+    jest.useFakeTimers();
+    getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+    const answered = jest.fn();
+    void pickFiles().then(answered);
+    await jest.advanceTimersByTimeAsync(300);
+    expect(answered).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+    await jest.advanceTimersByTimeAsync(300);
+    expect(answered).toHaveBeenCalledTimes(1);
+    jest.useRealTimers();
   });
 
   test('gives nothing when cancelled', async () => {
@@ -57,6 +70,27 @@ describe('Open with', () => {
     expect(file).toMatchObject({ name: 'Prüfplan [B] 5%.pdf', mime: 'application/pdf', size: 5 });
     await fileStore.release(file.uri);
     expect([new File(url).exists, new File(file.uri).exists]).toEqual([Platform.OS === 'android', false]);
+  });
+
+  describe('from an Android provider', () => {
+    test('its name is a label, never a path', async () => {
+      const data = new Directory(phoneDisk.folder('Documents/data'));
+      const file = await open(phoneDisk.provide('../../../Documents/data/audits.db-journal', 'bytes'));
+      expect([file.name, data.list()]).toEqual(['_.._.._Documents_data_audits.db-journal', []]);
+      expect(new File(file.uri).parentDirectory.uri).toBe(new Directory(Paths.cache, 'arrivals').uri);
+    });
+
+    test('what comes through a pipe arrives whole', async () => {
+      const file = await open(phoneDisk.provide('Plan.pdf', 'bytes', { piped: true }));
+      expect([file.size, `${phoneDisk.read(file.uri)}`]).toEqual([5, 'bytes']);
+    });
+
+    test.each([
+      ['primary%3ADownload%2FPr%C3%BCfplan.pdf', 'Prüfplan.pdf'],
+      ['msf%3A1042', `${today()}.pdf`],
+    ])('a file too large to load is named after its address: %s', async (tail, name) => {
+      expect((await open(phoneDisk.provide('Unasked.pdf', Buffer.alloc(26 * 2 ** 20), { tail }))).name).toBe(name);
+    });
   });
 
   test('a link is ignored, and a path into the app’s own data is refused', async () => {

@@ -2,11 +2,14 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { IncomingFile } from './files.types';
 import { fileStore } from './fileStore';
+import { onceClosed } from './systemSheet';
 
 /** Empty if the user cancels. Hand each URI to `fileStore.release` when done with it. */
 export async function pickFiles({ multiple = false } = {}): Promise<IncomingFile[]> {
   // Android's apps disagree on a CSV's type, so any file is offered. `base64` would load each file in the browser.
-  const { assets } = await getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory: true, base64: false });
+  const { assets } = await onceClosed(
+    getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory: true, base64: false }),
+  );
   return Promise.all(
     (assets ?? []).map(async ({ uri, name, mimeType = '' }) => ({
       uri,

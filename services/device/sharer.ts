@@ -6,6 +6,7 @@ import { safeFileName, uniqueNamer } from '@/utils/fileNames';
 import type { LabelledFile } from './files.types';
 import { underItsName } from './namedCopy';
 import type { Sharer } from './sharer.types';
+import { onceClosed } from './systemSheet';
 
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const NAME_TAKEN = 'ERR_DESTINATION_ALREADY_EXISTS';
@@ -14,7 +15,7 @@ const codeOf = (error: unknown): string => (error as { code?: string }).code ?? 
 
 async function pickFolder(): Promise<Directory | null> {
   try {
-    return await Directory.pickDirectoryAsync();
+    return await onceClosed(Directory.pickDirectoryAsync());
   } catch (error) {
     if (CANCELLED.includes(codeOf(error))) return null;
     throw error;
@@ -43,7 +44,8 @@ async function copyInto(folder: Directory, file: LabelledFile, freeName: (name: 
 export const sharer: Sharer = {
   hasShareSheet: true,
   async share(file) {
-    await shareAsync((await underItsName(file)).uri, { mimeType: file.mime || undefined, dialogTitle: file.name });
+    const { uri } = await underItsName(file);
+    await onceClosed(shareAsync(uri, { mimeType: file.mime || undefined, dialogTitle: file.name }));
   },
   async saveToFolder(files) {
     const folder = await pickFolder();

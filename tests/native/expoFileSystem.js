@@ -36,12 +36,14 @@ const phoneDisk = {
     return uriOf(place);
   },
   read: (uri) => fs.readFileSync(pathOf(uri)),
-  /** Another Android app's file: its `content://` URI does not hold its name. */
-  provide(name, content) {
-    const uri = `content://other.app/files/${provided.size + 1}`;
-    provided.set(uri, fileURLToPath(phoneDisk.write(`Other app/${provided.size}/${name}`, content)));
+  /** Another Android app's file. That app alone chooses its name and URI, and may send it through a pipe. */
+  provide(name, content, { tail = provided.size + 1, piped = false } = {}) {
+    const uri = `content://other.app/files/${tail}`;
+    const place = fileURLToPath(phoneDisk.write(`Other app/${provided.size}${path.extname(name)}`, content));
+    provided.set(uri, { place, name, piped });
     return uri;
   },
+  nameOf: (uri) => provided.get(uri)?.name,
   reset() {
     if (root) fs.rmSync(root, { recursive: true, force: true });
     root = '';
@@ -51,7 +53,7 @@ const phoneDisk = {
 };
 
 function pathOf(uri) {
-  if (uri.startsWith('content:')) return provided.get(uri) ?? '/no such provider';
+  if (uri.startsWith('content:')) return provided.get(uri)?.place ?? '/no such provider';
   // java.net.URI.create
   if (android && /[[\]|^ ]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
   return fileURLToPath(uri);
@@ -77,7 +79,8 @@ class FileSystemPath {
   }
   targetOf(destination, { overwrite = false } = {}) {
     const into = destination instanceof FileSystemDirectory && (this instanceof FileSystemFile || destination.exists);
-    const target = into ? path.join(destination.place, path.basename(this.place)) : destination.place;
+    const name = phoneDisk.nameOf(this.address) ?? path.basename(this.place);
+    const target = into ? path.join(destination.place, name) : destination.place;
     if (!statOf(path.dirname(target))) throw failure('ERR_DESTINATION_DOES_NOT_EXIST', 'Destination does not exist');
     if (statOf(target) && !overwrite) {
       throw failure(android ? 'ERR_DESTINATION_ALREADY_EXISTS' : 'ERR_UNEXPECTED', 'Destination already exists');
@@ -87,7 +90,8 @@ class FileSystemPath {
   }
   copySync(destination, options) {
     const target = this.targetOf(destination, options);
-    if (this instanceof FileSystemFile) store(target, fs.readFileSync(this.place));
+    if (provided.get(this.address)?.piped) store(target, Buffer.alloc(0));
+    else if (this instanceof FileSystemFile) store(target, fs.readFileSync(this.place));
     else fs.cpSync(this.place, target, { recursive: true });
   }
   moveSync(destination, options) {
@@ -204,4 +208,18 @@ const nativeModule = {
   },
 };
 
-module.exports = { nativeModule, phoneDisk };
+/** The older API, which streams. */
+const legacy = { copyAsync: async ({ from, to }) => store(pathOf(to), phoneDisk.read(from)) };
+
+/** React Native's, as far as it reads a `content://` URI into a blob. */
+class BlobRequest {
+  open(_method, uri) {
+    const name = phoneDisk.nameOf(uri);
+    this.response = name === undefined ? null : { data: { name }, close() {} };
+  }
+  send() {
+    void Promise.resolve().then(() => this.onloadend());
+  }
+}
+
+module.exports = { nativeModule, legacy, BlobRequest, phoneDisk };

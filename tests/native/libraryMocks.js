@@ -9,6 +9,22 @@ jest.mock('@sentry/react-native', () => ({
 }));
 
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./expoFileSystem').nativeModule);
+jest.mock('expo-file-system/legacy', () => require('./expoFileSystem').legacy);
+globalThis.XMLHttpRequest = require('./expoFileSystem').BlobRequest;
 afterEach(() => require('./expoFileSystem').phoneDisk.reset());
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./expoSqlite'));
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+
+jest.mock('react-native-blob-util', () => ({
+  ios: { excludeFromBackupKey: jest.fn() },
+  fs: {
+    hash: async (path, algorithm) =>
+      require('node:crypto').createHash(algorithm).update(require('node:fs').readFileSync(path)).digest('hex'),
+  },
+}));

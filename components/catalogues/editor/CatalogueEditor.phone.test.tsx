@@ -11,8 +11,6 @@ import { element } from '@/tests/support/catalogues';
 
 import { CatalogueEditor } from './CatalogueEditor';
 
-jest.mock('expo-sqlite', () => ({}));
-jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@/services/catalogues/customCatalogues', () => ({ saveCatalogue: jest.fn(async () => {}) }));
 
 // Jest's scroll view has no native side, of which Reanimated warns.

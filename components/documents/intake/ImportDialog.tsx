@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
+import { afterDialogCloses } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
 import { Body, Caption, Label } from '@/components/ui/Type';
 import { toneColors, type Tone } from '@/config/tokens';
@@ -62,7 +63,11 @@ export function ImportDialog({ run, onClose }: { run: ImportRun; onClose: () => 
     onClose();
   });
   useEffect(() => {
-    if (only && only.status !== 'failed') leave(only);
+    if (!only || only.status === 'failed') return;
+    let isOpen = true;
+    // It may not have finished opening, and iOS would then leave it standing.
+    void afterDialogCloses().then(() => isOpen && leave(only));
+    return () => void (isOpen = false);
   }, [only]);
 
   const status = finished

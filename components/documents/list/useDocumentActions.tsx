@@ -10,6 +10,7 @@ import { zipDocuments } from '@/services/documents/zipDocuments';
 import { reportProblem } from '@/services/problems';
 import { jobRunner } from '@/services/transfer/jobRunner';
 import { today } from '@/utils/dates';
+import { bothFinished } from '@/utils/promises';
 import { joinFilled } from '@/utils/text';
 
 import { PlaceDialog } from '../PlaceDialog';
@@ -42,7 +43,9 @@ export function useDocumentActions(): DocumentActions {
     const runner = jobRunner();
     setDialog(<ZipDialog runner={runner} />);
     const title = `${t('common.places.documents')} ${today()}`;
-    const zip = await runner.run((job) => zipDocuments(chosen, title, job)).finally(close);
+    const zipping = runner.run((job) => zipDocuments(chosen, title, job));
+    // iOS cannot close a dialog that is still opening.
+    const [zip] = await bothFinished(zipping, afterDialogCloses()).finally(close);
     await afterDialogCloses();
     return zip && sendFiles(zip);
   }
