@@ -38,7 +38,12 @@ export function AppStack(): ReactNode {
   return (
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack.Navigator
-        screenOptions={({ route }) => ({ headerShown: false, animation: isInMenu(route.name) ? 'none' : 'default' })}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: isInMenu(route.name) ? 'none' : 'default',
+          // From iOS 26 a swipe anywhere would go back, also one that turns a photo or sets a point's status.
+          fullScreenGestureEnabled: false,
+        })}
         screenLayout={({ children }) => (
           <ScreenFocus>
             <ScreenBoundary>{children}</ScreenBoundary>

@@ -1,9 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignaturePanel } from '@/components/ink/SignaturePanel';
-import { VirtualList } from '@/components/ui/VirtualList';
-import { previewItems } from '@/domain/report/previewItems';
+import { useFieldReveal } from '@/components/ui/keyboard';
+import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
+import { previewItems, type PreviewItem } from '@/domain/report/previewItems';
 import { buildReport } from '@/domain/report/report';
 import { useLive } from '@/hooks/useLive';
 import { useToday } from '@/hooks/useToday';
@@ -23,6 +24,8 @@ const FIXED_SECTIONS = ['cover', 'summary', 'signatures'];
 
 export function ReportPreview({ language, head }: { language: Language; head: ReactNode }): ReactNode {
   const today = useToday();
+  const list = useRef<VirtualListRef<PreviewItem>>(null);
+  const [reveal] = useFieldReveal(() => list.current?.getNativeScrollRef());
   // Every keystroke in the summary changes both, and the next must not wait for the report to be built again.
   const workbook = useSettled(useWorkbook((whole) => whole));
   const latest = useLive(readAttachments, useAuditId());
@@ -35,6 +38,8 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
   const completed = useIsCompleted();
   return (
     <VirtualList
+      ref={list}
+      {...reveal}
       data={previewItems(sections.filter(({ id }) => !FIXED_SECTIONS.includes(id)))}
       keyExtractor={({ key }) => key}
       getItemType={({ block }) => block.kind}

@@ -33,7 +33,7 @@ export function Field({ label, error, hint, className, onChangeText, ...input }:
         placeholderTextColor={colors.hint}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         onChangeText={change}
-        className={`rounded-control border px-3 py-2.5 text-field text-title ${input.multiline ? 'min-h-24' : 'min-h-12'} ${problem ? 'border-bad-text' : 'border-edge'} ${input.readOnly ? 'bg-inset' : 'bg-card'}`}
+        className={`rounded-control border px-3 py-2.5 text-field text-title ${input.multiline ? 'min-h-24' : 'min-h-12'} ${problem ? 'border-bad-text' : 'border-edge'} ${input.readOnly ? 'bg-inset' : 'native:max-h-48 bg-card'}`}
         {...input}
       />
     </Labelled>

@@ -11,6 +11,7 @@ interface MeterProps {
 export function Meter({ value, total, label }: MeterProps): ReactNode {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

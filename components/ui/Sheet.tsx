@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { ButtonRow, ButtonsStretch } from './ButtonRow';
 import { FormScroll } from './FormScroll';
 import { GestureRoot } from './GestureRoot';
+import { tellOfOpenKeyboard } from './keyboard';
 import { Subtitle } from './Type';
 
 const PANELS = {
@@ -50,6 +51,7 @@ export function Sheet({
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={tellOfOpenKeyboard}
       onRequestClose={onClose}
     >
       <GestureRoot style={{ flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.5)' }}>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/config/tokens';
@@ -15,6 +15,8 @@ import { Body } from './Type';
 const FOOTER_CLEARANCE = 84;
 const TOP_MARGIN = 8;
 
+const announced = new WeakSet<Toast>();
+
 function retry(toast: Toast): void {
   endToast(toast);
   toast.retry?.();
@@ -24,6 +26,14 @@ function retry(toast: Toast): void {
 export function ToastStack({ overDialog }: { overDialog: boolean }): ReactNode {
   const { t } = useTexts();
   const { top, bottom, right } = useSafeAreaInsets();
+  const shown = useObservable(toasts);
+  const latest = shown.at(-1);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS !== 'ios' || !latest || announced.has(latest)) return;
+    announced.add(latest);
+    AccessibilityInfo.announceForAccessibility(latest.message ?? describeError(latest.error, t));
+  }, [latest, t]);
   return (
     <View
       aria-live="polite"
@@ -31,7 +41,7 @@ export function ToastStack({ overDialog }: { overDialog: boolean }): ReactNode {
       className="absolute w-full max-w-md gap-2 px-3"
       style={overDialog ? { top: top + TOP_MARGIN, right } : { bottom: bottom + FOOTER_CLEARANCE, right }}
     >
-      {useObservable(toasts).map((toast) => (
+      {shown.map((toast) => (
         <View
           key={toast.id}
           role={toast.message ? 'status' : 'alert'}
