@@ -51,4 +51,4 @@ export const gradeTones = {
   Red: 'bad',
 } as const satisfies Record<string, Tone>;
 
-export const breakpoints = { tablet: 768, wide: 1024 } as const;
+export const breakpoints = { cramped: 280, tablet: 768, wide: 1024 } as const;

@@ -11,13 +11,17 @@ function subscribe(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** Large text needs the layout of a smaller screen. */
+const room = (): number => Dimensions.get('window').width / Math.max(1, textScale());
+
 function sizeClass(): SizeClass {
-  // Large text needs the layout of a smaller screen.
-  const room = Dimensions.get('window').width / Math.max(1, textScale());
-  if (room >= breakpoints.wide) return 'wide';
-  return room >= breakpoints.tablet ? 'tablet' : 'phone';
+  if (room() >= breakpoints.wide) return 'wide';
+  return room() >= breakpoints.tablet ? 'tablet' : 'phone';
 }
 
 export const useLayout = (): SizeClass => useSyncExternalStore(subscribe, sizeClass);
 
 export const useTextScale = (): number => useSyncExternalStore(subscribe, textScale);
+
+/** A phone with large text, where a line holds about one German word. */
+export const useIsCramped = (): boolean => useSyncExternalStore(subscribe, () => room() < breakpoints.cramped);

@@ -40,6 +40,10 @@
       #root {
         display: flex;
       }
+      /* Text may shrink below its longest word, as on a phone. */
+      :where([dir='auto']) {
+        min-width: 0;
+      }
       /* Inside the control, where no list clips it, and in two tones, so that it also shows on blue. */
       body :focus-visible {
         outline: 3px solid #1e293b;

@@ -29,6 +29,7 @@ function MilestoneStop({
   const { t, language } = useTexts();
   return (
     <Touch
+      aria-current={current}
       onPress={onPress}
       className={`max-w-72 items-start gap-1 rounded-control border p-3 ${current ? 'border-brand bg-page' : 'border-line'}`}
     >

@@ -23,5 +23,5 @@ export function ImportButton({ destination, variant = 'primary', onPicked }: Imp
     await receiveFiles(files, destination);
   }
 
-  return <Button variant={variant} icon="plus" label={t('documents.importFiles')} onPress={pick} />;
+  return <Button variant={variant} icon="upload" label={t('documents.importFiles')} onPress={pick} />;
 }

@@ -23,7 +23,14 @@ export function MenuList({ onLeave }: { onLeave?: () => void }): ReactNode {
   return (
     <ScrollView role="navigation" aria-label={t('common.menu')} contentContainerClassName="gap-0.5">
       {MENU.map(({ route, label, icon }) => (
-        <ListRow key={route} title={t(label)} icon={icon} active={route === here} onPress={() => go(route)} />
+        <ListRow
+          key={route}
+          title={t(label)}
+          icon={icon}
+          active={route === here}
+          aria-current={route === here && 'page'}
+          onPress={() => go(route)}
+        />
       ))}
     </ScrollView>
   );

@@ -32,10 +32,10 @@ export function Thumbnail({ photo, index, reportLabel }: ThumbnailProps & { repo
     <View pointerEvents="none" className="aspect-[4/3] w-full overflow-hidden rounded-chip bg-line">
       <StoredPicture file={photo.thumbFile} alt="" contentFit="cover" style={{ flex: 1 }} />
       <View
-        className={`absolute bottom-1 left-1 flex-row items-center gap-1 rounded-md px-1.5 py-0.5 ${reported ? 'bg-brand' : 'bg-card'}`}
+        className={`absolute bottom-1 left-1 max-w-[94%] flex-row items-center gap-1 rounded-md px-1.5 py-0.5 ${reported ? 'bg-brand' : 'bg-card'}`}
       >
         {reported && <Icon name="file-text" size={12} color={colors.card} />}
-        <Text numberOfLines={1} className={`text-xs font-semibold ${reported ? 'text-white' : 'text-label'}`}>
+        <Text numberOfLines={1} className={`shrink text-xs font-semibold ${reported ? 'text-white' : 'text-label'}`}>
           {joinFilled([String(index + 1), reported && reportLabel], ' · ')}
         </Text>
       </View>

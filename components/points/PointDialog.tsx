@@ -66,6 +66,7 @@ export function PointDialog({ target, onClose }: { target: PointTarget; onClose:
         control={control}
         name="description"
         label={t('points.field.description')}
+        placeholder={t('points.placeholder')}
         selection={caret}
         onFocus={() => setCaret(undefined)}
       />

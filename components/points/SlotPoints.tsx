@@ -52,7 +52,7 @@ export function SlotPoints({ slot }: { slot: Slot }): ReactNode {
       <Button
         icon="flag"
         variant={suggested ? 'warning' : 'secondary'}
-        label={t('points.add')}
+        label={t(suggested ? 'points.addSuggested' : 'points.add')}
         onPress={() => setTarget({ ...slotRef(slot), description: answerOf(source.get(), slot.key).finding })}
       />
       {target && <PointDialog target={target} onClose={() => setTarget(null)} />}

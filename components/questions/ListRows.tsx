@@ -66,6 +66,7 @@ export function PageRow({ slots, onJump }: { slots: Slot[]; onJump: (slots: Slot
         ],
         ', ',
       )}
+      aria-current={active}
       onPress={() => onJump(slots)}
       className={`flex-row items-center gap-1 rounded-chip border-l-4 px-1.5 py-1 ${active ? 'border-brand bg-page' : 'border-transparent'}`}
     >

@@ -5,17 +5,22 @@ import { Touch } from '@/components/ui/Touch';
 import { colors, ratingColors } from '@/config/tokens';
 import { ratingLabel } from '@/domain/scoring/describe';
 import { RATINGS, type Rating } from '@/domain/scoring/ratings';
+import { useTextScale } from '@/hooks/useLayout';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 
+/** What a tile's longest word takes at the usual text size. */
+const TEXT_WIDTHS = { score0to10: 40, traffic: 76 };
+
 interface TileProps {
   rating: Rating;
   checked: boolean;
+  minWidth: number;
   onRate: (rating: Rating) => void;
 }
 
-const RatingTile = memo(function RatingTile({ rating, checked, onRate }: TileProps): ReactNode {
+const RatingTile = memo(function RatingTile({ rating, checked, minWidth, onRate }: TileProps): ReactNode {
   const { t } = useTexts();
   const completed = useIsCompleted();
   const { fill, border, text } = ratingColors[rating];
@@ -27,8 +32,9 @@ const RatingTile = memo(function RatingTile({ rating, checked, onRate }: TilePro
       aria-checked={checked}
       disabled={completed}
       onPress={() => onRate(rating)}
-      className="min-w-12 grow basis-0 items-center justify-center rounded-control py-2"
+      className="grow basis-0 items-center justify-center rounded-control py-2"
       style={{
+        minWidth,
         backgroundColor: checked ? fill : colors.card,
         borderColor: checked ? border : colors.edge,
         borderWidth: checked ? 3 : 1,
@@ -49,10 +55,11 @@ export function RatingTiles({ value, onRate }: { value: Rating | null; onRate: (
   const { t } = useTexts();
   const rate = useStableHandler(onRate);
   const scheme = useWorkbook(({ catalogue }) => catalogue.scheme);
+  const minWidth = Math.max(48, TEXT_WIDTHS[scheme] * useTextScale());
   return (
     <View role="radiogroup" aria-label={t('question.score')} className="flex-row flex-wrap gap-1.5">
       {RATINGS[scheme].map((rating) => (
-        <RatingTile key={rating} rating={rating} checked={rating === value} onRate={rate} />
+        <RatingTile key={rating} rating={rating} checked={rating === value} minWidth={minWidth} onRate={rate} />
       ))}
     </View>
   );

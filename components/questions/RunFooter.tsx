@@ -6,7 +6,7 @@ import { Meter } from '@/components/ui/Meter';
 import { Caption } from '@/components/ui/Type';
 import { colors, toneColors } from '@/config/tokens';
 import { neighbour, type Run } from '@/domain/audits/run';
-import { useLayout } from '@/hooks/useLayout';
+import { useIsCramped, useLayout } from '@/hooks/useLayout';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
@@ -30,7 +30,7 @@ function Progress({ className }: { className: string }): ReactNode {
   return (
     <View className={`gap-1 ${className}`}>
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Caption>{label}</Caption>
+        <Caption>{useIsCramped() ? `${answered}/${total}` : label}</Caption>
         <SaveStatus />
       </View>
       <Meter value={answered} total={total} label={label} />
@@ -41,6 +41,7 @@ function Progress({ className }: { className: string }): ReactNode {
 export function RunFooter({ filter, sideBySide, onStep }: Run & { onStep: (direction: 1 | -1) => void }): ReactNode {
   const { t } = useTexts();
   const isPhone = useLayout() === 'phone';
+  const isCramped = useIsCramped();
   const atStart = useWorkbook((workbook) => !neighbour(workbook, { filter, sideBySide }, -1));
   const atEnd = useWorkbook((workbook) => !neighbour(workbook, { filter, sideBySide }, 1));
   const width = isPhone ? '' : 'min-w-36';
@@ -49,6 +50,7 @@ export function RunFooter({ filter, sideBySide, onStep }: Run & { onStep: (direc
       {isPhone && <Progress className="-mt-1 w-full" />}
       <Button
         icon="chevron-left"
+        iconOnly={isCramped}
         label={t('question.previous')}
         disabled={atStart}
         className={width}

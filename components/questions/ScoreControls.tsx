@@ -55,6 +55,7 @@ export function ScoreControls({ slot }: { slot: Slot }): ReactNode {
             icon="slash"
             label={t('scoring.notEvaluated')}
             variant={notEvaluated ? 'selected' : 'secondary'}
+            aria-pressed={notEvaluated}
             disabled={completed}
             className="grow"
             onPress={() => notEvaluated || change(NOT_EVALUATED)}

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
-import { Body, Caption, Label, Strong, Subtitle } from '@/components/ui/Type';
+import { Body, Caption, Headline, Label, Strong, Subtitle } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
 import type { BlockOf, VerdictBlock } from '@/domain/report/blocks';
+import { useLayout, useTextScale } from '@/hooks/useLayout';
 
 import { Painted } from './Painted';
 
@@ -16,7 +17,7 @@ export function Banner({ kicker, title, subtitle, state, stateNote }: BlockOf<'b
         <Subtitle color={colors.card}>{title}</Subtitle>
         <Body color={colors.card}>{subtitle}</Body>
       </View>
-      <View>
+      <View className="shrink">
         <Strong color={colors.card}>{state}</Strong>
         <Caption color={colors.card}>{stateNote}</Caption>
       </View>
@@ -25,10 +26,11 @@ export function Banner({ kicker, title, subtitle, state, stateNote }: BlockOf<'b
 }
 
 export function Facts({ facts }: BlockOf<'facts'>): ReactNode {
+  const flexBasis = (useLayout() === 'phone' ? 128 : 224) * useTextScale();
   return (
     <View className="flex-row flex-wrap gap-2">
       {facts.map(({ label, value }) => (
-        <View key={label} className="shrink grow basis-32 rounded-control bg-inset px-3 py-2 md:basis-56">
+        <View key={label} className="shrink grow rounded-control bg-inset px-3 py-2" style={{ flexBasis }}>
           <Caption>{label}</Caption>
           <Body color={colors.title}>{value}</Body>
         </View>
@@ -43,14 +45,14 @@ export function Verdict({ grade, headline, advice, basis, explanation }: Verdict
       <View className="flex-row flex-wrap items-center gap-4">
         <Painted paint={grade.paint} className="min-h-24 min-w-24">
           <Text
-            className={`font-bold ${grade.label.length > 1 ? 'text-2xl' : 'text-5xl leading-[56px]'}`}
+            className={`font-bold ${grade.label.length > 1 ? 'text-2xl' : 'text-grade'}`}
             style={{ color: grade.paint.text }}
           >
             {grade.label}
           </Text>
         </Painted>
         <View className="shrink grow basis-56 gap-1">
-          <Text className="text-2xl font-bold text-title">{headline}</Text>
+          <Headline>{headline}</Headline>
           <Body>{advice}</Body>
           <Caption>{basis}</Caption>
         </View>

@@ -45,7 +45,7 @@ export function ReportActions({ language }: { language: Language }): ReactNode {
 
   return (
     <>
-      <Button icon="package" label={t('report.handOver')} onPress={() => setHandingOver(true)} />
+      <Button icon="send" label={t('report.handOver')} onPress={() => setHandingOver(true)} />
       <Button creates icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
       <Button creates icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
       <Button creates icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />

@@ -5,6 +5,7 @@ import { Body, Caption, Strong } from '@/components/ui/Type';
 import { gradeTones, toneColors } from '@/config/tokens';
 import { coverageLabel, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
 import { LIGHTS } from '@/domain/scoring/ratings';
+import { useTextScale } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import { formatPercent } from '@/utils/numbers';
@@ -32,7 +33,7 @@ export function ResultSummary(): ReactNode {
             {grade ? gradeLabel(grade, t) : '–'}
           </Text>
         </View>
-        <View className="shrink grow basis-40">
+        <View className="shrink grow" style={{ flexBasis: 160 * useTextScale() }}>
           {percent !== null && (
             <Text className="text-3xl font-bold text-title">{formatPercent(percent, language)}</Text>
           )}

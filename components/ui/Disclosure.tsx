@@ -23,8 +23,10 @@ export function Disclosure({ label, icon, note, open, onToggle, children }: Disc
     <View className="rounded-control border border-line bg-inset">
       <Touch aria-expanded={open} onPress={() => onToggle(!open)} className="flex-row items-center gap-2 px-3 py-1">
         {icon && <Icon name={icon} size={18} color={colors.body} />}
-        <Caption className="flex-1">{label}</Caption>
-        {note ? <Caption className="shrink">{note}</Caption> : null}
+        <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+          <Caption className="shrink">{label}</Caption>
+          {note ? <Caption className="shrink">{note}</Caption> : null}
+        </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.body} />
       </Touch>
       {open && <View className="gap-3 px-3 pb-3">{children}</View>}

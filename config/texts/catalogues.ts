@@ -42,7 +42,7 @@ export const catalogues = defineTexts({
       title: 'Element title',
       number: 'Number',
       text: 'Question',
-      info: 'Information',
+      info: 'Guidance',
       keywords: 'Keywords',
       keywordsHint: 'Separate them with |',
     },

@@ -91,7 +91,7 @@ export const common = defineTexts({
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Ihre Eingaben hier sind nicht gespeichert.',
     saved: 'Gespeichert',
-    saving: 'Speichert',
+    saving: 'Wird gespeichert',
     notSaved: 'Nicht gespeichert',
     keptHere: 'Ihre Eingaben bleiben hier, bis sie gespeichert sind. Lassen Sie die App geöffnet.',
     cannotStart: 'Die App kann nicht starten',

@@ -268,7 +268,7 @@ export const documents = defineTexts({
       title: 'Dieses Audit weitergeben',
       handOver: 'Übergabe',
       handOverHint:
-        'Für die auditierte Organisation: ein Zip mit Bericht, Fotos und den Dokumenten, die Sie ankreuzen.',
+        'Für die auditierte Organisation: eine Zip-Datei mit Bericht, Fotos und den Dokumenten, die Sie auswählen.',
       package: 'Auditpaket',
       packageHint: 'Für Ihr anderes Gerät: das ganze Audit mit Ihren privaten Notizen.',
     },

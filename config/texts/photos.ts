@@ -152,7 +152,7 @@ export const photos = defineTexts({
       selectGroup: 'Alle auswählen',
       selected: '{{count}} ausgewählt',
       openQuestion: 'Frage öffnen',
-      tickedHint: 'Nur angehakte Fotos kommen in Bericht und Übergabe.',
+      tickedHint: 'Nur Fotos mit Haken kommen in Bericht und Übergabe.',
       firstHint: 'Die ersten {{most}} kommen in den Bericht.',
     },
     order: {

@@ -1,11 +1,16 @@
+import { translator } from '../../config/texts';
 import { expect, test } from './support/app';
 import { seriousFindings } from './support/axe';
 import { button, createAudit, field, radio } from './support/flows';
 import { atRest, layoutFaults } from './support/layout';
+import { ambiguousNames } from './support/names';
 import { tour } from './support/tour';
 import { keepPicture } from './support/user';
 
 const PHONE = { width: 360, height: 740 };
+
+/** Each audit's card and each track has controls of its own. */
+const REPEATING = ['home', 'two tracks', 'question, unfolded'];
 
 const SETUPS = [
   { name: 'English on a tablet', language: 'en', viewport: { width: 1280, height: 800 }, textSize: 16, axe: true },
@@ -28,8 +33,9 @@ for (const { name, language, viewport, textSize, axe } of SETUPS) {
         // At 200 %, some German words are longer than a phone is wide.
         const faults = await layoutFaults(page, { wholeWords: textSize === 16 });
         expect.soft([...faults, ...(axe ? await seriousFindings(page) : [])], place).toEqual([]);
+        if (language === 'en' && !REPEATING.includes(place)) expect.soft(await ambiguousNames(page), place).toEqual([]);
       });
-      await expect(button(page, language === 'de' ? 'Weiter' : 'Next').getByText(/^\w+$/)).toHaveCSS(
+      await expect(page.getByText(translator(language)('common.retry'))).toHaveCSS(
         'font-size',
         `${(textSize * 15) / 16}px`,
       );

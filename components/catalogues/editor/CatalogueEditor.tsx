@@ -69,12 +69,15 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
       title={t(familyId ? 'catalogues.editor.title' : 'catalogues.new')}
       body="fill"
       footer={
-        <Button
-          variant="primary"
-          icon="check"
-          label={t('common.save')}
-          onPress={() => handleSubmit(save, () => show(null))()}
-        />
+        <>
+          <Button label={t('common.cancel')} onPress={navigation.goBack} />
+          <Button
+            variant="primary"
+            icon="check"
+            label={t('common.save')}
+            onPress={() => handleSubmit(save, () => show(null))()}
+          />
+        </>
       }
     >
       <Animated.ScrollView ref={scroller} keyboardShouldPersistTaps="handled">

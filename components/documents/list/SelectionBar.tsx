@@ -22,7 +22,7 @@ export function SelectionBar({ chosen, allChosen, actions, onToggleAll }: Select
   const none = chosen.length === 0;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 border-t border-line bg-card px-4 py-3">
-      <View className="grow flex-row items-center justify-between gap-2">
+      <View className="shrink grow flex-row flex-wrap items-center justify-between gap-2">
         <Label role="status">{t('documents.selected', { count: chosen.length })}</Label>
         <Button
           variant="quiet"

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { Placement } from '@/domain/audits/slots';
 import { gridRows, type GridRow, type PhotoGroup } from '@/domain/photos/album';
+import { useTextScale } from '@/hooks/useLayout';
 
 import { GridTile } from './GridTile';
 import { GroupHeading } from './GroupHeading';
@@ -24,8 +25,9 @@ interface PhotoGridProps {
 
 /** Only the rows in view are drawn, from thumbnails. */
 export function PhotoGrid({ groups, selection, head }: PhotoGridProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(1, Math.floor(Math.min(width, CONTENT_WIDTH) / (LEAST_TILE_WIDTH * Math.max(1, fontScale))));
+  const { width } = useWindowDimensions();
+  const tileWidth = LEAST_TILE_WIDTH * Math.max(1, useTextScale());
+  const columns = Math.max(1, Math.floor(Math.min(width, CONTENT_WIDTH) / tileWidth));
   const [ordering, setOrdering] = useState<Placement | null>(null);
   const [hasScrolled, setHasScrolled] = useState(false);
 

@@ -126,8 +126,9 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     if (await shortcuts.isVisible()) await peek('shortcuts', press(shortcuts));
     else await peek('question list', tap('question.list'));
     await tap('common.places.keywords');
-    await stop('keywords', page.getByRole('searchbox'));
-    await peek('keyword', press(named(/\d (questions?|Fragen?)$/)));
+    const keywords = named(/\d (questions?|Fragen?)$/);
+    await stop('keywords', keywords);
+    await peek('keyword', press(keywords));
     await back();
     await back();
 
@@ -137,6 +138,10 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await peek('handwriting pad', tap('ink.write'));
     await peek('kept ink', tap('ink.numbered', { number: 1 }));
     await peek('link documents', tap('documents.link.open'), page.getByRole('checkbox', { name: /Prüfplan/ }));
+    await press(button(page, 'Prüfplan.txt'));
+    await stop('linked document', t('documents.viewer.noViewer'));
+    const closePane = button(page, t('documents.viewer.close'));
+    await ((await closePane.isVisible()) ? press(closePane) : back());
     await tap('points.add');
     await type('points.field.owner', 'Quality manager');
     await stop('open point');
@@ -172,6 +177,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
   async function pointsAndNotes() {
     await tap('common.places.openPoints');
     await stop('open points', 'Name a project lead');
+    await peek('point status', tap('points.statusOf', { seq: 1 }));
     await back();
     await tap('common.places.notes');
     await stop('notes', 'night shift');
@@ -251,7 +257,32 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await stop('process-step question', radio(page, 10));
   }
 
+  async function mishaps() {
+    await page.addInitScript(() => {
+      navigator.permissions.query = async () => ({ state: 'prompt' }) as PermissionStatus;
+      navigator.mediaDevices.getUserMedia = () =>
+        Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+    });
+    await openAudit('Workplace check');
+    await tap('photos.take');
+    await stop('camera refused', t('photos.camera.denied'));
+    await back();
+    await page.route('**/NotesScreen-*', (route) => route.abort());
+    await tap('common.places.notes');
+    await stop('screen that failed', button(page, t('common.retry')));
+  }
+
   page.on('dialog', (leaving) => leaving.accept());
-  for (const leg of [firstStart, newAudit, completedAudit, questions, photos, pointsAndNotes, documents, catalogues])
-    await leg();
+  const legs = [
+    firstStart,
+    newAudit,
+    completedAudit,
+    questions,
+    photos,
+    pointsAndNotes,
+    documents,
+    catalogues,
+    mishaps,
+  ];
+  for (const leg of legs) await leg();
 }
