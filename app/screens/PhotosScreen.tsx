@@ -13,6 +13,7 @@ import { ShotsNotice } from '@/components/photos/grid/ShotsNotice';
 import { PhotoButtons } from '@/components/photos/PhotoButtons';
 import { usePhotoGroups } from '@/components/photos/useAlbum';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Notice } from '@/components/ui/Notice';
 import { Strong } from '@/components/ui/Type';
@@ -42,10 +43,10 @@ function Head({ isEmpty }: { isEmpty: boolean }): ReactNode {
             message={completed ? '' : t('photos.grid.emptyMessage')}
           >
             {!completed && (
-              <View className="max-w-full flex-row flex-wrap justify-center gap-2">
+              <ButtonRow className="max-w-full justify-center">
                 <CameraButton variant="primary" placement={WHOLE_AUDIT} />
                 <LibraryButton placement={WHOLE_AUDIT} />
-              </View>
+              </ButtonRow>
             )}
           </EmptyCard>
         )}

@@ -5,7 +5,7 @@ import { Caption } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
 import { selectedMark, type Session } from '@/domain/editor/session';
 import { keptRect } from '@/domain/photos/edits';
-import { useLayout } from '@/hooks/useLayout';
+import { useIsCramped, useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 
 import { HistoryActions, SubjectActions } from './EditorActions';
@@ -30,7 +30,7 @@ export function StatusLine(): ReactNode {
   const showsSize = useLayout() !== 'phone' || hint === 'crop';
   return (
     <View className="flex-row gap-3 px-5 py-1.5">
-      <Caption numberOfLines={1} color={colors.edge} className="flex-1">
+      <Caption numberOfLines={useIsCramped() ? 2 : 1} color={colors.edge} className="flex-1">
         {t(`editor.hint.${hint}`)}
       </Caption>
       {showsSize && <Caption color={colors.edge}>{size}</Caption>}

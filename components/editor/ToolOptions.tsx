@@ -8,6 +8,7 @@ import { CROP_RATIOS, type CropRatio } from '@/domain/editor/crop';
 import { chooseColor, chooseRatio, chooseWeight, selectedMark, type Session } from '@/domain/editor/session';
 import { INKS, weightOf, WEIGHTS, type Weight } from '@/domain/editor/style';
 import { keptRect, MARK_COLORS } from '@/domain/photos/edits';
+import { useIsCramped } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Pad } from './Pad';
@@ -75,6 +76,7 @@ function Weights({ forText }: { forText: boolean }): ReactNode {
 }
 
 function Ratios({ stacked }: { stacked: boolean }): ReactNode {
+  const isCramped = useIsCramped();
   const { t } = useTexts();
   const act = useAct();
   const chosen = useSession(({ ratio }) => ratio);
@@ -87,7 +89,7 @@ function Ratios({ stacked }: { stacked: boolean }): ReactNode {
           label={nameOf(ratio)}
           checked={ratio === chosen}
           onPress={() => act(chooseRatio, ratio)}
-          className={stacked ? 'basis-[30%]' : 'basis-14'}
+          className={stacked || isCramped ? 'basis-[30%]' : 'basis-14'}
         >
           <Label>{nameOf(ratio)}</Label>
         </Pad>

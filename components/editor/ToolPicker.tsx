@@ -4,6 +4,7 @@ import { Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/config/tokens';
 import { chooseTool, rotate, type Tool } from '@/domain/editor/session';
+import { useIsCramped } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import type { IconName } from '@/types/icons';
 
@@ -28,6 +29,8 @@ export function ToolPicker({ columns }: { columns: keyof typeof WIDTHS }): React
   const { t } = useTexts();
   const act = useAct();
   const tool = useSession((session) => session.tool);
+  // Names at that size would leave the photo no room.
+  const named = !useIsCramped();
   return (
     <View role="toolbar" aria-label={t('editor.tools')} className="flex-row flex-wrap">
       {KEYS.map(([key, icon]) => {
@@ -41,9 +44,11 @@ export function ToolPicker({ columns }: { columns: keyof typeof WIDTHS }): React
             className={`gap-0.5 ${columns === 5 ? 'py-1' : 'py-2.5'} ${WIDTHS[columns]}`}
           >
             <Icon name={icon} size={22} color={color} />
-            <Text numberOfLines={1} adjustsFontSizeToFit className="text-xs font-semibold" style={{ color }}>
-              {t(`editor.tool.${key}`)}
-            </Text>
+            {named && (
+              <Text numberOfLines={1} adjustsFontSizeToFit className="text-xs font-semibold" style={{ color }}>
+                {t(`editor.tool.${key}`)}
+              </Text>
+            )}
           </Pad>
         );
       })}

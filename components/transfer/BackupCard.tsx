@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { IconPlate } from '@/components/ui/IconPlate';
 import { whenNoDialog } from '@/components/ui/Overlays';
@@ -67,10 +68,10 @@ export function BackupCard(): ReactNode {
       <Caption>{t('transfer.backup.about')}</Caption>
       {percent === null ? (
         <>
-          <View className="flex-row flex-wrap gap-2">
+          <ButtonRow>
             <Button variant="primary" icon="download" label={t('transfer.backup.make')} onPress={backUp} />
             <Button icon="upload" label={t('transfer.restore.pick')} onPress={pick} />
-          </View>
+          </ButtonRow>
           <RestoreUndoNotice />
         </>
       ) : (

@@ -63,7 +63,7 @@ export function HandOverDialog({ preset, onClose }: { preset?: Language; onClose
           <Button
             variant="quiet"
             className="self-start"
-            label={t(allTicked ? 'transfer.handOver.tickNone' : 'transfer.handOver.tickAll')}
+            label={t(allTicked ? 'documents.selectNone' : 'documents.selectAll')}
             onPress={() => setDocumentIds(allTicked ? [] : documents.map(({ id }) => id))}
           />
         )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { confirmAction } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
@@ -37,10 +37,10 @@ export function RestoreUndoNotice(): ReactNode {
 
   return (
     <Notice icon="clock" message={t('transfer.undo.offer', times)}>
-      <View className="shrink flex-row flex-wrap gap-2">
+      <ButtonRow className="shrink grow">
         <Button label={t('transfer.undo.action')} onPress={takeBack} />
         <Button variant="quiet" label={t('transfer.undo.forget')} onPress={forget} />
-      </View>
+      </ButtonRow>
     </Notice>
   );
 }

@@ -86,6 +86,7 @@ test('unrecognised ink counts as a finding, is printed in the report, and can be
   await button(page, 'Previous').click();
   await ink(page).click();
   await button(page, 'Delete').click();
+  await expect(shown(page, 'Handwriting deleted')).toBeVisible();
   await expect(ink(page)).toBeHidden();
   await button(page, 'Next').click();
   await expect(radio(page, 4)).toBeChecked();

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { confirmAction } from '@/components/ui/questions';
 import type { Placement } from '@/domain/audits/slots';
@@ -31,7 +32,7 @@ export function CameraRefused({ reason, placement, onRetry }: CameraRefusedProps
   return (
     <ScrollView contentContainerClassName="w-full max-w-form grow justify-center self-center p-4">
       <EmptyCard icon="camera-off" title={t(`photos.camera.${reason}`)} message={t(`photos.camera.${reason}Message`)}>
-        <View className="max-w-full flex-row flex-wrap justify-center gap-2">
+        <ButtonRow className="max-w-full justify-center">
           {reason === 'denied' ? (
             <Button
               variant="primary"
@@ -43,7 +44,7 @@ export function CameraRefused({ reason, placement, onRetry }: CameraRefusedProps
             <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
           )}
           <LibraryButton placement={placement} />
-        </View>
+        </ButtonRow>
       </EmptyCard>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export async function seriousFindings(page: Page) {
   // Legacy mode stays in the page, where the default opens a second one for each run.
@@ -8,5 +8,3 @@ export async function seriousFindings(page: Page) {
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   return serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
-
-export const expectAccessible = async (page: Page) => expect(await seriousFindings(page)).toEqual([]);
