@@ -84,7 +84,7 @@ export function GroupDialog({ group, groups, onClose, onSaved }: GroupDialogProp
           </View>
         );
       })}
-      <Button icon="plus" label={t('steps.addStep')} onPress={addStep} />
+      <Button once icon="plus" label={t('steps.addStep')} onPress={addStep} />
     </FormDialog>
   );
 }

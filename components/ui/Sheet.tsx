@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { ButtonRow, ButtonsStretch } from './ButtonRow';
 import { FormScroll } from './FormScroll';
 import { GestureRoot } from './GestureRoot';
+import { secondTap } from './secondTap';
 import { tellOfOpenKeyboard } from './keyboard';
 import { Subtitle } from './Type';
 
@@ -80,7 +81,12 @@ export function Sheet({
               )}
               {footer && <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>}
             </View>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute -inset-6" />
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={(event) => secondTap('backdrop', event) || onClose()}
+              className="absolute -inset-6"
+            />
           </View>
         </KeyboardAvoidingView>
         {above}

@@ -1,14 +1,23 @@
-import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import { useId, type ReactNode, type Ref } from 'react';
+import { Pressable, type GestureResponderEvent, type PressableProps, type View } from 'react-native';
+
+import { secondTap } from './secondTap';
 
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
   className?: string;
+  /** Makes a double tap count once, without a pause before the next press. */
+  once?: boolean;
   ref?: Ref<View>;
 }
 
 /** Anything that can be tapped: at least 48 high, a button unless told otherwise, and dimmed while pressed. */
-export function Touch({ role = 'button', className = '', onPress, disabled, ...rest }: TouchProps): ReactNode {
+export function Touch({ role = 'button', className = '', onPress, disabled, once, ...rest }: TouchProps): ReactNode {
+  const id = useId();
+  function press(event: GestureResponderEvent): void {
+    const second = secondTap(id, event);
+    if (second === null || (second === 'again' && !once)) onPress();
+  }
   // react-native-web lets the space bar press buttons only.
   const keys = role !== 'button' && {
     onKeyDown(event: { key: string; preventDefault: () => void }) {
@@ -21,7 +30,7 @@ export function Touch({ role = 'button', className = '', onPress, disabled, ...r
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       className={`min-h-12 active:opacity-60 ${className}`}
       {...keys}
       {...rest}
