@@ -79,32 +79,45 @@ export async function writeZip(inputs: ZipInput[], sink: ByteSink, { onProgress,
   }
 }
 
+/** The library's entries take some kilobytes each, so a longer directory is parsed again at every pass. */
+const MOST_ENTRIES_HELD = 10_000;
+
 const directories = new WeakMap<ByteSource, zip.Entry[]>();
 
-async function entriesOf(source: ByteSource): Promise<zip.Entry[]> {
+/** Hands the zip's entries to `visit`, a batch at a time, until it returns true. */
+async function visitEntries(source: ByteSource, visit: (batch: zip.Entry[]) => Promise<boolean>): Promise<void> {
   const known = directories.get(source);
-  if (known) return known;
+  if (known) return void (await visit(known));
   // Names are judged by the caller, in the same way on every platform.
   const reader = new zip.ZipReader(new SourceReader(source), { checkSignature: true, filenameValidation: 'tolerant' });
-  const entries: zip.Entry[] = [];
-  try {
-    for await (const entry of reader.getEntriesGenerator()) {
-      if (entries.push(entry) > limits.archiveEntries) break;
-    }
-  } catch (cause) {
-    throw new AppError('transfer.errors.cutOff', {}, cause);
+  const entries = reader.getEntriesGenerator();
+  let batch: zip.Entry[] = [];
+  let count = 0;
+  for (;;) {
+    const next = await entries
+      .next()
+      .catch((cause) => Promise.reject(new AppError('transfer.errors.cutOff', {}, cause)));
+    if (next.done) break;
+    if (++count > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
+    if (batch.push(next.value) < MOST_ENTRIES_HELD) continue;
+    if (await visit(batch)) return;
+    batch = [];
   }
-  if (entries.length > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
-  directories.set(source, entries);
-  return entries;
+  if (batch.length === count) directories.set(source, batch);
+  await visit(batch);
 }
 
-export const listZip = async (source: ByteSource): Promise<ArchiveEntry[]> =>
-  (await entriesOf(source)).map(({ filename, uncompressedSize, encrypted }) => ({
-    path: filename,
-    size: uncompressedSize,
-    encrypted,
-  }));
+export async function listZip(source: ByteSource): Promise<ArchiveEntry[]> {
+  const listed: ArchiveEntry[] = [];
+  await visitEntries(source, async (batch) => {
+    for (const { filename: path, uncompressedSize: size, encrypted } of batch) listed.push({ path, size, encrypted });
+    return false;
+  });
+  return listed;
+}
+
+const changed = ({ path }: ArchiveEntry, cause?: unknown): AppError =>
+  new AppError('transfer.errors.changed', { file: path }, cause);
 
 /** Writes each of the wanted entries to the sink that `open` gives for it. */
 export async function readZip(
@@ -113,36 +126,40 @@ export async function readZip(
   open: (entry: ArchiveEntry) => Promise<ByteSink>,
   { onProgress, signal }: Job = {},
 ): Promise<void> {
-  const found = new Map((await entriesOf(source)).map((entry) => [entry.filename, entry]));
   const total = wanted.reduce((sum, { size }) => sum + size, 0);
   let done = 0;
+  const unread = new Map(wanted.map((entry) => [entry.path, entry]));
 
-  await forEachAtOnce(wanted, async (entry) => {
-    const damaged = (cause?: unknown): AppError => new AppError('transfer.errors.changed', { file: entry.path }, cause);
-    const stored = found.get(entry.path);
-    if (!stored || stored.directory) throw damaged();
+  async function unpack(stored: zip.Entry): Promise<void> {
+    const entry = unread.get(stored.filename);
+    if (!entry || stored.directory) return;
+    unread.delete(entry.path);
     const sink = await open(entry);
     let written = 0;
     let writeFailure: AppError | undefined;
-    function write(chunk: Uint8Array): void {
+    const write = (chunk: Uint8Array): void => {
       written += chunk.length;
-      if (written > entry.size) throw damaged();
+      if (written > entry.size) throw changed(entry);
       try {
         sink.write(chunk);
       } catch (error) {
         throw (writeFailure = toAppError(error));
       }
       onProgress?.((done += chunk.length) / total);
-    }
+    };
     try {
       await stored.getData(new WritableStream({ write }), { signal });
     } catch (cause) {
-      throw signal?.aborted ? new AppError('transfer.errors.cancelled') : (writeFailure ?? damaged(cause));
+      throw signal?.aborted ? new AppError('transfer.errors.cancelled') : (writeFailure ?? changed(entry, cause));
     } finally {
       sink.close();
     }
-    if (written !== entry.size) throw damaged();
-  });
+    if (written !== entry.size) throw changed(entry);
+  }
+
+  await visitEntries(source, (batch) => forEachAtOnce(batch, unpack).then(() => unread.size === 0));
+  const [missing] = unread.values();
+  if (missing) throw changed(missing);
 }
 
 export async function readZipEntry(source: ByteSource, entry: ArchiveEntry): Promise<Uint8Array> {
