@@ -6,6 +6,7 @@ import { flushDrafts, saveState } from '@/services/autosave';
 import { read } from '@/services/db/database';
 import { liveQuery } from '@/services/db/liveQuery';
 import { warnBeforeClosing } from '@/services/device/page';
+import { dropOldExportCopies } from '@/services/media/exportCopies';
 import { reportProblem } from '@/services/problems';
 import { readPreferences, type Preferences } from '@/services/settings';
 import { openStorage } from '@/services/startup';
@@ -25,7 +26,10 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Drafts that could not be stored get another try when the app leaves or returns; the warning shows the outcome. */
 export function guardDrafts(): () => void {
-  const subscription = AppState.addEventListener('change', () => void Promise.allSettled([flushDrafts()]));
+  const subscription = AppState.addEventListener('change', () => {
+    void Promise.allSettled([flushDrafts()]);
+    dropOldExportCopies().catch(reportProblem);
+  });
   const stopWarning = warnBeforeClosing(() => saveState.get().status === 'failed');
   return () => {
     subscription.remove();

@@ -6,6 +6,7 @@ import type { LabelledFile } from '@/services/device/files.types';
 import { mailer } from '@/services/device/mailer';
 import type { MailText } from '@/services/device/mailer.types';
 import { sharer } from '@/services/device/sharer';
+import { noteExportCopy } from '@/services/media/exportCopies';
 
 /** `handedOn`: a share sheet, mail app or download got the files, and what became of them is not known. */
 export type SendOutcome = 'saved' | 'handedOn' | 'cancelled';
@@ -93,5 +94,9 @@ export type SendFiles = (files: LabelledFile | LabelledFile[], options?: SendOpt
 /** The one way that files leave the app. Leave them in place afterwards: the receiver may still be reading. */
 export function useSendFiles(): SendFiles {
   const { t } = useTexts();
-  return (files, options = {}) => (options.via ? ROUTES[options.via] : askForRoute)([files].flat(), options, t);
+  return (given, options = {}) => {
+    const files = [given].flat();
+    const route = options.via ? ROUTES[options.via] : askForRoute;
+    return route(files, options, t).finally(() => files.forEach(({ uri }) => noteExportCopy(uri)));
+  };
 }
