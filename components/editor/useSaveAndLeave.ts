@@ -14,11 +14,11 @@ import { isKeptForUndo, saveEdits } from '@/services/editor/saveEdits';
 
 import { useSession, useSessionSource } from './useEditor';
 
-async function confirmBurning(count: number, { baseFile }: Photo, t: Translate): Promise<boolean> {
+async function confirmBurning(count: number, photo: Photo, t: Translate): Promise<boolean> {
   const message = t('editor.burnMessage');
   return confirmAction({
     title: t('editor.burnTitle', { count }),
-    message: (await isKeptForUndo(baseFile)) ? `${message} ${t('editor.burnKept')}` : message,
+    message: (await isKeptForUndo(photo)) ? `${message} ${t('editor.burnKept')}` : message,
     action: t('editor.burnAction'),
     cancelLabel: t('common.keepEditing'),
     destructive: true,

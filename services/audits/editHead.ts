@@ -12,9 +12,9 @@ import type { Sql } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
 import { discardFiles } from '@/services/media/mediaFiles';
 import { nextPosition } from '@/services/photos/arrange';
-import { finishShots } from '@/services/photos/shots';
 import { isBlank } from '@/utils/text';
 
+import { catchUp } from './catchUp';
 import { refreshResult } from './createAudit';
 
 const AT_SLOTS = `WHERE auditId = ? AND questionId || '@' || scope IN (SELECT value FROM json_each(?))`;
@@ -38,8 +38,7 @@ const keysOf = (slots: Slot[]): string => JSON.stringify(slots.map(({ key }) => 
 
 /** What saving this head would take off the audit's questions; null if nothing. */
 export async function previewLoss(auditId: string, head: AuditHead): Promise<Loss | null> {
-  await flushDrafts();
-  await finishShots(auditId);
+  await catchUp(auditId);
   return read(async (sql) => {
     const workbook = await requireWorkbook(sql, auditId);
     const dropped = droppedSlots(workbook, tidyHead(head));

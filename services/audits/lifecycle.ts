@@ -1,20 +1,18 @@
 import { listGaps, storedResult, type Gap } from '@/domain/audits/workbook';
 import { AppError } from '@/domain/errors';
-import { flushDrafts } from '@/services/autosave';
 import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
 import { requireWorkbook, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { audits, signatures } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
-import { finishShots } from '@/services/photos/shots';
 import { now } from '@/utils/dates';
 
+import { catchUp } from './catchUp';
 import { correctLaterMilestones } from './milestones';
 
 /** Completes the audit, or returns what is missing and changes nothing. */
 export async function completeAudit(auditId: string): Promise<Gap[]> {
-  await flushDrafts();
-  await finishShots(auditId);
+  await catchUp(auditId);
   return write(async (sql) => {
     const workbook = await requireWorkbook(sql, auditId);
     const gaps = listGaps(workbook);

@@ -80,7 +80,7 @@ export function startNextMilestone(auditId: string, t: Translate): Promise<strin
   });
 }
 
-/** When a reopened audit is completed again, later ones that are still running compare with its corrected result. */
+/** When an audit is completed again, here or on another device, later ones that are still running compare with that. */
 export async function correctLaterMilestones(sql: Sql, workbook: Workbook): Promise<void> {
   if (workbook.audit.kind !== 'development') return;
   const corrected = asEarlierMilestone(workbook);

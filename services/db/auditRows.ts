@@ -1,6 +1,6 @@
 import type { Answer, EarlierAnswer } from '@/domain/audits/answer';
 import { assertEditable, type Audit } from '@/domain/audits/audit';
-import { slotKey, type SlotRef } from '@/domain/audits/slots';
+import { listSlots, slotKey, type Placement, type SlotRef } from '@/domain/audits/slots';
 import { buildWorkbook, type Workbook } from '@/domain/audits/workbook';
 import { AppError } from '@/domain/errors';
 import { now } from '@/utils/dates';
@@ -31,6 +31,14 @@ export async function requireWorkbook(sql: Sql, auditId: string): Promise<Workbo
   const workbook = await readWorkbook(sql, auditId);
   if (!workbook) throw new AppError('common.errors.gone');
   return workbook;
+}
+
+/** Whether the audit has this place. A change of its head can drop one that an Undo or a slow job still names. */
+export async function hasPlace(sql: Sql, auditId: string, place: Placement): Promise<boolean> {
+  if (place.questionId === null) return true;
+  const audit = await audits.get(sql, auditId);
+  const catalogue = await readCatalogue(sql, audit.catalogueId);
+  return catalogue !== null && listSlots(audit, catalogue).some(({ key }) => key === slotKey(place));
 }
 
 /** The audit, unless it is gone or completed: the gate for head data, answers, photos and a finding's ink. */

@@ -67,11 +67,22 @@ interface Deleted {
 
 /** Since the deletion, the name may have been taken, and an audit that cited the document deleted. */
 async function bringBack(sql: Sql, { document, links }: Deleted): Promise<void> {
-  if (document.auditId !== null) await audits.get(sql, document.auditId);
   await documents.insert(sql, { ...document, name: uniqueName(document.name, await namesIn(sql, document.auditId)) });
   for (const link of links)
     if (await audits.find(sql, link.auditId)) await addLink(sql, link.auditId, link, document.id);
   await touchAuditsOf(sql, document);
+}
+
+/** Those whose audit has been deleted since stay deleted, and do not hold back the others. */
+async function bringAllBack(sql: Sql, deleted: Deleted[]): Promise<void> {
+  let count = 0;
+  for (const one of deleted) {
+    const { auditId } = one.document;
+    if (auditId !== null && !(await audits.find(sql, auditId))) continue;
+    await bringBack(sql, one);
+    count += 1;
+  }
+  if (count === 0) throw new AppError('common.errors.gone');
 }
 
 /** Deletes documents with their links. The files stay until the chance to undo has passed. */
@@ -93,9 +104,5 @@ export async function deleteDocuments(ids: string[]): Promise<Undoable> {
     ),
   );
   const settle = async (): Promise<void> => void (await Promise.all(holds.map((release) => release())));
-  const restore = (): Promise<void> =>
-    write(async (sql) => {
-      for (const one of deleted) await bringBack(sql, one);
-    });
-  return { undo: () => restore().finally(settle), settle };
+  return { undo: () => write((sql) => bringAllBack(sql, deleted)).finally(settle), settle };
 }

@@ -99,9 +99,9 @@ describe('a black-out', () => {
   });
 
   it('is in every later backup and package, also while the undo of a restore keeps the old files', async () => {
-    expect(await isKeptForUndo(original.baseFile)).toBe(false);
+    expect(await isKeptForUndo(original)).toBe(false);
     await restoreFrom(await backupBytes());
-    expect(await isKeptForUndo((await stored()).baseFile)).toBe(true);
+    expect(await isKeptForUndo(await stored())).toBe(true);
     await saveEdits(original.id, editsWith(overSecret, arrow));
     for (const archive of [await backupBytes(), await packageBytes(original.auditId)]) {
       const pictures = Object.entries(await unzipped(archive)).filter(([path]) => path.endsWith('.jpg'));

@@ -12,7 +12,7 @@ import { rasteriser } from '@/services/device/rasteriser';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
 import { addReducedCopies, keepJpeg, type AddFile } from '@/services/photos/reducedCopies';
 import { reportProblem } from '@/services/problems';
-import { keptFiles } from '@/services/transfer/restoreUndo';
+import { keptFiles, readRestoreUndo } from '@/services/transfer/restoreUndo';
 
 /** The flattened copy is always made from the base, so its loss never adds up. */
 const FLATTENED_QUALITY = 0.9;
@@ -21,8 +21,13 @@ const BASE_QUALITY = 1;
 
 export const readPhoto = (sql: Sql, photoId: string): Promise<Photo | null> => photos.find(sql, photoId);
 
-/** Whether undoing the last restore would bring this file back, which a black-out cannot prevent. */
-export const isKeptForUndo = async (file: string): Promise<boolean> => (await read(keptFiles)).includes(file);
+/** Whether undoing the last restore may bring back an earlier state of the photo, which a black-out cannot prevent. */
+export const isKeptForUndo = ({ takenAt }: Photo): Promise<boolean> =>
+  read(async (sql) => {
+    const undo = await readRestoreUndo(sql);
+    // The earlier database is always among the kept files.
+    return undo !== null && takenAt < undo.restoredAt && (await keptFiles(sql)).length > 1;
+  });
 
 async function addScene(scene: Scene, quality: number, add: AddFile): Promise<string> {
   const uri = await rasteriser.render(scene, { format: 'jpg', quality });

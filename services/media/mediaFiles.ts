@@ -3,6 +3,7 @@ import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
+import { lane } from '@/utils/promises';
 
 /** Files that must stay although no row may name them: on their way in, being exported, or awaiting an undo. */
 const holds = new Set<{ files: Set<string>; undoOf?: string | null }>();
@@ -10,8 +11,10 @@ const holds = new Set<{ files: Set<string>; undoOf?: string | null }>();
 const isHeld = (file: string): boolean =>
   [...holds].some(({ files }) => files.has(file.replace(/\.(part|crswap)$/, '')));
 
-/** Removes those of the files that no row names and nothing holds. Call it after the rows are gone. */
-export async function discardFiles(files: string[]): Promise<void> {
+/** Removing takes time, in which a file can be named again. A hold ends in this lane, so it outlasts earlier removals. */
+const removing = lane();
+
+async function removeUnwanted(files: string[]): Promise<void> {
   if (files.length === 0) return;
   const unnamed = await read((sql) =>
     sql.all<{ file: string }>(
@@ -22,14 +25,23 @@ export async function discardFiles(files: string[]): Promise<void> {
   for (const { file } of unnamed) if (!isHeld(file)) await fileStore.remove(file);
 }
 
+/** Removes those of the files that no row names and nothing holds. Call it after the rows are gone. */
+export async function discardFiles(files: string[]): Promise<void> {
+  if (files.length > 0) await removing.run(() => removeUnwanted(files));
+}
+
+/** The media folder's files, none of which is just being removed. */
+export const presentFiles = (): Promise<string[]> => removing.run(() => fileStore.list());
+
 /** Keeps files until the returned function is called, which discards those that no row names by then. */
 export function holdFiles(files: string[], undoOf?: string | null): () => Promise<void> {
   const hold = { files: new Set(files), undoOf };
   holds.add(hold);
-  return async () => {
-    holds.delete(hold);
-    await discardFiles(files);
-  };
+  return () =>
+    removing.run(() => {
+      holds.delete(hold);
+      return removeUnwanted(files);
+    });
 }
 
 export interface NewFile {

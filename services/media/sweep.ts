@@ -6,8 +6,12 @@ import { discardFiles } from './mediaFiles';
 
 const STRANDED = 'strandedFiles';
 
-/** Files that lie beside a new database may be all that is left of a lost one, so no sweep takes them. */
+/**
+ * Files that lie beside a new database may be all that is left of a lost one, so no sweep takes them. A database is new
+ * until it has its catalogues, however many starts that takes.
+ */
 export async function spareExistingFiles(): Promise<void> {
+  if (await read((sql) => sql.first('SELECT 1 FROM catalogues LIMIT 1'))) return;
   const value = await fileStore.list();
   if (value.length > 0) await write((sql) => settingRows.upsert(sql, { id: STRANDED, value }));
 }

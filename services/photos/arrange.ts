@@ -1,12 +1,13 @@
-import { slotKey, type Placement } from '@/domain/audits/slots';
+import { slotKey, WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import { AppError } from '@/domain/errors';
 import { placementOf } from '@/domain/photos/album';
 import { filesOf, type Destination, type Photo } from '@/domain/photos/photo';
-import { requireEditable, requireWorkbook, touchAudit } from '@/services/db/auditRows';
+import { hasPlace, requireEditable, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { photos } from '@/services/db/tables';
 import { undoableDeletion, type Undoable } from '@/services/media/mediaFiles';
+import { groupBy } from '@/utils/collections';
 
 import { readPhotos } from './album';
 
@@ -31,9 +32,17 @@ export async function nextPosition(sql: Sql, { auditId, questionId, scope }: Des
   return (row?.last ?? -1) + 1;
 }
 
-/** Puts photos back where they were. One that has taken such a place since moves on, so that no two share one. */
+/**
+ * Puts photos back where they were, or with the audit's own if that slot has been dropped. One that has taken such a
+ * place since moves on, so that no two share one.
+ */
 async function putBack(sql: Sql, earlier: Photo[], put: (photo: Photo) => Promise<unknown>): Promise<void> {
-  for (const photo of [...earlier].sort((a, b) => a.position - b.position)) {
+  const placed: Photo[] = [];
+  for (const group of groupBy(earlier, slotKey).values()) {
+    const stays = await hasPlace(sql, group[0]!.auditId, group[0]!);
+    placed.push(...(stays ? group : group.map((photo) => ({ ...photo, ...WHOLE_AUDIT, inReport: false }))));
+  }
+  for (const photo of placed.sort((a, b) => a.position - b.position)) {
     const place = [photo.auditId, photo.questionId, photo.scope, photo.position];
     if (await sql.first(`SELECT 1 FROM photos WHERE ${AT_DESTINATION} AND position = ?`, ...place)) {
       await sql.run(`UPDATE photos SET position = position + 1 WHERE ${AT_DESTINATION} AND position >= ?`, ...place);
@@ -45,9 +54,7 @@ async function putBack(sql: Sql, earlier: Photo[], put: (photo: Photo) => Promis
 /** Moves photos to the end of a slot's, or of the audit's own, where they start without the tick for the report. */
 export async function movePhotos(auditId: string, ids: string[], target: Placement): Promise<Undoable> {
   const moved = await change(auditId, async (sql) => {
-    if (target.questionId !== null && !(await requireWorkbook(sql, auditId)).slotByKey.has(slotKey(target))) {
-      throw new AppError('common.errors.gone');
-    }
+    if (!(await hasPlace(sql, auditId, target))) throw new AppError('common.errors.gone');
     const leaving = (await readPhotos(sql, auditId, ids)).filter((photo) => slotKey(photo) !== slotKey(target));
     const first = await nextPosition(sql, { auditId, ...target });
     const arrived = leaving.map((photo, index) => ({

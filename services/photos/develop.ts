@@ -1,6 +1,8 @@
 import { limits } from '@/config/limits';
+import { WHOLE_AUDIT } from '@/domain/audits/slots';
+import { placementOf } from '@/domain/photos/album';
 import type { Shot } from '@/domain/photos/photo';
-import { touchAudit } from '@/services/db/auditRows';
+import { hasPlace, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { photos, shots } from '@/services/db/tables';
 import { fileStore } from '@/services/device/fileStore';
@@ -26,8 +28,8 @@ export async function developShot({ id, file: shotFile, takenAt }: Shot): Promis
     );
     await write(async (sql) => {
       // The audit may have been completed since: the photo was taken before that, and still belongs to it.
-      const { auditId, questionId, scope } = await shots.get(sql, id);
-      const destination = { auditId, questionId, scope };
+      const { auditId, ...shot } = await shots.get(sql, id);
+      const destination = { auditId, ...((await hasPlace(sql, auditId, shot)) ? placementOf(shot) : WHOLE_AUDIT) };
       await photos.insert(sql, {
         id,
         ...destination,

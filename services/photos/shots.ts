@@ -145,6 +145,10 @@ async function resume(shot: Shot): Promise<Failure | null> {
 /** Processes what the last run of the app left waiting. */
 export const developLeftovers = async (): Promise<void> => void (await developWaiting(resume, null));
 
+/** Processes all shots but the stuck ones, which could end the app again. */
+export const developUnstuck = async (): Promise<void> =>
+  void (await developWaiting(async (shot) => (stuckShots.get().has(shot.id) ? null : develop(shot)), null));
+
 /**
  * Resolves when every shot of the audit, or of all audits, has become a photo, and throws if one cannot.
  * Whatever completes, exports or copies an audit calls this first, outside `read` and `write`.

@@ -1,7 +1,7 @@
 import type { OpenPoint, PointStatus } from '@/domain/audits/attachments';
-import type { Placement } from '@/domain/audits/slots';
+import { WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import { validEntry, type PointEntry } from '@/domain/points/entry';
-import { touchAudit } from '@/services/db/auditRows';
+import { hasPlace, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { requireOwnPoint } from '@/services/db/pointRows';
 import { audits, openPoints } from '@/services/db/tables';
@@ -51,7 +51,10 @@ export async function deletePoint(id: string): Promise<Undoable> {
     undo: () =>
       write(async (sql) => {
         await audits.get(sql, point.auditId);
-        await openPoints.insert(sql, point);
+        await openPoints.insert(
+          sql,
+          (await hasPlace(sql, point.auditId, point)) ? point : { ...point, ...WHOLE_AUDIT },
+        );
         await touchAudit(sql, point.auditId);
       }),
   };

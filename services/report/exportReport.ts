@@ -2,7 +2,7 @@ import { reportCsv } from '@/domain/report/csv';
 import { paperOf, type Paper } from '@/domain/report/html/paper';
 import { buildReport, type Report } from '@/domain/report/report';
 import type { ReleasedPhoto } from '@/domain/report/source';
-import { flushDrafts } from '@/services/autosave';
+import { catchUp } from '@/services/audits/catchUp';
 import { requireWorkbook } from '@/services/db/auditRows';
 import { read } from '@/services/db/database';
 import type { LabelledFile } from '@/services/device/files.types';
@@ -10,7 +10,6 @@ import { fileStore } from '@/services/device/fileStore';
 import { printer } from '@/services/device/printer';
 import { selfContainedHtml } from '@/services/device/selfContainedHtml';
 import { holdFiles } from '@/services/media/mediaFiles';
-import { finishShots } from '@/services/photos/shots';
 import type { Language } from '@/types/language';
 import { today } from '@/utils/dates';
 import { safeFileName } from '@/utils/fileNames';
@@ -21,8 +20,7 @@ const MIMES = { pdf: 'application/pdf', csv: 'text/csv', html: 'text/html' };
 
 /** The audit at one moment, with the last keystroke and the last shot. Files made from one report agree. */
 export async function loadReport(auditId: string, language: Language): Promise<Report> {
-  await flushDrafts();
-  await finishShots(auditId);
+  await catchUp(auditId);
   return read(async (sql) =>
     buildReport(await requireWorkbook(sql, auditId), await readAttachments(sql, auditId), language, today()),
   );

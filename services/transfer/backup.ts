@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 
 import type { Translate } from '@/config/texts';
-import { hasCode } from '@/domain/errors';
 import type { Sql } from '@/services/db/sql';
 import type { Job } from '@/services/device/archive.types';
-import { finishShots, stuckShots } from '@/services/photos/shots';
+import { developUnstuck } from '@/services/photos/shots';
 import { settingRows, type Preferences } from '@/services/settings';
 
 import { packArchive, type MadeArchive } from './outgoing';
@@ -26,18 +25,9 @@ export async function adoptDeviceState(copy: Sql, live: Sql): Promise<void> {
   await clearRestoreUndo(copy);
 }
 
-/** A shot that cannot become a photo is its only copy, so it is backed up as it is and does not hold up the rest. */
-async function awaitShots(): Promise<void> {
-  if (stuckShots.get().size > 0) return;
-  try {
-    await finishShots();
-  } catch (error) {
-    if (!hasCode(error, 'photos.errors.unfinished')) throw error;
-  }
-}
-
 export async function makeBackup(t: Translate, job?: Job): Promise<MadeArchive> {
-  await awaitShots();
+  // A shot that cannot become a photo is its only copy, so it is backed up as it is and does not hold up the rest.
+  await developUnstuck();
   const name = `${t('transfer.names.backup', { time: format(new Date(), 'yyyy-MM-dd HHmm') })}.zip`;
   return packArchive({ kind: 'backup', name, narrow: removeDeviceState }, job);
 }

@@ -2,8 +2,10 @@ import type { Translate } from '@/config/texts';
 import type { Audit } from '@/domain/audits/audit';
 import { searchTextOf } from '@/domain/audits/head';
 import type { Catalogue } from '@/domain/catalogues/catalogue';
+import { correctLaterMilestones } from '@/services/audits/milestones';
 import { flushDrafts } from '@/services/autosave';
 import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
+import { requireWorkbook } from '@/services/db/auditRows';
 import { readCatalogue } from '@/services/db/catalogueRows';
 import { write } from '@/services/db/database';
 import type { Sql, SqlValue } from '@/services/db/sql';
@@ -84,6 +86,7 @@ export async function importPackage(incoming: IncomingArchive, choice: ImportCho
     if (asCopy) detach(records, row, audit, t);
     await insertRecords(live, records);
     if (replaces) await dropUnusedVersions(live);
+    if (audit.state === 'Completed') await correctLaterMilestones(live, await requireWorkbook(live, row.id as string));
     return { id: row.id as string, replacedFiles };
   }
 

@@ -8,7 +8,7 @@ import { archive } from '@/services/device/archive';
 import type { ArchiveEntry, Job, MediaPair, Unpacked } from '@/services/device/archive.types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
-import { holdFiles } from '@/services/media/mediaFiles';
+import { holdFiles, presentFiles } from '@/services/media/mediaFiles';
 import { reportProblem } from '@/services/problems';
 import { splitEnding } from '@/utils/fileNames';
 
@@ -76,7 +76,7 @@ export async function withArchiveFiles<Result>(
 ): Promise<Result> {
   const releases = [holdFiles(files)];
   try {
-    const present = new Set(await fileStore.list());
+    const present = new Set(await presentFiles());
     const clashing = renameAll ? files : await unpacked.differing(files.filter((file) => present.has(file)));
     const renamed = new Map(clashing.map((file) => [file, newId() + splitEnding(file)[1]]));
     releases.push(holdFiles([...renamed.values()]));
