@@ -44,10 +44,12 @@ function installChromiumIfMissing() {
   return found;
 }
 
-/** Playwright's launch options, with a fake camera that the page may use or is refused. */
-function chromiumOptions({ cameraAllowed = true } = {}) {
+/** Playwright's launch options, with a fake camera that the page may use or is refused, and any cap on a page's heap. */
+function chromiumOptions({ cameraAllowed = true, heapMegabytes = 0 } = {}) {
   const cameraPrompt = `--use-fake-ui-for-media-stream${cameraAllowed ? '' : '=deny'}`;
-  return { executablePath: findChromium(), args: [...QUIET_FLAGS, '--use-fake-device-for-media-stream', cameraPrompt] };
+  const heapCap = heapMegabytes ? [`--js-flags=--max-old-space-size=${heapMegabytes}`] : [];
+  const args = [...QUIET_FLAGS, '--use-fake-device-for-media-stream', cameraPrompt, ...heapCap];
+  return { executablePath: findChromium(), args };
 }
 
 module.exports = { chromiumOptions, installChromiumIfMissing };

@@ -7,7 +7,7 @@ interface Fixtures {
   /** Watches a context. The test fails if one of its pages throws or asks anything of another host. */
   guard: (context: BrowserContext) => void;
   /** Makes a further empty profile on disk. */
-  newProfile: (options?: { cameraAllowed?: boolean }) => Profile;
+  newProfile: (options?: { cameraAllowed?: boolean; heapMegabytes?: number }) => Profile;
   /** A profile on disk: `open()`, `kill()`, and `open()` again. */
   profile: Profile;
   /** Another device: an empty profile that shares nothing with `page` or `profile`. */

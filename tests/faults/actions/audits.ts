@@ -1,0 +1,131 @@
+import { translator } from '@/config/texts';
+import { blankHead } from '@/domain/audits/head';
+
+import { handwritten } from '../../support/handwriting';
+import { hasSlot, mayComplete, resultOf, slotsOf } from '../oracle';
+import { byId, isOpen, takeOut, WHOLE_AUDIT } from '../world';
+import { isCarried } from './points';
+
+const MOST_AUDITS = 4;
+const KINDS = ['process', 'potential', 'development', 'development', 'processStep', 'generic'];
+const STEPS = ['Bending', 'Flaring', 'Testing'].map((name) => ({ id: name, name }));
+const BUILT_IN = { process: 'process-1', potential: 'potential-1' };
+
+/** A head as the form hands it over, and the same as the world has it. */
+function choose({ dice, world }, kind, own?) {
+  const custom = world.catalogues.filter(({ id }) => !Object.values(BUILT_IN).includes(id));
+  const offered = kind === 'generic' ? dice.pick(custom) : byId(world.catalogues, BUILT_IN[kind] ?? BUILT_IN.process);
+  if (!own && !offered) return {};
+  const { archived, ...catalogue } = own ?? offered;
+  const tracks = kind === 'development' ? dice.some(['product', 'process']) : [];
+  const steps = kind === 'processStep' ? dice.some(STEPS) : [];
+  const chosen = { kind, title: dice.text(), tracks, steps };
+  const head = { ...blankHead('2027-01-06', catalogue.id), organisation: 'Example Tubes', ...chosen };
+  return { head, chosen: { ...chosen, catalogue } };
+}
+
+const emptyAudit = () => ({
+  ...{ state: 'Draft', strengths: '', pointCounter: 0, history: [], earlier: {}, answers: {} },
+  ...{ inks: [], notes: [], points: [], photos: [], signatures: [], documents: [], links: [] },
+});
+
+const ratingsOf = (audit) => Object.fromEntries(slotsOf(audit).map(({ key, rating }) => [key, rating]));
+
+function asMilestone(audit) {
+  const { percent, grade } = resultOf(audit);
+  return { auditId: audit.id, percent, grade };
+}
+
+const laterThan = (audit, world) =>
+  world.audits.filter(
+    ({ seriesId, kind, history }) =>
+      seriesId === audit.seriesId && kind === 'development' && history.length > audit.history.length,
+  );
+
+export function correctLater(own, world) {
+  for (const later of own.kind === 'development' ? laterThan(own, world).filter(isOpen) : []) {
+    later.history = later.history.map((entry) => (entry.auditId === own.id ? asMilestone(own) : entry));
+    if (later.history.at(-1).auditId === own.id) later.earlier = ratingsOf(own);
+  }
+}
+
+function create(scene) {
+  const { head, chosen } = choose(scene, scene.dice.pick(KINDS));
+  if (!head || scene.world.audits.length >= MOST_AUDITS) return null;
+  return { run: (app) => app.createAudit(head), effect: (world) => world.audits.push({ ...emptyAudit(), ...chosen }) };
+}
+
+function editHead(scene) {
+  const { audit, dice } = scene;
+  if (!audit) return null;
+  const kind = audit.history.length === 0 && dice.oneIn(4) ? dice.pick(KINDS) : audit.kind;
+  const { head, chosen } = choose(scene, kind, kind === audit.kind ? audit.catalogue : undefined);
+  if (!head) return null;
+  return {
+    run: (app) => app.updateHead(audit.id, head),
+    effect(_world, own) {
+      if (!isOpen(own)) return;
+      const isOtherCatalogue = own.catalogue.id !== chosen.catalogue.id;
+      Object.assign(own, chosen);
+      const goes = ({ slot }) => slot !== WHOLE_AUDIT && (isOtherCatalogue || !hasSlot(own, slot));
+      for (const slot of Object.keys(own.answers)) if (goes({ slot })) delete own.answers[slot];
+      for (const list of [own.inks, own.links]) takeOut(list, goes);
+      for (const photo of own.photos.filter(goes)) Object.assign(photo, { slot: WHOLE_AUDIT, inReport: false });
+      for (const point of own.points.filter(goes)) point.slot = WHOLE_AUDIT;
+    },
+  };
+}
+
+const complete = ({ audit }) =>
+  audit && {
+    run: (app) => app.completeAudit(audit.id),
+    effect(world, own) {
+      if (!isOpen(own) || !mayComplete(own)) return;
+      own.state = 'Completed';
+      correctLater(own, world);
+    },
+  };
+
+const reopen = ({ audit }) =>
+  audit?.state === 'Completed' && {
+    run: (app) => app.reopenAudit(audit.id),
+    effect: (_world, own) => Object.assign(own, { state: 'InProgress', signatures: [] }),
+  };
+
+function sign({ audit, dice }) {
+  const [role, by] = [dice.pick(['leadAuditor', 'coAuditor', 'auditee']), dice.text()];
+  if (audit?.state !== 'Completed') return null;
+  const given = audit.signatures.find((signature) => signature.role === role);
+  return {
+    run: (app) =>
+      given ? app.removeSignature(given.id) : app.signReport(audit.id, { role, name: by }, handwritten('L')),
+    effect: (_world, own) =>
+      given ? takeOut(own.signatures, ({ id }) => id === given.id) : own.signatures.push({ role, by }),
+  };
+}
+
+const nextMilestone = ({ audit }) =>
+  audit?.kind === 'development' && {
+    run: (app) => app.startNextMilestone(audit.id, translator('en')),
+    effect(world, own) {
+      if (isOpen(own) || laterThan(own, world).length > 0) return;
+      const { kind, title, tracks, steps, catalogue } = own;
+      const points = own.points
+        .filter((point) => point.status !== 'Done' && !isCarried(point, world))
+        .sort((a, b) => a.seq - b.seq)
+        .map((point, index) => ({ ...point, seq: index + 1, generation: point.generation + 1 }));
+      world.audits.push({
+        ...{ ...emptyAudit(), kind, title, tracks, steps, catalogue, points, pointCounter: points.length },
+        history: [...own.history, asMilestone(own)],
+        earlier: ratingsOf(own),
+      });
+    },
+  };
+
+const deleteAudit = ({ audit, world: { audits } }) =>
+  audits.length >= MOST_AUDITS && {
+    run: (app) => app.deleteAudit(audit.id),
+    effect: (world) => takeOut(world.audits, ({ id }) => id === audit.id),
+  };
+
+export const auditActions = { create, editHead, complete, reopen, sign, nextMilestone, deleteAudit };

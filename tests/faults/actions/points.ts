@@ -1,0 +1,80 @@
+import { handwritten } from '../../support/handwriting';
+import { hasSlot } from '../oracle';
+import { byId, isOpen, placementOf, takeOut, WHOLE_AUDIT } from '../world';
+
+export const isCarried = (point, world) =>
+  world.audits.some(({ points }) =>
+    points.some(({ chainId, generation }) => chainId === point.chainId && generation > point.generation),
+  );
+
+/** What comes back to a question that has gone belongs to the audit as a whole. */
+export const stillAt = (audit, slot) => (hasSlot(audit, slot) ? slot : WHOLE_AUDIT);
+
+function addPoint({ audit, place, dice }) {
+  if (!audit) return null;
+  const entry = { description: dice.text(), status: 'Open' };
+  return {
+    run: (app) => app.addPoint(audit.id, placementOf(place), { ...entry, owner: '', dueDate: '2027-02-01' }),
+    effect: (_world, own) => own.points.push({ ...entry, slot: place, seq: ++own.pointCounter, generation: 0 }),
+  };
+}
+
+function setPointStatus({ audit, dice, world: now }) {
+  const point = dice.pick(audit?.points ?? []);
+  if (!point || isCarried(point, now)) return null;
+  const become = (status) => (world, own) => {
+    const stored = own && byId(own.points, point.id);
+    if (stored && !isCarried(stored, world)) stored.status = status;
+  };
+  const status = dice.pick(['Open', 'InProgress', 'Done']);
+  return { run: (app) => app.setPointStatus(point.id, status), effect: become(status), undone: become(point.status) };
+}
+
+function deletePoint({ audit, dice, world }) {
+  const point = dice.pick(audit?.points ?? []);
+  if (!point || isCarried(point, world)) return null;
+  return {
+    run: (app) => app.deletePoint(point.id),
+    effect: (_world, own) => takeOut(own.points, ({ id }) => id === point.id),
+    undone: (_world, own) => own?.points.push({ ...point, slot: stillAt(own, point.slot) }),
+  };
+}
+
+const noteRef = (audit, { id }) => ({ id, auditId: audit.id, createdAt: '2027-01-06T09:00:00.000Z' });
+
+function addInk({ audit, slot, dice }) {
+  if (!audit) return null;
+  const note = dice.oneIn(3) && dice.pick(audit.notes);
+  const target = note ? { note: noteRef(audit, note) } : { auditId: audit.id, slot: placementOf(slot) };
+  return {
+    run: (app) => app.saveInk(target, handwritten('L')),
+    effect(_world, own) {
+      if (note) return byId(own.notes, note.id)?.inks.push({ slot: WHOLE_AUDIT });
+      if (!isOpen(own)) return;
+      own.state = 'InProgress';
+      own.inks.push({ slot });
+    },
+  };
+}
+
+function deleteInk({ audit, dice, rows }) {
+  const ink = dice.pick(audit?.inks ?? []);
+  if (!ink) return null;
+  return {
+    run: (app) => app.deleteInk({ auditId: audit.id, slot: placementOf(ink.slot) }, byId(rows.inks, ink.id)),
+    effect: (_world, own) => isOpen(own) && takeOut(own.inks, ({ id }) => id === ink.id),
+    undone: (_world, own) => isOpen(own) && hasSlot(own, ink.slot) && own.inks.push(ink),
+  };
+}
+
+function deleteNote({ audit, dice }) {
+  const note = dice.pick(audit?.notes ?? []);
+  if (!note) return null;
+  return {
+    run: (app) => app.deleteNote(noteRef(audit, note)),
+    effect: (_world, own) => takeOut(own.notes, ({ id }) => id === note.id),
+    undone: (_world, own) => own?.notes.push(note),
+  };
+}
+
+export const pointActions = { addPoint, setPointStatus, deletePoint, addInk, deleteInk, deleteNote };

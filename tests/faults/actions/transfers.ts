@@ -1,0 +1,73 @@
+import { translator } from '@/config/texts';
+
+import { byId, copyOf, isOpen, takeOut } from '../world';
+import { correctLater } from './audits';
+
+const unchanged = () => {};
+
+/** `shelf` is what lies outside the device, and the work from before the last restore. */
+const backUp = ({ shelf, world }) => ({
+  run: async (app) => void (shelf.backup = { bytes: await app.backupBytes(), world }),
+  effect: unchanged,
+});
+
+const restore = ({ shelf, shelf: { backup }, world: before }) =>
+  backup && {
+    switchesData: true,
+    run: (app) => app.restoreFrom(backup.bytes),
+    effect: (world) => Object.assign(world, copyOf(backup.world)),
+    /** Gets the disk as it is afterwards, whether the action went through or not. */
+    afterwards({ rows }) {
+      const undo = undoOf(rows);
+      if (undo && !shelf.beforeRestore.has(undo)) shelf.beforeRestore.set(undo, before);
+    },
+  };
+
+const undoOf = (rows) => byId(rows.settings, 'restoreUndo')?.value;
+
+const undoRestore = ({ shelf, rows }) =>
+  undoOf(rows) && {
+    switchesData: true,
+    run: (app) => app.undoRestore(),
+    effect: (world) => Object.assign(world, copyOf(shelf.beforeRestore.get(undoOf(rows)))),
+  };
+
+const forgetUndo = ({ rows, dice }) =>
+  undoOf(rows) && dice.oneIn(3) && { run: (app) => app.forgetRestoreUndo(), effect: unchanged };
+
+function packAudit({ audit, shelf, world }) {
+  if (!audit) return null;
+  const cited = world.documents.filter(({ id }) => audit.links.some(({ documentId }) => documentId === id));
+  const listed = byId(world.catalogues, audit.catalogue.id);
+  return {
+    run: async (app) => void (shelf.package = { bytes: await app.packageBytes(audit.id), audit, cited, listed }),
+    effect: unchanged,
+  };
+}
+
+function importAudit({ shelf, dice, world: now }) {
+  if (!shelf.package || now.audits.length > 5) return null;
+  const { bytes, audit, cited, listed } = shelf.package;
+  const choice = byId(now.audits, audit.id) ? dice.pick(['replace', 'replace', 'keepBoth']) : 'add';
+  const title = choice === 'keepBoth' ? translator('en')('transfer.package.copyTitle', audit) : audit.title;
+  return {
+    switchesData: true,
+    run: (app) => app.importFrom(bytes, choice),
+    effect(world) {
+      if (choice === 'replace') takeOut(world.audits, ({ id }) => id === audit.id);
+      const isGeneralHere = ({ id, content }) =>
+        byId(world.documents, id)?.content === content && audit.links.some(({ documentId }) => documentId === id);
+      const documents = [...audit.documents, ...cited].filter((document) => !isGeneralHere(document));
+      world.audits.push(copyOf({ ...audit, title, documents }));
+      if (choice !== 'keepBoth' && !isOpen(audit)) correctLater(audit, world);
+      const isHere = ({ familyId }) => familyId === audit.catalogue.familyId;
+      const isKnown = now.audits.some(({ catalogue }) => catalogue.id === audit.catalogue.id);
+      if (listed && !isKnown && !world.catalogues.some(isHere)) world.catalogues.push(listed);
+    },
+  };
+}
+
+const exportReport = ({ audit }) =>
+  audit && { run: async (app) => app.reportFiles(await app.loadReport(audit.id, 'de')), effect: unchanged };
+
+export const transferActions = { backUp, restore, undoRestore, forgetUndo, packAudit, importAudit, exportReport };
