@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/frame/Screen';
+import { useToastsAbove } from '@/components/frame/useToastsAbove';
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
 import { CameraStage } from '@/components/photos/camera/CameraStage';
 import { Button } from '@/components/ui/Button';
@@ -10,8 +11,11 @@ import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
 
+const SHUTTER_BAR = 112;
+
 function AuditCamera({ route, navigation }: ScreenProps<'Camera'>): ReactNode {
   const { t } = useTexts();
+  useToastsAbove(SHUTTER_BAR);
   const title = useWorkbook(({ audit }) => audit.title);
   const { questionId = null, scope = NO_SCOPE } = route.params;
   const aimAt = (target: Placement): void =>

@@ -13,24 +13,27 @@ import { ResultSummary } from '@/components/results/ResultSummary';
 import { ScopeResults } from '@/components/results/ScopeResults';
 import { Card } from '@/components/ui/Card';
 import { useLayout } from '@/hooks/useLayout';
-import { useWorkbook } from '@/hooks/useWorkbook';
+import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
 
 function Overview(): ReactNode {
-  const isWide = useLayout() === 'wide';
+  const layout = useLayout();
+  const isWide = layout === 'wide';
+  // On a phone, the result would push the way to the final report out of sight.
+  const tilesFirst = (useIsCompleted() && layout === 'phone') || isWide;
   const kind = useWorkbook(({ audit }) => audit.kind);
   return (
     <AuditFrame actions={<AuditMenu />}>
       <OverviewHead />
       <FlaggedNotice />
-      {isWide && <SubjectTiles />}
+      {tilesFirst && <SubjectTiles />}
       <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>
         <Card className={isWide ? 'w-[360px]' : ''}>
           <ResultSummary />
           <ScopeResults />
         </Card>
         <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
-          {!isWide && <SubjectTiles />}
+          {!tilesFirst && <SubjectTiles />}
           <ElementTree />
           {kind === 'development' && <MilestoneRow />}
         </View>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AuditFrame } from '@/components/frame/AuditFrame';
+import { useToastsAbove } from '@/components/frame/useToastsAbove';
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
 import { PhotoButtons } from '@/components/photos/PhotoButtons';
 import { usePhotoGroups } from '@/components/photos/useAlbum';
@@ -15,6 +16,7 @@ import type { ScreenProps } from '@/types/routes';
 
 function Viewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { t } = useTexts();
+  useToastsAbove();
   const { auditId, photoId } = route.params;
   const completed = useIsCompleted();
   const { width, height } = useWindowDimensions();

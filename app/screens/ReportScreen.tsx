@@ -17,15 +17,15 @@ export default function ReportScreen({ route }: ScreenProps<'Report'>): ReactNod
   const { t, language: appLanguage } = useTexts();
   const [language, setLanguage] = useState(appLanguage);
   const languages = LANGUAGES.map((value) => ({ value, label: t(`report.languageName.${value}`) }));
-  const isPhone = useLayout() === 'phone';
+  const layout = useLayout();
   const actions = <ReportActions language={language} />;
   const head = (
     <View className="gap-3">
-      <View className={isPhone ? 'gap-2' : 'flex-row items-center justify-between gap-2'}>
+      <View className={layout === 'phone' ? 'gap-2' : 'flex-row items-center justify-between gap-2'}>
         <PageTitle>{t('common.places.report')}</PageTitle>
         <RadioGroup label={t('report.language')} options={languages} value={language} onChange={setLanguage} />
       </View>
-      {isPhone && <ButtonRow>{actions}</ButtonRow>}
+      {layout !== 'wide' && <ButtonRow stretch>{actions}</ButtonRow>}
     </View>
   );
   return (
@@ -34,7 +34,7 @@ export default function ReportScreen({ route }: ScreenProps<'Report'>): ReactNod
         body="fill"
         footer={
           <>
-            {!isPhone && actions}
+            {layout === 'wide' && actions}
             <ExportPdfButton language={language} />
           </>
         }

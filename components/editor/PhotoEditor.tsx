@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/frame/Screen';
+import { useToastsAbove } from '@/components/frame/useToastsAbove';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { BACKDROP } from '@/domain/editor/guides';
@@ -20,6 +21,7 @@ import { useSaveAndLeave } from './useSaveAndLeave';
 
 function Workbench({ photo, isDamaged }: { photo: Photo; isDamaged: boolean }): ReactNode {
   const { t } = useTexts();
+  useToastsAbove();
   const [save, saving] = useSaveAndLeave(photo);
   return (
     <Screen title={t('editor.title')} body="fill" actions={!saving && <ViewActions />}>

@@ -3,7 +3,6 @@ import { KeyboardAvoidingView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +12,7 @@ import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 
 import { MenuList } from './MenuList';
+import { PinnedFooter } from './PinnedFooter';
 import { SaveWarning } from './SaveWarning';
 
 const BODIES = {
@@ -93,15 +93,7 @@ export function Screen({ title, actions, side, body = 'content', footer, childre
           ) : (
             <FormScroll contentContainerClassName={BODIES[body]}>{children}</FormScroll>
           )}
-          {footer && (
-            <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
-              <ButtonRow
-                className={`w-full items-center justify-end self-center px-4 py-3 ${body === 'form' ? 'max-w-form' : ''}`}
-              >
-                {footer}
-              </ButtonRow>
-            </View>
-          )}
+          {footer && <PinnedFooter className={body === 'form' ? 'max-w-form' : ''}>{footer}</PinnedFooter>}
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -28,7 +28,8 @@ export function QuestionHead({ slot: { question, element } }: { slot: Slot }): R
   const { t, language } = useTexts();
   const familyId = useWorkbook(({ catalogue }) => catalogue.familyId);
   const hasTwoTracks = useWorkbook(({ audit }) => audit.tracks.length > 1);
-  const [guidanceOpen, setGuidanceOpen] = useState(useLayout() !== 'phone' && !hasTwoTracks);
+  const layout = useLayout();
+  const [guidanceOpen, setGuidanceOpen] = useState(layout === 'tablet' || (layout === 'wide' && !hasTwoTracks));
   const [tagsOpen, setTagsOpen] = useState(false);
   const { text, info } = worded(question, language);
   return (

@@ -5,10 +5,17 @@ import { useLayout } from '@/hooks/useLayout';
 
 export const ButtonsStretch = createContext(false);
 
+interface ButtonRowProps {
+  /** On every screen. */
+  stretch?: boolean;
+  className?: string;
+  children: ReactNode;
+}
+
 /** Buttons that wrap. On a phone they fill each line, where they would otherwise form a ragged stack. */
-export function ButtonRow({ className = '', children }: { className?: string; children: ReactNode }): ReactNode {
+export function ButtonRow({ stretch = false, className = '', children }: ButtonRowProps): ReactNode {
   return (
-    <ButtonsStretch value={useLayout() === 'phone'}>
+    <ButtonsStretch value={useLayout() === 'phone' || stretch}>
       <View className={`flex-row flex-wrap gap-2 ${className}`}>{children}</View>
     </ButtonsStretch>
   );

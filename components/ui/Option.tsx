@@ -10,17 +10,24 @@ import { Body, Caption } from './Type';
 const MARKS = {
   radio: ['circle', 'check-circle'],
   checkbox: ['square', 'check-square'],
-  switch: ['toggle-left', 'toggle-right'],
 } as const;
 
 interface OptionProps {
-  role: keyof typeof MARKS;
+  role: keyof typeof MARKS | 'switch';
   label: string;
   caption?: string;
   checked: boolean;
   onPress: () => void;
   disabled?: boolean;
   className?: string;
+}
+
+function Slider({ on }: { on: boolean }): ReactNode {
+  return (
+    <View className={`w-11 rounded-full p-1 ${on ? 'items-end bg-brand' : 'items-start bg-hint'}`}>
+      <View className="h-[18px] w-[18px] rounded-full bg-card" />
+    </View>
+  );
 }
 
 /** A radio button, tick box or switch. */
@@ -33,7 +40,11 @@ export function Option({ role, label, caption, checked, className = '', ...touch
       className={`max-w-full flex-row items-center gap-3 rounded-control border px-3 py-2 ${checked ? 'border-brand bg-page' : 'border-edge bg-card'} ${touch.disabled && !checked ? 'opacity-50' : ''} ${className}`}
       {...touch}
     >
-      <Icon name={MARKS[role][checked ? 1 : 0]} color={checked ? colors.brand : colors.hint} />
+      {role === 'switch' ? (
+        <Slider on={checked} />
+      ) : (
+        <Icon name={MARKS[role][checked ? 1 : 0]} color={checked ? colors.brand : colors.hint} />
+      )}
       <View className="shrink">
         <Body color={checked ? colors.brand : colors.title}>{label}</Body>
         {caption ? <Caption>{caption}</Caption> : null}

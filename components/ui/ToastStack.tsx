@@ -8,12 +8,10 @@ import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
-import { endToast, toasts, type Toast } from './toasts';
+import { endToast, toastClearance, toasts, type Toast } from './toasts';
 import { Body } from './Type';
 
-/** Keeps toasts above a pinned footer. */
-const FOOTER_CLEARANCE = 84;
-const TOP_MARGIN = 8;
+const MARGIN = 12;
 
 const announced = new WeakSet<Toast>();
 
@@ -26,6 +24,7 @@ function retry(toast: Toast): void {
 export function ToastStack({ overDialog }: { overDialog: boolean }): ReactNode {
   const { t } = useTexts();
   const { top, bottom, right } = useSafeAreaInsets();
+  const clearance = useObservable(toastClearance);
   const shown = useObservable(toasts);
   const latest = shown.at(-1);
   useEffect(() => {
@@ -39,7 +38,7 @@ export function ToastStack({ overDialog }: { overDialog: boolean }): ReactNode {
       aria-live="polite"
       pointerEvents="box-none"
       className="absolute w-full max-w-md gap-2 px-3"
-      style={overDialog ? { top: top + TOP_MARGIN, right } : { bottom: bottom + FOOTER_CLEARANCE, right }}
+      style={overDialog ? { top: top + MARGIN, right } : { bottom: bottom + clearance + MARGIN, right }}
     >
       {shown.map((toast) => (
         <View

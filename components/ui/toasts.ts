@@ -15,6 +15,8 @@ export interface Toast {
 }
 
 export const toasts = observable<Toast[]>([]);
+/** How much of the screen's bottom they leave free. */
+export const toastClearance = observable(0);
 let lastId = 0;
 
 /** Takes a toast away, and either undoes or settles what it offered to undo. */

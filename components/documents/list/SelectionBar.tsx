@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PinnedFooter } from '@/components/frame/PinnedFooter';
 import { Button } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Type';
 import type { ListedDocument } from '@/domain/documents/listing';
@@ -21,7 +22,7 @@ export function SelectionBar({ chosen, allChosen, actions, onToggleAll }: Select
   const compact = useLayout() === 'phone';
   const none = chosen.length === 0;
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2 border-t border-line bg-card px-4 py-3">
+    <PinnedFooter>
       <View className="shrink grow flex-row flex-wrap items-center justify-between gap-2">
         <Label role="status">{t('documents.selected', { count: chosen.length })}</Label>
         <Button
@@ -54,6 +55,6 @@ export function SelectionBar({ chosen, allChosen, actions, onToggleAll }: Select
           onPress={() => actions.send(chosen)}
         />
       </View>
-    </View>
+    </PinnedFooter>
   );
 }

@@ -138,7 +138,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await peek('handwriting pad', tap('ink.write'));
     await peek('kept ink', tap('ink.numbered', { number: 1 }));
     await peek('link documents', tap('documents.link.open'), page.getByRole('checkbox', { name: /Prüfplan/ }));
-    await press(button(page, 'Prüfplan.txt'));
+    await tap('documents.open', { name: 'Prüfplan.txt' });
     await stop('linked document', t('documents.viewer.noViewer'));
     const closePane = button(page, t('documents.viewer.close'));
     await ((await closePane.isVisible()) ? press(closePane) : back());
