@@ -33,7 +33,7 @@ beforeEach(async () => {
   await screen.findByText('This screen could not be shown');
 });
 
-test.each(['Back to the audits', 'Back'])('a crashed screen is reported, and "%s" leads away from it', async (name) => {
+test.each(['Go to the audits', 'Back'])('a crashed screen is reported, and "%s" leads away from it', async (name) => {
   expect(reportCrash).toHaveBeenCalledWith(failure);
   fireEvent.press(screen.getByRole('button', { name }));
   expect(await screen.findByText('The audits')).toBeVisible();

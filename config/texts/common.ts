@@ -34,7 +34,7 @@ export const common = defineTexts({
     cannotStart: 'The app cannot start',
     crashed: 'This screen could not be shown',
     crashedMessage: 'Your answers and everything that you have saved are safe.',
-    toAudits: 'Back to the audits',
+    toAudits: 'Go to the audits',
     places: {
       audits: 'Audits',
       catalogues: 'Catalogues',
@@ -97,7 +97,7 @@ export const common = defineTexts({
     cannotStart: 'Die App kann nicht starten',
     crashed: 'Diese Ansicht lässt sich nicht anzeigen',
     crashedMessage: 'Ihre Antworten und alles Gespeicherte bleiben erhalten.',
-    toAudits: 'Zurück zu den Audits',
+    toAudits: 'Zu den Audits',
     places: {
       audits: 'Audits',
       catalogues: 'Kataloge',

@@ -35,7 +35,7 @@ for (const { name, language, viewport, textSize, axe } of SETUPS) {
         expect.soft([...faults, ...(axe ? await seriousFindings(page) : [])], place).toEqual([]);
         if (language === 'en' && !REPEATING.includes(place)) expect.soft(await ambiguousNames(page), place).toEqual([]);
       });
-      await expect(page.getByText(translator(language)('common.retry'))).toHaveCSS(
+      await expect(page.getByText(translator(language)('common.retry'), { exact: true })).toHaveCSS(
         'font-size',
         `${(textSize * 15) / 16}px`,
       );

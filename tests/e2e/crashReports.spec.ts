@@ -25,7 +25,7 @@ test('a screen that fails offers a way back, and nothing is lost', async ({ page
   await page.route('**/NotesScreen-*.js', (route) => route.abort());
   await button(page, 'Notes').click();
   await expect(shown(page, 'This screen could not be shown')).toBeVisible();
-  await button(page, 'Back to the audits').click();
+  await button(page, 'Go to the audits').click();
   await button(page, 'Resume').click();
   await expect(field(page, 'Finding')).toHaveValue('No resource plan.');
 });

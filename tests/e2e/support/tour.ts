@@ -98,8 +98,8 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await peek('no mail account', tap('report.sendByMail'));
     await page.mouse.move(180, 400);
     const signatures = page.getByRole('heading', { name: t('ink.signatures') });
-    for (let part = 1; part <= 4; part += 1) {
-      await page.mouse.wheel(0, 800);
+    for (let part = 1; part <= 5; part += 1) {
+      await page.mouse.wheel(0, 1500);
       await inspect(`report, further down ${part}`);
     }
     await signatures.scrollIntoViewIfNeeded();
@@ -171,7 +171,9 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await stop('crop', button(page, t('editor.applyCrop')));
     await choose('editor.tool.label');
     await peek('photo text', press(page.getByRole('img', { name: /^(Photo with|Foto mit)/ })));
-    for (const _screen of ['editor', 'viewer', 'photos']) await back();
+    await back();
+    await back();
+    await back();
   }
 
   async function pointsAndNotes() {
