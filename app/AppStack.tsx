@@ -13,21 +13,19 @@ import { linking } from './linking';
 import { screens } from './screenTable';
 import { Stack } from './Stack';
 
-const PRELOAD_DELAY_MS = 100;
-
 /** The screens of the core job are loaded while Home is being read. A failure shows when one is opened. */
-function preloadCoreScreens(): () => void {
+function preloadCoreScreens(): void {
   const { Overview, Question, AuditForm } = screens;
-  const timer = setTimeout(
-    () => void Promise.allSettled([Overview, Question, AuditForm].map(({ preload }) => preload())),
-    PRELOAD_DELAY_MS,
-  );
-  return () => clearTimeout(timer);
+  void Promise.allSettled([Overview, Question, AuditForm].map(({ preload }) => preload()));
 }
 
+/** Apart from the navigator, which would otherwise render again when the start ends. */
 function OnceStarted(): ReactNode {
   const isStarted = useIsStarted();
-  useEffect(() => (isStarted ? preloadCoreScreens() : undefined), [isStarted]);
+  useEffect(() => {
+    const timer = isStarted ? setTimeout(preloadCoreScreens) : undefined;
+    return () => clearTimeout(timer);
+  }, [isStarted]);
   return isStarted && <IncomingFiles />;
 }
 

@@ -1,6 +1,6 @@
 import type { Audit, AuditKind, AuditState } from '@/domain/audits/audit';
 import type { Grade } from '@/domain/scoring/ratings';
-import { countOverduePoints, UNFINISHED } from '@/services/db/pointRows';
+import { UNFINISHED } from '@/services/db/pointRows';
 import type { Sql, SqlValue } from '@/services/db/sql';
 import type { Day } from '@/types/time';
 import { searchWords } from '@/utils/text';
@@ -56,13 +56,13 @@ export function listAudits(sql: Sql, filter: AuditFilter, limit: number): Promis
 export type AuditTotals = Record<AuditState | 'all' | 'overduePoints', number>;
 
 export async function auditTotals(sql: Sql, today: Day): Promise<AuditTotals> {
-  const rows = await sql.all<{ state: AuditState; count: number }>(
-    'SELECT state, count(*) AS count FROM audits GROUP BY state',
+  const rows = await sql.all<{ name: keyof AuditTotals; count: number }>(
+    `SELECT state AS name, count(*) AS count FROM audits GROUP BY state
+     UNION ALL SELECT 'all', count(*) FROM audits
+     UNION ALL SELECT 'overduePoints', count(*) FROM openPoints point WHERE dueDate < ? AND ${UNFINISHED}`,
+    today,
   );
-  const totals = { all: 0, Draft: 0, InProgress: 0, Completed: 0, overduePoints: await countOverduePoints(sql, today) };
-  for (const { state, count } of rows) {
-    totals[state] = count;
-    totals.all += count;
-  }
+  const totals = { all: 0, Draft: 0, InProgress: 0, Completed: 0, overduePoints: 0 };
+  for (const { name, count } of rows) totals[name] = count;
   return totals;
 }

@@ -3,8 +3,9 @@ import { answerOf } from '@/domain/audits/workbook';
 import { nextHead } from '@/domain/development/milestones';
 import { dueRanges, markNotYetDue } from '@/domain/development/notYetDue';
 import { flushDrafts } from '@/services/autosave';
+import { auditTotals } from '@/services/audits/auditList';
 import { read } from '@/services/db/database';
-import { countOverduePoints, pointsOfAudit } from '@/services/db/pointRows';
+import { pointsOfAudit } from '@/services/db/pointRows';
 import { photos } from '@/services/db/tables';
 import { addPoint } from '@/services/points/points';
 import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
@@ -19,7 +20,7 @@ const t = translator('en');
 const FEASIBILITY = { questionId: '3.2', scope: 'process' };
 const point = (description, status = 'Open') => ({ description, owner: 'Quality', dueDate: '2020-01-01', status });
 const pointsOf = (id) => read((sql) => pointsOfAudit(sql, id));
-const overdue = () => read((sql) => countOverduePoints(sql, '2027-01-06'));
+const overdue = () => read(async (sql) => (await auditTotals(sql, '2027-01-06')).overduePoints);
 
 let first;
 beforeEach(async () => {

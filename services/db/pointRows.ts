@@ -63,11 +63,3 @@ export async function requireOwnPoint(sql: Sql, id: string): Promise<OpenPoint> 
   if (carriedTo) throw new AppError('points.errors.carried');
   return point;
 }
-
-export async function countOverduePoints(sql: Sql, today: Day): Promise<number> {
-  const row = await sql.first<{ count: number }>(
-    `SELECT count(*) AS count FROM openPoints point WHERE dueDate < ? AND ${UNFINISHED}`,
-    today,
-  );
-  return row?.count ?? 0;
-}

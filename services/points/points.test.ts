@@ -3,8 +3,9 @@ import { WHOLE_AUDIT } from '@/domain/audits/slots';
 import { carriedLabel, originLabel, standingLabel } from '@/domain/points/labels';
 import { translator } from '@/config/texts';
 import { completeAudit, deleteAudit } from '@/services/audits/lifecycle';
+import { auditTotals } from '@/services/audits/auditList';
 import { read, write } from '@/services/db/database';
-import { countOverduePoints, matchingPoints, pointsBySlot, pointsOfAudit } from '@/services/db/pointRows';
+import { matchingPoints, pointsBySlot, pointsOfAudit } from '@/services/db/pointRows';
 import { openPoints } from '@/services/db/tables';
 import { disk } from '@/tests/standIns/disk';
 import { addAudit, freshDevice, rateAll, restartApp, workbookOf } from '@/tests/support/device';
@@ -71,7 +72,7 @@ test('overdue means due before today and not done, in the list, the count and th
   }
   expect(await matching({ overdueOn: TODAY })).toEqual([1, 4]);
   expect(numbers((await list()).filter((point) => isOverdue(point, TODAY)))).toEqual([1, 4]);
-  expect(await read((sql) => countOverduePoints(sql, TODAY))).toBe(2);
+  expect(await read(async (sql) => (await auditTotals(sql, TODAY)).overduePoints)).toBe(2);
   expect(await matching({ overdueOn: '2027-01-07' })).toEqual([1, 2, 4, 5]);
   expect(await matching({ status: 'Done' })).toEqual([7, 8, 9]);
   expect(await matching({ status: 'InProgress', overdueOn: TODAY })).toEqual([4]);
@@ -105,7 +106,7 @@ test('a carried point is not counted, overdue or editable until the later audit 
   expect(carriedLabel(copy, translator('en'), 'en')).toBe('');
   expect(await matching({ overdueOn: TODAY })).toEqual([]);
   expect(await matching({ status: 'Open' })).toEqual([]);
-  expect(await read((sql) => countOverduePoints(sql, TODAY))).toBe(1);
+  expect(await read(async (sql) => (await auditTotals(sql, TODAY)).overduePoints)).toBe(1);
   await expect(setPointStatus(first.id, 'Done')).rejects.toMatchObject({ code: 'points.errors.carried' });
   await expect(deletePoint(first.id)).rejects.toMatchObject({ code: 'points.errors.carried' });
 
