@@ -35,7 +35,7 @@ function Colors(): ReactNode {
   const act = useAct();
   const chosen = useSession((session) => (selectedMark(session) ?? session).color);
   return (
-    <View role="radiogroup" aria-label={t('editor.colors')} className="grow-[4] flex-row">
+    <View role="radiogroup" aria-label={t('editor.colors')} className="grow-[4] basis-48 flex-row">
       {MARK_COLORS.map((color) => (
         <Pad
           key={color}
@@ -56,7 +56,7 @@ function Weights({ forText }: { forText: boolean }): ReactNode {
   const chosen = useSession(shownWeight);
   const group = forText ? 'fontSize' : 'lineWidth';
   return (
-    <View role="radiogroup" aria-label={t(`editor.${group}.name`)} className="grow-[3] flex-row">
+    <View role="radiogroup" aria-label={t(`editor.${group}.name`)} className="grow-[3] basis-36 flex-row">
       {WEIGHTS.map((weight) => (
         <Pad
           key={weight}

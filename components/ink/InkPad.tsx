@@ -62,7 +62,7 @@ export function InkPad({ strokes, onChange, locked, children }: InkPadProps): Re
   return (
     <>
       <View className="flex-row flex-wrap items-end justify-end gap-2">
-        <View className="min-h-12 shrink grow basis-64 justify-center">{children}</View>
+        <View className="min-h-12 max-w-full grow basis-64 justify-center">{children}</View>
         <Button
           icon="corner-up-left"
           label={t('common.undo')}

@@ -46,7 +46,7 @@ function FilterBar({ filters, onChange }: { filters: Filters; onChange: (filters
         checked={filters.overdue}
         onPress={() => onChange({ ...filters, overdue: !filters.overdue })}
       />
-      <Caption className="shrink grow basis-72">{t('points.swipeHint')}</Caption>
+      <Caption className="max-w-full grow basis-72">{t('points.swipeHint')}</Caption>
     </View>
   );
 }

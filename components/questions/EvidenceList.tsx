@@ -54,7 +54,7 @@ function EvidenceTicks({ slot, items }: { slot: Slot; items: string[] }): ReactN
           aria-label={item}
           className="flex-row flex-wrap items-center justify-end gap-2"
         >
-          <Body className="shrink grow basis-44">{item}</Body>
+          <Body className="max-w-full grow basis-44">{item}</Body>
           <View className="shrink flex-row flex-wrap gap-2">
             {TICKS.map((tick) => (
               <Option

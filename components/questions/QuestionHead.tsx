@@ -38,7 +38,7 @@ export function QuestionHead({ slot: { question, element } }: { slot: Slot }): R
         <View className="flex-1 flex-row flex-wrap items-center gap-2 py-1">
           <Badge tone="active" label={question.number} />
           {question.isStar && <Badge tone="warning" icon="star" label={t('scoring.keyQuestion')} />}
-          <Caption numberOfLines={1} className="shrink grow basis-24">
+          <Caption numberOfLines={1} className="max-w-full grow basis-24">
             {headingLabel(element, language)}
           </Caption>
         </View>

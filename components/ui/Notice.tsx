@@ -23,7 +23,7 @@ export function Notice({ message, tone = 'neutral', icon = 'info', children }: N
       className="flex-row flex-wrap items-center gap-2 rounded-control border p-3"
       style={{ backgroundColor: fill, borderColor: border }}
     >
-      <View className="shrink grow basis-56 flex-row items-center gap-2">
+      <View className="max-w-full grow basis-56 flex-row items-center gap-2">
         <Icon name={icon} size={18} color={text} />
         <Caption color={text} className="flex-1">
           {message}

@@ -43,7 +43,7 @@ export function DocumentRow({ document, place, selected, onPress, onMenu }: Docu
       <Touch onPress={onPress} className="flex-1 flex-row items-center gap-3 py-3 pl-3">
         {!isPhone && <IconPlate name={iconOf(mime)} />}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="shrink grow">
+          <View className="max-w-full grow">
             <Strong numberOfLines={3}>{name}</Strong>
             <Caption>{facts}</Caption>
           </View>

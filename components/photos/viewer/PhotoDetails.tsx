@@ -44,7 +44,7 @@ export function PhotoDetails({ photo, index }: ThumbnailProps): ReactNode {
   return (
     <View className="gap-2 p-3">
       <View className="min-h-12 flex-row flex-wrap items-center gap-2">
-        <View className="shrink grow basis-40">
+        <View className="max-w-full grow basis-40">
           <Strong numberOfLines={3}>{usePlacementLabel(photo)}</Strong>
           <Caption>{takenAt ? formatInstant(takenAt, language) : ' '}</Caption>
         </View>
