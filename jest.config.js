@@ -32,9 +32,14 @@ function phone(platform) {
     testMatch: ['**/*.phone.test.{ts,tsx}'],
     transform: { ...preset.transform, [SCRIPTS]: [babelJest, { ...babelOptions, plugins }] },
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { '\\.css$': '<rootDir>/tests/native/emptyModule.js', ...preset.moduleNameMapper },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/tests/native/emptyModule.js',
+      // Metro takes the source, whose gesture callbacks Babel can turn into worklets.
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '<rootDir>/node_modules/$1/src/components/$2',
+      ...preset.moduleNameMapper,
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(nativewind|@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(nativewind|@shopify/flash-list|yoga-layout|'),
     ),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/native/libraryMocks.js'],
