@@ -12,7 +12,7 @@ import { Painted } from './Painted';
 export function Banner({ kicker, title, subtitle, state, stateNote }: BlockOf<'banner'>): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-between gap-3 rounded-control bg-brand p-4">
-      <View className="shrink grow basis-64 gap-1">
+      <View className="max-w-full grow basis-64 gap-1">
         <Caption color={colors.card}>{kicker}</Caption>
         <Subtitle color={colors.card}>{title}</Subtitle>
         <Body color={colors.card}>{subtitle}</Body>
@@ -51,7 +51,7 @@ export function Verdict({ grade, headline, advice, basis, explanation }: Verdict
             {grade.label}
           </Text>
         </Painted>
-        <View className="shrink grow basis-56 gap-1">
+        <View className="max-w-full grow basis-56 gap-1">
           <Headline>{headline}</Headline>
           <Body>{advice}</Body>
           <Caption>{basis}</Caption>

@@ -33,7 +33,7 @@ export function ResultSummary(): ReactNode {
             {grade ? gradeLabel(grade, t) : '–'}
           </Text>
         </View>
-        <View className="shrink grow" style={{ flexBasis: 160 * useTextScale() }}>
+        <View className="max-w-full grow" style={{ flexBasis: 160 * useTextScale() }}>
           {percent !== null && (
             <Text className="text-3xl font-bold text-title">{formatPercent(percent, language)}</Text>
           )}

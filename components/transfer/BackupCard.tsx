@@ -6,7 +6,6 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { IconPlate } from '@/components/ui/IconPlate';
 import { whenNoDialog } from '@/components/ui/Overlays';
-import { afterDialogCloses } from '@/components/ui/questions';
 import { Caption, Subtitle } from '@/components/ui/Type';
 import { useLive } from '@/hooks/useLive';
 import { useObservable } from '@/hooks/useObservable';
@@ -45,7 +44,6 @@ export function BackupCard(): ReactNode {
 
   async function pick(): Promise<void> {
     const [file] = await pickFiles({ multiple: false });
-    await afterDialogCloses();
     setPicked(file);
   }
 

@@ -39,7 +39,7 @@ export async function settle() {
 export const pressAndroidBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
 function turnTo(size) {
-  const window = { ...size, scale: 2, fontScale: 1 };
+  const window = { scale: 2, fontScale: 1, ...size };
   act(() => Dimensions.set({ window, screen: window }));
 }
 

@@ -2,7 +2,7 @@
  * Lays a rendered tree out with Yoga, configured as React Native does it. Its rules differ from a browser's: above
  * all, a child that may grow makes its parent take all the room on offer. Text is measured by an average letter.
  */
-const { StyleSheet } = require('react-native');
+const { PixelRatio, StyleSheet } = require('react-native');
 const processAspectRatio = require('react-native/Libraries/StyleSheet/processAspectRatio').default;
 const { loadYoga } = require('yoga-layout/load');
 
@@ -68,11 +68,10 @@ function linesOf(text, letters) {
 }
 
 /** Text that has to wrap takes the whole width, on both platforms. */
-function measureText({ text, letterWidth, style, props }, room, mode) {
+function measureText({ text, letterWidth, lineHeight, props }, room, mode) {
   const unbroken = Math.max(...text.split('\n').map((line) => line.length)) * letterWidth;
   const width = mode === Yoga.MEASURE_MODE_UNDEFINED ? unbroken : Math.min(unbroken, room);
   const lines = linesOf(text, Math.max(1, Math.floor((width + 1) / letterWidth))).length;
-  const lineHeight = style.lineHeight ?? (style.fontSize ?? 14) * LINE_HEIGHT;
   return { width, height: Math.min(Math.max(1, lines), props.numberOfLines || Infinity) * lineHeight };
 }
 
@@ -108,7 +107,9 @@ function build(element, parent, boxes, modals) {
   applyStyle(box.node, box.style);
   if (type === 'Text' || type === 'TextInput') {
     box.text = type === 'Text' ? textOf(element) : (props.value ?? '');
-    box.letterWidth = (box.style.fontSize ?? 14) * LETTER_WIDTH;
+    const scale = props.allowFontScaling === false ? 1 : PixelRatio.getFontScale();
+    const { fontSize = 14, lineHeight = fontSize * LINE_HEIGHT } = box.style;
+    Object.assign(box, { letterWidth: fontSize * scale * LETTER_WIDTH, lineHeight: lineHeight * scale });
     box.node.setMeasureFunc((room, mode) => measureText(box, room, mode));
     return box.node;
   }
