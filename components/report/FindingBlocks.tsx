@@ -55,14 +55,15 @@ export function Finding({
       </View>
       {text ? <Body color={colors.title}>{text}</Body> : null}
       {inks.map(({ file, label, width, height }) => (
-        <StoredPicture
-          key={file}
-          file={file}
-          alt={label}
-          contentFit="contain"
-          contentPosition="left"
-          style={{ width: '100%', maxWidth: Math.min(640, width / 2), aspectRatio: width / height }}
-        />
+        // Yoga would take the picture's height from its width before the limit.
+        <View key={file} style={{ maxWidth: Math.min(640, width / 2) }}>
+          <StoredPicture
+            file={file}
+            alt={label}
+            contentFit="contain"
+            style={{ width: '100%', aspectRatio: width / height }}
+          />
+        </View>
       ))}
       {references.map(({ label, value }) => (
         <Caption key={label}>
