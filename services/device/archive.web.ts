@@ -1,8 +1,9 @@
 import { AppError } from '@/domain/errors';
 
-import type { Archive, Job } from './archive.types';
-import type { ArchiveJobs } from './archiveJobs';
+import type { Archive, ArchiveSource, Job } from './archive.types';
+import type { ArchiveJobs, GivenSource, GivenZip } from './archiveJobs';
 import type { WorkerOrder, WorkerReply } from './archiveWorker';
+import { blobOf, urlFor } from './blobUrls';
 import { opfsFolder } from './fileStore.web';
 import { newId } from './ids';
 
@@ -68,18 +69,23 @@ async function inWorkFolder<Result>(run: (work: string) => Promise<Result>): Pro
   }
 }
 
+const zipAt = (uri: string): GivenZip => ({ uri, blob: blobOf(uri) });
+
+const forWorker = (source: ArchiveSource): GivenSource =>
+  'uri' in source ? { path: source.path, blob: blobOf(source.uri) } : source;
+
 export const archive: Archive = {
   pack: (_name, sources, job) =>
     inWorkFolder(async (work) => {
-      const file = await inWorker('pack', { work, sources }, job);
+      const file = await inWorker('pack', { work, sources: sources.map(forWorker) }, job);
       setTimeout(() => removeWorkFolder(work), DOWNLOAD_GRACE_MS);
-      return URL.createObjectURL(file);
+      return urlFor(file);
     }),
-  list: (uri) => inWorker('list', { uri }),
-  read: (uri, entry) => inWorker('read', { uri, entry }),
+  list: (uri) => inWorker('list', { zip: zipAt(uri) }),
+  read: (uri, entry) => inWorker('read', { zip: zipAt(uri), entry }),
   unpack: (uri, folder, entries, job) =>
     inWorkFolder(async (work) => {
-      await inWorker('unpack', { work, uri, folder, entries }, job);
+      await inWorker('unpack', { work, zip: zipAt(uri), folder, entries }, job);
       return {
         differing: (names) => inWorker('differing', { work, names }),
         keep: (pairs) => inWorker('keep', { work, pairs }),

@@ -1,10 +1,17 @@
 import { MEGABYTE } from '@/config/limits';
 import { AppError } from '@/domain/errors';
 
-import type { ArchiveEntry, ArchiveSource, Job, MediaPair } from './archive.types';
+import type { ArchiveEntry, Job, MediaPair } from './archive.types';
 import { blobSource } from './blobSource';
-import { blobOf, opfsFolder } from './fileStore.web';
+import { opfsFolder } from './fileStore.web';
 import { forEachAtOnce, listZip, readZip, readZipEntry, writeZip, type ByteSink, type ByteSource } from './zipStreams';
+
+export interface GivenZip {
+  uri: string;
+  blob: Blob;
+}
+
+export type GivenSource = { path: string } & ({ blob: Blob } | { mediaFile: string });
 
 /** What a worker can do with a file, and the DOM's types leave out. */
 interface WorkerFileHandle extends FileSystemFileHandle {
@@ -24,8 +31,8 @@ const workFolder = async (name: string): Promise<FileSystemDirectoryHandle> =>
 let lastZip: { uri: string; source: ByteSource } | undefined;
 
 /** A check reads one zip several times; with the same source, its directory is parsed once. */
-async function zipSource(uri: string): Promise<ByteSource> {
-  if (lastZip?.uri !== uri) lastZip = { uri, source: await blobSource(await blobOf(uri)) };
+async function zipSource({ uri, blob }: GivenZip): Promise<ByteSource> {
+  if (lastZip?.uri !== uri) lastZip = { uri, source: await blobSource(blob) };
   return lastZip.source;
 }
 
@@ -60,27 +67,30 @@ async function haveSameBytes(a: ByteSource, b: ByteSource): Promise<boolean> {
 
 /** The browser's archive work, which runs in a worker. `work` names a folder of the scratch folder. */
 export const archiveJobs = {
-  async pack({ work, sources }: { work: string; sources: ArchiveSource[] }, job: Job): Promise<File> {
+  async pack({ work, sources }: { work: string; sources: GivenSource[] }, job: Job): Promise<File> {
     const media = await opfsFolder('media');
     const target = await fileIn(await workFolder(work), 'archive.zip', true);
     const inputs = sources.map((source) => ({
       path: source.path,
-      open: () => ('uri' in source ? blobOf(source.uri).then(blobSource) : fileSource(media, source.mediaFile)),
+      open: () => ('blob' in source ? blobSource(source.blob) : fileSource(media, source.mediaFile)),
     }));
     await writeZip(inputs, await fileSink(target), job);
     return target.getFile();
   },
 
-  list: async ({ uri }: { uri: string }): Promise<ArchiveEntry[]> => listZip(await zipSource(uri)),
+  list: async ({ zip }: { zip: GivenZip }): Promise<ArchiveEntry[]> => listZip(await zipSource(zip)),
 
-  read: async ({ uri, entry }: { uri: string; entry: ArchiveEntry }): Promise<Uint8Array> =>
-    readZipEntry(await zipSource(uri), entry),
+  read: async ({ zip, entry }: { zip: GivenZip; entry: ArchiveEntry }): Promise<Uint8Array> =>
+    readZipEntry(await zipSource(zip), entry),
 
-  async unpack(order: { work: string; uri: string; folder: string; entries: ArchiveEntry[] }, job: Job): Promise<void> {
+  async unpack(
+    order: { work: string; zip: GivenZip; folder: string; entries: ArchiveEntry[] },
+    job: Job,
+  ): Promise<void> {
     const target = await workFolder(order.work);
     const open = async ({ path }: ArchiveEntry): Promise<ByteSink> =>
       fileSink(await fileIn(target, path.slice(order.folder.length), true));
-    await readZip(await zipSource(order.uri), order.entries, open, job);
+    await readZip(await zipSource(order.zip), order.entries, open, job);
   },
 
   async differing({ work, names }: { work: string; names: string[] }): Promise<string[]> {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type 
 import { limits } from '@/config/limits';
 import { reportProblem } from '@/services/problems';
 
+import { urlFor } from './blobUrls';
 import type { CameraPermission, Lens, ViewfinderProps } from './camera.types';
 
 // expo-camera's browser version records at the browser's default of 640 × 480, too little to read a label.
@@ -41,7 +42,7 @@ function encode(frame: ImageBitmap): Promise<Blob> {
 async function grabFrame(video: HTMLVideoElement, magnification: number): Promise<string> {
   const [width, height] = [Math.round(video.videoWidth / magnification), Math.round(video.videoHeight / magnification)];
   const [left, top] = [(video.videoWidth - width) / 2, (video.videoHeight - height) / 2];
-  return URL.createObjectURL(await encode(await createImageBitmap(video, left, top, width, height)));
+  return urlFor(await encode(await createImageBitmap(video, left, top, width, height)));
 }
 
 function useStream(facing: Lens['facing'], onFailed: ViewfinderProps['onFailed']): MediaStream | undefined {

@@ -1,3 +1,4 @@
+import { asIncoming } from './blobUrls';
 import type { FileReceiver } from './drop.types';
 
 /** The last one gets the files. */
@@ -11,11 +12,7 @@ function deliver(event: Event, data: DataTransfer): void {
     item.webkitGetAsEntry()?.isDirectory ? [] : (item.getAsFile() ?? []),
   );
   receivers.at(-1)?.onHover?.(false);
-  receivers
-    .at(-1)
-    ?.onFiles(
-      files.map((file) => ({ uri: URL.createObjectURL(file), name: file.name, mime: file.type, size: file.size })),
-    );
+  receivers.at(-1)?.onFiles(files.map(asIncoming));
 }
 
 window.addEventListener('dragover', (event) => {

@@ -1,3 +1,4 @@
+import { blobOf, releaseUrl, urlFor } from './blobUrls';
 import type { FileStore } from './fileStore.types';
 
 type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterableIterator<string> };
@@ -9,9 +10,6 @@ export async function opfsFolder(name: 'media' | 'scratch'): Promise<Folder> {
   return (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true })) as Folder;
 }
 
-/** The blob behind a URI, without a copy of its bytes. */
-export const blobOf = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
-
 async function removeIfPresent(folder: FileSystemDirectoryHandle, name: string): Promise<void> {
   try {
     await folder.removeEntry(name, { recursive: true });
@@ -22,7 +20,7 @@ async function removeIfPresent(folder: FileSystemDirectoryHandle, name: string):
 
 async function openUrl(name: string): Promise<string> {
   try {
-    const url = URL.createObjectURL(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
+    const url = urlFor(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
     openedUrls.add(url);
     return url;
   } catch (error) {
@@ -33,7 +31,8 @@ async function openUrl(name: string): Promise<string> {
 
 export const fileStore: FileStore = {
   async put(name, sourceUri) {
-    const [blob, folder] = await Promise.all([blobOf(sourceUri), opfsFolder('media')]);
+    const blob = blobOf(sourceUri);
+    const folder = await opfsFolder('media');
     // A writable stream fills a swap file, which takes the file's place on closing.
     const writable = await (await folder.getFileHandle(name, { create: true })).createWritable();
     try {
@@ -57,15 +56,15 @@ export const fileStore: FileStore = {
     return names;
   },
   async remove(name) {
-    void Promise.allSettled([mediaUrls.get(name)?.then(URL.revokeObjectURL)]);
+    void Promise.allSettled([mediaUrls.get(name)?.then(releaseUrl)]);
     mediaUrls.delete(name);
     await removeIfPresent(await opfsFolder('media'), name);
   },
-  sizeOf: async (uri) => (await blobOf(uri)).size,
-  readBytes: async (uri, length) => new Uint8Array(await (await blobOf(uri)).slice(0, length).arrayBuffer()),
+  sizeOf: async (uri) => blobOf(uri).size,
+  readBytes: async (uri, length) => new Uint8Array(await blobOf(uri).slice(0, length).arrayBuffer()),
   async readBase64(uri) {
     const reader = new FileReader();
-    reader.readAsDataURL(await blobOf(uri));
+    reader.readAsDataURL(blobOf(uri));
     await new Promise((resolve, reject) => {
       reader.onload = resolve;
       reader.onerror = () => reject(reader.error);
@@ -73,9 +72,9 @@ export const fileStore: FileStore = {
     const dataUri = reader.result as string;
     return dataUri.slice(dataUri.lastIndexOf(',') + 1);
   },
-  scratch: async (_name, content, mime) => URL.createObjectURL(new Blob([content as BlobPart], { type: mime })),
+  scratch: async (_name, content, mime) => urlFor(new Blob([content as BlobPart], { type: mime })),
   async release(uri) {
-    if (!openedUrls.has(uri)) URL.revokeObjectURL(uri);
+    if (!openedUrls.has(uri)) releaseUrl(uri);
   },
   clearScratch: async () => removeIfPresent(await navigator.storage.getDirectory(), 'scratch'),
   async space() {

@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
 
+import { blobOf, urlFor } from './blobUrls';
 import type { Imaging } from './imaging.types';
 import type { ImagingReply, ImagingRequest, ImagingTask } from './imagingWorker';
 
@@ -34,11 +35,11 @@ async function send(picture: number, task: ImagingTask): Promise<ImagingReply['e
 export const imaging: Imaging = {
   async open(uri, longSide) {
     const picture = (lastId += 1);
-    await send(picture, { step: 'open', uri, longSide });
+    await send(picture, { step: 'open', blob: blobOf(uri), longSide });
     return {
       async jpeg(side, quality) {
         const { blob, ...size } = (await send(picture, { step: 'jpeg', longSide: side, quality }))!;
-        return { ...size, uri: URL.createObjectURL(blob), bytes: blob.size };
+        return { ...size, uri: urlFor(blob), bytes: blob.size };
       },
       close: () => worker?.postMessage({ id: 0, picture, task: { step: 'close' } } satisfies ImagingRequest),
     };

@@ -3,7 +3,7 @@ import { reducedSize, stepsDown } from '@/domain/photos/sizes';
 import { lane } from '@/utils/promises';
 
 export type ImagingTask =
-  | { step: 'open'; uri: string; longSide: number }
+  | { step: 'open'; blob: Blob; longSide: number }
   | { step: 'jpeg'; longSide: number; quality: number }
   | { step: 'close' };
 
@@ -42,8 +42,7 @@ function draw(source: Picture, size: Size, onWhite = false): OffscreenCanvas {
   return rest.reduce<OffscreenCanvas>((larger, step) => paint(larger, step, false), paint(source, first!, onWhite));
 }
 
-async function open(uri: string, longSide: number): Promise<OffscreenCanvas> {
-  const blob = await (await fetch(uri)).blob();
+async function open(blob: Blob, longSide: number): Promise<OffscreenCanvas> {
   const [start, bitmap] = await Promise.all([blob.slice(0, 1).arrayBuffer(), createImageBitmap(blob)]);
   try {
     // Only a JPEG starts like this, and it has nothing transparent.
@@ -63,7 +62,7 @@ async function encode(drawn: OffscreenCanvas[], longSide: number, quality: numbe
 
 async function perform({ picture, task }: ImagingRequest): Promise<ImagingReply['encoded']> {
   if (task.step === 'jpeg') return encode(pictures.get(picture)!, task.longSide, task.quality);
-  if (task.step === 'open') pictures.set(picture, [await open(task.uri, task.longSide)]);
+  if (task.step === 'open') pictures.set(picture, [await open(task.blob, task.longSide)]);
   else pictures.delete(picture);
   return undefined;
 }

@@ -1,8 +1,7 @@
+import { blobOf } from './blobUrls';
 import type * as PdfJs from 'pdfjs-dist';
 
 import { MEGABYTE } from '@/config/limits';
-
-import { blobOf } from './fileStore.web';
 
 const VENDOR = '/vendor/pdfjs/';
 const ERRORS_ONLY = 0;
@@ -25,7 +24,8 @@ async function loadEngine(): Promise<NonNullable<typeof engine>> {
 
 /** Starts opening a file. The task's promise rejects if the file is at fault; `destroy` frees it. */
 export async function openPdf(uri: string, password?: string): Promise<PdfJs.PDFDocumentLoadingTask> {
-  const [{ library, worker }, blob] = await Promise.all([loadEngine(), blobOf(uri)]);
+  const blob = blobOf(uri);
+  const { library, worker } = await loadEngine();
   const range = new library.PDFDataRangeTransport(blob.size, null);
   const task = library.getDocument({
     range,

@@ -1,8 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { PhotoLibrary } from './photoLibrary.types';
+import { pickFiles } from './picker.web';
 
 // expo-image-picker's browser version fails the whole choice over one file that is no picture.
-export const photoLibrary: PhotoLibrary = {
-  pick: async () => (await getDocumentAsync({ type: 'image/*', multiple: true, base64: false })).assets ?? [],
-};
+export const photoLibrary: PhotoLibrary = { pick: () => pickFiles({ type: 'image/*', multiple: true }) };

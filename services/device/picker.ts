@@ -6,10 +6,8 @@ import { onceClosed } from './systemSheet';
 
 /** Empty if the user cancels. Hand each URI to `fileStore.release` when done with it. */
 export async function pickFiles({ multiple = false } = {}): Promise<IncomingFile[]> {
-  // Android's apps disagree on a CSV's type, so any file is offered. `base64` would load each file in the browser.
-  const { assets } = await onceClosed(
-    getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory: true, base64: false }),
-  );
+  // Android's apps disagree on a CSV's type, so any file is offered.
+  const { assets } = await onceClosed(getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory: true }));
   return Promise.all(
     (assets ?? []).map(async ({ uri, name, mimeType = '' }) => ({
       uri,

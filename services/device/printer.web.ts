@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 import type { Paper } from '@/domain/report/html/paper';
 
+import { urlFor } from './blobUrls';
 import { fitsPdfFont } from './pdfFont';
 import type { PdfReply, PictureOrder } from './pdfWorker';
 import type { Printer } from './printer.types';
@@ -71,7 +72,7 @@ export const printer: Printer = {
   async toPdf(paper) {
     asked += 1;
     try {
-      return URL.createObjectURL((isPrepared(paper) && (await prepared?.pdf)) || (await render(paper)));
+      return urlFor((isPrepared(paper) && (await prepared?.pdf)) || (await render(paper)));
     } finally {
       asked -= 1;
     }

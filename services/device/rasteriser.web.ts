@@ -3,13 +3,13 @@ import { turnPoint } from '@/domain/drawing/geometry';
 import { FIGURE_FONT, pixelSize, type Figure, type ScenePicture } from '@/domain/drawing/scene';
 import { AppError } from '@/domain/errors';
 
-import { blobOf } from './fileStore.web';
+import { blobOf, urlFor } from './blobUrls';
 import type { Rasteriser } from './rasteriser.types';
 
 type Brush = OffscreenCanvasRenderingContext2D;
 
 async function paintPicture(brush: Brush, picture: ScenePicture): Promise<void> {
-  const bitmap = await createImageBitmap(await blobOf(picture.uri)).catch((cause: unknown) => {
+  const bitmap = await createImageBitmap(blobOf(picture.uri)).catch((cause: unknown) => {
     throw new AppError('editor.errors.notDrawn', {}, cause);
   });
   const corner = turnPoint({ x: 0, y: 0 }, picture, picture.quarterTurns);
@@ -52,6 +52,6 @@ export const rasteriser: Rasteriser = {
     for (const figure of scene.figures) paintFigure(brush, figure);
     const options =
       encoding.format === 'png' ? { type: 'image/png' } : { type: 'image/jpeg', quality: encoding.quality };
-    return URL.createObjectURL(await canvas.convertToBlob(options));
+    return urlFor(await canvas.convertToBlob(options));
   },
 };

@@ -1,6 +1,6 @@
 import { safeFileName } from '@/utils/fileNames';
 
-import { blobOf } from './fileStore.web';
+import { blobOf } from './blobUrls';
 import type { Sharer } from './sharer.types';
 
 /** The browser reads the URL some time after the click. */
@@ -9,7 +9,7 @@ const URL_KEPT_MS = 60_000;
 export const sharer: Sharer = {
   hasShareSheet: false,
   async share({ uri, name }) {
-    const blob = await blobOf(uri);
+    const blob = blobOf(uri);
     // Told the real type, the browser would add its own ending to a name that has none.
     const href = URL.createObjectURL(blob.slice(0, blob.size, 'application/octet-stream'));
     Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click();
