@@ -50,7 +50,7 @@ export function useLiveSubscription<Value>(live: LiveQuery<Value>): (listener: (
   );
 }
 
-export function useLiveValue<Value>(live: LiveQuery<Value>): Value | undefined {
+function useLiveValue<Value>(live: LiveQuery<Value>): Value | undefined {
   const state = useSyncExternalStore(useLiveSubscription(live), live.get);
   if ('error' in state) throw state.error;
   return state.value;

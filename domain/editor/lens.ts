@@ -44,7 +44,7 @@ export function aimLens(
   return { frame, subject, zoom, scale, area: { x, y, width, height } };
 }
 
-export const middleOf = (frame: Size): Point => ({ x: frame.width / 2, y: frame.height / 2 });
+const middleOf = (frame: Size): Point => ({ x: frame.width / 2, y: frame.height / 2 });
 
 export const fitLens = (frame: Size, subject: Rect): Lens =>
   aimLens({ frame, subject }, 1, centreOf(subject), middleOf(frame));
