@@ -4,6 +4,7 @@ const path = require('node:path');
 const { installChromiumIfMissing } = require('./lib/chromium');
 const { installTestPackages } = require('./lib/packages');
 const { ROOT, commandOf, runExpo, runNode, runShell } = require('./lib/project');
+const { installTestToolsIfMissing } = require('./lib/systemTools');
 const { buildWeb } = require('./lib/webBuild');
 
 const SCRATCH = path.join(ROOT, '.cache/test');
@@ -59,6 +60,7 @@ function runStep([name, run]) {
 }
 
 installTestPackages();
+if (!installTestToolsIfMissing()) process.exit(1);
 fs.rmSync(SCRATCH, { recursive: true, force: true });
 fs.mkdirSync(SCRATCH, { recursive: true });
 const results = Object.entries(STEPS).map(runStep);

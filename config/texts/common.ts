@@ -3,7 +3,6 @@ import { defineTexts } from './defineTexts';
 export const common = defineTexts({
   en: {
     appName: 'Vehicle Audit Checklist',
-    add: 'Add',
     all: 'All',
     back: 'Back',
     cancel: 'Cancel',
@@ -66,7 +65,6 @@ export const common = defineTexts({
   },
   de: {
     appName: 'Vehicle Audit Checklist',
-    add: 'Hinzufügen',
     all: 'Alle',
     back: 'Zurück',
     cancel: 'Abbrechen',

@@ -2,7 +2,8 @@ import sharp from 'sharp';
 
 import { bandColor, makePdf } from '../support/pdfs';
 import { expect, test } from './support/app';
-import { downloadOf, file, importAll, pick } from './support/documents';
+import { file, importAll, pick } from './support/documents';
+import { downloadOf } from './support/downloads';
 import { button, createAudit, field, radio, score, shown } from './support/flows';
 
 const sheet = (page, number) => page.getByRole('img', { name: `Page ${number}`, exact: true });

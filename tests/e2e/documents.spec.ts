@@ -4,7 +4,8 @@ import { rmSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { makePdf } from '../support/pdfs';
 import { expect, test } from './support/app';
-import { downloadOf, file, goBack, importAll, pick } from './support/documents';
+import { file, goBack, importAll, pick } from './support/documents';
+import { downloadOf } from './support/downloads';
 import { button, createAudit, field, radio, shown } from './support/flows';
 
 const MEGABYTE = 1024 * 1024;

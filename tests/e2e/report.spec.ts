@@ -2,9 +2,10 @@ import Papa from 'papaparse';
 import sharp from 'sharp';
 
 import { expect, test } from './support/app';
+import { downloads } from './support/downloads';
 import { button, complete, createAudit, field, radio, saved, score, scoreAll, shown } from './support/flows';
 import { chooseFromLibrary, jpegFile } from './support/photos';
-import { downloads, pdfPages, pdfPageSize, pdfPictures, pdfRightEdge } from './support/reportFiles';
+import { pdfPages, pdfPageSize, pdfPictures, pdfRightEdge } from './support/reportFiles';
 
 const exported = async (page, name) => (await downloads(page, 1, () => button(page, name).click()))[0];
 const rowsOf = ({ bytes }) => Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;

@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { rowsOf, workOf } from '../../support/zips';
+import { downloadOf } from './downloads';
 import { button, shown } from './flows';
 
 const SAMPLES = path.join(__dirname, '../../samples');
@@ -20,10 +21,9 @@ export async function pickWith(page: Page, buttonName, file) {
 
 /** Taps the button, and returns the zip that it downloads once `unzip -t` has passed it. */
 export async function zipFrom(page: Page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, buttonName).click()]);
-  const file = await download.path();
-  expect(String(execFileSync('unzip', ['-tq', file]))).toContain('No errors detected');
-  return zipFile(readFileSync(file), download.suggestedFilename());
+  const { name, path, bytes } = await downloadOf(page, () => button(page, buttonName).click());
+  expect(String(execFileSync('unzip', ['-tq', path]))).toContain('No errors detected');
+  return zipFile(bytes, name);
 }
 
 /** Up to the question whether to restore. */

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 
+import { downloadOf } from './downloads';
 import { button, field, radio } from './flows';
 
 export const HEADER = 'element_code;element_title;question_no;question_text;info;keywords;key_question';
@@ -51,8 +51,7 @@ export async function addGroup(page: Page, name, steps) {
 }
 
 export async function downloadText(page: Page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, buttonName).click()]);
-  return readFileSync(await download.path(), 'utf8');
+  return String((await downloadOf(page, () => button(page, buttonName).click())).bytes);
 }
 
 /** From the report screen: one object for each row, by column name. */

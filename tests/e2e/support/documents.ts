@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 
 import { button } from './flows';
 
@@ -21,12 +20,6 @@ export async function importAll(page: Page, files) {
   if (files.length === 1) return expect(page.getByText(/^Imported “/).last()).toBeVisible();
   await expect(page.getByText(`${files.length} of ${files.length} files imported`)).toBeVisible();
   await button(page, 'Done').click();
-}
-
-export async function downloadOf(page: Page, act: () => Promise<unknown>) {
-  const [download] = await Promise.all([page.waitForEvent('download'), act()]);
-  const path = await download.path();
-  return { name: download.suggestedFilename(), path, bytes: readFileSync(path) };
 }
 
 /** Not "Back up". */

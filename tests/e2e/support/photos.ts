@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 
+import { downloadOf } from './downloads';
 import { button } from './flows';
 
 export const jpegFile = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
@@ -21,10 +21,7 @@ export async function pressShutter(page: Page) {
 }
 
 /** Presses Share, and returns the download. */
-export async function share(page: Page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share').click()]);
-  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
-}
+export const share = (page: Page) => downloadOf(page, () => button(page, 'Share').click());
 
 export const mediaFiles = (page: Page) =>
   page.evaluate(async () => {

@@ -1,16 +1,4 @@
-import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-
-/** The next `count` downloads that `act` starts. */
-export async function downloads(page: Page, count, act) {
-  const started = [];
-  const all = page.waitForEvent('download', { predicate: (one) => started.push(one) === count, timeout: 90_000 });
-  await Promise.all([all, act()]);
-  return Promise.all(
-    started.map(async (one) => ({ name: one.suggestedFilename(), bytes: readFileSync(await one.path()) })),
-  );
-}
 
 const poppler = (tool, options, pdf) => execFileSync(tool, options, { input: pdf, encoding: 'utf8' });
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
-import { downloadOf } from './documents';
+import { downloadOf } from './downloads';
 import { button } from './flows';
 import { pdfPictures } from './reportFiles';
 
