@@ -16,10 +16,17 @@ function check(name, ...rows) {
 test('prints a valid file, named relative to the caller’s folder', () => {
   const { status, stdout } = check('my dies.csv', 'A;Dies;1.10;Is it ready?;Look;Die|Öl;1');
   const question = { number: '1.10', text: 'Is it ready?', info: 'Look', keywords: ['Die', 'Öl'], isStar: true };
-  expect([status, JSON.parse(stdout)]).toEqual([0, { elements: [{ code: 'A', title: 'Dies', questions: [question] }] }]);
+  expect([status, JSON.parse(stdout)]).toEqual([
+    0,
+    { elements: [{ code: 'A', title: 'Dies', questions: [question] }] },
+  ]);
 });
 
 test('prints errors with their lines, and fails', () => {
-  expect(check('bad.csv', 'A;Dies;1;;;;0')).toMatchObject({ status: 1, stdout: '', stderr: 'Line 2: question_text is empty.\n' });
+  expect(check('bad.csv', 'A;Dies;1;;;;0')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: 'Line 2: question_text is empty.\n',
+  });
   expect(check('none.csv')).toMatchObject({ status: 1, stderr: expect.stringContaining('There is no file') });
 });

@@ -54,7 +54,7 @@ export const common = defineTexts({
       dateInvalid: 'Enter a valid date',
       databaseClosed: 'The database is not open. Start the app again.',
       databaseUnreadable:
-        'The database cannot be opened. It has been left as it is. Restart the device and try again; do not uninstall the app or clear its data. ({{detail}})',
+        'The database cannot be opened. It has been left as it is. Restart the device and try again. Clearing the app’s data deletes everything, so do that only as a last resort, to restore a backup. ({{detail}})',
       databaseNewer:
         'Your data was saved by a newer version of this app. It has been left as it is. Update the app to open it.',
       notLoaded:
@@ -116,7 +116,7 @@ export const common = defineTexts({
       dateInvalid: 'Gültiges Datum eingeben',
       databaseClosed: 'Die Datenbank ist nicht geöffnet. Starten Sie die App neu.',
       databaseUnreadable:
-        'Die Datenbank lässt sich nicht öffnen. Sie wurde nicht verändert. Starten Sie das Gerät neu und versuchen Sie es erneut; deinstallieren Sie die App nicht und löschen Sie ihre Daten nicht. ({{detail}})',
+        'Die Datenbank lässt sich nicht öffnen. Sie wurde nicht verändert. Starten Sie das Gerät neu und versuchen Sie es erneut. Wer die App-Daten löscht, verliert alles; tun Sie das nur als letzten Ausweg, um eine Sicherung wiederherzustellen. ({{detail}})',
       databaseNewer:
         'Ihre Daten stammen aus einer neueren Version dieser App. Sie wurden nicht verändert. Aktualisieren Sie die App, um sie zu öffnen.',
       notLoaded:

@@ -26,7 +26,13 @@ const ELEMENTS = [
     code: 'T1',
     title: 'Tooling',
     questions: [
-      { number: '1.1', text: 'Is the die "ready"?', info: 'Look; ask,\nthen measure', keywords: ['Die', 'Maße'], isStar: true },
+      {
+        number: '1.1',
+        text: 'Is the die "ready"?',
+        info: 'Look; ask,\nthen measure',
+        keywords: ['Die', 'Maße'],
+        isStar: true,
+      },
       { number: '1.10', text: 'Is wear recorded?', info: '', keywords: [], isStar: false },
     ],
   },
@@ -50,7 +56,10 @@ test.each([
   ['a sep= line', `sep=;\n${CLEAN}`],
   ['titles above the header', `Die shop, rev. 3, draft\ninfo;;\n\n${CLEAN}`],
   ['empty rows', saved(TABLE.flatMap((row) => [row, [''], ['', ' ', '']]))],
-  ['header names in other spellings', CLEAN.replace(HEADER, COLUMNS.map((name) => ` ${name.toUpperCase().replace('_', ' ')} `).join(';'))],
+  [
+    'header names in other spellings',
+    CLEAN.replace(HEADER, COLUMNS.map((name) => ` ${name.toUpperCase().replace('_', ' ')} `).join(';')),
+  ],
   ['columns in another order', saved(TABLE.map((row) => [...row].reverse()))],
   ['extra columns', saved(TABLE.map((row, index) => [index ? 'x' : 'owner', ...row, '']))],
   ['a delimiter after every row', saved(TABLE.map((row, index) => (index ? [...row, ''] : row)))],
@@ -78,15 +87,27 @@ test.each(['\n', '\r\n', '\r'])('lists every error with its line, where lines en
 test.each([
   ['an empty file', '\n;;\n', 'The file is empty.'],
   ['a header alone', HEADER, 'Line 1: There is no question below the header.'],
-  ['missing columns', 'Title\nelement_code;element_title;question_no;question_text;info', 'Line 2: The header lacks these columns: keywords, key_question.'],
+  [
+    'missing columns',
+    'Title\nelement_code;element_title;question_no;question_text;info',
+    'Line 2: The header lacks these columns: keywords, key_question.',
+  ],
   ['a repeated column', `${HEADER};Info\nA;T;1;Q;;;0;`, 'Line 1: The header has these columns twice: info.'],
   ['another encoding', Buffer.from(CLEAN, 'latin1'), 'save it as “CSV UTF-8”'],
   ['an open quotation mark', file('A;T;1;Q;;;0', 'A;T;2;"Open;;;0', 'A;T;3;Q;;;0'), 'Line 3: A quotation mark'],
-  ['a delimiter in bare text', file('A;T;1;Q;;;', 'A;T;2;Look; ask;Info;;'), 'Line 3: The row has 8 cells and the header 7.'],
+  [
+    'a delimiter in bare text',
+    file('A;T;1;Q;;;', 'A;T;2;Look; ask;Info;;'),
+    'Line 3: The row has 8 cells and the header 7.',
+  ],
   ['a key mark in the wrong column', file('A;T;1;Q;Die;1'), 'Line 2: The row has 6 cells and the header 7.'],
   ['no first element', file(';;1;Q;;;0'), 'Line 2: element_code is empty.'],
   ['a new title without a code', file('A;T;1;Q;;;0', ';Other;2;Q;;;0'), 'Line 3: element_code is empty.'],
-  ['two titles for one code', file('A;T;1;Q;;;0', 'a;Other;2;Q;;;0'), 'Line 3: Element A has a different title on line 2.'],
+  [
+    'two titles for one code',
+    file('A;T;1;Q;;;0', 'a;Other;2;Q;;;0'),
+    'Line 3: Element A has a different title on line 2.',
+  ],
   ['a number that became a German date', file('A;T;01. Feb;Q;;;0'), 'Line 2: question_no is the date “01. Feb”.'],
   ['a number that became a full date', file('A;T;06.01.2002;Q;;;0'), 'Line 2: question_no is the date “06.01.2002”.'],
   ['an overlong cell', file(`A;T;1;Q;${'x'.repeat(limits.textLength + 1)};;0`), 'Line 2: info has more than 20,000'],
@@ -101,14 +122,17 @@ test('takes 500 questions and refuses 501', () => {
   expect(problemsOf(file(...rows))).toEqual(['Line 502: A catalogue holds at most 500 questions.']);
 });
 
-test.each(['de', 'en'])('the %s template reads as it is, and has no number that a spreadsheet would change', (language) => {
-  const elements = templateElements(translator(language));
-  expect(parse(writeCsv(catalogueTable(elements), language))).toEqual({ elements });
-  expect(elements.map(({ questions }) => questions.map(({ number }) => number))).toEqual([
-    ['1', '2', '3'],
-    ['4', '5'],
-  ]);
-});
+test.each(['de', 'en'])(
+  'the %s template reads as it is, and has no number that a spreadsheet would change',
+  (language) => {
+    const elements = templateElements(translator(language));
+    expect(parse(writeCsv(catalogueTable(elements), language))).toEqual({ elements });
+    expect(elements.map(({ questions }) => questions.map(({ number }) => number))).toEqual([
+      ['1', '2', '3'],
+      ['4', '5'],
+    ]);
+  },
+);
 
 test('any catalogue written as CSV reads back the same', () => {
   const textOf = (units) => fc.string({ unit: fc.constantFrom(...units), maxLength: 12 }).map((text) => text.trim());
@@ -122,7 +146,11 @@ test('any catalogue written as CSV reads back the same', () => {
     keywords: fc.uniqueArray(textOf(plain).filter(Boolean), { maxLength: 3 }),
     isStar: fc.boolean(),
   });
-  const questions = fc.uniqueArray(question, { minLength: 1, maxLength: 5, selector: ({ number }) => identity(number) });
+  const questions = fc.uniqueArray(question, {
+    minLength: 1,
+    maxLength: 5,
+    selector: ({ number }) => identity(number),
+  });
   const element = fc.record({ code: filled, title: text, questions });
   const catalogue = fc.uniqueArray(element, { minLength: 1, maxLength: 4, selector: ({ code }) => identity(code) });
   const form = fc.record({

@@ -30,7 +30,10 @@ test.each(all.map((question) => [question.number, question]))('%s is complete in
     expect(keywords.length).toBeGreaterThan(0);
     expect(Object.keys(byTrack)).toEqual(question.tracks);
   }
-  for (const [german, english] of [[de, en], ...question.tracks.map((track) => [de.byTrack[track], en.byTrack[track]])]) {
+  for (const [german, english] of [
+    [de, en],
+    ...question.tracks.map((track) => [de.byTrack[track], en.byTrack[track]]),
+  ]) {
     expect(Math.min(german.info.length, english.info.length)).toBeGreaterThan(80);
     expect([3, 4, 5]).toContain(german.evidence.length);
     expect(english.evidence).toHaveLength(german.evidence.length);

@@ -142,7 +142,9 @@ test('on a full disk an import stores nothing', async () => {
 
 test('the template imports as it is', async () => {
   const template = await makeTemplate('de');
-  const { elements } = await readCatalogueFile(await incomingFile(template.name, await fileStore.readBytes(template.uri)));
+  const { elements } = await readCatalogueFile(
+    await incomingFile(template.name, await fileStore.readBytes(template.uri)),
+  );
   expect(elements.map(({ title, questions }) => [title, questions.length])).toEqual([
     ['Wareneingang', 3],
     ['Versand', 2],

@@ -78,7 +78,14 @@ test('an unused group is deleted and a used one archived', async () => {
 
 test('an audit keeps its names, and is offered its steps though they are renamed, archived or unknown', async () => {
   const auditId = await stepAudit([MOULD, PAINT]);
-  await saveGroup({ ...GROUP, name: 'Trims', steps: [{ ...MOULD, name: 'Injection' }, { id: 'x', name: 'Welding' }] });
+  await saveGroup({
+    ...GROUP,
+    name: 'Trims',
+    steps: [
+      { ...MOULD, name: 'Injection' },
+      { id: 'x', name: 'Welding' },
+    ],
+  });
   await deleteGroup('g');
   const stored = choice([MOULD, PAINT]);
   expect((await workbookOf(auditId)).audit).toMatchObject(stored);

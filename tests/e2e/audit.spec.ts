@@ -109,7 +109,11 @@ test('a potential analysis turns yellow above 20 %, and filters keep a question 
 });
 
 test('Home searches, filters and deletes', async ({ page }) => {
-  await createAudit(page, { title: 'Prüfung Gießerei', kind: 'Potential analysis', fill: () => page.getByLabel('Date').fill('2025-03-01') });
+  await createAudit(page, {
+    title: 'Prüfung Gießerei',
+    kind: 'Potential analysis',
+    fill: () => page.getByLabel('Date').fill('2025-03-01'),
+  });
   await createAudit(page);
   await button(page, 'Start').click();
   await score(page, 8);

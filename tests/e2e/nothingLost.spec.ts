@@ -78,7 +78,10 @@ test('on a full disk the warning shows, the text stays, and the retry stores it'
   await expect(field(page, 'Finding')).toHaveValue(text);
 });
 
-test('a second tab says that the app is open elsewhere, and takes over once the first is closed', async ({ page, context }) => {
+test('a second tab says that the app is open elsewhere, and takes over once the first is closed', async ({
+  page,
+  context,
+}) => {
   await createAudit(page);
   const second = await context.newPage();
   await second.goto('/');

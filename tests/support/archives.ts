@@ -18,10 +18,10 @@ export const backupBytes = async (job?) => bytesOf((await makeBackup(t, job)).fi
 export const packageBytes = async (auditId) => bytesOf((await makePackage(auditId, t)).file);
 
 /** Checks a backup or package, and drops what was unpacked after `use`. */
-export async function withArchive(bytes, use, job?) {
+export async function withArchive(bytes, work, job?) {
   const archive = await openArchive((await incomingFile('archive.zip', bytes)).uri, job);
   try {
-    return await use(archive);
+    return await work(archive);
   } finally {
     await archive.discard();
   }

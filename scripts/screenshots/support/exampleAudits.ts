@@ -21,10 +21,17 @@ async function doorModule() {
     milestone: 'concept',
     productionStart: '2027-11-01',
   });
-  await rateAll(first, ({ key, scope }, index) => (key === '3.2@process' ? 4 : scope === 'process' || index % 4 === 0 ? 8 : 10));
+  await rateAll(first, ({ key, scope }, index) =>
+    key === '3.2@process' ? 4 : scope === 'process' || index % 4 === 0 ? 8 : 10,
+  );
   changeAnswer(first, '3.2@process', { finding: 'No capacity study yet; the quote assumes three shifts.' });
   changeAnswer(first, '4.7@process', NOT_YET_DUE);
-  const point = { description: 'Measure the cycle time on both shifts', owner: 'Production engineering', dueDate: '2026-12-15', status: 'Open' as const };
+  const point = {
+    description: 'Measure the cycle time on both shifts',
+    owner: 'Production engineering',
+    dueDate: '2026-12-15',
+    status: 'Open' as const,
+  };
   await addPoint(first, { questionId: '3.2', scope: 'process' }, point);
   await completeAudit(first);
 
@@ -45,6 +52,11 @@ export async function addExampleAudits() {
   const process = await addAudit({ site: 'Main works', date: '2026-12-14' });
   await rateAll(process, (_, index) => (index === 33 ? 6 : index % 4 === 1 ? 8 : 10));
   await completeAudit(process);
-  const potential = await addAudit({ kind: 'potential', title: 'New casting supplier', organisation: 'Example Foundry', date: '2026-12-20' });
+  const potential = await addAudit({
+    kind: 'potential',
+    title: 'New casting supplier',
+    organisation: 'Example Foundry',
+    date: '2026-12-20',
+  });
   return { development, process, potential };
 }
