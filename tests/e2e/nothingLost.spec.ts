@@ -70,6 +70,10 @@ test('on a full disk the warning shows, the text stays, and the retry stores it'
   await button(page, 'Previous').click();
   await button(page, 'Next').click();
   await expect(field(page, 'Finding')).toHaveValue(text);
+  // Moving on tries to save too, and would succeed by itself if it were still at it when there is room again.
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Try again')).toHaveAttribute('aria-busy', 'false');
+  await expect(warning.first()).toBeVisible();
 
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
   await button(page, 'Try again').click();
