@@ -12,11 +12,14 @@ import { currentSlot } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
 import { headingLabel, shortTitle } from '@/domain/catalogues/catalogue';
+import { useIsCramped } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 import { joinFilled } from '@/utils/text';
 
 import { useAnswerField } from './useAnswer';
+
+const useMostLines = (): number => (useIsCramped() ? 6 : 2);
 
 export function SectionRow({
   section,
@@ -28,6 +31,7 @@ export function SectionRow({
   onToggle: (key: string) => void;
 }): ReactNode {
   const { t, language } = useTexts();
+  const lines = useMostLines();
   const { key, stepId, slots } = section;
   const { element } = slots[0] as Slot;
   const stepName = useWorkbook(({ audit }) => stepId && scopeLabel(audit, stepId, t));
@@ -36,7 +40,7 @@ export function SectionRow({
   );
   return (
     <Touch aria-expanded={open} onPress={() => onToggle(key)} className="flex-row items-center gap-2 px-2 py-2.5">
-      <Strong numberOfLines={2} className="flex-1 leading-5">
+      <Strong numberOfLines={lines} className="flex-1 leading-5">
         {stepName ?? headingLabel(element, language)}
       </Strong>
       <Caption>{`${answered}/${slots.length}`}</Caption>
@@ -50,6 +54,7 @@ function SlotMark({ slot }: { slot: Slot }): ReactNode {
 
 export function PageRow({ slots, onJump }: { slots: Slot[]; onJump: (slots: Slot[]) => void }): ReactNode {
   const { t, language } = useTexts();
+  const lines = useMostLines();
   const { question } = slots[0] as Slot;
   const active = useWorkbook((workbook) => slots.includes(currentSlot(workbook)));
   const flagged = useWorkbook((workbook) => slots.some(({ key }) => answerOf(workbook, key).flagged));
@@ -70,7 +75,7 @@ export function PageRow({ slots, onJump }: { slots: Slot[]; onJump: (slots: Slot
       onPress={() => onJump(slots)}
       className={`flex-row items-center gap-1 rounded-chip border-l-4 px-1.5 py-1 ${active ? 'border-brand bg-page' : 'border-transparent'}`}
     >
-      <Caption numberOfLines={2} color={active ? colors.brand : colors.body} className="flex-1">
+      <Caption numberOfLines={lines} color={active ? colors.brand : colors.body} className="flex-1">
         {`${question.number}${question.isStar ? ' ★' : ''} ${title}`}
       </Caption>
       {flagged && <Icon name="bookmark" size={16} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { FormScroll } from './FormScroll';
 import { GestureRoot } from './GestureRoot';
 import { secondTap } from './secondTap';
 import { tellOfOpenKeyboard } from './keyboard';
+import { endConfirmations } from './toasts';
 import { Subtitle } from './Type';
 
 const PANELS = {
@@ -44,6 +45,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isPhone = useLayout() === 'phone';
   const layer = useDialogLayer();
+  useEffect(endConfirmations, []);
   const content = <ButtonsStretch value={false}>{children}</ButtonsStretch>;
   return (
     <Modal

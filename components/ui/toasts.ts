@@ -33,6 +33,11 @@ function show(content: Omit<Toast, 'id'>, shownMs: number): void {
   setTimeout(() => endToast(toast), shownMs);
 }
 
+/** Takes away those that offer nothing and report no failure. */
+export function endConfirmations(): void {
+  for (const toast of toasts.get()) if (toast.message && !toast.undoable) endToast(toast);
+}
+
 /** For when what was offered can no longer be undone. */
 export function withdrawUndo(): void {
   for (const toast of toasts.get()) if (toast.undoable) endToast(toast);
@@ -40,7 +45,7 @@ export function withdrawUndo(): void {
 
 /** Confirms something, with Undo where it can be taken back. Only the latest plain one stays. */
 export function notify(message: string, undoable?: Undoable): void {
-  for (const old of toasts.get()) if (old.message && !old.undoable) endToast(old);
+  endConfirmations();
   show({ message, undoable }, undoable ? SHOWN_MS.undo : SHOWN_MS.plain);
 }
 
