@@ -5,6 +5,7 @@ import { AuditFrame } from '@/components/frame/AuditFrame';
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
 import { ExportPdfButton, ReportActions } from '@/components/report/ReportActions';
 import { ReportPreview } from '@/components/report/ReportPreview';
+import { AuditExportDialog } from '@/components/transfer/AuditExportDialog';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { PageTitle } from '@/components/ui/Type';
@@ -16,9 +17,10 @@ import type { ScreenProps } from '@/types/routes';
 export default function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   const { t, language: appLanguage } = useTexts();
   const [language, setLanguage] = useState(appLanguage);
+  const [handingOver, setHandingOver] = useState(false);
   const languages = LANGUAGES.map((value) => ({ value, label: t(`report.languageName.${value}`) }));
   const layout = useLayout();
-  const actions = <ReportActions language={language} />;
+  const actions = <ReportActions language={language} onHandOver={() => setHandingOver(true)} />;
   const head = (
     <View className="gap-3">
       <View className={layout === 'phone' ? 'gap-2' : 'flex-row items-center justify-between gap-2'}>
@@ -41,6 +43,7 @@ export default function ReportScreen({ route }: ScreenProps<'Report'>): ReactNod
       >
         <ReportPreview language={language} head={head} />
       </AuditFrame>
+      {handingOver && <AuditExportDialog kind="handOver" language={language} onClose={() => setHandingOver(false)} />}
     </WorkbookGate>
   );
 }

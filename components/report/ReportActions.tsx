@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useSendFiles } from '@/components/documents/useSendFiles';
-import { AuditExportDialog } from '@/components/transfer/AuditExportDialog';
 import { Button } from '@/components/ui/Button';
 import { notify } from '@/components/ui/toasts';
 import { reportMail } from '@/domain/report/report';
@@ -27,11 +26,10 @@ export function ExportPdfButton({ language }: { language: Language }): ReactNode
 }
 
 /** The other ways in which the report leaves the app. */
-export function ReportActions({ language }: { language: Language }): ReactNode {
+export function ReportActions({ language, onHandOver }: { language: Language; onHandOver: () => void }): ReactNode {
   const { t } = useTexts();
   const auditId = useAuditId();
   const send = useSendFiles();
-  const [handingOver, setHandingOver] = useState(false);
 
   async function exportCsv(): Promise<unknown> {
     const report = await loadReport(auditId, language);
@@ -45,11 +43,10 @@ export function ReportActions({ language }: { language: Language }): ReactNode {
 
   return (
     <>
-      <Button icon="send" label={t('report.handOver')} onPress={() => setHandingOver(true)} />
+      <Button icon="send" label={t('report.handOver')} onPress={onHandOver} />
       <Button creates icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
       <Button creates icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
       <Button creates icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />
-      {handingOver && <AuditExportDialog kind="handOver" language={language} onClose={() => setHandingOver(false)} />}
     </>
   );
 }

@@ -37,7 +37,7 @@ export function RestoreUndoNotice(): ReactNode {
 
   return (
     <Notice icon="clock" message={t('transfer.undo.offer', times)}>
-      <ButtonRow className="shrink grow">
+      <ButtonRow className="max-w-full grow">
         <Button label={t('transfer.undo.action')} onPress={takeBack} />
         <Button variant="quiet" label={t('transfer.undo.forget')} onPress={forget} />
       </ButtonRow>

@@ -23,7 +23,7 @@ export function SelectionBar({ chosen, allChosen, actions, onToggleAll }: Select
   const none = chosen.length === 0;
   return (
     <PinnedFooter>
-      <View className="shrink grow flex-row flex-wrap items-center justify-between gap-2">
+      <View className="max-w-full grow flex-row flex-wrap items-center justify-between gap-2">
         <Label role="status">{t('documents.selected', { count: chosen.length })}</Label>
         <Button
           variant="quiet"
