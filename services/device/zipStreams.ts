@@ -91,7 +91,15 @@ async function visitEntries(source: ByteSource, visit: (batch: zip.Entry[]) => P
   if (known) return void (await visit(known));
   // Names are judged by the caller, in the same way on every platform.
   const reader = new zip.ZipReader(new SourceReader(source), { checkSignature: true, filenameValidation: 'tolerant' });
-  const entries = reader.getEntriesGenerator();
+  let declared = 0;
+  // The first report of progress tells how many entries there are, and further ones only cost time.
+  const options: zip.ZipReaderGetEntriesOptions = {
+    onprogress(_done, total) {
+      declared = total;
+      delete options.onprogress;
+    },
+  };
+  const entries = reader.getEntriesGenerator(options);
   let batch: zip.Entry[] = [];
   let count = 0;
   for (;;) {
@@ -99,7 +107,7 @@ async function visitEntries(source: ByteSource, visit: (batch: zip.Entry[]) => P
       .next()
       .catch((cause) => Promise.reject(new AppError('transfer.errors.cutOff', {}, cause)));
     if (next.done) break;
-    if (++count > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
+    if (Math.max(++count, declared) > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
     if (batch.push(next.value) < MOST_ENTRIES_HELD) continue;
     if (await visit(batch)) return;
     batch = [];

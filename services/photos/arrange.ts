@@ -2,6 +2,7 @@ import { slotKey, WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import { AppError } from '@/domain/errors';
 import { placementOf } from '@/domain/photos/album';
 import { filesOf, type Destination, type Photo } from '@/domain/photos/photo';
+import { draftValue, flushDrafts } from '@/services/autosave';
 import { hasPlace, requireEditable, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
@@ -91,7 +92,11 @@ export function placePhoto(auditId: string, id: string, index: number): Promise<
   });
 }
 
+export const captionDraftKey = (id: string): string => `caption:${id}`;
+
 export async function deletePhotos(auditId: string, ids: string[]): Promise<Undoable> {
+  // Undo brings back only what was stored.
+  if (ids.some((id) => draftValue(captionDraftKey(id)) !== undefined)) await flushDrafts();
   const removed = await change(auditId, async (sql) => {
     const rows = await readPhotos(sql, auditId, ids);
     const found = JSON.stringify(rows.map(({ id }) => id));

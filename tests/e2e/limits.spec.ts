@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 
 import { unzipped, withSql } from '../support/zips';
@@ -89,9 +89,13 @@ test('a text may have 20,000 characters in the head too, and reaches the report 
 test('an archive may have 100,000 entries, and not one more', async ({ page }, testInfo) => {
   const [folder, path] = ['unpacked', 'backup.zip'].map((name) => testInfo.outputPath(name));
   const files = await unzipped(sampleBytes('backup'));
-  for (let count = Object.keys(files).length; count < 100_000; count++) files[`media/${count}`] = '';
+  for (let count = Object.keys(files).length; count < 1000; count++) files[`media/${count}`] = '';
   mkdirSync(`${folder}/media`, { recursive: true });
   for (const [name, content] of Object.entries(files)) writeFileSync(`${folder}/${name}`, content);
+  // zip follows the links, which saves making 99,000 files.
+  mkdirSync(`${folder}/extra1`);
+  for (let count = 0; count < 1000; count++) writeFileSync(`${folder}/extra1/${count}`, '');
+  for (let count = 2; count < 100; count++) symlinkSync('extra1', `${folder}/extra${count}`);
   execFileSync('zip', ['-qrD0', path, '.'], { cwd: folder });
   const atLimit = readFileSync(path);
   writeFileSync(`${folder}/more`, '');
@@ -100,6 +104,8 @@ test('an archive may have 100,000 entries, and not one more', async ({ page }, t
 
   await offerBackup(page, path);
   await expect(shown(page, 'more than 100,000 entries')).toBeVisible();
-  await restore(page, zipFile(atLimit));
+  await offerBackup(page, zipFile(atLimit));
+  await button(page, 'Restore and replace').click({ timeout: 120_000 });
+  await expect(shown(page, 'Backup restored')).toBeVisible();
   expect((await storedWork(page)).rows.audits).toHaveLength(4);
 });

@@ -10,12 +10,13 @@ import { changeAnswer } from '@/services/audits/answers';
 import { updateHead } from '@/services/audits/editHead';
 import { completeAudit, deleteAudit, reopenAudit } from '@/services/audits/lifecycle';
 import { startNextMilestone } from '@/services/audits/milestones';
+import { autosave } from '@/services/autosave';
 import { closeDatabase, DATABASE_NAME } from '@/services/db/database';
 import { unlinkDocument } from '@/services/documents/links';
 import { deleteDocuments } from '@/services/documents/manageDocuments';
 import { isKeptForUndo, saveEdits } from '@/services/editor/saveEdits';
 import { dropOldExportCopies, noteExportCopy } from '@/services/media/exportCopies';
-import { deletePhotos, movePhotos } from '@/services/photos/arrange';
+import { captionDraftKey, deletePhotos, movePhotos, setCaption } from '@/services/photos/arrange';
 import { takeIn } from '@/services/photos/shots';
 import { addPoint, deletePoint } from '@/services/points/points';
 import { csvFile, loadReport } from '@/services/report/exportReport';
@@ -87,6 +88,13 @@ test('Undo brings back the general documents, although an audit with others has 
   await undo();
   expect(await textsIn(null)).toEqual({ 'general.txt': 'General' });
   expect(await fileStore.list()).toHaveLength(1);
+});
+
+test('a photo comes back with the caption that was typed just before it was deleted', async () => {
+  const { id } = await addTestPhoto(auditId);
+  autosave(captionDraftKey(id), 'Burr', (text) => setCaption(auditId, id, text));
+  await (await deletePhotos(auditId, [id])).undo();
+  expect(await photosOf(auditId)).toMatchObject([{ caption: 'Burr' }]);
 });
 
 describe('scores that are tapped while the last shots are awaited', () => {

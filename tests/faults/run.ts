@@ -165,6 +165,6 @@ export class Run {
 
   /** An action can overtake typing that it does not depend on, which a kill then takes. */
   private withoutTyping(action, before) {
-    return /^(complete|editHead|sign|deleteNote)$/.test(action.name) ? [] : [this.after(action, before)];
+    return /^(complete|editHead|sign)$/.test(action.name) ? [] : [this.after(action, before)];
   }
 }

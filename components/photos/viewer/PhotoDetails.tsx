@@ -11,7 +11,7 @@ import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
 import { readPhoto } from '@/services/photos/album';
-import { placePhoto, setCaption } from '@/services/photos/arrange';
+import { captionDraftKey, placePhoto, setCaption } from '@/services/photos/arrange';
 import { formatInstant } from '@/utils/dates';
 
 import { ReportTick } from '../ReportTick';
@@ -38,7 +38,7 @@ export function PhotoDetails({ photo, index }: ThumbnailProps): ReactNode {
   const auditId = useAuditId();
   const { id } = photo;
   const takenAt = useLive(readPhoto, id)?.takenAt;
-  const [caption, changeCaption] = useAutosavedText(`caption:${id}`, photo.caption, (text) =>
+  const [caption, changeCaption] = useAutosavedText(captionDraftKey(id), photo.caption, (text) =>
     setCaption(auditId, id, text),
   );
   return (

@@ -70,7 +70,8 @@ function typeCaption({ audit, dice }) {
   const [photo, caption] = [dice.pick(audit?.photos ?? []), dice.text()];
   if (!photo || !isOpen(audit)) return null;
   return {
-    run: (app) => app.autosave(`caption:${photo.id}`, caption, () => app.setCaption(audit.id, photo.id, caption)),
+    run: (app) =>
+      app.autosave(app.captionDraftKey(photo.id), caption, () => app.setCaption(audit.id, photo.id, caption)),
     effect: (_world, own) =>
       Object.assign(
         own.photos.find(({ id }) => id === photo.id),
