@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 
+import { noteExportCopy } from '@/services/media/exportCopies';
 import { safeFileName } from '@/utils/fileNames';
 
 import type { LabelledFile } from './files.types';
@@ -12,5 +13,6 @@ export async function underItsName({ uri, name }: LabelledFile): Promise<File> {
   if (source.name === label) return source;
   const copy = scratchFile(label);
   await source.copy(copy);
+  noteExportCopy(copy.uri);
   return copy;
 }
