@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AuditFrame } from '@/components/frame/AuditFrame';
 import { useToastsAbove } from '@/components/frame/useToastsAbove';
@@ -10,6 +10,7 @@ import { PhotoDetails } from '@/components/photos/viewer/PhotoDetails';
 import { PhotoPager } from '@/components/photos/viewer/PhotoPager';
 import { Button } from '@/components/ui/Button';
 import { EmptyCard } from '@/components/ui/EmptyCard';
+import { FormScroll } from '@/components/ui/FormScroll';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
@@ -40,7 +41,7 @@ function Viewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
       <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
         <PhotoPager key={ids.join()} ids={ids} index={at} onShow={(id) => navigation.setParams({ photoId: id })} />
         <View className={`bg-card ${sideways ? 'w-80' : 'max-h-[60%]'}`}>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <FormScroll>
             <PhotoDetails {...shown} />
             <View className={`gap-2 px-3 pb-3 ${sideways ? '' : 'flex-row flex-wrap'}`}>
               {!completed && (
@@ -52,7 +53,7 @@ function Viewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
                 onDeleted={ids.length === 1 ? navigation.goBack : undefined}
               />
             </View>
-          </ScrollView>
+          </FormScroll>
         </View>
       </View>
     </AuditFrame>

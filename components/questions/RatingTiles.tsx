@@ -32,9 +32,10 @@ const RatingTile = memo(function RatingTile({ rating, checked, minWidth, onRate 
       aria-checked={checked}
       disabled={completed}
       onPress={() => onRate(rating)}
-      className="grow basis-0 items-center justify-center rounded-control py-2"
+      className="grow items-center justify-center rounded-control py-2"
       style={{
-        minWidth,
+        // With a least width and no basis, Yoga lays a wrapped tile over the button below.
+        flexBasis: minWidth,
         backgroundColor: checked ? fill : colors.card,
         borderColor: checked ? border : colors.edge,
         borderWidth: checked ? 3 : 1,

@@ -23,7 +23,7 @@ const SAMPLE = path.join(__dirname, `../samples/format-${ARCHIVE_FORMAT}-schema-
 
 // Yoga is the same on both platforms, so they share the shapes of window.
 const { lying, standing, phone } = WINDOWS;
-const [EMPTY_IN, FULL_IN] = Platform.OS === 'ios' ? [phone, lying] : [standing, phone];
+const [EMPTY_IN, FULL_IN] = Platform.OS === 'ios' ? [{ ...phone, fontScale: 1.6 }, lying] : [standing, phone];
 
 let faults, complaints;
 
