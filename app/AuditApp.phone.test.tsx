@@ -11,7 +11,6 @@ import { AuditApp } from './AuditApp';
 
 jest.mock('expo-sqlite', () => require('@/tests/standIns/expoSqlite'));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
-jest.mock('react-native-blob-util', () => ({}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/services/device/dataFolder', () => ({ claimDataFolder: async () => undefined }));
 jest.mock('@/services/housekeeping', () => ({ keepHouse: async () => {} }));

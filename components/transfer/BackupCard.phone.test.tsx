@@ -16,7 +16,6 @@ const mockTransfers = {};
 
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
-jest.mock('react-native-blob-util', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('@/hooks/useLive', () => ({ useLive: () => null }));
 jest.mock('@/hooks/useNavigate', () => ({ useNavigate: () => mockNavigation }));

@@ -8,13 +8,6 @@ import { rezipped, unzipped, withByteChanged } from '@/tests/support/zips';
 
 import { archive } from './archive';
 
-jest.mock('react-native-blob-util', () => ({
-  fs: {
-    hash: async (path, algorithm) =>
-      require('node:crypto').createHash(algorithm).update(require('node:fs').readFileSync(path)).digest('hex'),
-  },
-}));
-
 const mediaUri = (name) => `${phoneDisk.folder('Documents/data/media')}${name}`;
 const leftInScratch = () => fs.readdirSync(fileURLToPath(phoneDisk.folder('Caches/scratch')));
 const picked = (bytes) => phoneDisk.write('Caches/DocumentPicker/Sicherung [1].zip', bytes);

@@ -28,3 +28,5 @@ jest.mock('react-native-blob-util', () => ({
       require('node:crypto').createHash(algorithm).update(require('node:fs').readFileSync(path)).digest('hex'),
   },
 }));
+
+jest.mock('@react-native-community/datetimepicker', () => require('./nativeViews').DatePicker);

@@ -15,7 +15,6 @@ const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
-jest.mock('@react-native-community/datetimepicker', () => require('./nativeViews').DatePicker);
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
