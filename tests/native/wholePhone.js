@@ -6,6 +6,10 @@ const { nativeZip } = require('./zipArchive');
 
 nativeZip.install();
 
+// A toast's timer would keep Jest from exiting.
+const startTimer = setTimeout;
+globalThis.setTimeout = (...timer) => startTimer(...timer).unref();
+
 // NativeWind leaves both steps to Metro.
 require('react-native-css-interop/dist/runtime/components');
 require('react-native-css-interop/dist/runtime/native/styles').injectData(compileStyles(Platform.OS));
