@@ -41,6 +41,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNo
         <PageHead title={t('common.places.audits')} />
         <EmptyCard icon="clipboard" title={t('home.empty')} message={t('home.emptyMessage')}>
           {newAudit}
+          <Button variant="quiet" label={t('home.haveBackup')} onPress={() => navigation.navigate('Settings')} />
         </EmptyCard>
       </Screen>
     );

@@ -27,7 +27,8 @@ export function DateRangeFilter({
   from,
   to,
   onChange,
-}: DayRange & { onChange: (range: Partial<DayRange>) => void }): ReactNode {
+  className,
+}: DayRange & { onChange: (range: Partial<DayRange>) => void; className: string }): ReactNode {
   const { t, language } = useTexts();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
@@ -45,7 +46,7 @@ export function DateRangeFilter({
         label={from || to ? `${title}: ${ends.join(' – ')}` : title}
         variant={from || to ? 'selected' : 'secondary'}
         trailingIcon="chevron-down"
-        className="grow"
+        className={className}
         onPress={() => setOpen(true)}
       />
       {open && (

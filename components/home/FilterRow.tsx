@@ -6,6 +6,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Select } from '@/components/ui/Select';
 import { AUDIT_KINDS, AUDIT_STATES } from '@/domain/audits/audit';
 import { GRADES } from '@/domain/scoring/ratings';
+import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import type { AuditFilter, AuditTotals } from '@/services/audits/auditList';
 
@@ -19,7 +20,9 @@ interface FilterRowProps {
 
 export function FilterRow({ filter, totals, onFilter }: FilterRowProps): ReactNode {
   const { t } = useTexts();
+  const layout = useLayout();
   const change = (part: Partial<AuditFilter>): void => onFilter({ ...filter, ...part });
+  const chip = layout === 'phone' ? 'min-w-[40%] grow' : 'grow';
   const any = { value: null, label: t('common.all') };
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -27,14 +30,14 @@ export function FilterRow({ filter, totals, onFilter }: FilterRowProps): ReactNo
         label={t('home.search')}
         value={filter.search}
         onChangeText={(search) => change({ search })}
-        className="shrink grow-[20] basis-96"
+        className={layout === 'wide' ? 'max-w-full grow-[20] basis-72' : 'w-full'}
       />
       <Select
         label={t('home.filter.kind')}
         options={[any, ...AUDIT_KINDS.map((value) => ({ value, label: t(`audits.kind.${value}`) }))]}
         value={filter.kind}
         onChange={(kind) => change({ kind })}
-        className="grow"
+        className={chip}
       />
       <Select
         label={t('home.filter.state')}
@@ -44,15 +47,15 @@ export function FilterRow({ filter, totals, onFilter }: FilterRowProps): ReactNo
         ]}
         value={filter.state}
         onChange={(state) => change({ state })}
-        className="grow"
+        className={chip}
       />
-      <DateRangeFilter from={filter.from} to={filter.to} onChange={change} />
+      <DateRangeFilter from={filter.from} to={filter.to} onChange={change} className={chip} />
       <Select
         label={t('home.filter.result')}
         options={[any, ...[...GRADES, 'none' as const].map((value) => ({ value, label: t(`scoring.grade.${value}`) }))]}
         value={filter.result}
         onChange={(result) => change({ result })}
-        className="grow"
+        className={chip}
       />
       {filter.overdueOn && (
         <Button

@@ -5,6 +5,7 @@ export const home = defineTexts({
     empty: 'No audits yet – create your first audit',
     emptyMessage:
       'Score a supplier, record findings and photos, and hand over the report. Everything stays on this device.',
+    haveBackup: 'I have a backup',
     noMatch: 'No audit matches',
     clearFilters: 'Clear search and filters',
     search: 'Search title, organisation, project or part',
@@ -22,6 +23,7 @@ export const home = defineTexts({
     empty: 'Noch keine Audits – legen Sie Ihr erstes Audit an',
     emptyMessage:
       'Lieferanten bewerten, Feststellungen und Fotos erfassen, Bericht übergeben. Alles bleibt auf diesem Gerät.',
+    haveBackup: 'Ich habe eine Sicherung',
     noMatch: 'Kein Audit passt',
     clearFilters: 'Suche und Filter zurücksetzen',
     search: 'Titel, Organisation, Projekt oder Teil',

@@ -180,8 +180,7 @@ for (const { language, device, viewport, percent } of DAYS) {
         const there = userOf(other, language);
         await expect(shown(other, t('home.empty'))).toBeVisible();
         await look('empty', other);
-        if (await button(other, t('common.menu')).isVisible()) await there.tap('common.menu');
-        await there.tap('common.places.settings');
+        await there.tap('home.haveBackup');
         await there.pick('transfer.restore.pick', zipFile(readFileSync(backup.path), backup.name));
         await expect(button(other, t('transfer.restore.confirm'))).toBeVisible();
         await look('restore', other);

@@ -43,6 +43,8 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
 
   async function firstStart() {
     await page.goto('/');
+    // Home is drawn unseen until the database is open.
+    await button(page, t('audits.newAudit')).click({ trial: true });
     await stop('empty home', t('home.empty'));
     if (await button(page, t('common.menu')).isVisible()) await peek('menu', tap('common.menu'));
     await page.goto('/settings');
@@ -261,6 +263,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
 
   async function mishaps() {
     await page.addInitScript(() => {
+      if (!navigator.mediaDevices) return;
       navigator.permissions.query = async () => ({ state: 'prompt' }) as PermissionStatus;
       navigator.mediaDevices.getUserMedia = () =>
         Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
@@ -272,6 +275,13 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await page.route('**/NotesScreen-*', (route) => route.abort());
     await tap('common.places.notes');
     await stop('screen that failed', button(page, t('common.retry')));
+    await page.goto('about:blank');
+    const firstTab = await page.context().newPage();
+    await firstTab.goto('/');
+    await expect(shown(firstTab, 'Bending cell')).toBeVisible();
+    await page.bringToFront();
+    await page.goto('/');
+    await stop('second tab', t('common.errors.otherTab'));
   }
 
   page.on('dialog', (leaving) => leaving.accept());

@@ -3,10 +3,27 @@ import { test, type Locator, type Page } from '@playwright/test';
 import { translator, type TextKey } from '../../../config/texts';
 import { button, field, radio } from './flows';
 
+const DOUBLE_TAP = { ms: 600, pixels: 40 };
+
+/** Taps like a person, who does not hit one spot twice so fast that it counts as a double tap. */
+function fingerOn(page: Page) {
+  let last = { x: NaN, y: NaN, time: 0 };
+  return async (control: Locator) => {
+    await control.scrollIntoViewIfNeeded();
+    const box = await control.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const isNear = Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.pixels;
+    if (isNear) await page.waitForTimeout(Math.max(0, last.time + DOUBLE_TAP.ms - Date.now()));
+    await control.tap();
+    last = { x, y, time: Date.now() };
+  };
+}
+
 /** Works the app by its texts' keys, so that one test runs in either language. With `touch` it taps. */
 export function userOf(page: Page, language: 'de' | 'en', { touch = false } = {}) {
   const t = translator(language);
-  const press = (control: Locator) => (touch ? control.first().tap() : control.first().click());
+  const finger = fingerOn(page);
+  const press = (control: Locator) => (touch ? finger(control.first()) : control.first().click());
   const tap = (key: TextKey, values?) => press(button(page, t(key, values)));
   return {
     t,
