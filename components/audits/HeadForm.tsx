@@ -2,14 +2,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState, type Resolver } from 'react-hook-form';
 
+import { FormButtons } from '@/components/frame/FormButtons';
 import { Screen } from '@/components/frame/Screen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { AuditHead } from '@/domain/audits/audit';
 import { headSchema } from '@/domain/audits/headSchema';
-import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 
 import { FieldGrid, HeadDay, HeadText } from './HeadInputs';
@@ -27,27 +26,12 @@ interface HeadFormProps {
 
 export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadFormProps): ReactNode {
   const { t } = useTexts();
-  const navigation = useNavigate();
   const { control, handleSubmit } = useForm({ defaultValues: initial, resolver });
   const saved = useDiscardGuard(useFormState({ control }).isDirty);
   const { supplierNumber, product, reason, participants, distribution } = initial;
   const [moreOpen, setMoreOpen] = useState([supplierNumber, product, reason, participants, distribution].some(Boolean));
   return (
-    <Screen
-      title={title}
-      body="form"
-      footer={
-        <>
-          <Button label={t('common.cancel')} onPress={navigation.goBack} />
-          <Button
-            variant="primary"
-            icon="check"
-            label={t('common.save')}
-            onPress={handleSubmit((head) => onSave(head, saved))}
-          />
-        </>
-      }
-    >
+    <Screen title={title} body="form" footer={<FormButtons onSave={handleSubmit((head) => onSave(head, saved))} />}>
       <Card>
         <FieldGrid>
           <HeadText control={control} name="title" />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { SettingsFields } from '@/components/catalogues/SettingsFields';
+import { FormButtons } from '@/components/frame/FormButtons';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -68,17 +69,7 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
     <Screen
       title={t(familyId ? 'catalogues.editor.title' : 'catalogues.new')}
       body="fill"
-      footer={
-        <>
-          <Button label={t('common.cancel')} onPress={navigation.goBack} />
-          <Button
-            variant="primary"
-            icon="check"
-            label={t('common.save')}
-            onPress={() => handleSubmit(save, () => show(null))()}
-          />
-        </>
-      }
+      footer={<FormButtons onSave={() => handleSubmit(save, () => show(null))()} />}
     >
       <Animated.ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <ScrollerContext value={scroller}>

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useTexts } from '@/hooks/useTexts';
+
+/** The footer of a screen that is a form. */
+export function FormButtons({ onSave }: { onSave: () => unknown }): ReactNode {
+  const { t } = useTexts();
+  const navigation = useNavigate();
+  return (
+    <>
+      <Button label={t('common.cancel')} onPress={navigation.goBack} />
+      <Button variant="primary" icon="check" label={t('common.save')} onPress={onSave} />
+    </>
+  );
+}
