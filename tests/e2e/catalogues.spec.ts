@@ -118,7 +118,7 @@ test('the editor reorders by dragging and by menu, and asks before changes are l
     for (const box of [from, to]) await page.mouse.move(from.x + 24, box.y + box.height - 8, { steps: 10 });
     expect((await button(page, '1.2').boundingBox()).y).toBeLessThan(from.y + 10);
     expect((await button(page, '1.10').boundingBox()).y).toBeLessThan(to.y - 20);
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
   await page.mouse.up();
   await expect.poll(() => numbersOf(page)).toBe('1.2 1.10 1.1');
 
@@ -160,7 +160,7 @@ test.describe('on a touch screen', () => {
     await expect(async () => {
       for (let y = from.y + 24; y > to.y; y -= 4) await touch('touchMove', y);
       expect((await handleOf(page, '1.1 Is').boundingBox()).y).toBeGreaterThan(to.y + 20);
-    }).toPass();
+    }).toPass({ timeout: 20_000 });
     await touch('touchEnd');
     await expect.poll(() => numbersOf(page)).toBe('1.10 1.1 1.2');
   });
