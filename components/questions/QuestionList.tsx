@@ -5,7 +5,6 @@ import { outline, sectionOf, type Section } from '@/domain/audits/outline';
 import { currentSlot, passes, type RunFilter } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
 import type { Workbook } from '@/domain/audits/workbook';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 
 import { PageRow, SectionRow } from './ListRows';
@@ -46,9 +45,8 @@ export function QuestionList({ filter, expanded, onJump }: QuestionListProps): R
   const source = useWorkbookSource();
   const list = useRef<VirtualListRef<Line>>(null);
   const sections = outline(useWorkbook(({ slots }) => slots));
-  // The question itself is painted first; the list follows.
-  const here = useAfterPaint(useWorkbook((workbook) => sectionOf(currentSlot(workbook))));
-  const listed = useAfterPaint(useWorkbook((workbook) => listedKeys(workbook, filter)));
+  const here = useWorkbook((workbook) => sectionOf(currentSlot(workbook)));
+  const listed = useWorkbook((workbook) => listedKeys(workbook, filter));
   const [toggled, setToggled] = useState({ at: '', keys: [] as string[] });
   const view = `${here} ${expanded} ${filter}`;
   const flipped = toggled.at === view ? toggled.keys : [];

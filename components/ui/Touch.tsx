@@ -1,6 +1,7 @@
 import { useId, type ReactNode, type Ref } from 'react';
-import { Pressable, type GestureResponderEvent, type PressableProps, type View } from 'react-native';
+import type { GestureResponderEvent, PressableProps, View } from 'react-native';
 
+import { PressArea } from './PressArea';
 import { secondTap } from './secondTap';
 
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
@@ -18,21 +19,12 @@ export function Touch({ role = 'button', className = '', onPress, disabled, once
     const second = secondTap(id, event);
     if (second === null || (second === 'again' && !once)) onPress();
   }
-  // react-native-web lets the space bar press buttons only.
-  const keys = role !== 'button' && {
-    onKeyDown(event: { key: string; preventDefault: () => void }) {
-      if (event.key !== ' ' || disabled) return;
-      event.preventDefault();
-      onPress();
-    },
-  };
   return (
-    <Pressable
+    <PressArea
       role={role}
       disabled={disabled}
       onPress={press}
       className={`min-h-12 active:opacity-60 ${className}`}
-      {...keys}
       {...rest}
     />
   );
