@@ -43,7 +43,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('F12: after a dismissed share sheet nothing is called saved until it is in a folder', async () => {
+test('after a dismissed share sheet nothing is called saved until it is in a folder', async () => {
   phoneDisk.pickedFolder = phoneDisk.folder('Stick');
   await tap('Back up');
   await tap('Share');

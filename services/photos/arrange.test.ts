@@ -43,7 +43,7 @@ async function layout() {
   return (await groups()).map((group) => group.photos.map(letter).join(''));
 }
 
-test('groups follow the questions with the unassigned first, and tracks stay apart (F7)', async () => {
+test('groups follow the questions with the unassigned first, and tracks stay apart', async () => {
   await add(process, 'A');
   await add(product, 'BCDEF');
   const [, ticked] = await add(WHOLE_AUDIT, 'GH');
@@ -92,7 +92,7 @@ test('after any moves, reorderings and late undos every photo is there once, at 
   await fc.assert(property, { seed: 4, numRuns: 60 });
 });
 
-test('F8: no file outlives its photo or its audit, and another audit keeps its own', async () => {
+test('no file outlives its photo or its audit, and another audit keeps its own', async () => {
   const kept = await addTestPhoto(await addAudit());
   const [a, b] = await add(product, 'ABC');
   await (await deletePhotos(auditId, [a, kept.id])).settle();

@@ -71,7 +71,7 @@ test('the report copy of the busiest picture keeps to its budget and its shape',
   expect(await sizeOf(reportFile)).toEqual([480, 480]);
 });
 
-test('F2: an empty shot asks for a retake and leaves nothing', async () => {
+test('an empty shot asks for a retake and leaves nothing', async () => {
   expect(await takeIn(destination, [await incomingFile('', '')])).toBe(0);
   expect(messages).toEqual(['The camera delivered no picture. Take the photo again.']);
   expect([await photosOf(auditId), await waiting(), await fileStore.list()]).toEqual([[], [], []]);
@@ -93,7 +93,7 @@ test('files that cannot be taken are named, and the others arrive in order', asy
   expect(await fileStore.list()).toHaveLength(6);
 });
 
-test('F3: thirty shots in a row are all kept in order, and Complete waits for them', async () => {
+test('thirty shots in a row are all kept in order, and Complete waits for them', async () => {
   await rateAll(auditId);
   const widths = Array.from({ length: 30 }, (_, at) => 300 + at);
   for (const file of await Promise.all(widths.map((width) => picture('', width)))) void takeIn(destination, [file]);
@@ -105,7 +105,7 @@ test('F3: thirty shots in a row are all kept in order, and Complete waits for th
   expect(await fileStore.list()).toHaveLength(90);
 });
 
-test('F1: whichever step fails, a shot that was made safe ends as exactly one photo at its slot', async () => {
+test('whichever step fails, a shot that was made safe ends as exactly one photo at its slot', async () => {
   for (let failAt = 1, finished = false; !finished; failAt++) {
     const file = await picture();
     const before = (await photosOf(auditId)).length;
@@ -126,7 +126,7 @@ test('F1: whichever step fails, a shot that was made safe ends as exactly one ph
   expect((await photosOf(auditId)).length).toBeGreaterThan(10);
 });
 
-test('F1: a pick that Android kept for the ended app joins the question it was made for', async () => {
+test('a pick that Android kept for the ended app joins the question it was made for', async () => {
   await pickPictures({ auditId, ...WHOLE_AUDIT });
   await pickPictures(destination);
   library.pending.push(await picture('kept.jpg'));
@@ -165,7 +165,7 @@ test('a picture that keeps ending the app is not opened at every start, but can 
   expect(await photosOf(auditId)).toHaveLength(1);
 });
 
-test('F8: deleting the audit while shots are under way leaves no file and no message', async () => {
+test('deleting the audit while shots are under way leaves no file and no message', async () => {
   let deleting;
   disk.beforeStep = (step) => void (step === 'decode' && (deleting ??= deleteAudit(auditId)));
   await takeIn(destination, [await picture()]);

@@ -87,7 +87,6 @@ test('importing adds that audit complete, and touches nothing else', async () =>
   expect(contentOf(ids.freeze)).toEqual({ ...original, documents: [...original.documents, cited] });
   expect(filtered(storedState().rows, (row) => !isOf(ids.freeze)(row))).toEqual(before.rows);
 
-  // F8
   await deleteAudit(ids.freeze);
   expect(storedState()).toEqual(before);
 });

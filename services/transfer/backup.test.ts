@@ -71,7 +71,7 @@ test('it holds the moment at which it began, although the user deletes an audit 
     return pack(...order);
   });
   const bytes = await backupBytes();
-  // F8: the deleted audit's files go as soon as the backup has let go of them.
+  // the deleted audit's files go as soon as the backup has let go of them.
   expect(await fileStore.list()).toHaveLength(3 + 2);
 
   await freshDevice();

@@ -122,7 +122,7 @@ test('a file that is there already is not doubled, and one with other bytes unde
   expect(work()).toEqual(damaged);
 });
 
-test('F11: a backup that was unzipped and zipped again restores fully', async () => {
+test('a backup that was unzipped and zipped again restores fully', async () => {
   const folder = disk.folder('desktop');
   fs.writeFileSync(path.join(folder, 'backup.zip'), backup);
   execFileSync('unzip', ['-q', 'backup.zip', '-d', 'Audit backup [1]'], { cwd: folder });
@@ -166,7 +166,7 @@ describe('undo', () => {
     expect([await read(readRestoreUndo), storedState().files]).toEqual([null, backedUp.files]);
   });
 
-  test('reaches back one restore, and F8: nothing older stays on the device', async () => {
+  test('reaches back one restore, and nothing older stays on the device', async () => {
     await addOwnWork();
     await restoreFrom(backup);
     await write((sql) => audits.update(sql, ids.steps, { title: 'Between two restores' }));
@@ -187,7 +187,7 @@ describe('undo', () => {
 describe.each([
   ['restore', async () => {}, () => restoreFrom(backup)],
   ['undo', () => restoreFrom(backup), undoRestore],
-])('F10: at each step of a %s', (_name, prepare, act) => {
+])('at each step of a %s', (_name, prepare, act) => {
   let old, fresh, own, steps;
 
   const copyOfData = () => {

@@ -59,7 +59,7 @@ test('a backup carries every row and file to an empty profile', async ({ profile
   expect(await storedWork(second)).toEqual(original);
 });
 
-test('F10: a large backup can be cancelled, and then runs to its end', async ({ profile }) => {
+test('a large backup can be cancelled, and then runs to its end', async ({ profile }) => {
   const large = await largeBackup(48);
   const page = await profile.open();
   await restore(page, large.path);
@@ -98,7 +98,7 @@ test('a restore warns of newer work, and can be undone after a kill', async ({ p
   expect(await storedWork(page)).toEqual(own);
 });
 
-test('F10: each refusal says its cause and changes nothing', async ({ page }) => {
+test('each refusal says its cause and changes nothing', async ({ page }) => {
   const own = await addOwnWork(page);
   const good = await rezipped(sampleBytes('backup'), () => {});
   for (const [bytes, cause] of [
@@ -118,7 +118,7 @@ test('F10: each refusal says its cause and changes nothing', async ({ page }) =>
   expect(await storedWork(page)).toEqual(own);
 });
 
-test('F11: a backup that was zipped again is recognised by "Import files" and restores', async ({ page }) => {
+test('a backup that was zipped again is recognised by "Import files" and restores', async ({ page }) => {
   const again = await rezipped(
     sampleBytes('backup'),
     (files) => {
@@ -137,7 +137,7 @@ test('F11: a backup that was zipped again is recognised by "Import files" and re
   expect((await storedWork(page)).rows.photos).toHaveLength(5);
 });
 
-test('F10: a kill during the check or the switch leaves the old data or the new', async ({ profile }) => {
+test('a kill during the check or the switch leaves the old data or the new', async ({ profile }) => {
   const backup = await largeBackup(12);
   let page = await profile.open();
   const own = await addOwnWork(page);

@@ -93,7 +93,7 @@ test('photos are ticked, assigned and ordered, and the screen shows which go int
   await expectOrder(page, 'CABEd');
 });
 
-test('several photos are shared and deleted, with undo, and leave no file behind (F8)', async ({ page }) => {
+test('several photos are shared and deleted, with undo, and leave no file behind', async ({ page }) => {
   await openWithPhotos(page, 5);
   await button(page, 'Select').click();
   await button(page, 'Select all').click();

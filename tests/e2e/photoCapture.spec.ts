@@ -49,7 +49,7 @@ async function storedPicture(page, index) {
 
 const small = async (name) => jpegFile(name, await quadrants(64, 48).jpeg().toBuffer());
 
-test('the camera stays open for shot after shot, and the photos join only their question (F7)', async ({ page }) => {
+test('the camera stays open for shot after shot, and the photos join only their question', async ({ page }) => {
   await startAudit(page);
   await button(page, 'Take photo').click();
   await expect(button(page, 'Photos go to')).toContainText('2.1');
@@ -78,7 +78,7 @@ test('the camera stays open for shot after shot, and the photos join only their 
   await expect(tiles(page)).toHaveCount(0);
 });
 
-test('pictures are stored upright, within 2048 px, on white and without metadata (F4)', async ({ page }) => {
+test('pictures are stored upright, within 2048 px, on white and without metadata', async ({ page }) => {
   const upright = await quadrants(3000, 4000).png().toBuffer();
   const sideways = await sharp(upright)
     .rotate(-90)
@@ -107,9 +107,7 @@ test('pictures are stored upright, within 2048 px, on white and without metadata
   expect((await mediaFiles(page)).map((name) => name.split('.').at(-1))).toEqual(Array(6).fill('jpg'));
 });
 
-test('thirty full-size photos are all kept, and the PDF gets four small upright copies (F3, F4)', async ({
-  page,
-}, testInfo) => {
+test('thirty full-size photos are all kept, and the PDF gets four small upright copies', async ({ page }, testInfo) => {
   const upright = await quadrants(3000, 4000).png().toBuffer();
   const sideways = await sharp(upright).rotate(90).withMetadata({ orientation: 8 }).jpeg().toBuffer();
   await startAudit(page);
@@ -131,7 +129,7 @@ test('thirty full-size photos are all kept, and the PDF gets four small upright 
   await expect.poll(() => mediaFiles(page)).toHaveLength(90);
 });
 
-test('broken, empty and unsupported files are named, and the others arrive (F2)', async ({ page }) => {
+test('broken, empty and unsupported files are named, and the others arrive', async ({ page }) => {
   const whole = await quadrants(1200, 900).jpeg().toBuffer();
   await startAudit(page);
   await chooseFromLibrary(page, [
@@ -163,7 +161,7 @@ test('acceptance 12: a denied camera is explained, and the library still works',
   await expect(tiles(page)).toHaveCount(1);
 });
 
-test('a shot survives a kill before its processing, and joins the same question (F1)', async ({ profile }) => {
+test('a shot survives a kill before its processing, and joins the same question', async ({ profile }) => {
   const page = await profile.launch();
   // An image worker that never answers leaves the shot waiting.
   await page

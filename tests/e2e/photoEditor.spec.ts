@@ -83,7 +83,7 @@ test('every kind of mark is saved where it was drawn, and as the screen showed i
   expect(likeness(await reduce(sharp(screen)), await reduce(flattened))).toBeGreaterThan(33);
 });
 
-test('a sideways photo is upright in the editor and when saved (F4)', async ({ page }) => {
+test('a sideways photo is upright in the editor and when saved', async ({ page }) => {
   // Stored lying, with the patch at the top left; upright, the patch is at the top right.
   const lying = sharp(await greyPicture(1000, 750, [0, 0, 200, 200])).withMetadata({ orientation: 6 });
   await openEditor(page, lying.toBuffer());
@@ -96,7 +96,7 @@ test('a sideways photo is upright in the editor and when saved (F4)', async ({ p
   expect([photo.size, ...colorsAt(photo, [650, 100], [300, 900])]).toEqual([[750, 1000], 'secret', 'red']);
 });
 
-test('marking again and again in a small window neither shrinks nor wears the photo (F5)', async ({ page }) => {
+test('marking again and again in a small window neither shrinks nor wears the photo', async ({ page }) => {
   await page.setViewportSize(PHONE);
   await openEditor(page, detailedPicture(2048, 1536));
   let first;
@@ -113,7 +113,7 @@ test('marking again and again in a small window neither shrinks nor wears the ph
   await expectMarks(page, 3);
 });
 
-test('a large picture of another shape is saved whole, with marks in its corners (F6)', async ({ page }) => {
+test('a large picture of another shape is saved whole, with marks in its corners', async ({ page }) => {
   await openEditor(page, greyPicture(1500, 6000));
   const at = await placeOf(page, { width: 512, height: 2048 });
   await pick(page, 'Freehand');
