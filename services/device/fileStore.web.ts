@@ -40,7 +40,8 @@ export const fileStore: FileStore = {
       await writable.close();
     } catch (error) {
       await Promise.allSettled([writable.abort()]);
-      await removeIfPresent(folder, name);
+      // The file may stay locked a moment after the abort, which must not hide why writing failed. The sweep takes it.
+      await Promise.allSettled([removeIfPresent(folder, name)]);
       throw error;
     }
     return blob.size;

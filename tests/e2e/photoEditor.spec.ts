@@ -254,6 +254,13 @@ test('a save that fails for lack of room says so, keeps the marks, and can be re
       stream.write = write;
       throw new DOMException('No room', 'QuotaExceededError');
     };
+    // Chromium now and then still holds the lock on the unfinished file when it is to be removed.
+    const folder = FileSystemDirectoryHandle.prototype;
+    const { removeEntry } = folder;
+    folder.removeEntry = async () => {
+      folder.removeEntry = removeEntry;
+      throw new DOMException('Locked', 'NoModificationAllowedError');
+    };
   });
   await button(page, 'Save').click();
   await expect(shown(page, 'Saving failed: the storage is full.')).toBeVisible();
