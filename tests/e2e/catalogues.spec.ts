@@ -1,9 +1,11 @@
 import { expect, test } from './support/app';
 import { choose, dialog, DIE_SHOP, downloadText, HEADER, importCsv, pickCsv } from './support/catalogues';
 import { button, createAudit, field, radio, shown } from './support/flows';
+import { untilDraggable } from './support/sorting';
 
 const cards = (page) => page.getByRole('button', { name: /^More actions: / });
 const handleOf = (page, name) => button(page, name).locator('..').getByTestId('drag-handle');
+const topOf = async (locator) => (await locator.boundingBox()).y;
 const rowOrder = (page) => page.getByRole('button', { name: /^\d[\d.]* / }).allTextContents();
 const numbersOf = async (page) => (await rowOrder(page)).map((text) => text.split(' ')[0]).join(' ');
 
@@ -111,14 +113,13 @@ test('the editor reorders by dragging and by menu, and asks before changes are l
   await expect.poll(() => numbersOf(page)).toBe('1.1 1.2 1.10');
 
   const handle = handleOf(page, '1.1 Is');
+  await untilDraggable(handle);
   await handle.hover();
   const [from, to] = [await handle.boundingBox(), await button(page, '1.10').boundingBox()];
   await page.mouse.down();
-  await expect(async () => {
-    for (const box of [from, to]) await page.mouse.move(from.x + 24, box.y + box.height - 8, { steps: 10 });
-    expect((await button(page, '1.2').boundingBox()).y).toBeLessThan(from.y + 10);
-    expect((await button(page, '1.10').boundingBox()).y).toBeLessThan(to.y - 20);
-  }).toPass({ timeout: 20_000 });
+  await page.mouse.move(from.x + 24, to.y + to.height - 8, { steps: 20 });
+  await expect.poll(() => topOf(button(page, '1.2'))).toBeLessThan(from.y + 10);
+  await expect.poll(() => topOf(button(page, '1.10'))).toBeLessThan(to.y - 20);
   await page.mouse.up();
   await expect.poll(() => numbersOf(page)).toBe('1.2 1.10 1.1');
 
@@ -151,6 +152,7 @@ test.describe('on a touch screen', () => {
     await page.goto('/catalogues');
     await importCsv(page, 'Die shop', DIE_SHOP);
     await choose(page, 'Die shop', 'Edit');
+    await untilDraggable(handleOf(page, '1.10'));
     await handleOf(page, '1.10').hover();
     const [from, to] = [await handleOf(page, '1.10').boundingBox(), await handleOf(page, '1.1 Is').boundingBox()];
     const devTools = await page.context().newCDPSession(page);

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from './support/app';
 import { button, createAudit, field, shown } from './support/flows';
 import { chooseFromLibrary, jpegFile, mediaFiles, share, tiles } from './support/photos';
+import { untilDraggable } from './support/sorting';
 
 const LETTERS = ['A', 'B', 'C', 'D', 'E'];
 
@@ -79,6 +80,7 @@ test('photos are ticked, assigned and ordered, and the screen shows which go int
   await expect
     .poll(async () => (await middleOf(picture('Photo 5, D'))).x)
     .toBe((await middleOf(picture('Photo 1, A'))).x);
+  await untilDraggable(picture('Photo 3, C'));
   const target = await middleOf(picture('Photo 1, A'));
   await drag(page, await middleOf(picture('Photo 3, C')), target);
   await expect(async () => {

@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { chromiumOptions } from '../../../scripts/lib/chromium';
 import { Profile } from './profile';
@@ -14,6 +14,12 @@ interface Fixtures {
   secondProfile: Profile;
 }
 
+/**
+ * Playwright takes over file pickers only while someone listens, and does not wait until it has. A listener added with
+ * the click can come too late, so one is there from the start.
+ */
+const interceptPickers = (page: Page) => page.on('filechooser', () => {});
+
 export const test = base.extend<Fixtures>({
   guard: [
     async ({ baseURL }, provide) => {
@@ -25,6 +31,8 @@ export const test = base.extend<Fixtures>({
         context.on('weberror', (thrown) => faults.push(`Uncaught ${thrown.error().stack || thrown.error().message}`));
         context.on('request', (request) => noteRequest(request.url()));
         context.on('page', (page) => page.on('websocket', (socket) => noteRequest(socket.url())));
+        context.on('page', interceptPickers);
+        context.pages().forEach(interceptPickers);
       });
       expect(faults, 'The app must not throw, nor ask anything of another host').toEqual([]);
     },
