@@ -7,7 +7,6 @@ import type { ArchiveEntry, Job } from './archive.types';
 
 /** Files that are unpacked at once, or opened ahead for packing, so that waiting overlaps with work. */
 const AT_ONCE = 6;
-const OPENED_AHEAD = 18;
 
 // This module runs in a worker already; handing each chunk to a further one would only copy it.
 zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE / 4, maxWorkers: AT_ONCE });
@@ -59,7 +58,7 @@ export async function writeZip(inputs: ZipInput[], sink: ByteSink, { onProgress,
   let next = 0;
   try {
     for (const [index, { path }] of inputs.entries()) {
-      while (next < inputs.length && opening.length < OPENED_AHEAD) {
+      while (next < inputs.length && opening.length < AT_ONCE) {
         const opened = (inputs[next++] as ZipInput).open();
         // A failure is thrown when its turn comes.
         void Promise.allSettled([opened]);
