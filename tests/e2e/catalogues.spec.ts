@@ -159,10 +159,8 @@ test.describe('on a touch screen', () => {
     const touch = (type, ...heights) =>
       devTools.send('Input.dispatchTouchEvent', { type, touchPoints: heights.map((y) => ({ x: from.x + 24, y })) });
     await touch('touchStart', from.y + 24);
-    await expect(async () => {
-      for (let y = from.y + 24; y > to.y; y -= 4) await touch('touchMove', y);
-      expect((await handleOf(page, '1.1 Is').boundingBox()).y).toBeGreaterThan(to.y + 20);
-    }).toPass({ timeout: 20_000 });
+    for (let y = from.y + 24; y > to.y; y -= 4) await touch('touchMove', y);
+    await expect.poll(() => topOf(handleOf(page, '1.1 Is'))).toBeGreaterThan(to.y + 20);
     await touch('touchEnd');
     await expect.poll(() => numbersOf(page)).toBe('1.10 1.1 1.2');
   });
