@@ -16,7 +16,9 @@ export type GivenSource = { path: string } & ({ blob: Blob } | { mediaFile: stri
 /** What a worker can do with a file, and the DOM's types leave out. */
 interface WorkerFileHandle extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-  createSyncAccessHandle(): Promise<{
+  createSyncAccessHandle(options?: { mode: 'read-only' }): Promise<{
+    getSize(): number;
+    read(into: Uint8Array, options: { at: number }): number;
     write(chunk: Uint8Array): number;
     close(): void;
   }>;
@@ -44,8 +46,16 @@ function holding<Result>(file: WorkerFileHandle, call: Promise<Result>): Promise
   return call.finally(() => busyFiles.delete(file));
 }
 
-const fileSource = async (folder: FileSystemDirectoryHandle, name: string): Promise<ByteSource> =>
-  blobSource(await (await fileIn(folder, name)).getFile());
+/** Reads straight from the disk, where a blob's bytes would pass through the browser's main process. */
+async function fileSource(folder: FileSystemDirectoryHandle, name: string): Promise<ByteSource> {
+  const file = await fileIn(folder, name);
+  const access = await holding(file, file.createSyncAccessHandle({ mode: 'read-only' }));
+  function read(at: number, length: number): Uint8Array {
+    const bytes = new Uint8Array(length);
+    return bytes.subarray(0, access.read(bytes, { at }));
+  }
+  return { size: access.getSize(), read, close: () => access.close() };
+}
 
 async function fileSink(file: WorkerFileHandle): Promise<ByteSink> {
   const access = await holding(file, file.createSyncAccessHandle());
