@@ -32,12 +32,16 @@ const withPlace = (workbook: Workbook, lastSlot: string): Workbook => ({
 });
 
 /** The audit as the user sees it: what is stored, and on top what is still to be stored. */
-async function shownWorkbook(sql: Sql, auditId: string): Promise<Workbook | null> {
-  const stored = await readWorkbook(sql, auditId);
+function withUnsaved(stored: Workbook | null): Workbook | null {
   if (!stored) return null;
-  const placed = withPlace(stored, draftValue<string>(placeKey(auditId)) ?? stored.audit.lastSlot);
-  return stored.audit.state === 'Completed' ? placed : withChanges(placed, unsavedChanges(auditId));
+  const { id, lastSlot, state } = stored.audit;
+  const placed = withPlace(stored, draftValue<string>(placeKey(id)) ?? lastSlot);
+  return state === 'Completed' ? placed : withChanges(placed, unsavedChanges(id));
 }
+
+const shownWorkbook = Object.assign((sql: Sql, auditId: string) => readWorkbook(sql, auditId), {
+  present: withUnsaved,
+});
 
 export const liveWorkbook = (auditId: string): LiveQuery<Workbook | null> => liveQuery(shownWorkbook, auditId);
 
@@ -102,7 +106,7 @@ export function changeAnswersUndoably(workbook: Workbook, changes: AnswerChanges
   changeAnswers(auditId, changes);
   return {
     async undo() {
-      const current = await read((sql) => shownWorkbook(sql, auditId));
+      const current = withUnsaved(await read((sql) => readWorkbook(sql, auditId)));
       if (current) changeAnswers(auditId, reversal(workbook, changes, current));
     },
   };

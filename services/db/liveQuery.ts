@@ -5,7 +5,11 @@ import type { Sql } from './sql';
 import { overlap, tablesRead, watching } from './touchedTables';
 
 /** A module-level function that only reads, with arguments that survive JSON. */
-export type Query<Args extends unknown[], Value> = (sql: Sql, ...args: Args) => Promise<Value>;
+export interface Query<Args extends unknown[], Value> {
+  (sql: Sql, ...args: Args): Promise<Value>;
+  /** Adds what is not stored yet, in the same step in which the result is shown, so that no change falls between. */
+  present?(stored: Value): Value;
+}
 
 export interface QueryState<Value> {
   value?: Value;
@@ -18,7 +22,11 @@ export interface LiveQuery<Value> extends Observable<QueryState<Value>> {
   retain: () => () => void;
 }
 
-function createLiveQuery<Value>(run: (sql: Sql) => Promise<Value>, key: string): LiveQuery<Value> {
+function createLiveQuery<Value>(
+  run: (sql: Sql) => Promise<Value>,
+  key: string,
+  present = (stored: Value): Value => stored,
+): LiveQuery<Value> {
   const state = observable<QueryState<Value>>({});
   let tables = new Set<string>();
   let stale = true;
@@ -39,7 +47,7 @@ function createLiveQuery<Value>(run: (sql: Sql) => Promise<Value>, key: string):
     read(async (sql) => {
       stale = queued = false;
       tables = new Set();
-      publish({ value: await run(watching(sql, tablesRead, tables)) });
+      publish({ value: present(await run(watching(sql, tablesRead, tables))) });
     }).catch((error: unknown) => {
       stale = true;
       queued = false;
@@ -95,7 +103,9 @@ export function queryKey<Args extends unknown[]>(query: Query<Args, unknown>, ..
 
 export function liveQuery<Args extends unknown[], Value>(query: Query<Args, Value>, ...args: Args): LiveQuery<Value> {
   const key = queryKey(query, ...args);
-  const instance = instances.get(key) ?? createLiveQuery<unknown>((sql) => query(sql, ...args), key);
+  const instance =
+    instances.get(key) ??
+    createLiveQuery<unknown>((sql) => query(sql, ...args), key, query.present as (stored: unknown) => unknown);
   instances.set(key, instance);
   return instance as LiveQuery<Value>;
 }
