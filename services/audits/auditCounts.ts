@@ -1,3 +1,4 @@
+import { hasSignatures } from '@/services/db/auditRows';
 import { read } from '@/services/db/database';
 import { UNFINISHED } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
@@ -20,5 +21,4 @@ export async function auditCounts(sql: Sql, auditId: string, today: Day): Promis
   return counts as AuditCounts;
 }
 
-export const isSigned = (auditId: string): Promise<boolean> =>
-  read(async (sql) => (await sql.first('SELECT 1 FROM signatures WHERE auditId = ?', auditId)) !== null);
+export const isSigned = (auditId: string): Promise<boolean> => read((sql) => hasSignatures(sql, auditId));

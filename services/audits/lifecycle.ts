@@ -1,7 +1,7 @@
 import { listGaps, storedResult, type Gap } from '@/domain/audits/workbook';
 import { AppError } from '@/domain/errors';
 import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
-import { requireWorkbook, touchAudit } from '@/services/db/auditRows';
+import { hasSignatures, requireWorkbook, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { audits, signatures } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
@@ -55,8 +55,7 @@ export async function deleteAudit(auditId: string): Promise<void> {
 /** The summary stays editable on a completed audit until someone signs. */
 export function saveSummary(auditId: string, field: 'strengths' | 'improvements', text: string): Promise<void> {
   return write(async (sql) => {
-    if (await sql.first('SELECT 1 FROM signatures WHERE auditId = ?', auditId))
-      throw new AppError('audits.errors.signed');
+    if (await hasSignatures(sql, auditId)) throw new AppError('audits.errors.signed');
     await audits.update(sql, auditId, { [field]: text, updatedAt: now() });
   });
 }

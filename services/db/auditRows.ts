@@ -48,6 +48,9 @@ export async function requireEditable(sql: Sql, auditId: string): Promise<Audit>
   return audit;
 }
 
+export const hasSignatures = async (sql: Sql, auditId: string): Promise<boolean> =>
+  (await sql.first('SELECT 1 FROM signatures WHERE auditId = ?', auditId)) !== null;
+
 /** Part of every change to something that belongs to an audit. */
 export async function touchAudit(sql: Sql, auditId: string): Promise<void> {
   await sql.run(

@@ -8,7 +8,7 @@ const BLOCKS_KEPT = 6;
 /** Frees a buffer at once, after those who already wait for it. The garbage collector would let dozens pile up. */
 const free = (buffer: Promise<ArrayBuffer>): void => void Promise.allSettled([buffer.then((own) => own.transfer(0))]);
 
-/** A photo, read in one piece while the one before it is being packed. */
+/** A blob of at most one block, read in one piece. */
 async function smallSource(blob: Blob): Promise<ByteSource> {
   const reading = blob.arrayBuffer();
   const buffer = await reading;
