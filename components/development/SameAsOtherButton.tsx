@@ -25,7 +25,5 @@ export function SameAsOtherButton({ slot }: { slot: Slot }): ReactNode {
     notify(t('development.copied', { track: scopeLabel(workbook.audit, other.scope, t) }), undoable);
   };
 
-  return (
-    <Button creates label={t('development.sameAsOther')} disabled={!otherAnswered} className="grow" onPress={copy} />
-  );
+  return <Button once label={t('development.sameAsOther')} disabled={!otherAnswered} className="grow" onPress={copy} />;
 }

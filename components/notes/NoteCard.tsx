@@ -23,7 +23,7 @@ export function NoteCard({ note, onEdit }: { note: InkedNote; onEdit: (note: Not
       <View className="flex-row items-center gap-2">
         <Label className="flex-1">{time}</Label>
         <Button iconOnly icon="edit-2" label={t('notes.edit', { time })} onPress={() => onEdit(ref)} />
-        <Button iconOnly creates icon="trash-2" label={t('notes.delete', { time })} onPress={remove} />
+        <Button iconOnly once icon="trash-2" label={t('notes.delete', { time })} onPress={remove} />
       </View>
       {!isBlank(text) && <Body color={colors.title}>{text}</Body>}
       {inks.length > 0 && <InkStrip target={{ note: ref }} inks={inks} />}

@@ -41,7 +41,7 @@ export function StateButtons(): ReactNode {
     <ButtonRow>
       {/* One button for both, so that the second tap of a double tap does not undo the first. */}
       <Button
-        creates
+        once
         variant={allAnswered && !completed ? 'primary' : 'secondary'}
         icon={completed ? 'unlock' : 'check'}
         label={t(completed ? 'audits.reopen' : 'audits.complete')}

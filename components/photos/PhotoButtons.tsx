@@ -33,7 +33,7 @@ export function PhotoButtons({ ids, current, onMoved, onDeleted }: PhotoButtonsP
       {editable && (
         <Button
           {...look}
-          creates
+          once
           variant="danger"
           icon="trash-2"
           label={t('common.delete')}

@@ -61,7 +61,7 @@ export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
               onPress={() => void chooseStatus()}
             />
             <Button iconOnly icon="edit-2" label={t('points.edit', { seq })} onPress={() => onEdit(point)} />
-            <Button iconOnly creates icon="trash-2" label={t('points.delete', { seq })} onPress={remove} />
+            <Button iconOnly once icon="trash-2" label={t('points.delete', { seq })} onPress={remove} />
           </View>
         )}
       </View>

@@ -22,7 +22,7 @@ export function ExportPdfButton({ language }: { language: Language }): ReactNode
     return pdf();
   }
 
-  return <Button creates variant="primary" icon="file-text" label={t('report.exportPdf')} onPress={exportPdf} />;
+  return <Button once variant="primary" icon="file-text" label={t('report.exportPdf')} onPress={exportPdf} />;
 }
 
 /** The other ways in which the report leaves the app. */
@@ -44,9 +44,9 @@ export function ReportActions({ language, onHandOver }: { language: Language; on
   return (
     <>
       <Button icon="send" label={t('report.handOver')} onPress={onHandOver} />
-      <Button creates icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
-      <Button creates icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
-      <Button creates icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />
+      <Button once icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
+      <Button once icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
+      <Button once icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />
     </>
   );
 }

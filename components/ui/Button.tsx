@@ -2,7 +2,7 @@ import { memo, useContext, type ReactNode } from 'react';
 import { ActivityIndicator, Text } from 'react-native';
 
 import { colors, toneColors } from '@/config/tokens';
-import { DOUBLE_TAP_MS, useCommand } from '@/hooks/useCommand';
+import { useCommand } from '@/hooks/useCommand';
 import { useObservable } from '@/hooks/useObservable';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import type { IconName } from '@/types/icons';
@@ -34,8 +34,6 @@ export interface ButtonProps extends Omit<TouchProps, 'onPress' | 'children'> {
   trailingIcon?: IconName;
   /** Shows the icon alone; the label stays the accessible name. */
   iconOnly?: boolean;
-  /** Makes a double tap count once. */
-  creates?: boolean;
 }
 
 /** Spins, unless it is the user who is being waited for. */
@@ -45,18 +43,8 @@ function BusyIcon({ name, color }: { name: IconName; color: string }): ReactNode
 }
 
 const ButtonFace = memo(function ButtonFace(props: ButtonProps): ReactNode {
-  const {
-    label,
-    onPress,
-    variant = 'secondary',
-    icon,
-    trailingIcon,
-    iconOnly,
-    creates,
-    className = '',
-    ...rest
-  } = props;
-  const [run, busy] = useCommand(onPress, creates ? DOUBLE_TAP_MS : 0);
+  const { label, onPress, variant = 'secondary', icon, trailingIcon, iconOnly, className = '', ...rest } = props;
+  const [run, busy] = useCommand(onPress);
   const { box, ink } = VARIANTS[variant];
   const padding = useContext(ButtonsStretch) ? 'grow px-3 py-2' : 'px-4 py-2';
   return (

@@ -7,7 +7,7 @@ import { secondTap } from './secondTap';
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
   className?: string;
-  /** Makes a double tap count once, without a pause before the next press. */
+  /** Makes a double tap count once. */
   once?: boolean;
   ref?: Ref<View>;
 }

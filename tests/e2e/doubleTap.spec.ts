@@ -3,7 +3,7 @@ import { expect, test } from './support/app';
 import { offerBackup, pickWith, sampleBytes, storedWork, zipFile } from './support/archives';
 import { dialog, DIE_SHOP, pickCsv } from './support/catalogues';
 import { file, goBack } from './support/documents';
-import { button, field, shown } from './support/flows';
+import { button, createAudit, field, shown } from './support/flows';
 import { drawStrokes, standInRecogniser } from './support/pen';
 import { tiles } from './support/photos';
 
@@ -144,4 +144,15 @@ test('a double tap restores, imports, signs, exports and starts a milestone once
 
   await expectRows(page, { audits: 6, signatures: 3 });
   expect(downloads).toEqual(['zip', 'csv', 'zip', 'zip', 'pdf']);
+});
+
+test('a press that is no double tap counts, however soon it comes', async ({ page }) => {
+  await createAudit(page);
+  // With the clock stopped, a button that rests after a press would never wake.
+  await page.evaluate(() => Object.assign(performance, { now: () => 1000 }));
+  for (let round = 0; round < 2; round++) {
+    await button(page, 'Complete').click();
+    await button(dialog(page), 'Close').click();
+    await noDialog(page);
+  }
 });
