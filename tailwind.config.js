@@ -13,11 +13,12 @@ module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // As on a phone. A browser would otherwise work out these variables for each element that it styles.
+  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
   theme: {
     spacing: inPixels(defaults.spacing),
     extend: {
-      // Tailwind's base styles colour placeholders with gray-400.
-      colors: { ...colors, ...toneColors, gray: { 400: colors.hint } },
+      colors: { ...colors, ...toneColors },
       borderRadius: { chip: '8px', control: '12px', card: '16px' },
       maxWidth: { sm: '384px', md: '448px', lg: '512px', xl: '576px', content: '1200px', form: '900px' },
       fontSize: {

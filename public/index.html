@@ -33,8 +33,15 @@
       #root {
         height: 100%;
       }
+      * {
+        box-sizing: border-box;
+      }
       body {
+        margin: 0;
         overflow: hidden;
+        font-family: system-ui, sans-serif;
+        -webkit-tap-highlight-color: transparent;
+        -webkit-text-size-adjust: 100%;
         background: #eff6ff;
       }
       #root {

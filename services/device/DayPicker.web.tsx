@@ -17,7 +17,9 @@ const INPUT: CSSProperties = {
   minWidth: 0,
   minHeight: 48,
   padding: '0 12px',
+  border: 0,
   borderRadius: 12,
+  font: 'inherit',
   color: colors.title,
 };
 const COVER: CSSProperties = {
