@@ -58,18 +58,24 @@ async function drain(): Promise<AppError | null> {
   return error;
 }
 
-function start(): Promise<AppError | null> {
-  if (saveState.get().status === 'saved') saveState.set(SAVING);
+function start(unannounced = false): Promise<AppError | null> {
+  if (!unannounced && saveState.get().status === 'saved') saveState.set(SAVING);
   return (running ??= Promise.resolve().then(drain));
 }
 
 /**
  * Stores a value at once, with no timer that a kill could beat. While a write is under way, only the newest value
  * of a key waits. A value that cannot be stored stays a draft, and is tried again with the next one.
+ * `unannounced` is for what the user has not entered, and shows no "Saving".
  */
-export function autosave<Value>(key: string, value: Value, store: (value: Value) => Promise<unknown>): void {
+export function autosave<Value>(
+  key: string,
+  value: Value,
+  store: (value: Value) => Promise<unknown>,
+  { unannounced = false } = {},
+): void {
   drafts.set(new Map(drafts.get()).set(key, { value, store: () => store(value) }));
-  void start();
+  void start(unannounced);
 }
 
 /** Stores all drafts, or throws why it cannot. Whatever reads or freezes an audit as a whole calls this first. */

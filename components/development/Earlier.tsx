@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { ratedLabel } from '@/components/results/RatingMark';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
-import type { Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
 import { isLow } from '@/domain/scoring/ratings';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 import { isBlank } from '@/utils/text';
 
 /** What the slot got at the milestone before. */
-export function EarlierScore({ slot }: { slot: Slot }): ReactNode {
+export function EarlierScore({ find }: { find: SlotFinder }): ReactNode {
   const { t } = useTexts();
-  const earlier = useWorkbook((workbook) => workbook.earlier.get(slot.key));
+  const earlier = useWorkbook((workbook) => workbook.earlier.get(find(workbook).key));
   if (!earlier) return null;
   const answer = earlier.notYetDue ? t('scoring.notYetDue') : ratedLabel(earlier, t);
   return (
@@ -20,8 +20,8 @@ export function EarlierScore({ slot }: { slot: Slot }): ReactNode {
   );
 }
 
-export function EarlierFinding({ slot }: { slot: Slot }): ReactNode {
+export function EarlierFinding({ find }: { find: SlotFinder }): ReactNode {
   const { t } = useTexts();
-  const finding = useWorkbook(({ earlier }) => earlier.get(slot.key)?.finding ?? '');
+  const finding = useWorkbook((workbook) => workbook.earlier.get(find(workbook).key)?.finding ?? '');
   return !isBlank(finding) && <Notice icon="rotate-ccw" message={t('development.lastFinding', { finding })} />;
 }

@@ -4,22 +4,26 @@ import { Button } from '@/components/ui/Button';
 import { notify } from '@/components/ui/toasts';
 import { isAnswered } from '@/domain/audits/answer';
 import { scopeLabel } from '@/domain/audits/labels';
-import { otherTrack } from '@/domain/audits/run';
-import type { Slot } from '@/domain/audits/slots';
+import { otherTrack, type SlotFinder } from '@/domain/audits/run';
 import { answerOf } from '@/domain/audits/workbook';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 import { changeAnswersUndoably } from '@/services/audits/answers';
 
-export function SameAsOtherButton({ slot }: { slot: Slot }): ReactNode {
+export function SameAsOtherButton({ find }: { find: SlotFinder }): ReactNode {
   const { t } = useTexts();
   const source = useWorkbookSource();
-  const other = useWorkbook((workbook) => otherTrack(workbook, slot));
-  const otherAnswered = useWorkbook((workbook) => other !== undefined && isAnswered(answerOf(workbook, other.key)));
-  if (!other) return null;
+  const otherAnswered = useWorkbook((workbook) => {
+    const other = otherTrack(workbook, find(workbook));
+    return other && isAnswered(answerOf(workbook, other.key));
+  });
+  if (otherAnswered === undefined) return null;
 
   const copy = (): void => {
     const workbook = source.get();
+    const slot = find(workbook);
+    const other = otherTrack(workbook, slot);
+    if (!other) return;
     const { flagged: _flagged, evidence: _evidence, ...judgement } = answerOf(workbook, other.key);
     const undoable = changeAnswersUndoably(workbook, new Map([[slot.key, judgement]]));
     notify(t('development.copied', { track: scopeLabel(workbook.audit, other.scope, t) }), undoable);

@@ -7,10 +7,11 @@ import { notify } from '@/components/ui/toasts';
 import { Touch } from '@/components/ui/Touch';
 import { Label } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import { slotKey, type Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
+import { slotKey } from '@/domain/audits/slots';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
-import { useAuditId } from '@/hooks/useWorkbook';
+import { useAuditId, useWorkbook } from '@/hooks/useWorkbook';
 import { listLinks, type NamedLink } from '@/services/documents/documentRows';
 import { unlinkDocument } from '@/services/documents/links';
 
@@ -39,7 +40,8 @@ function LinkChip({ link, onOpen }: { link: NamedLink; onOpen: (documentId: stri
 }
 
 /** The documents linked to a slot; nothing where it has none. */
-export function SlotDocuments({ slot, onOpen }: { slot: Slot; onOpen: (documentId: string) => void }): ReactNode {
+export function SlotDocuments({ find, onOpen }: { find: SlotFinder; onOpen: (documentId: string) => void }): ReactNode {
+  const slot = useWorkbook(find);
   const links = useLive(listLinks, useAuditId())?.filter((link) => slotKey(link) === slot.key);
   if (!links?.length) return null;
   return (

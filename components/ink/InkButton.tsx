@@ -8,13 +8,13 @@ import type { InkTarget } from '@/services/ink/inks';
 import { HandwritingDialog } from './HandwritingDialog';
 
 /** Opens the pad for the target as it is at the tap. */
-export function InkButton({ target, ...look }: { target: InkTarget } & Pick<ButtonProps, 'iconOnly'>): ReactNode {
+export function InkButton({ target, ...look }: { target: () => InkTarget } & Pick<ButtonProps, 'iconOnly'>): ReactNode {
   const { t } = useTexts();
   const [opened, setOpened] = useState<{ target: InkTarget } | null>(null);
 
   function open(): void {
     Keyboard.dismiss();
-    setOpened({ target });
+    setOpened({ target: target() });
   }
 
   // A pad that was left while its ink was being read must not close the next one.

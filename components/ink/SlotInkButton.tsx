@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { Slot } from '@/domain/audits/slots';
+import { useSlotAtTap } from '@/components/questions/useAnswer';
+import type { SlotFinder } from '@/domain/audits/run';
 import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
 
 import { InkButton } from './InkButton';
 
 /** An icon button in a slot's row of tools. */
-export function SlotInkButton({ slot }: { slot: Slot }): ReactNode {
+export function SlotInkButton({ find }: { find: SlotFinder }): ReactNode {
   const auditId = useAuditId();
-  return !useIsCompleted() && <InkButton iconOnly target={{ auditId, slot }} />;
+  const slotAtTap = useSlotAtTap(find);
+  return !useIsCompleted() && <InkButton iconOnly target={() => ({ auditId, slot: slotAtTap() })} />;
 }

@@ -24,7 +24,7 @@ function NoteEditor({ note, onClose }: { note: InkedNote; onClose: () => void })
       onClose={onClose}
       footer={
         <>
-          <InkButton target={{ note }} />
+          <InkButton target={() => ({ note })} />
           <Button variant="primary" label={t('common.done')} onPress={onClose} />
         </>
       }

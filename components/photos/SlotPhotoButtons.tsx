@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
-import type { Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
 import { useIsCompleted } from '@/hooks/useWorkbook';
 
 import { CameraButton, LibraryButton } from './CaptureButtons';
 
 /** Icon buttons in a slot's row of tools. */
-export function SlotPhotoButtons({ slot }: { slot: Slot }): ReactNode {
+export function SlotPhotoButtons({ find }: { find: SlotFinder }): ReactNode {
   if (useIsCompleted()) return null;
   return (
     <>
-      <CameraButton iconOnly placement={slot} />
-      <LibraryButton iconOnly placement={slot} />
+      <CameraButton iconOnly placement={find} />
+      <LibraryButton iconOnly placement={find} />
     </>
   );
 }

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Touch } from '@/components/ui/Touch';
 import { Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import type { Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { useAuditId } from '@/hooks/useWorkbook';
+import { useAuditId, useWorkbook } from '@/hooks/useWorkbook';
 
 import { PhotoTile, ShotTile, STRIP_BOX } from './StripTiles';
 import { usePhotosAt } from './useAlbum';
@@ -30,8 +30,8 @@ function FurtherTile({ count, photoId }: { count: number; photoId: string }): Re
 }
 
 /** A slot's thumbnails; nothing where it has none. */
-export function SlotPhotos({ slot }: { slot: Slot }): ReactNode {
-  const { photos, shots } = usePhotosAt(slot);
+export function SlotPhotos({ find }: { find: SlotFinder }): ReactNode {
+  const { photos, shots } = usePhotosAt(useWorkbook(find));
   if (photos.length + shots.length === 0) return null;
   const shown = photos.length > MOST_SHOWN + 1 ? photos.slice(0, MOST_SHOWN) : photos;
   const firstHidden = photos[shown.length];

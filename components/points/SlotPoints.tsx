@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Body } from '@/components/ui/Type';
 import type { ListedPoint } from '@/domain/audits/attachments';
-import { slotRef, type Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
+import { slotRef } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
 import { isLow } from '@/domain/scoring/ratings';
 import { useLive } from '@/hooks/useLive';
@@ -37,13 +38,20 @@ function PointSummary({ point, onEdit }: { point: ListedPoint; onEdit: () => voi
 }
 
 /** A slot's open points, and the button that adds one. A low rating without a point makes it a suggestion. */
-export function SlotPoints({ slot }: { slot: Slot }): ReactNode {
+export function SlotPoints({ find }: { find: SlotFinder }): ReactNode {
   const { t } = useTexts();
   const source = useWorkbookSource();
   const bySlot = useLive(pointsBySlot, useAuditId());
-  const points = bySlot?.get(slot.key);
-  const suggested = useWorkbook((workbook) => isLow(answerOf(workbook, slot.key).rating)) && bySlot && !points;
+  const points = useWorkbook((workbook) => bySlot?.get(find(workbook).key));
+  const suggested =
+    useWorkbook((workbook) => isLow(answerOf(workbook, find(workbook).key).rating)) && bySlot && !points;
   const [target, setTarget] = useState<PointTarget | null>(null);
+
+  function add(): void {
+    const slot = find(source.get());
+    setTarget({ ...slotRef(slot), description: answerOf(source.get(), slot.key).finding });
+  }
+
   return (
     <>
       {points?.map((point) => (
@@ -53,7 +61,7 @@ export function SlotPoints({ slot }: { slot: Slot }): ReactNode {
         icon="flag"
         variant={suggested ? 'warning' : 'secondary'}
         label={t(suggested ? 'points.addSuggested' : 'points.add')}
-        onPress={() => setTarget({ ...slotRef(slot), description: answerOf(source.get(), slot.key).finding })}
+        onPress={add}
       />
       {target && <PointDialog target={target} onClose={() => setTarget(null)} />}
     </>

@@ -6,7 +6,8 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Option } from '@/components/ui/Option';
 import { Body } from '@/components/ui/Type';
 import { missingEvidence, type EvidenceTick } from '@/domain/audits/answer';
-import { guidanceOf, isTrack, type Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
+import { guidanceOf, isTrack } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
@@ -16,10 +17,11 @@ import { useAnswerChange, useAnswerField } from './useAnswer';
 
 const TICKS: EvidenceTick[] = ['seen', 'missing'];
 
-function AddMissingButton({ slot }: { slot: Slot }): ReactNode {
+function AddMissingButton({ find }: { find: SlotFinder }): ReactNode {
   const { t, language } = useTexts();
+  const slot = useWorkbook(find);
   const answer = useWorkbook((workbook) => answerOf(workbook, slot.key));
-  const change = useAnswerChange(slot);
+  const change = useAnswerChange(find);
   const lines = missingEvidence(slot, answer, language)
     .map((item) => t('question.missingLine', { item }))
     .filter((line) => !answer.finding.includes(line));
@@ -33,11 +35,13 @@ function AddMissingButton({ slot }: { slot: Slot }): ReactNode {
   );
 }
 
-function EvidenceTicks({ slot, items }: { slot: Slot; items: string[] }): ReactNode {
-  const { t } = useTexts();
+function EvidenceTicks({ find }: { find: SlotFinder }): ReactNode {
+  const { t, language } = useTexts();
+  const slot = useWorkbook(find);
+  const { info, evidence: items } = guidanceOf(slot, language);
   const completed = useIsCompleted();
-  const ticks = useAnswerField(slot, 'evidence');
-  const change = useAnswerChange(slot);
+  const ticks = useAnswerField(find, 'evidence');
+  const change = useAnswerChange(find);
 
   function toggle(position: number, tick: EvidenceTick): void {
     const evidence = { ...ticks, [position]: tick };
@@ -47,6 +51,7 @@ function EvidenceTicks({ slot, items }: { slot: Slot; items: string[] }): ReactN
 
   return (
     <>
+      {isTrack(slot.scope) && <Body>{info}</Body>}
       {items.map((item, position) => (
         <View
           key={position}
@@ -69,29 +74,28 @@ function EvidenceTicks({ slot, items }: { slot: Slot; items: string[] }): ReactN
           </View>
         </View>
       ))}
-      {!completed && <AddMissingButton slot={slot} />}
+      {!completed && <AddMissingButton find={find} />}
     </>
   );
 }
 
 /** The expected evidence to tick off, under a track's own guidance. It stays open from question to question. */
-export function EvidenceList({ slot }: { slot: Slot }): ReactNode {
+export function EvidenceList({ find }: { find: SlotFinder }): ReactNode {
   const { t, language } = useTexts();
   const [open, setOpen] = useState(false);
-  const { info, evidence } = guidanceOf(slot, language);
-  const seen = Object.values(useAnswerField(slot, 'evidence')).filter((tick) => tick === 'seen').length;
-  if (evidence.length === 0) return null;
-  const inTrack = isTrack(slot.scope);
+  const total = useWorkbook((workbook) => guidanceOf(find(workbook), language).evidence.length);
+  const inTrack = useWorkbook((workbook) => isTrack(find(workbook).scope));
+  const seen = Object.values(useAnswerField(find, 'evidence')).filter((tick) => tick === 'seen').length;
+  if (total === 0) return null;
   return (
     <Disclosure
       icon="list"
       label={t(inTrack ? 'question.trackGuidance' : 'question.evidence')}
-      note={t('question.seenCount', { seen, total: evidence.length })}
+      note={t('question.seenCount', { seen, total })}
       open={open}
       onToggle={setOpen}
     >
-      {inTrack && <Body>{info}</Body>}
-      <EvidenceTicks slot={slot} items={evidence} />
+      <EvidenceTicks find={find} />
     </Disclosure>
   );
 }

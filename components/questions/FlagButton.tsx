@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import type { Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted } from '@/hooks/useWorkbook';
 
 import { useAnswerChange, useAnswerField } from './useAnswer';
 
-export function FlagButton({ slot }: { slot: Slot }): ReactNode {
+export function FlagButton({ find }: { find: SlotFinder }): ReactNode {
   const { t } = useTexts();
-  const flagged = useAnswerField(slot, 'flagged');
-  const change = useAnswerChange(slot);
+  const flagged = useAnswerField(find, 'flagged');
+  const change = useAnswerChange(find);
   if (useIsCompleted()) return null;
   return (
     <Button

@@ -17,7 +17,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 import { joinFilled } from '@/utils/text';
 
-import { useAnswerField } from './useAnswer';
+import { useRated } from './useAnswer';
 
 const useMostLines = (): number => (useIsCramped() ? 6 : 2);
 
@@ -49,7 +49,7 @@ export function SectionRow({
 }
 
 function SlotMark({ slot }: { slot: Slot }): ReactNode {
-  return <RatingMark rating={useAnswerField(slot, 'rating')} notEvaluated={useAnswerField(slot, 'notEvaluated')} />;
+  return <RatingMark {...useRated(slot)} />;
 }
 
 export function PageRow({ slots, onJump }: { slots: Slot[]; onJump: (slots: Slot[]) => void }): ReactNode {

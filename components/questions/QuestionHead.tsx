@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { Body, Caption, Subtitle } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import type { Slot } from '@/domain/audits/slots';
+import { currentSlot } from '@/domain/audits/run';
 import { headingLabel, worded } from '@/domain/catalogues/catalogue';
 import { useLayout } from '@/hooks/useLayout';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -24,8 +24,10 @@ function KeywordIndexButton(): ReactNode {
 }
 
 /** The question with its guidance, which starts folded to a line where room is short. */
-export function QuestionHead({ slot: { question, element } }: { slot: Slot }): ReactNode {
+export function QuestionHead(): ReactNode {
   const { t, language } = useTexts();
+  const question = useWorkbook((workbook) => currentSlot(workbook).question);
+  const element = useWorkbook((workbook) => currentSlot(workbook).element);
   const familyId = useWorkbook(({ catalogue }) => catalogue.familyId);
   const hasTwoTracks = useWorkbook(({ audit }) => audit.tracks.length > 1);
   const layout = useLayout();

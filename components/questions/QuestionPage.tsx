@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TrackTabs } from '@/components/development/TrackTabs';
-import { FormScroll } from '@/components/ui/FormScroll';
+import { FormScroll, useScrollToTopOn } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Strong } from '@/components/ui/Type';
 import { scopeLabel } from '@/domain/audits/labels';
-import { currentSlot, otherTrack, pageOf } from '@/domain/audits/run';
-import { isTrack } from '@/domain/audits/slots';
+import { currentSlot, otherTrack, pageOf, TRACK_FINDERS } from '@/domain/audits/run';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 
@@ -25,41 +24,51 @@ interface QuestionPageProps {
   children: ReactNode;
 }
 
+function StepBar(): ReactNode {
+  const { t } = useTexts();
+  const step = useWorkbook(
+    (workbook) => workbook.audit.kind === 'processStep' && scopeLabel(workbook.audit, currentSlot(workbook).scope, t),
+  );
+  if (!step) return null;
+  return (
+    <View className="flex-row items-center gap-2 border-b border-line bg-card px-4 py-2">
+      <Icon name="layers" />
+      <Strong numberOfLines={2} className="flex-1">
+        {t('question.step', { step })}
+      </Strong>
+    </View>
+  );
+}
+
+/** Apart from the scroll view, which then need not be drawn again for each question. */
+function EachPageFromTop({ sideBySide }: { sideBySide: boolean }): ReactNode {
+  const page = useWorkbook((workbook) => (sideBySide ? pageOf(currentSlot(workbook)) : currentSlot(workbook).key));
+  useScrollToTopOn(page);
+  return null;
+}
+
 /** The current question with its one or two slots. */
 export function QuestionPage({ sideBySide, run, request, onOpenDocument, children }: QuestionPageProps): ReactNode {
   const { t } = useTexts();
   const completed = useIsCompleted();
-  const slot = useWorkbook(currentSlot);
-  const other = useWorkbook((workbook) => otherTrack(workbook, slot));
-  const step = useWorkbook(({ audit }) => audit.kind === 'processStep' && scopeLabel(audit, slot.scope, t));
-  const pair = other && (slot.scope === 'product' ? [slot, other] : [other, slot]);
-  const panels = sideBySide && pair ? pair : [slot];
+  const paired = useWorkbook((workbook) => otherTrack(workbook, currentSlot(workbook)) !== undefined);
+  const panels = sideBySide ? TRACK_FINDERS.slice(0, paired ? 2 : 1) : [currentSlot];
   return (
     <View className="flex-1">
-      {step && (
-        <View className="flex-row items-center gap-2 border-b border-line bg-card px-4 py-2">
-          <Icon name="layers" />
-          <Strong numberOfLines={2} className="flex-1">
-            {t('question.step', { step })}
-          </Strong>
-        </View>
-      )}
-      <FormScroll
-        page={sideBySide ? pageOf(slot) : slot.key}
-        contentContainerClassName="w-full max-w-content gap-3 self-center p-3"
-      >
+      <StepBar />
+      <FormScroll contentContainerClassName="w-full max-w-content gap-3 self-center p-3">
+        <EachPageFromTop sideBySide={sideBySide} />
         {children}
         {completed && <Notice icon="lock" message={t('question.readOnly')} />}
-        <QuestionHead slot={slot} />
-        {pair && !sideBySide && <TrackTabs slots={pair} current={slot} onSelect={run.turnTo} />}
+        <QuestionHead />
+        {paired && !sideBySide && <TrackTabs onSelect={run.turnTo} />}
         <View className="flex-row items-start gap-3">
-          {panels.map((shown, position) => (
+          {panels.map((find, position) => (
             <SlotPanel
               key={position}
-              slot={shown}
-              highlighted={panels.length > 1 && shown === slot}
-              named={isTrack(shown.scope) && (sideBySide || !pair)}
-              request={request?.slotKey === shown.key ? request : null}
+              find={find}
+              sideBySide={sideBySide}
+              request={request}
               onTouch={run.turnTo}
               onOpenDocument={onOpenDocument}
             />

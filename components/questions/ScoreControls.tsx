@@ -6,7 +6,8 @@ import { SameAsOtherButton } from '@/components/development/SameAsOtherButton';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { NOT_EVALUATED, rate } from '@/domain/audits/answer';
-import { isTrack, type Slot } from '@/domain/audits/slots';
+import type { SlotFinder } from '@/domain/audits/run';
+import { isTrack } from '@/domain/audits/slots';
 import type { Rating } from '@/domain/scoring/ratings';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
@@ -15,16 +16,18 @@ import { hapticTick } from '@/services/device/haptics';
 import { RatingTiles } from './RatingTiles';
 import { useAnswerChange, useAnswerField } from './useAnswer';
 
-function SkipReason({ slot }: { slot: Slot }): ReactNode {
+function SkipReason({ find }: { find: SlotFinder }): ReactNode {
   const { t } = useTexts();
-  const change = useAnswerChange(slot);
+  const slot = useWorkbook(find);
+  const change = useAnswerChange(() => slot);
   const isDevelopment = useWorkbook(({ audit }) => audit.kind === 'development');
-  const reason = useAnswerField(slot, 'reason');
+  const reason = useAnswerField(find, 'reason');
   const completed = useIsCompleted();
   return (
     <>
-      {isDevelopment && <NotYetDueControls slot={slot} />}
+      {isDevelopment && <NotYetDueControls find={find} />}
       <Field
+        key={slot.key}
         label={t('question.reason')}
         value={reason}
         readOnly={completed}
@@ -34,12 +37,13 @@ function SkipReason({ slot }: { slot: Slot }): ReactNode {
   );
 }
 
-export function ScoreControls({ slot }: { slot: Slot }): ReactNode {
+export function ScoreControls({ find }: { find: SlotFinder }): ReactNode {
   const { t } = useTexts();
   const completed = useIsCompleted();
-  const rating = useAnswerField(slot, 'rating');
-  const notEvaluated = useAnswerField(slot, 'notEvaluated');
-  const change = useAnswerChange(slot);
+  const rating = useAnswerField(find, 'rating');
+  const notEvaluated = useAnswerField(find, 'notEvaluated');
+  const inTrack = useWorkbook((workbook) => isTrack(find(workbook).scope));
+  const change = useAnswerChange(find);
 
   function onRate(next: Rating): void {
     change(rate(next));
@@ -60,7 +64,7 @@ export function ScoreControls({ slot }: { slot: Slot }): ReactNode {
             className="grow"
             onPress={() => notEvaluated || change(NOT_EVALUATED)}
           />
-          {isTrack(slot.scope) && !completed && <SameAsOtherButton slot={slot} />}
+          {inTrack && !completed && <SameAsOtherButton find={find} />}
           <Button
             iconOnly
             icon="delete"
@@ -70,7 +74,7 @@ export function ScoreControls({ slot }: { slot: Slot }): ReactNode {
           />
         </View>
       )}
-      {notEvaluated && <SkipReason key={slot.key} slot={slot} />}
+      {notEvaluated && <SkipReason find={find} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { SlotPhotoButtons } from '@/components/photos/SlotPhotoButtons';
 import { SlotPhotos } from '@/components/photos/SlotPhotos';
 import { SlotPoints } from '@/components/points/SlotPoints';
 import { Strong } from '@/components/ui/Type';
+import { currentSlot, otherTrack, type SlotFinder } from '@/domain/audits/run';
 import { isTrack, type Slot } from '@/domain/audits/slots';
 import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
@@ -19,26 +20,33 @@ import { EvidenceList } from './EvidenceList';
 import { FindingField } from './FindingField';
 import { FlagButton } from './FlagButton';
 import { ScoreControls } from './ScoreControls';
+import { useSlotAtTap } from './useAnswer';
 import type { FindingRequest } from './useRun';
 
 interface SlotPanelProps {
-  slot: Slot;
-  /** Of two tracks side by side, the one that the keyboard and the top bar's camera mean. */
-  highlighted: boolean;
-  /** Whether to name the track, which otherwise a tab does. */
-  named: boolean;
+  find: SlotFinder;
+  sideBySide: boolean;
   request: FindingRequest | null;
   onTouch: (slot: Slot) => void;
   onOpenDocument: (documentId: string) => void;
 }
 
 /** Everything that is recorded for one slot. */
-export function SlotPanel({ slot, highlighted, named, request, onTouch, onOpenDocument }: SlotPanelProps): ReactNode {
+export function SlotPanel({ find, sideBySide, request, onTouch, onOpenDocument }: SlotPanelProps): ReactNode {
   const { t } = useTexts();
-  const track = isTrack(slot.scope) ? t(`audits.track.${slot.scope}`) : undefined;
+  const track = useWorkbook((workbook) => {
+    const { scope } = find(workbook);
+    return isTrack(scope) ? t(`audits.track.${scope}`) : undefined;
+  });
+  const paired = useWorkbook((workbook) => otherTrack(workbook, find(workbook)) !== undefined);
+  // Of two tracks side by side, the one that the keyboard and the top bar's camera mean.
+  const highlighted = useWorkbook((workbook) => find(workbook) === currentSlot(workbook)) && paired && sideBySide;
+  // Otherwise a tab names the track.
+  const named = track !== undefined && (sideBySide || !paired);
   const isPhone = useLayout() === 'phone';
-  const hasEarlier = useWorkbook(({ earlier }) => earlier.has(slot.key));
-  const touch = (): void => onTouch(slot);
+  const hasEarlier = useWorkbook((workbook) => workbook.earlier.has(find(workbook).key));
+  const slotAtTap = useSlotAtTap(find);
+  const touch = (): void => onTouch(slotAtTap());
   return (
     <View
       role="group"
@@ -50,25 +58,25 @@ export function SlotPanel({ slot, highlighted, named, request, onTouch, onOpenDo
       {(named || hasEarlier) && (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           {named && <Strong>{track}</Strong>}
-          <EarlierScore slot={slot} />
+          <EarlierScore find={find} />
         </View>
       )}
       {/* On a phone the score and the finding come first, to be in reach without scrolling. */}
-      {!isPhone && <EvidenceList slot={slot} />}
-      <ScoreControls slot={slot} />
-      <EarlierFinding slot={slot} />
-      <FindingField key={slot.key} slot={slot} request={request} onFocus={touch} />
-      <SlotInks slot={slot} />
+      {!isPhone && <EvidenceList find={find} />}
+      <ScoreControls find={find} />
+      <EarlierFinding find={find} />
+      <FindingField find={find} request={request} onFocus={touch} />
+      <SlotInks find={find} />
       <View className="flex-row flex-wrap gap-2">
-        <SlotPhotoButtons slot={slot} />
-        <SlotInkButton slot={slot} />
-        <SlotDocumentButton slot={slot} />
-        <FlagButton slot={slot} />
+        <SlotPhotoButtons find={find} />
+        <SlotInkButton find={find} />
+        <SlotDocumentButton find={find} />
+        <FlagButton find={find} />
       </View>
-      <SlotPhotos slot={slot} />
-      <SlotDocuments slot={slot} onOpen={onOpenDocument} />
-      {isPhone && <EvidenceList slot={slot} />}
-      <SlotPoints slot={slot} />
+      <SlotPhotos find={find} />
+      <SlotDocuments find={find} onOpen={onOpenDocument} />
+      {isPhone && <EvidenceList find={find} />}
+      <SlotPoints find={find} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { TRACKS, type Track } from '@/domain/catalogues/catalogue';
 import { isLow } from '@/domain/scoring/ratings';
 
 import { isAnswered } from './answer';
@@ -37,6 +38,19 @@ export function otherTrack({ slotByKey }: Workbook, { questionId, scope }: Slot)
   if (!isTrack(scope)) return undefined;
   return slotByKey.get(slotKey({ questionId, scope: scope === 'product' ? 'process' : 'product' }));
 }
+
+/** Says which slot a control stands for at the moment, so that it need not be drawn again for each question. */
+export type SlotFinder = (workbook: Workbook) => Slot;
+
+const inTrack =
+  (track: Track): SlotFinder =>
+  (workbook) => {
+    const slot = currentSlot(workbook);
+    return slot.scope === track ? slot : (otherTrack(workbook, slot) ?? slot);
+  };
+
+/** The current question in each track; its only slot where it has one. */
+export const TRACK_FINDERS = TRACKS.map(inTrack);
 
 export interface Run {
   filter: RunFilter;

@@ -1,4 +1,3 @@
-import { limits } from '@/config/limits';
 import type { AnswerChange } from '@/domain/audits/answer';
 import { assertEditable } from '@/domain/audits/audit';
 import { reversal } from '@/domain/audits/reversal';
@@ -11,13 +10,13 @@ import {
   type AnswerChanges,
   type Workbook,
 } from '@/domain/audits/workbook';
-import { AppError } from '@/domain/errors';
 import { RATINGS } from '@/domain/scoring/ratings';
 import { autosave, draftValue } from '@/services/autosave';
 import { readWorkbook, requireWorkbook } from '@/services/db/auditRows';
 import { onCommit, read, write } from '@/services/db/database';
 import { liveQuery, queryKey, type LiveQuery } from '@/services/db/liveQuery';
 import type { Sql } from '@/services/db/sql';
+import { assertFits } from '@/services/db/table';
 import { answers, audits } from '@/services/db/tables';
 import type { Undoable } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
@@ -76,9 +75,7 @@ async function saveAnswers(auditId: string, changes: AnswerChanges): Promise<voi
 }
 
 function check(workbook: Workbook | null | undefined, { rating, finding = '', reason = '' }: AnswerChange): void {
-  if (Math.max(finding.length, reason.length) > limits.textLength) {
-    throw new AppError('common.errors.textTooLong', { limit: limits.textLength });
-  }
+  [finding, reason].forEach(assertFits);
   if (!workbook) return;
   assertEditable(workbook.audit);
   if (rating != null && !RATINGS[workbook.catalogue.scheme].includes(rating)) throw new RangeError(String(rating));
@@ -118,7 +115,6 @@ export function rememberPlace(auditId: string, lastSlot: string): void {
   const shown = live.get().value;
   if (!shown || shown.audit.lastSlot === lastSlot) return;
   live.set({ value: withPlace(shown, lastSlot) });
-  autosave(placeKey(auditId), lastSlot, () =>
-    write((sql) => audits.update(sql, auditId, { lastSlot }), queryKey(shownWorkbook, auditId)),
-  );
+  const store = () => write((sql) => audits.update(sql, auditId, { lastSlot }), queryKey(shownWorkbook, auditId));
+  autosave(placeKey(auditId), lastSlot, store, { unannounced: true });
 }

@@ -3,6 +3,10 @@ import { AppError } from '@/domain/errors';
 
 import type { Sql, SqlValue } from './sql';
 
+export function assertFits(text: string): void {
+  if (text.length > limits.textLength) throw new AppError('common.errors.textTooLong', { limit: limits.textLength });
+}
+
 interface Shape<Row> {
   /** Columns stored as JSON text. */
   json?: (keyof Row & string)[];
@@ -38,9 +42,7 @@ export function table<Row extends object>(name: string, shape: Shape<Row> = {}):
     if (value === null || value === undefined) return null;
     if (json.includes(column)) return JSON.stringify(value);
     if (typeof value !== 'string') return Number(value);
-    if (value.length > limits.textLength && column !== 'searchText') {
-      throw new AppError('common.errors.textTooLong', { limit: limits.textLength });
-    }
+    if (column !== 'searchText') assertFits(value);
     // SQLite's drivers end a text at its first NUL.
     return value.replaceAll('\0', '');
   }

@@ -50,6 +50,29 @@ test('10, 8 and 6 make 80.0 % and a provisional B; a low score needs a finding',
   await expect(shown(page, /^2\.4$/)).toBeVisible();
 });
 
+test('a question starts at its top, and undo in its finding brings nothing from another', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await createAudit(page);
+  await button(page, 'Start').click();
+  await field(page, 'Finding').pressSequentially('No plan');
+  await field(page, 'Finding').press('ControlOrMeta+a');
+  await field(page, 'Finding').press('Delete');
+  await button(page, 'Add open point').scrollIntoViewIfNeeded();
+  await expect(shown(page, /^2\.1$/)).not.toBeInViewport();
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await button(page, 'Next').click();
+  await expect(shown(page, /^2\.2$/)).toBeInViewport();
+
+  await button(page, 'Next').click();
+  await field(page, 'Finding').press('ControlOrMeta+z');
+  await field(page, 'Finding').pressSequentially('Late');
+  await expect(field(page, 'Finding')).toHaveValue('Late');
+  for (let back = 0; back < 2; back++) {
+    await button(page, 'Previous').click();
+    await expect(field(page, 'Finding')).toHaveValue('');
+  }
+});
+
 test('a whole audit by keyboard: the Complete gate, a key question at 0, and Reopen', async ({ page }) => {
   await createAudit(page);
   await button(page, 'Start').click();
