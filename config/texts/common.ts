@@ -31,6 +31,14 @@ export const common = defineTexts({
     notSaved: 'Not saved',
     keptHere: 'Your entries stay here until they are saved. Keep the app open.',
     cannotStart: 'The app cannot start',
+    damaged: {
+      message: 'The database is damaged. It has been left as it is. If you have a backup, you can go on from that.',
+      action: 'Set damaged data aside',
+      title: 'Set the damaged data aside?',
+      warning:
+        'The app then starts empty, and you can restore a backup. The damaged database and its photos and documents stay on this device, but the app no longer shows them.',
+      confirm: 'Set aside',
+    },
     crashed: 'This screen could not be shown',
     crashedMessage: 'Your answers and everything that you have saved are safe.',
     toAudits: 'Go to the audits',
@@ -93,6 +101,15 @@ export const common = defineTexts({
     notSaved: 'Nicht gespeichert',
     keptHere: 'Ihre Eingaben bleiben hier, bis sie gespeichert sind. Lassen Sie die App geöffnet.',
     cannotStart: 'Die App kann nicht starten',
+    damaged: {
+      message:
+        'Die Datenbank ist beschädigt. Sie wurde nicht verändert. Wenn Sie eine Sicherung haben, können Sie mit ihr weiterarbeiten.',
+      action: 'Beschädigte Daten beiseitelegen',
+      title: 'Die beschädigten Daten beiseitelegen?',
+      warning:
+        'Die App startet dann leer, und Sie können eine Sicherung wiederherstellen. Die beschädigte Datenbank bleibt mit ihren Fotos und Dokumenten auf diesem Gerät, wird in der App aber nicht mehr angezeigt.',
+      confirm: 'Beiseitelegen',
+    },
     crashed: 'Diese Ansicht lässt sich nicht anzeigen',
     crashedMessage: 'Ihre Antworten und alles Gespeicherte bleiben erhalten.',
     toAudits: 'Zu den Audits',

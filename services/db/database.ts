@@ -1,7 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { AppError, toAppError } from '@/domain/errors';
-import { claimDataFolder } from '@/services/device/dataFolder';
+import { claimDataFolder, moveDatabase } from '@/services/device/dataFolder';
 
 import { migrate } from './migrations';
 import { connect, inTransaction, type Connection, type Sql } from './sql';
@@ -96,3 +96,15 @@ async function open(): Promise<{ isNew: boolean }> {
 export const openDatabase = (): Promise<{ isNew: boolean }> => inTurn(open);
 
 export const closeDatabase = (): Promise<void> => inTurn(close);
+
+// How SQLite says that the file itself is bad. A locked file or a failed read may be sound, and open the next time.
+const DAMAGE = /file is not a database|disk image is malformed|malformed database schema|unsupported file format/;
+
+export const isDatabaseDamaged = (error: unknown): boolean => DAMAGE.test(String(toAppError(error).values.detail));
+
+/** Keeps the database under another name, so that the next opening makes a new one. */
+export const setDatabaseAside = (): Promise<void> =>
+  inTurn(async () => {
+    await close();
+    await moveDatabase(DATABASE_NAME, `damaged-${Date.now()}.db`);
+  });

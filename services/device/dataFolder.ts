@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
@@ -11,4 +12,9 @@ export async function claimDataFolder(): Promise<string | undefined> {
   if (Platform.OS === 'ios') await ReactNativeBlobUtil.ios.excludeFromBackupKey(uri.replace(/^file:\/\//, ''));
   // SQLite parses it as a URL, and on iOS decodes only one that begins with `file:`.
   return uri;
+}
+
+/** Gives a closed database another name, beside the media folder. */
+export async function moveDatabase(name: string, newName: string): Promise<void> {
+  new File(dataDirectory(), name).rename(newName);
 }

@@ -1,7 +1,12 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
 import { AppError } from '@/domain/errors';
 
 // A reloading page may still hold the lock for a moment.
 const LOCK_WAIT_MS = 2000;
+
+/** expo-sqlite keeps a database in one of a pool of files, after a header that starts with its path. */
+const POOL = { folder: 'expo-sqlite', headerBytes: 4096 };
 
 /** Whether public/index.html got the lock. */
 declare const earlyClaim: Promise<boolean>;
@@ -26,4 +31,23 @@ export async function claimDataFolder(): Promise<string | undefined> {
   // The browser may refuse; the data is then as safe as any site's.
   void Promise.allSettled([navigator.storage.persist()]);
   return undefined;
+}
+
+async function storedDatabase(root: FileSystemDirectoryHandle, name: string): Promise<Blob> {
+  const pool = await root.getDirectoryHandle(POOL.folder);
+  for await (const handle of pool.values()) {
+    if (handle.kind !== 'file') continue;
+    const file = await handle.getFile();
+    if ((await file.slice(0, POOL.headerBytes).text()).startsWith(`/${name}\0`)) return file.slice(POOL.headerBytes);
+  }
+  throw new Error(`${name} is not in the pool`);
+}
+
+/** Makes a closed database a file beside the media folder. The pool cannot rename, so it is deleted once copied whole. */
+export async function moveDatabase(name: string, newName: string): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const database = await storedDatabase(root, name);
+  const copy = await root.getFileHandle(newName, { create: true });
+  await database.stream().pipeTo(await copy.createWritable());
+  await deleteDatabaseAsync(name);
 }
