@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { FIGURE_FONT, type Figure, type Scene } from '@/domain/drawing/scene';
@@ -46,17 +46,17 @@ const Figures = memo(function Figures({ figures }: Pick<Scene, 'figures'>): Reac
  * so what follows the pen belongs on a layer of its own.
  */
 export function FigureLayer({ area, scale, figures }: Omit<Scene, 'picture'>): ReactNode {
+  // react-native-svg cuts a size down to whole points, which on a phone would shift the figures by several pixels.
   return (
-    <Svg
-      width={area.width * scale}
-      height={area.height * scale}
-      viewBox={`${area.x} ${area.y} ${area.width} ${area.height}`}
-      preserveAspectRatio="none"
-      style={styles.layer}
-    >
-      <Figures figures={figures} />
-    </Svg>
+    <View style={{ position: 'absolute', left: 0, top: 0, width: area.width * scale, height: area.height * scale }}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`${area.x} ${area.y} ${area.width} ${area.height}`}
+        preserveAspectRatio="none"
+      >
+        <Figures figures={figures} />
+      </Svg>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ layer: { position: 'absolute', left: 0, top: 0 } });

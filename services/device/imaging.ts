@@ -9,6 +9,7 @@ import { reducedSize, stepsDown } from '@/domain/photos/sizes';
 import { fileStore } from './fileStore';
 import type { Imaging, Jpeg } from './imaging.types';
 import { rasteriser } from './rasteriser';
+import { requireWholePicture } from './wholePicture';
 
 /** How a JPEG and a camera's HEIC begin. */
 const OPAQUE_FORMATS = /^(\xff\xd8|[^]{4}ftypheic)/;
@@ -34,10 +35,8 @@ async function encode(master: ImageRef, longSide: number, compress: number): Pro
   const image = await within(master, longSide);
   try {
     const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-    const bytes = new File(uri).size;
-    // Android reports success even if it could not write.
-    if (bytes === 0) throw new AppError('common.errors.storageFull');
-    return { uri, width, height, bytes };
+    requireWholePicture(uri);
+    return { uri, width, height, bytes: new File(uri).size };
   } finally {
     if (image !== master) image.release();
   }
@@ -62,6 +61,7 @@ async function needsWhiteGround(uri: string): Promise<boolean> {
 
 async function onWhite(image: ImageRef): Promise<ImageRef> {
   const { uri, width, height } = await image.saveAsync({ format: SaveFormat.PNG });
+  requireWholePicture(uri);
   const temporary = [uri];
   try {
     const picture = { uri, width, height, quarterTurns: 0 };

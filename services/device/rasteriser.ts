@@ -11,6 +11,7 @@ import { scratchFile } from './fileStore';
 import { newId } from './ids';
 import type { Encoding, Rasteriser } from './rasteriser.types';
 import { stagedScene } from './stagedScene';
+import { requireWholePicture } from './wholePicture';
 
 const STAGING_LIMIT_MS = 20_000;
 /** iOS rounds a size in fractional points up to whole pixels. */
@@ -53,6 +54,7 @@ async function takeOver(capturedUri: string, wanted: Size, encoding: Encoding): 
     const { uri } = await trimmed.saveAsync(
       encoding.format === 'png' ? { format: SaveFormat.PNG } : { format: SaveFormat.JPEG, compress: encoding.quality },
     );
+    requireWholePicture(uri);
     return uri;
   } finally {
     for (const native of held) native.release();
@@ -64,10 +66,9 @@ async function capture(scene: Scene, encoding: Encoding): Promise<string> {
   try {
     // No width or height: iOS reads them as points, and Android only stretches the finished capture.
     path = await captureRef(await stage(scene), { ...encoding, result: 'tmpfile', useRenderInContext: true });
-    const uri = await takeOver(path.startsWith('file://') ? path : `file://${path}`, pixelSize(scene), encoding);
-    // Android reports a failed encoding as a success.
-    if (!new File(uri).size) throw notDrawn('The file is empty');
-    return uri;
+    const uri = path.startsWith('file://') ? path : `file://${path}`;
+    requireWholePicture(uri);
+    return await takeOver(uri, pixelSize(scene), encoding);
   } finally {
     stagedScene.set(null);
     if (path) releaseCapture(path);
