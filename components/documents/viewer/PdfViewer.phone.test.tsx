@@ -15,7 +15,7 @@ jest.mock('react-native-pdf', () => {
 const show = (file) => render(<PdfViewer document={{ file, name: 'Plan.pdf' }} uri={`file:///media/${file}`} />);
 const report = (event, ...values) => act(() => mockNative.props[event](...values));
 
-test('pages by command, since Android reopens the file when a property changes', () => {
+test('pages by command, and zooms on the page reached, since a changed property reopens the file at `page`', () => {
   show('a.pdf');
   report('onLoadComplete', 200);
   fireEvent.changeText(screen.getByLabelText('Page'), '150');
@@ -23,8 +23,9 @@ test('pages by command, since Android reopens the file when a property changes',
   expect(mockNative.setPage).toHaveBeenCalledWith(150);
   report('onPageChanged', 151, 200);
   expect(screen.getByLabelText('Page').props.value).toBe('151');
+  expect(mockNative.props.page).toBe(1);
   fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
-  expect(mockNative.props).toMatchObject({ source: { uri: 'file:///media/a.pdf' }, page: 1, scale: 1.5 });
+  expect(mockNative.props).toMatchObject({ source: { uri: 'file:///media/a.pdf' }, page: 151, scale: 1.5 });
 
   screen.unmount();
   show('a.pdf');
