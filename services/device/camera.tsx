@@ -3,6 +3,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Linking, Platform, useWindowDimensions, View } from 'react-native';
 
 import type { Size } from '@/domain/drawing/geometry';
+import { AppError } from '@/domain/errors';
 import { containedSize } from '@/domain/photos/sizes';
 
 import type { CameraPermission, ViewfinderProps } from './camera.types';
@@ -15,6 +16,23 @@ function nativeZoom(zoom: number): number {
   return zoom === 0 ? 0 : 0.15 + zoom * 0.6;
 }
 
+/** iOS crops the photo to the preview's shape, and in an upside-down window takes its width for its height. */
+function previewShape({ width, height }: Size, upsideDown: boolean): Size {
+  if (width > height) return { width: 4, height: 3 };
+  return upsideDown ? { width: 1, height: 1 } : { width: 3, height: 4 };
+}
+
+/** An iPhone's window never turns upside down. */
+const isIpad = (): boolean => Platform.OS === 'ios' && Platform.isPad;
+
+async function takePicture(camera: CameraView): Promise<string> {
+  // `skipProcessing` would be faster, but can leave the photo on its side.
+  const { uri } = await camera.takePictureAsync({ quality: SHOT_QUALITY, exif: false });
+  // iOS reports success even if it could not write.
+  if (!uri) throw new AppError('common.errors.storageFull');
+  return uri;
+}
+
 export const cameraPermission: CameraPermission = {
   request: async () => ((await Camera.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied'),
   isGranted: async () => (await Camera.getCameraPermissionsAsync()).granted,
@@ -25,13 +43,10 @@ export const cameraPermission: CameraPermission = {
 export function Viewfinder({ ref, facing, torch, zoom, onReady, onFailed }: ViewfinderProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const [frame, setFrame] = useState<Size>();
-  const screen = useWindowDimensions();
-  const shape = screen.width > screen.height ? { width: 4, height: 3 } : { width: 3, height: 4 };
+  const [upsideDown, setUpsideDown] = useState(false);
+  const shape = previewShape(useWindowDimensions(), upsideDown);
 
-  useImperativeHandle(ref, () => ({
-    // `skipProcessing` would be faster, but can leave the photo on its side.
-    release: async () => (await camera.current!.takePictureAsync({ quality: SHOT_QUALITY, exif: false })).uri,
-  }));
+  useImperativeHandle(ref, () => ({ release: () => takePicture(camera.current!) }));
 
   return (
     <View
@@ -45,6 +60,9 @@ export function Viewfinder({ ref, facing, torch, zoom, onReady, onFailed }: View
           style={containedSize(shape, frame)}
           ratio="4:3"
           responsiveOrientationWhenOrientationLocked
+          onResponsiveOrientationChanged={({ orientation }) =>
+            setUpsideDown(isIpad() && orientation === 'portraitUpsideDown')
+          }
           facing={facing}
           enableTorch={torch}
           zoom={nativeZoom(zoom)}

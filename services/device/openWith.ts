@@ -43,7 +43,7 @@ function nameInAddress(url: string, mime: string): string {
   return splitEnding(tail)[1] ? tail : `${today()}.${storedEnding(mime)}`;
 }
 
-async function copyFromProvider(source: File, copy: File): Promise<void> {
+export async function copyFromProvider(source: File, copy: File): Promise<void> {
   await source.copy(copy);
   // A mail app may send through a pipe, which has no size and of which `copy` takes nothing.
   if (copy.size === 0) await copyAsync({ from: source.uri, to: copy.uri });

@@ -1,6 +1,9 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { phoneDisk } from '@/tests/native/expoFileSystem';
+
+import { fileStore } from './fileStore';
 import { photoLibrary } from './photoLibrary';
 
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
@@ -20,6 +23,15 @@ test('several pictures are picked, each with a name, and cancelling picks none',
   expect(launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({ allowsMultipleSelection: true, quality: 1 });
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await photoLibrary.pick()).toEqual([]);
+});
+
+test('a file that the picker did not copy is copied, so that releasing it spares the original', async () => {
+  const original = phoneDisk.provide('scan', 'pixels', { tail: 17 });
+  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets: [{ type: null, uri: original }] });
+  const [{ uri, name }] = await photoLibrary.pick();
+  expect([name, String(phoneDisk.read(uri))]).toEqual(['17', 'pixels']);
+  await fileStore.release(uri);
+  expect(String(phoneDisk.read(original))).toBe('pixels');
 });
 
 test('only Android keeps a pick for an app that it ended', async () => {

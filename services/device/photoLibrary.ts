@@ -1,10 +1,27 @@
-import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import { File } from 'expo-file-system';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 import { AppState, Platform } from 'react-native';
 
+import { scratchFile } from './fileStore';
+import { copyFromProvider } from './openWith';
 import type { PhotoLibrary, PickedPicture } from './photoLibrary.types';
 
-const picturesOf = ({ assets }: ImagePickerResult): PickedPicture[] =>
-  (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName || uri.slice(uri.lastIndexOf('/') + 1) }));
+async function pictureOf({ uri, fileName }: ImagePickerAsset): Promise<PickedPicture> {
+  const name = fileName || uri.slice(uri.lastIndexOf('/') + 1);
+  if (uri.startsWith('file:')) return { uri, name };
+  // Android hands over the user's own file if its app names no picture type. Releasing that could delete it.
+  const copy = scratchFile('picked');
+  await copyFromProvider(new File(uri), copy);
+  return { uri: copy.uri, name };
+}
+
+const picturesOf = ({ assets }: ImagePickerResult): Promise<PickedPicture[]> =>
+  Promise.all((assets ?? []).map(pictureOf));
 
 const interrupted: PhotoLibrary['interrupted'] = {
   async take() {
