@@ -4,7 +4,16 @@ import sharp from 'sharp';
 
 import { expect, test } from './support/app';
 import { button, createAudit, field, radio, saved, score, shown } from './support/flows';
-import { chooseFromLibrary, handOver, jpegFile, mediaFiles, pressShutter, share, tiles } from './support/photos';
+import {
+  chooseFromLibrary,
+  jpegFile,
+  mediaFiles,
+  pressShutter,
+  smallJpeg,
+  startAudit,
+  storedPicture,
+  tiles,
+} from './support/photos';
 
 const QUADRANTS = ['#ff0000', '#00ff00', '#0000ff', '#000000'];
 
@@ -32,22 +41,6 @@ async function expectBareJpeg(bytes, width, height) {
   expect(rest).toMatchObject({ format: 'jpeg', width, height });
   expect([exif, xmp, iptc, orientation]).toEqual([undefined, undefined, undefined, undefined]);
 }
-
-async function startAudit(page, options = {}) {
-  await createAudit(page, options);
-  await button(page, 'Start').click();
-  await expect(radio(page, 10)).toBeVisible();
-}
-
-async function storedPicture(page, index) {
-  await tiles(page).nth(index).click();
-  await expect(field(page, 'Caption')).toBeVisible();
-  const { bytes } = await share(page);
-  await button(page, 'Back').click();
-  return bytes;
-}
-
-const small = async (name) => jpegFile(name, await quadrants(64, 48).jpeg().toBuffer());
 
 test('the camera stays open for shot after shot, and the photos join only their question', async ({ page }) => {
   await startAudit(page);
@@ -129,22 +122,6 @@ test('thirty full-size photos are all kept, and the PDF gets four small upright 
   await expect.poll(() => mediaFiles(page)).toHaveLength(90);
 });
 
-test('broken, empty and unsupported files are named, and the others arrive', async ({ page }) => {
-  const whole = await quadrants(1200, 900).jpeg().toBuffer();
-  await startAudit(page);
-  await chooseFromLibrary(page, [
-    jpegFile('empty.jpg', Buffer.alloc(0)),
-    await small('first.jpg'),
-    jpegFile('cut off.jpg', whole.subarray(0, whole.length / 2)),
-    { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('No picture') },
-    await small('second.jpg'),
-  ]);
-  await expect(shown(page, 'the file is empty: empty.jpg')).toBeVisible();
-  await expect(shown(page, 'not a supported picture: cut off.jpg, notes.txt')).toBeVisible();
-  await expect(tiles(page)).toHaveCount(2);
-  expect(await mediaFiles(page)).toHaveLength(6);
-});
-
 test('acceptance 12: a denied camera is explained, and the library still works', async ({ newProfile }) => {
   const page = await newProfile({ cameraAllowed: false }).launch();
   await startAudit(page);
@@ -154,7 +131,7 @@ test('acceptance 12: a denied camera is explained, and the library still works',
   await expect(page.getByRole('dialog')).toContainText('allow the camera for this site');
   await button(page, 'Cancel').click();
 
-  await chooseFromLibrary(page, [await small('label.jpg')]);
+  await chooseFromLibrary(page, [await smallJpeg('label.jpg')]);
   await expect(tiles(page)).toHaveCount(1);
   await button(page, 'Done').click();
   await expect(radio(page, 10)).toBeVisible();
@@ -204,24 +181,4 @@ test('each track has its own photos, and the camera says which one it serves', a
   await button(page, 'Take photo').first().click();
   await expect(button(page, 'Photos go to')).toContainText(/3\.2 .* · Product development/);
   await expect(tiles(page)).toHaveCount(0);
-});
-
-test('dropped and pasted pictures go to the question in view, or else to the audit', async ({ page }) => {
-  await startAudit(page);
-  await handOver(page, 'drop', await small('dropped.jpg'));
-  await expect(shown(page, '1 photo added to: 2.1')).toBeVisible();
-  await button(page, 'Take photo').click();
-  await expect(button(page, 'Photos go to')).toBeVisible();
-  await handOver(page, 'paste', await small('pasted.jpg'));
-  await expect(tiles(page)).toHaveCount(2);
-  await button(page, 'Done').click();
-  await expect(radio(page, 10)).toBeVisible();
-  await button(page, 'Back').click();
-
-  await button(page, 'Photos').click();
-  await expect(tiles(page)).toHaveCount(2);
-  await handOver(page, 'paste', await small('general.jpg'));
-  await expect(tiles(page)).toHaveCount(3);
-  const top = async (name) => (await page.getByRole('heading', { name }).boundingBox()).y;
-  expect(await top('Audit as a whole')).toBeLessThan(await top('2.1'));
 });

@@ -1,6 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
 import { LENS_MARGIN } from '../../../domain/editor/lens';
+import { decode } from '../../support/pixels';
+import { button, createAudit } from './flows';
+import { chooseFromLibrary, jpegFile, share, tiles } from './photos';
+
+export const SMALL = { width: 1000, height: 750 };
+export const PHONE = { width: 360, height: 740 };
 
 export const canvas = (page: Page) => page.getByRole('img', { name: /^(Photo with|Foto mit)/ });
 export const pick = (page: Page, name) => page.getByRole('radio', { name, exact: true }).click();
@@ -44,3 +50,29 @@ export async function addLabel(page: Page, at, text) {
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
 }
+
+export const edit = (page) => button(page, 'Edit photo 1').click();
+
+/** Adds a picture to an audit's first question, and opens it in the editor. */
+export async function openEditor(page, picture, audit = {}) {
+  await createAudit(page, audit);
+  await button(page, 'Start').click();
+  await chooseFromLibrary(page, jpegFile('part.jpg', await picture));
+  await edit(page);
+}
+
+export async function save(page, { burns = false } = {}) {
+  await button(page, 'Save').click();
+  if (burns) await button(page.getByRole('dialog'), 'Black out and save').click();
+  await expect(canvas(page)).toBeHidden();
+}
+
+/** The photo as the viewer shares it. */
+export async function savedPhoto(page) {
+  await tiles(page).first().click();
+  const { bytes } = await share(page);
+  await button(page, 'Back').click();
+  return decode(bytes);
+}
+
+export const colorsAt = (picture, ...spots) => spots.map(([x, y]) => picture.colorAt(Math.round(x), Math.round(y)));

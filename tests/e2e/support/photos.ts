@@ -1,9 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
+import { greyPicture } from '../../support/pixels';
 import { downloadOf } from './downloads';
-import { button } from './flows';
+import { button, createAudit, field, radio } from './flows';
 
 export const jpegFile = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
+export const smallJpeg = async (name) => jpegFile(name, await greyPicture(64, 48));
+
+export async function startAudit(page, options = {}) {
+  await createAudit(page, options);
+  await button(page, 'Start').click();
+  await expect(radio(page, 10)).toBeVisible();
+}
 
 /** The thumbnails on the screen in front. */
 export const tiles = (page) => page.getByRole('button', { name: /^Photo \d+,/ });
@@ -22,6 +30,14 @@ export async function pressShutter(page: Page) {
 
 /** Presses Share, and returns the download. */
 export const share = (page: Page) => downloadOf(page, () => button(page, 'Share').click());
+
+export async function storedPicture(page, index) {
+  await tiles(page).nth(index).click();
+  await expect(field(page, 'Caption')).toBeVisible();
+  const { bytes } = await share(page);
+  await button(page, 'Back').click();
+  return bytes;
+}
 
 export const mediaFiles = (page: Page) =>
   page.evaluate(async () => {
