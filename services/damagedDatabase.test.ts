@@ -3,11 +3,14 @@ import path from 'node:path';
 
 import { fileStore } from '@/services/device/fileStore';
 import { disk } from '@/tests/standIns/disk';
-import { backupBytes, restoreFrom, storedState } from '@/tests/support/archives';
+import { backupBytes, restoreFrom, storedState, withArchive } from '@/tests/support/archives';
 import { addAudit, freshDevice, rateAll, restartApp } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
 
-import { closeDatabase, DATABASE_NAME, isDatabaseDamaged, setDatabaseAside, withConnection } from './db/database';
+import { isDatabaseDamaged } from './db/damage';
+import { closeDatabase, DATABASE_NAME, openDatabase, read, setDatabaseAside, withConnection } from './db/database';
+import { previewArchive } from './transfer/preview';
+import { restoreBackup } from './transfer/restore';
 
 const PAGE = 4096;
 const DAMAGES = {
@@ -57,6 +60,26 @@ test.each(Object.keys(DAMAGES))('a database (%s) is set aside, and a backup rest
   expect(storedState()).toMatchObject({ rows: { audits, answers, photos }, files });
   expect(keptDatabases()).toEqual([damaged]);
 });
+
+test.each(['audits', 'answers', 'photos', 'documents', 'openPoints', 'keptFiles'])(
+  'a backup restores over a database that opens, but whose %s are damaged',
+  async (table) => {
+    const roots = await read((sql) => sql.all('SELECT rootpage FROM sqlite_schema WHERE tbl_name = ?', table));
+    await damage((bytes) =>
+      roots.reduce((all, { rootpage }) => all.fill('x', (rootpage - 1) * PAGE, rootpage * PAGE), bytes),
+    );
+    await openDatabase();
+    await expect(read((sql) => sql.all(`SELECT * FROM ${table}`))).rejects.toThrow();
+
+    await withArchive(backup, async (archive) => {
+      expect((await previewArchive(archive)).present === null).toBe(table !== 'keptFiles');
+      await restoreBackup(archive);
+    });
+    await restartApp();
+    const { audits, answers, photos } = backedUp;
+    expect(storedState()).toMatchObject({ rows: { audits, answers, photos }, files });
+  },
+);
 
 test('a second damaged database leaves the first one and its files', async () => {
   const damaged = [];

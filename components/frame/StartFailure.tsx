@@ -7,7 +7,8 @@ import { Overlays } from '@/components/ui/Overlays';
 import { confirmAction } from '@/components/ui/questions';
 import { describeError } from '@/domain/errors';
 import { useTexts } from '@/hooks/useTexts';
-import { isDatabaseDamaged, setDatabaseAside } from '@/services/db/database';
+import { isDatabaseDamaged } from '@/services/db/damage';
+import { setDatabaseAside } from '@/services/db/database';
 
 export function StartFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTexts();

@@ -21,6 +21,7 @@ export function BackupSummary({ preview, madeAt }: { preview: BackupPreview; mad
     <>
       <Strong>{t('transfer.restore.madeAt', { time: formatInstant(madeAt, language) })}</Strong>
       <Body>{t('transfer.restore.replaces')}</Body>
+      {!present && <Notice tone="warning" icon="alert-triangle" message={t('transfer.restore.damaged')} />}
       {newer.count > 0 && (
         <Notice tone="warning" icon="alert-triangle" message={t('transfer.restore.newerWork', newer)} />
       )}
@@ -31,7 +32,7 @@ export function BackupSummary({ preview, madeAt }: { preview: BackupPreview; mad
         heads={[t('transfer.restore.inBackup'), t('transfer.holdings.onDevice')]}
         rows={COUNTED.map((what) => ({
           label: t(`transfer.holdings.${what}`),
-          values: [incoming[what], present[what]],
+          values: [incoming[what], present?.[what] ?? '?'],
         }))}
       />
     </>

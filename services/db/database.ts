@@ -97,11 +97,6 @@ export const openDatabase = (): Promise<{ isNew: boolean }> => inTurn(open);
 
 export const closeDatabase = (): Promise<void> => inTurn(close);
 
-// How SQLite says that the file itself is bad. A locked file or a failed read may be sound, and open the next time.
-const DAMAGE = /file is not a database|disk image is malformed|malformed database schema|unsupported file format/;
-
-export const isDatabaseDamaged = (error: unknown): boolean => DAMAGE.test(String(toAppError(error).values.detail));
-
 /** Keeps the database under another name, so that the next opening makes a new one. */
 export const setDatabaseAside = (): Promise<void> =>
   inTurn(async () => {

@@ -1,6 +1,7 @@
 import type { Audit } from '@/domain/audits/audit';
 import { AppError } from '@/domain/errors';
 import { flushDrafts } from '@/services/autosave';
+import { unlessDamaged } from '@/services/db/damage';
 import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
@@ -13,7 +14,8 @@ export type Holdings = Record<'audits' | 'answers' | 'photos' | 'documents' | 'p
 export interface BackupPreview {
   kind: 'backup';
   incoming: Holdings;
-  present: Holdings;
+  /** Null if the device's data is damaged. */
+  present: Holdings | null;
   /** Titles of this device's audits that the backup lacks, or has in an older state. */
   workNotInBackup: string[];
   /** Only the last restore can be undone. */
@@ -54,11 +56,12 @@ const changeTimes = (sql: Sql): Promise<Pick<Audit, 'id' | 'title' | 'updatedAt'
 
 async function previewBackup(copy: Sql, live: Sql): Promise<BackupPreview> {
   const backedUp = new Map((await changeTimes(copy)).map(({ id, updatedAt }) => [id, updatedAt]));
-  const newer = (await changeTimes(live)).filter(({ id, updatedAt }) => updatedAt > (backedUp.get(id) ?? ''));
+  const changed = await unlessDamaged(changeTimes(live));
+  const newer = (changed ?? []).filter(({ id, updatedAt }) => updatedAt > (backedUp.get(id) ?? ''));
   return {
     kind: 'backup',
     incoming: await countHoldings(copy),
-    present: await countHoldings(live),
+    present: changed && (await unlessDamaged(countHoldings(live))),
     workNotInBackup: newer.map(({ title }) => title),
     endsEarlierUndo: (await readRestoreUndo(live)) !== null,
   };

@@ -2,6 +2,7 @@ import { AppError } from '@/domain/errors';
 import { flushDrafts } from '@/services/autosave';
 import { seedCatalogues } from '@/services/catalogues/builtIn';
 import { copyOver, imageOf, withImage } from '@/services/db/copies';
+import { unlessDamaged } from '@/services/db/damage';
 import { withConnection } from '@/services/db/database';
 import { migrate } from '@/services/db/migrations';
 import type { Connection } from '@/services/db/sql';
@@ -17,12 +18,15 @@ import { withArchiveFiles, type IncomingArchive } from './incoming';
 import { namedFiles, renameFiles } from './namedFiles';
 import { keptFiles, readRestoreUndo, undoEnds, writeRestoreUndo } from './restoreUndo';
 
+/** Where damage hides which files are meant, all of them are. */
+const filesOr = async (named: Promise<string[]>): Promise<string[]> => (await unlessDamaged(named)) ?? fileStore.list();
+
 /** No other write can fall between what `replace` reads and its switch. The rest is repeated at every start. */
 async function switchData(replace: (live: Connection) => Promise<void>): Promise<void> {
   await flushDrafts();
   const earlierFiles = await withConnection(
     async (live) => {
-      const files = [...(await namedFiles(live)), ...(await keptFiles(live))];
+      const files = [...(await filesOr(namedFiles(live))), ...(await filesOr(keptFiles(live)))];
       await replace(live);
       return files;
     },
@@ -50,7 +54,8 @@ export function restoreBackup(backup: IncomingArchive): Promise<void> {
         await adoptDeviceState(copy, live);
         await renameFiles(copy, renamed);
         await settingRows.upsert(copy, { id: 'lastBackupAt', value: manifest.createdAt });
-        await writeRestoreUndo(copy, { file: await keepImage(live, add), restoredAt: now() }, await namedFiles(live));
+        const earlierFiles = await filesOr(namedFiles(live));
+        await writeRestoreUndo(copy, { file: await keepImage(live, add), restoredAt: now() }, earlierFiles);
         await copyOver(copy, live);
       }),
     ),

@@ -1,3 +1,5 @@
+import Database from 'better-sqlite3';
+
 import { greyPicture } from '../support/pixels';
 import { expect, test } from './support/app';
 import { pickWith, zipFrom } from './support/archives';
@@ -137,4 +139,26 @@ test('the offer and its question fit a small phone in German', async ({ profile 
   await button(page, 'Beschädigte Daten beiseitelegen').click();
   await expect(page.getByRole('dialog')).toContainText('Die App startet dann leer');
   await expect.poll(faults).toEqual([]);
+});
+
+test('a backup restores over a database that opens, but whose audits are damaged', async ({ profile }) => {
+  const before = await withOneAudit(profile);
+  await before.goto('/settings');
+  const backup = await zipFrom(before, 'Back up');
+  const [, sound] = await spoil(profile, { at: 0, bytes: [] });
+  const root = new Database(Buffer.from(sound, 'base64'))
+    .prepare(`SELECT rootpage FROM sqlite_schema WHERE name = 'audits'`)
+    .pluck()
+    .get();
+  const pageBytes = Buffer.from(sound, 'base64').readUInt16BE(16);
+
+  const [page] = await spoil(profile, { at: (root - 1) * pageBytes, bytes: Array(100).fill(7) });
+  await expect(shown(page, 'This screen could not be shown')).toBeVisible();
+  await button(page, 'Settings').click();
+  await pickWith(page, 'Restore', backup);
+  await expect(shown(page, 'The data on this device is damaged')).toBeVisible();
+  await button(page, 'Restore and replace').click();
+  await expect(shown(page, 'Backup restored')).toBeVisible();
+  await page.goto('/');
+  await expect(button(page, 'Draft')).toContainText('Brake line series audit');
 });
