@@ -8,6 +8,7 @@ const SHARED = ['config', 'utils', 'types'];
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
 
 const DEVICE_LIBRARIES = [
+  '@pdfmake/svg-to-pdfkit',
   '@react-native-community/datetimepicker',
   '@react-native-ml-kit/*',
   '@sentry/*',
@@ -24,9 +25,8 @@ const DEVICE_LIBRARIES = [
   'expo-print',
   'expo-sharing',
   'expo-sqlite',
-  'html-to-pdfmake',
   'pdfjs-dist',
-  'pdfmake',
+  'pdfkit',
   'react-native-blob-util',
   'react-native-pdf',
   'react-native-view-shot',

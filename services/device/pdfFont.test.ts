@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { fitsPdfFont, inPdfFont } from './pdfFont';
 
-/** Read by pdfmake's own font library, an ES module that Jest cannot load. */
+/** Read by PDFKit's own font library, an ES module that Jest cannot load. */
 function codePointsOf(file) {
   const script = `import('fontkit').then(({ openSync }) => console.log(openSync(process.argv[1]).characterSet.join()))`;
   return new Set(execFileSync(process.execPath, ['-e', script, file], { encoding: 'utf8' }).split(',').map(Number));

@@ -1,4 +1,4 @@
-/** What pdfmake's Roboto has: Latin, Greek, Cyrillic, and the common signs. */
+/** What the PDF's Roboto has: Latin, Greek, Cyrillic, and the common signs. */
 const DRAWABLE = [
   '\t\n -~\u00a0-\u017f\u018f\u0192\u01a0\u01a1\u01af\u01b0\u01fa-\u01ff\u0218-\u021b\u0259\u02bc\u02c6\u02c7\u02d8-\u02dd',
   '\u0384-\u038a\u038c\u038e-\u03a1\u03a3-\u03ce\u0400-\u0482\u048a-\u0513\u1e80-\u1e85\u1e9e\u1ea0-\u1ef9',

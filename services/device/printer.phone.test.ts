@@ -1,6 +1,7 @@
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
+import { picture } from '@/domain/report/paper/boxes';
 import { phoneDisk } from '@/tests/native/expoFileSystem';
 
 import { PRINT_TIME_LIMIT_MS, printer } from './printer';
@@ -11,7 +12,7 @@ const paper = {
   name: 'Audit report',
   language: 'en',
   pageLabel: (page, pages) => `Page ${page} of ${pages}`,
-  body: '<img src="photo.jpg"><img src="ink.png">',
+  content: ['photo.jpg', 'ink.png'].map((file) => picture({ file, width: 4, height: 3 }, '', { width: 8, height: 8 })),
   pictures: ['photo.jpg', 'ink.png'],
 };
 
@@ -39,7 +40,10 @@ test('prints A4, with the margins given once and in the way that the platform ta
 
 test('hands over the pictures themselves, in a page that can fetch nothing', async () => {
   const { html } = await printedOptions();
-  expect(html).toContain('<img src="data:image/jpeg;base64,cGhvdG8="><img src="data:image/png;base64,aW5r">');
+  expect(html.match(/(?<=<img src=")[^"]*/g)).toEqual([
+    'data:image/jpeg;base64,cGhvdG8=',
+    'data:image/png;base64,aW5r',
+  ]);
   expect(html).toContain(`content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"`);
 });
 

@@ -2,8 +2,8 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { AppError } from '@/domain/errors';
-import type { Paper } from '@/domain/report/html/paper';
-import { PAGE } from '@/domain/report/html/sheet';
+import type { Paper } from '@/domain/report/paper/paper';
+import { PAGE } from '@/domain/report/paper/sheet';
 
 import type { Printer } from './printer.types';
 import { selfContainedHtml } from './selfContainedHtml';

@@ -1,4 +1,4 @@
-import type { Paper } from '@/domain/report/html/paper';
+import type { Paper } from '@/domain/report/paper/paper';
 
 export interface Printer {
   /** May start on the PDF while its preview is read. The returned function drops that work. */

@@ -1,24 +1,24 @@
 import { AppError } from '@/domain/errors';
-import type { Paper } from '@/domain/report/html/paper';
+import type { Paper } from '@/domain/report/paper/paper';
 
 import { urlFor } from './blobUrls';
 import { fitsPdfFont } from './pdfFont';
-import type { PdfReply, PictureOrder } from './pdfWorker';
+import type { PdfJob, PdfReply } from './pdfWorker';
 import type { Printer } from './printer.types';
 import { selfContainedHtml } from './selfContainedHtml';
 
 /** Lets the preview paint first. */
 const PREPARE_AFTER_MS = 300;
-/** Converting more HTML than this holds the page up noticeably, which only a tap may cause. */
+/** A longer report is too much work to start on before it is asked for. */
 const MOST_PREPARED_CHARACTERS = 200_000;
 
-let prepared: { paper: Paper; pdf: Promise<Blob | null> } | undefined;
+let prepared: { job: string; pdf: Promise<Blob | null> } | undefined;
 /** How many PDFs the user is waiting for. */
 let asked = 0;
 let worker: Worker | undefined;
 let dialogFrame: HTMLIFrameElement | undefined;
 
-/** Laying out a long report takes seconds, which would freeze the page. */
+/** Writing a long report would freeze the page. */
 function pdfWorker(): Worker {
   if (worker) return worker;
   const started = new Worker(new URL('./pdfWorker', window.location.href));
@@ -31,27 +31,28 @@ function pdfWorker(): Worker {
   return (worker = started);
 }
 
-async function render(paper: Paper): Promise<Blob> {
-  pdfWorker();
-  const { pdfJob } = await import('./pdfJob');
+/** As JSON, which reaches the worker sooner than a tree of objects. Stored pictures never change, so equal jobs give equal PDFs. */
+function jobOf({ name, language, pageLabel, content, pictures }: Paper): string {
+  const footer = { name, pageLabel: pageLabel('{page}', '{pages}') };
+  return JSON.stringify({ language, footer, content, folder: 'media', pictures } satisfies PdfJob);
+}
+
+function render(job: string): Promise<Blob> {
   return new Promise((resolve, reject) => {
     const { port1, port2 } = new MessageChannel();
     const renderer = pdfWorker();
-    const fail = (event: Event): void => reject(new AppError('report.errors.engineMissing', {}, event));
+    const fail = (cause: unknown): void => reject(new AppError('report.errors.engineMissing', {}, cause));
     renderer.addEventListener('error', fail);
     port1.onmessage = ({ data }: MessageEvent<PdfReply>) => {
       renderer.removeEventListener('error', fail);
       port1.close();
       if ('pdf' in data) resolve(data.pdf);
+      else if (data.lacksFonts) fail(data.failure);
       else reject(new Error(data.failure));
     };
-    renderer.postMessage({ folder: 'media', files: paper.pictures } satisfies PictureOrder);
-    renderer.postMessage(pdfJob(paper), [port2]);
+    renderer.postMessage(job, [port2]);
   });
 }
-
-/** Stored pictures never change, so the same text gives the same PDF. */
-const isPrepared = ({ name, body }: Paper): boolean => prepared?.paper.name === name && prepared.paper.body === body;
 
 export const printer: Printer = {
   prepare(makePaper) {
@@ -59,9 +60,10 @@ export const printer: Printer = {
     const timer = setTimeout(() => {
       const isTyping = document.activeElement instanceof HTMLTextAreaElement;
       const paper = isTyping || asked > 0 ? null : makePaper();
-      if (!paper || paper.body.length > MOST_PREPARED_CHARACTERS) return;
+      if (!paper || paper.text.length > MOST_PREPARED_CHARACTERS) return;
+      const job = jobOf(paper);
       // After a failure `toPdf` tries for itself, and reports its own.
-      prepared = { paper, pdf: render(paper).catch(() => null) };
+      prepared = { job, pdf: render(job).catch(() => null) };
     }, PREPARE_AFTER_MS);
     return () => {
       clearTimeout(timer);
@@ -70,9 +72,10 @@ export const printer: Printer = {
   },
   canDraw: fitsPdfFont,
   async toPdf(paper) {
+    const job = jobOf(paper);
     asked += 1;
     try {
-      return urlFor((isPrepared(paper) && (await prepared?.pdf)) || (await render(paper)));
+      return urlFor((prepared?.job === job && (await prepared.pdf)) || (await render(job)));
     } finally {
       asked -= 1;
     }

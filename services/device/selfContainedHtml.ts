@@ -1,5 +1,5 @@
 import { pageHtml } from '@/domain/report/html/page';
-import type { Paper } from '@/domain/report/html/paper';
+import type { Paper } from '@/domain/report/paper/paper';
 import { fileStore } from '@/services/device/fileStore';
 
 async function dataUri(file: string): Promise<[string, string]> {

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { parse } from 'papaparse';
 
 import { NOT_EVALUATED, NOT_YET_DUE, rate } from '@/domain/audits/answer';
+import { paperOf } from '@/domain/report/paper/paper';
 import { changeAnswer } from '@/services/audits/answers';
 import { completeAudit, saveSummary } from '@/services/audits/lifecycle';
 import { fitsPdfFont } from '@/services/device/pdfFont';
@@ -174,7 +175,7 @@ describe('where the PDF’s font lacks characters', () => {
     await (
       await pdfOrDialog(report)
     )();
-    expect(openDialog.mock.calls[0][0].body).toContain('示例塑料');
+    expect(openDialog.mock.calls[0][0].text).toContain('示例塑料');
     const [pdf, , html] = await reportFiles(report);
     expect(textOf(pdf)).toContain('characters that its font lacks');
     expect(html.name).toBe(pdf.name.replace(/pdf$/, 'html'));
@@ -199,4 +200,12 @@ test('a full disk fails the export rather than leaving out what is not stored', 
   disk.full = true;
   changeAnswer(auditId, key, rate(10));
   await expect(loadReport(auditId, 'en')).rejects.toThrow('common.errors.storageFull');
+});
+
+test('photos that may open a page name their question and its step', async () => {
+  const auditId = await addStepAudit(2);
+  const slot = await answerAt(auditId, '6.1.2', { ...rate(4), finding: 'Late' }, 's2');
+  for (let count = 0; count < 3; count += 1) await addTestPhoto(auditId, slot);
+  const { text } = paperOf(await loadReport(auditId, 'en'));
+  expect(text).toMatch(/Photo 2\n6\.1\.2 Material supply to the line · Step 2\n+Photo 3/);
 });

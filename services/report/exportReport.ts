@@ -1,5 +1,5 @@
 import { reportCsv } from '@/domain/report/csv';
-import { paperOf, type Paper } from '@/domain/report/html/paper';
+import { paperOf, type Paper } from '@/domain/report/paper/paper';
 import { buildReport, type Report } from '@/domain/report/report';
 import type { ReleasedPhoto } from '@/domain/report/source';
 import { catchUp } from '@/services/audits/catchUp';
@@ -52,13 +52,13 @@ export const csvFile = (report: Report): Promise<LabelledFile> => textFile(repor
 /** The PDF; or, where it would lack characters, the print dialog that can make a whole one. */
 export async function pdfOrDialog(report: Report): Promise<LabelledFile | (() => Promise<void>)> {
   const paper = paperOf(report);
-  return printer.canDraw(paper.body) ? pdfFile(report, paper) : () => withPictures(paper, printer.openDialog);
+  return printer.canDraw(paper.text) ? pdfFile(report, paper) : () => withPictures(paper, printer.openDialog);
 }
 
 /** The PDF and the CSV. A PDF that lacks characters says so, and is joined by the whole report as HTML. */
 export async function reportFiles(report: Report): Promise<LabelledFile[]> {
   const paper = paperOf(report);
-  if (printer.canDraw(paper.body)) return [await pdfFile(report, paper), await csvFile(report)];
+  if (printer.canDraw(paper.text)) return [await pdfFile(report, paper), await csvFile(report)];
   return [
     await pdfFile(report, paperOf(report, report.source.t('report.lossyNote'))),
     await csvFile(report),

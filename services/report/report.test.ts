@@ -188,6 +188,14 @@ test('a development audit has its tracks, its gaps, and from the second mileston
     ['4.1 FMEA and its actions / Product development', expect.stringMatching(/^Design FMEA[^\n]*$/)],
   ]);
   expect(rowsOf(all.notYetDue)).toEqual([['4.9 Handover for launch / Process development', 'Not yet due']]);
+  expect(
+    ofKind(all.cover, 'counts')
+      .counts.slice(5)
+      .map(({ label, count }) => [label, count]),
+  ).toEqual([
+    ['Not yet due', 1],
+    ['Open points', 1],
+  ]);
   expect(rowsOf(all.trend).map((row) => row.at(-1))).toEqual(['B · 80.0 %', 'C · 86.3 % / 32 of 33 evaluated']);
   expect(rowsOf(all.changes)[0]).toEqual(['3.2 Feasibility reviewed / Process development', '8', '4', 'Worse']);
   expect(textsOf(all.cover)).toContain('Last milestone, Concept: B · 80.0 %. Scores since then: 12 better, 1 worse.');

@@ -113,13 +113,27 @@ test('long text, markup and photos come out whole through both print engines', a
   for (const bytes of [pdf.bytes, printed]) {
     const pages = expectWellPrinted(bytes);
     for (const text of pages) expect(text).toContain('Audit report - A "quoted" </style> name');
-    expect(pages.join(' ')).toMatch(/Findings.*<b>Burr<\/b> & "flash".*The end\..*Photo 1/);
+    // The long finding starts on the page that the scores leave half empty, and its photo says whose it is.
+    expect(pages.find((text) => text.includes('Findings The most serious'))).toMatch(/P7 .*Findings.*<b>Burr/);
+    expect(pages.join(' ')).toMatch(/Findings.*<b>Burr<\/b> & "flash".*The end\./);
+    expect(pages.find((text) => text.includes('Photo 1'))).toContain('2.1 Project team and authority Photo 1');
     expect(pages.join('').replaceAll(' ', '')).toContain(longWord);
     const [{ width, height, ppi }] = pdfPictures(bytes);
     expect([width, height]).toEqual([600, 800]);
     expect(Math.abs(ppi[0] - ppi[1])).toBeLessThan(3);
   }
   expect(pdfPages(pdf.bytes)[0]).toMatch(/characters that its font lacks.*"flash" \[\?\]/);
+});
+
+test('a PDF whose font did not load says so, and can be tried again', async ({ page, context }) => {
+  await createAudit(page);
+  await context.route('**/Roboto-*.ttf', (route) => route.fulfill({ status: 404 }));
+  await button(page, 'Report').click();
+  await button(page, 'Export PDF').click();
+  await expect(shown(page, /^The PDF tools could not be loaded/)).toBeVisible();
+
+  await context.unrouteAll();
+  expect(pdfPages((await exported(page, 'Export PDF')).bytes)[0]).toContain('Example Tubes');
 });
 
 for (const [timezoneId, moment] of [

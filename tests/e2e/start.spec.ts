@@ -19,7 +19,7 @@ const HEAVY_LIBRARIES = {
   'react-hook-form': 'shouldUnregister',
   yup: 'ValidationError',
   papaparse: 'PAPA_WORKER',
-  'the PDF writer': 'pdfmake',
+  'the PDF writer': 'PDFKit',
   'the PDF viewer': 'pdf.worker',
   'the recogniser': 'tesseract',
   'zip.js': 'zip64',

@@ -1,8 +1,12 @@
 import { colors } from '@/config/tokens';
 
+import type { Paper } from '../paper/paper';
+import { CONTENT_WIDTH, FONT_SIZE, FOOTER, LINE_HEIGHT, PAGE, TAB_SIZE, TABLE_LOOKS } from '../paper/sheet';
+import { boxHtml } from './boxHtml';
 import { el, escapeHtml, toHtml } from './markup';
-import { PICTURE_SOURCE, type Paper } from './paper';
-import { CONTENT_WIDTH, FONT_SIZE, FOOTER, KEEP, PAGE, TABLE_LOOKS } from './sheet';
+
+/** Text cannot look like this, since its brackets and quotes are escaped. */
+const PICTURE_SOURCE = /<img src="([^"]+)"/g;
 
 const FONTS = 'Roboto, -apple-system, "Helvetica Neue", Arial, sans-serif';
 
@@ -17,15 +21,16 @@ const TABLE_RULES = Object.entries(TABLE_LOOKS).map(
 
 const STYLES = `
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:100%}
-body{margin:0;font:${FONT_SIZE}pt/1.3 ${FONTS};color:${colors.title};overflow-wrap:anywhere;white-space:pre-wrap}
+body{margin:0;font:${FONT_SIZE}pt/${LINE_HEIGHT} ${FONTS};color:${colors.title};overflow-wrap:anywhere;white-space:pre-wrap;tab-size:${TAB_SIZE}}
+h1,h2{margin:0}
 @media screen{body{max-width:${CONTENT_WIDTH}pt;margin:0 auto}}
 table{width:100%;table-layout:fixed;border-collapse:collapse}
 th{font-weight:normal;text-align:left}
 td:not([valign]){vertical-align:top}
 img{display:block;max-width:100%;object-fit:contain;object-position:left}
 svg{display:block;width:100%;height:auto}
-.${KEEP},tr{page-break-inside:avoid}
-thead{page-break-inside:avoid;page-break-after:avoid}
+.keep,tr{page-break-inside:avoid}
+.lead,thead{page-break-inside:avoid;page-break-after:avoid}
 ${TABLE_RULES.join('\n')}
 table>thead>tr>.title{border:0}`;
 
@@ -53,6 +58,10 @@ export function pageHtml(paper: Paper, dataUris: ReadonlyMap<string, string>, { 
     el('title', {}, paper.name),
     el('style', {}, { html: STYLES + (ownMargins ? pageRule(paper) : '') }),
   ];
-  const body = paper.body.replace(PICTURE_SOURCE, (_, file: string) => `<img src="${dataUris.get(file) ?? ''}"`);
+  // The pictures go in last, so that their megabytes are neither escaped nor copied with each enclosing element.
+  const body = toHtml(paper.content.map(boxHtml)).replace(
+    PICTURE_SOURCE,
+    (_, file: string) => `<img src="${dataUris.get(file) ?? ''}"`,
+  );
   return `<!doctype html><html lang="${escapeHtml(paper.language)}"><head>${toHtml(head)}</head><body>${body}</body></html>`;
 }

@@ -111,8 +111,10 @@ function counts({ t, workbook, entries, points }: Source): Block {
     paint: RATING_PAINTS[rating],
     count: entries.filter(({ answer }) => answer.rating === rating).length,
   }));
+  const notYetDue = entries.filter(({ answer }) => answer.notEvaluated && answer.notYetDue).length;
   const unrated = [
-    { label: t('scoring.notEvaluated'), paint: PLAIN, count: answered - evaluated },
+    { label: t('scoring.notYetDue'), paint: PLAIN, count: notYetDue },
+    { label: t('scoring.notEvaluated'), paint: PLAIN, count: answered - evaluated - notYetDue },
     { label: t('scoring.unanswered'), paint: PLAIN, count: total - answered },
   ];
   const open = {

@@ -2,12 +2,14 @@ import { colors } from '@/config/tokens';
 import { shorten } from '@/utils/text';
 
 import type { ChartBlock, ChartLine, Mark } from '../blocks';
-import { el, type Child, type Markup } from './markup';
+import { el, type Child, type Markup } from '../html/markup';
+import type { Box } from './boxes';
 import { CONTENT_WIDTH } from './sheet';
 
 const PLOT = { left: 210, width: 232, top: 18 };
 const BAR_HEIGHT = 11;
 const LINE_HEIGHT = 15;
+const NOTE_HEIGHT = 6;
 const ROW_GAP = 4;
 const LEGEND_HEIGHT = 20;
 const LEGEND_PITCH = 96;
@@ -39,7 +41,7 @@ function drawLine({ bars, figure, note }: ChartLine, top: number, { max, scale }
     box(PLOT.left, top, PLOT.width, BAR_HEIGHT, colors.page),
     drawn,
     label(CONTENT_WIDTH, top + (note ? 5.5 : 8.8), figure, 9, { ...right, 'font-weight': 'bold' }),
-    label(CONTENT_WIDTH, top + 12.5, note, 6.5, { ...right, fill: colors.body }),
+    label(CONTENT_WIDTH, top + 13, note, 6.5, { ...right, fill: colors.body }),
   ];
 }
 
@@ -59,26 +61,27 @@ function drawKey({ label: text, paint }: Mark, index: number, top: number): Chil
   return [box(left, top, 8, 8, paint.fill, OUTLINE), label(left + 12, top + 7, text, 7.5)];
 }
 
-export function chartSvg(chart: ChartBlock): Markup {
+export function chartSvg(chart: ChartBlock): Box {
   let bottom = chart.thresholds.length > 0 ? PLOT.top : 8;
   const rows = chart.rows.map((row) => {
-    const pitch = LINE_HEIGHT + (row.lines.some(({ note }) => note) ? 3 : 0);
+    const pitch = LINE_HEIGHT + (row.lines.some(({ note }) => note) ? NOTE_HEIGHT : 0);
     const top = bottom;
     const height = row.lines.length * pitch;
     bottom += height + ROW_GAP;
     return [
-      label(0, top + height / 2 + 1, shorten(row.label, LABEL_LENGTH), 8),
+      label(0, top + (height - pitch) / 2 + 8.5, shorten(row.label, LABEL_LENGTH), 8),
       // Ends a label of unusually wide letters before the bars.
       box(PLOT.left - 4, top - 2, CONTENT_WIDTH - PLOT.left + 4, height + 2, colors.card),
       row.lines.map((line, index) => drawLine(line, top + index * pitch, chart)),
     ];
   });
   const height = bottom + (chart.legend.length > 0 ? LEGEND_HEIGHT : 0);
-  return el(
+  const { html: svg } = el(
     'svg',
     { width: CONTENT_WIDTH, height, viewBox: `0 0 ${CONTENT_WIDTH} ${height}` },
     rows,
     chart.thresholds.map((threshold) => drawThreshold(threshold, bottom - ROW_GAP)),
     chart.legend.map((key, index) => drawKey(key, index, bottom + 4)),
   );
+  return { kind: 'drawing', svg, width: CONTENT_WIDTH, height };
 }

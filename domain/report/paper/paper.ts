@@ -3,13 +3,12 @@ import type { Language } from '@/types/language';
 
 import type { Block, Section } from '../blocks';
 import type { Report } from '../report';
+import { boxes, grid, keep, lead, leavesOf, line, td, type Box, type Child } from './boxes';
 import { chartSvg } from './chartSvg';
-import { bannerHtml, countsHtml, factsHtml, summaryHtml, verdictHtml } from './coverHtml';
-import { css, grid, keep, line, td } from './elements';
-import { findingHtml, photosHtml, signaturesHtml } from './findingHtml';
-import { el, toHtml, type Child } from './markup';
+import { bannerBoxes, countsBoxes, factsBoxes, summaryBoxes, verdictBoxes } from './cover';
+import { findingBoxes, photosBoxes, signaturesBoxes } from './findings';
 import { TABLE_LOOKS } from './sheet';
-import { indexHtml, matrixHtml, tableHtml } from './tableHtml';
+import { indexBoxes, matrixBoxes, tableBoxes } from './tables';
 
 /** A report ready for either print engine. */
 export interface Paper {
@@ -18,13 +17,12 @@ export interface Paper {
   language: Language;
   /** "Page 2 of 7", from whatever stands for the two numbers. */
   pageLabel: (page: string | number, pages: string | number) => string;
-  /** HTML with inline styles. A picture's source is the name of its file in the media folder. */
-  body: string;
+  content: Box[];
+  /** Every character that is printed, for a check against a font. */
+  text: string;
+  /** The names of their files in the media folder. */
   pictures: string[];
 }
-
-/** Text cannot look like this, since its brackets and quotes are escaped. */
-export const PICTURE_SOURCE = /<img src="([^"]+)"/g;
 
 /** The rules and the signatures share a page, so that nobody signs an empty one. */
 const CLOSING_SECTIONS = 2;
@@ -33,70 +31,74 @@ const CLOSING_SECTIONS = 2;
 function heading({ title, intro }: Section, outdent = 0): Child {
   const look = { left: -outdent };
   return (
-    title && [
-      el(
-        'h2',
-        { style: css({ size: 12.5, bold: true, color: colors.brand, top: 14, ...look, bottom: intro ? 0 : 2 }) },
-        title,
-      ),
+    title &&
+    lead(
+      line(title, { size: 12.5, bold: true, color: colors.brand, top: 14, ...look, bottom: intro ? 0 : 2 }, 'h2'),
       line(intro, { size: 8, color: colors.body, ...look }),
-    ]
+    )
   );
 }
 
-const warningHtml = (text: string): Child =>
+const warningBoxes = (text: string): Child =>
   grid({ look: 'tiles', widths: [100], top: 3 }, [
     [td({ paint: toneColors.warning }, line(text, { bold: true, left: 9 }))],
   ]);
 
 /** A section's first block takes its heading, to keep the two on one page. */
-function blockHtml(block: Block, opens: Section | null): Child {
+function blockBoxes(block: Block, opens: Section | null): Child {
   const title = (outdent?: number): Child => opens && heading(opens, outdent);
   switch (block.kind) {
     case 'banner':
-      return bannerHtml(block);
+      return bannerBoxes(block);
     case 'facts':
-      return factsHtml(block);
+      return factsBoxes(block);
     case 'verdict':
-      return verdictHtml(block);
+      return verdictBoxes(block);
     case 'counts':
-      return countsHtml(block);
+      return countsBoxes(block);
     case 'summary':
-      return summaryHtml(block, title());
+      return summaryBoxes(block, title());
     case 'text':
-      return block.warning ? warningHtml(block.text) : keep(title(), line(block.text, { size: 8.5, top: 4 }));
+      return block.warning ? warningBoxes(block.text) : keep(title(), line(block.text, { size: 8.5, top: 4 }));
     case 'index':
-      return indexHtml(block, title());
+      return indexBoxes(block, title());
     case 'table':
-      return tableHtml(block, title(TABLE_LOOKS.ruled.padX));
+      return tableBoxes(block, title(TABLE_LOOKS.ruled.padX));
     case 'chart':
       return keep(title(), chartSvg(block));
     case 'matrix':
-      return matrixHtml(block, title(TABLE_LOOKS.tiles.padX));
+      return matrixBoxes(block, title(TABLE_LOOKS.tiles.padX));
     case 'finding':
-      return findingHtml(block, title());
+      return findingBoxes(block, title());
     case 'photos':
-      return photosHtml(block, title());
+      return photosBoxes(block, title());
     case 'signatures':
-      return signaturesHtml(block, title());
+      return signaturesBoxes(block, title());
   }
+}
+
+function textOf(leaf: Box): string {
+  if (leaf.kind === 'paragraph') return leaf.spans.map(({ text }) => text).join('');
+  return leaf.kind === 'drawing' ? leaf.svg : '';
 }
 
 /** `notice` goes above everything else. */
 export function paperOf({ name, source, sections }: Report, notice = ''): Paper {
   const blocks = sections.map((section) =>
-    section.blocks.map((block, index) => blockHtml(block, index === 0 ? section : null)),
+    section.blocks.map((block, index) => blockBoxes(block, index === 0 ? section : null)),
   );
-  const body = toHtml([
-    notice && warningHtml(notice),
+  const content = boxes(
+    notice && warningBoxes(notice),
     blocks.slice(0, -CLOSING_SECTIONS),
     keep(blocks.slice(-CLOSING_SECTIONS)),
-  ]);
+  );
+  const leaves = leavesOf(content);
   return {
     name,
     language: source.language,
     pageLabel: (page, pages) => source.t('report.page', { page, pages }),
-    body,
-    pictures: [...new Set(Array.from(body.matchAll(PICTURE_SOURCE), ([, file]) => file as string))],
+    content,
+    text: leaves.map(textOf).join('\n'),
+    pictures: [...new Set(leaves.flatMap((leaf) => (leaf.kind === 'picture' ? [leaf.file] : [])))],
   };
 }

@@ -3,22 +3,21 @@ import { chunk } from '@/utils/collections';
 
 import type { BlockOf, Fact, VerdictBlock } from '../blocks';
 import { PLAIN, solid } from '../marks';
-import { css, evenly, grid, keep, line, padded, SMALL, td } from './elements';
-import { el, type Child, type Markup } from './markup';
+import { evenly, grid, keep, lead, line, padded, SMALL, td, type Child, type GridCell } from './boxes';
 
 const FACT_COLUMNS = 3;
 /** A longer value gets a row to itself. */
 const SHORT_FACT_LENGTH = 110;
 const SHORT_SUMMARY_LENGTH = 800;
 
-export function bannerHtml({ kicker, title, subtitle, state, stateNote }: BlockOf<'banner'>): Child {
+export function bannerBoxes({ kicker, title, subtitle, state, stateNote }: BlockOf<'banner'>): Child {
   const paint = solid(colors.brand);
   return grid({ look: 'panel', widths: [72, 28] }, [
     [
       td(
         { paint },
         line(kicker, { size: 9.5, top: 3 }),
-        el('h1', { style: css({ size: 19, bold: true, top: 3 }) }, title),
+        line(title, { size: 19, bold: true, top: 3 }, 'h1'),
         line(subtitle, { size: 11.5, top: 1 }),
       ),
       td({ paint, align: 'right' }, line(state, { size: 11.5, bold: true, top: 2 }), line(stateNote, { size: 7.5 })),
@@ -26,9 +25,9 @@ export function bannerHtml({ kicker, title, subtitle, state, stateNote }: BlockO
   ]);
 }
 
-export function factsHtml({ facts }: BlockOf<'facts'>): Child {
+export function factsBoxes({ facts }: BlockOf<'facts'>): Child {
   const isShort = ({ value }: Fact): boolean => value.length <= SHORT_FACT_LENGTH;
-  const cell = ({ label, value }: Fact, span?: number): Markup => td({ span }, line(label, SMALL), line(value));
+  const cell = ({ label, value }: Fact, span?: number): GridCell => td({ span }, line(label, SMALL), line(value));
   const short = facts.filter(isShort).map((fact) => cell(fact));
   return grid({ look: 'ruled', widths: evenly(FACT_COLUMNS), top: 4 }, [
     ...chunk(short, FACT_COLUMNS).map((cells) => padded(cells, FACT_COLUMNS)),
@@ -36,7 +35,7 @@ export function factsHtml({ facts }: BlockOf<'facts'>): Child {
   ]);
 }
 
-export function verdictHtml({ grade, headline, advice, basis, explanation }: VerdictBlock): Child {
+export function verdictBoxes({ grade, headline, advice, basis, explanation }: VerdictBlock): Child {
   const size = grade.label.length > 1 ? 18 : 44;
   const details = td(
     { paint: { fill: colors.page, text: colors.title }, middle: true },
@@ -50,7 +49,7 @@ export function verdictHtml({ grade, headline, advice, basis, explanation }: Ver
   return keep(grid({ look: 'panel', widths: [18, 82], top: 12 }, [[plate, details]]));
 }
 
-export function countsHtml({ counts }: BlockOf<'counts'>): Child {
+export function countsBoxes({ counts }: BlockOf<'counts'>): Child {
   const tiles = counts.map(({ label, paint, count }) =>
     td({ paint, align: 'center' }, line(String(count), { size: 13, bold: true }), line(label, { size: 7.5 })),
   );
@@ -58,12 +57,12 @@ export function countsHtml({ counts }: BlockOf<'counts'>): Child {
 }
 
 /** Side by side while that is short enough to stay on one page, else one part below the other. */
-export function summaryHtml({ parts }: BlockOf<'summary'>, title: Child): Child {
+export function summaryBoxes({ parts }: BlockOf<'summary'>, title: Child): Child {
   if (parts.some(({ value }) => value.length > SHORT_SUMMARY_LENGTH)) {
-    return parts.map(({ label, value }, index) => {
-      const [first, ...rest] = value.split('\n');
-      return [keep(index === 0 && title, line(label, { bold: true, top: 6 }), line(first)), line(rest.join('\n'))];
-    });
+    return parts.map(({ label, value }, index) => [
+      lead(index === 0 && title, line(label, { bold: true, top: 6 })),
+      line(value),
+    ]);
   }
   const cells = parts.map(({ label, value }) =>
     td({ paint: { ...PLAIN, text: colors.title } }, line(label, { bold: true }), line(value, { top: 2 })),

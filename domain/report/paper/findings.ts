@@ -1,11 +1,26 @@
 import { colors } from '@/config/tokens';
 import { chunk } from '@/utils/collections';
-import { shorten } from '@/utils/text';
+import { joinFilled, shorten } from '@/utils/text';
 
 import type { BlockOf, FindingBlock, Picture, SignatureLine } from '../blocks';
 import { PHOTOS_PER_ROW } from '../sections/findings';
-import { evenly, fitted, grid, keep, line, padded, picture, SMALL, strong, td, type Look, type Size } from './elements';
-import type { Child } from './markup';
+import {
+  evenly,
+  fitted,
+  grid,
+  keep,
+  lead,
+  line,
+  padded,
+  picture,
+  SMALL,
+  strong,
+  td,
+  type Child,
+  type GridCell,
+  type Look,
+  type Size,
+} from './boxes';
 import { CONTENT_WIDTH, TABLE_LOOKS } from './sheet';
 
 const MARK_WIDTH = 8;
@@ -19,6 +34,8 @@ const SIGNATURE_BOX = { width: 145, height: 52 };
 
 /** Text up to this length stays on a page with the first photos, and stands beside a single one. */
 const SHORT_TEXT = 600;
+/** Longer text may run over the end of a page, since moving it whole would leave much of that page empty. */
+const KEPT_TEXT = 1200;
 const REMINDER_LENGTH = 100;
 
 /** Columns of equal width, right of the marks. */
@@ -26,7 +43,7 @@ function indented(columns: Child[], count = columns.length): Child {
   const margin = (INDENT / CONTENT_WIDTH) * 100;
   const widths = [margin, ...evenly(count).map((width) => width - margin / count)];
   const cells = columns.map((content) => td({}, content));
-  return grid({ look: 'bare', widths, top: 5 }, [[td({}), padded(cells, count)]]);
+  return grid({ look: 'bare', widths, top: 5 }, [[td({}), ...padded(cells, count)]]);
 }
 
 const captioned = (photo: Picture): Child => [
@@ -45,7 +62,7 @@ function findingHead({ mark, title, tags, question }: FindingBlock): Child {
   const size = mark.label.length > 2 ? 9 : 13;
   return grid({ look: 'ruled', widths: [MARK_WIDTH, 100 - MARK_WIDTH], top: 10 }, [
     [
-      td({ paint: mark.paint, align: 'center', middle: true, bold: true, size }, mark.label),
+      td({ paint: mark.paint, align: 'center', middle: true, bold: true, size }, line(mark.label)),
       td(
         { paint: { fill: colors.inset, text: colors.title }, middle: true },
         line([strong(title), tags && ` · ${tags}`], { size: 9.5 }),
@@ -55,9 +72,9 @@ function findingHead({ mark, title, tags, question }: FindingBlock): Child {
   ]);
 }
 
-export function findingHtml(finding: FindingBlock, title: Child): Child {
+export function findingBoxes(finding: FindingBlock, title: Child): Child {
   const { text, inks, references, photos, morePhotos } = finding;
-  const head = [title, findingHead(finding)];
+  const head = lead(title, findingHead(finding));
   const cited = references.map(({ label, value }, index) => [index > 0 && ' · ', strong(`${label}: `), value]);
   const words = (look: Look): Child => line(text, { size: 9.5, ...look });
   const citations = (look: Look): Child =>
@@ -69,17 +86,25 @@ export function findingHtml(finding: FindingBlock, title: Child): Child {
   const [firstRow, secondRow] = chunk(photos, PHOTOS_PER_ROW).map(photoRow);
   const handwriting = inks.map((ink) => indented([picture(ink, ink.label, inkBox(ink))]));
   // These photos may open a new page.
-  const reminder = line(shorten(finding.title, REMINDER_LENGTH), { ...SMALL, top: 5, left: INDENT });
+  const reminder = line(
+    joinFilled(
+      [finding.title, finding.tags].map((part) => shorten(part, REMINDER_LENGTH)),
+      ' · ',
+    ),
+    { ...SMALL, top: 5, left: INDENT },
+  );
   const opening = [head, words({ top: 5, left: INDENT }), handwriting, citations({ left: INDENT })];
   return [
-    isShort ? keep(opening, firstRow) : [keep(opening), firstRow],
+    isShort
+      ? keep(opening, firstRow)
+      : [text.length <= KEPT_TEXT ? keep(opening) : opening, firstRow && keep(reminder, firstRow)],
     secondRow && keep(reminder, secondRow, line(morePhotos, { ...SMALL, top: 3, left: INDENT })),
   ];
 }
 
-export const photosHtml = ({ photos }: BlockOf<'photos'>, title: Child): Child => keep(title, photoRow(photos));
+export const photosBoxes = ({ photos }: BlockOf<'photos'>, title: Child): Child => keep(title, photoRow(photos));
 
-function signatureLine({ role, picture: signature, caption }: SignatureLine): Child {
+function signatureLine({ role, picture: signature, caption }: SignatureLine): GridCell {
   const room = SIGNATURE_BOX.height - (signature ? fitted(signature, SIGNATURE_BOX).height : 12);
   const space = signature ? picture(signature, role, SIGNATURE_BOX, room) : line('\u00a0', { top: room });
   return td(
@@ -90,5 +115,5 @@ function signatureLine({ role, picture: signature, caption }: SignatureLine): Ch
   );
 }
 
-export const signaturesHtml = ({ lines }: BlockOf<'signatures'>, title: Child): Child =>
+export const signaturesBoxes = ({ lines }: BlockOf<'signatures'>, title: Child): Child =>
   keep(title, grid({ look: 'bare', widths: evenly(lines.length), top: 4 }, [lines.map(signatureLine)]));
