@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignaturePanel } from '@/components/ink/SignaturePanel';
@@ -34,13 +34,15 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
   useEffect(() => report && preparePdf(report), [report]);
   const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
+  // The cover fills the screen, so it does not wait for what is below it.
+  const below = useDeferredValue(report, null);
   // Signing is the next step once the audit is completed, so it moves up from the end.
   const completed = useIsCompleted();
   return (
     <VirtualList
       ref={list}
       {...reveal}
-      data={previewItems(sections.filter(({ id }) => !FIXED_SECTIONS.includes(id)))}
+      data={previewItems(below?.sections.filter(({ id }) => !FIXED_SECTIONS.includes(id)) ?? [])}
       keyExtractor={({ key }) => key}
       getItemType={({ block }) => block.kind}
       renderItem={({ item }) => (
@@ -62,7 +64,7 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
           )}
         </View>
       }
-      ListFooterComponent={<View className={`${COLUMN} pb-4`}>{attachments && !completed && <SignaturePanel />}</View>}
+      ListFooterComponent={<View className={`${COLUMN} pb-4`}>{below && !completed && <SignaturePanel />}</View>}
     />
   );
 }

@@ -1,6 +1,7 @@
 import './pdfWorkerSetup';
 // Loads now, while the preview is read, and not with the first job.
 import 'pdfkit';
+import { create, type Font } from 'fontkit';
 
 import { writePdf, type PdfContent, type PdfFiles } from './pdfWriter';
 
@@ -12,10 +13,10 @@ export interface PdfJob extends PdfContent {
 
 export type PdfReply = { pdf: Blob } | { failure: string; lacksFonts: boolean };
 
-async function fetchFont(weight: string): Promise<ArrayBuffer> {
+async function fetchFont(weight: string): Promise<Font> {
   const response = await fetch(`${self.location.origin}/vendor/Roboto-${weight}.ttf`);
   if (!response.ok) throw new Error(`${response.url}: ${response.status}`);
-  return response.arrayBuffer();
+  return create(new Uint8Array(await response.arrayBuffer())) as Font;
 }
 
 async function readPictures({ folder, pictures }: PdfJob): Promise<PdfFiles['pictures']> {
@@ -27,7 +28,8 @@ async function readPictures({ folder, pictures }: PdfJob): Promise<PdfFiles['pic
   return new Map(await Promise.all(pictures.map(read)));
 }
 
-let fonts: [regular: ArrayBuffer, bold: ArrayBuffer] | undefined;
+/** Kept open, since decoding their kerning takes a fifth of a job. */
+let fonts: [regular: Font, bold: Font] | undefined;
 
 async function render(job: PdfJob): Promise<Blob> {
   const [regular, bold] = (fonts ??= await Promise.all([fetchFont('Regular'), fetchFont('Medium')]));

@@ -1,4 +1,5 @@
 import drawSvg from '@pdfmake/svg-to-pdfkit';
+import type { Font as FontFile } from 'fontkit';
 import PdfDocument from 'pdfkit';
 import { toBlob } from 'pdfkit/output';
 
@@ -15,8 +16,8 @@ export interface PdfContent {
 }
 
 export interface PdfFiles {
-  regular: ArrayBuffer;
-  bold: ArrayBuffer;
+  regular: FontFile;
+  bold: FontFile;
   pictures: Map<string, ArrayBuffer>;
 }
 
@@ -56,7 +57,8 @@ export function writePdf({ language, footer, content }: PdfContent, files: PdfFi
     info: { Title: footer.name },
     displayTitle: true,
   });
-  pdf.registerFont(fontName(false), files.regular).registerFont(fontName(true), files.bold);
+  // PDFKit takes a font that is already open, though its types do not say so.
+  for (const weight of ['regular', 'bold'] as const) pdf.registerFont(weight, files[weight] as unknown as Buffer);
   const pages = layOutPages(content, footer, {
     drawable: inPdfFont,
     widthOf: (text, font) => inFont(pdf, font).widthOfString(text),

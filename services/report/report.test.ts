@@ -224,6 +224,8 @@ describe('a process-step audit', () => {
     ]);
     expect(ofKind(cover, 'verdict').basis).toContain('Product group average: 90.0 %');
     expect(matrix.map(({ caption }) => caption)).toEqual(['Step 1', 'Step 2', 'Step 3']);
+    const { sections } = await loadReport(auditId, 'en');
+    expect(sections.find(({ id }) => id === 'elements').intro).toMatch(/^All steps together/);
   });
 
   test('with 50 steps keeps page one short, and still prints every reason and score', async () => {

@@ -122,6 +122,13 @@ test('long text, markup and photos come out whole through both print engines', a
     expect([width, height]).toEqual([600, 800]);
     expect(Math.abs(ppi[0] - ppi[1])).toBeLessThan(3);
   }
+  const figuresOf = (bytes) =>
+    pdfPages(bytes)
+      .join(' ')
+      .replace(/Audit report - .*?Page \d+ of \d+/g, '')
+      .match(/[\d.]*\d/g)
+      .sort();
+  expect(figuresOf(pdf.bytes)).toEqual(figuresOf(printed));
   expect(pdfPages(pdf.bytes)[0]).toMatch(/characters that its font lacks.*"flash" \[\?\]/);
 });
 

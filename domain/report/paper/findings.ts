@@ -79,8 +79,8 @@ export function findingBoxes(finding: FindingBlock, title: Child): Child {
   const words = (look: Look): Child => line(text, { size: 9.5, ...look });
   const citations = (look: Look): Child =>
     cited.length > 0 && line(cited, { size: 8, color: colors.body, top: 4, ...look });
-  const isShort = text.length <= SHORT_TEXT && inks.length === 0;
-  if (isShort && text && photos.length === 1) {
+  const isShort = text.length <= SHORT_TEXT && inks.length <= 1;
+  if (isShort && text && inks.length === 0 && photos.length === 1) {
     return keep(head, indented([[words({ right: 12 }), citations({ right: 12 })], photos.map(captioned)]));
   }
   const [firstRow, secondRow] = chunk(photos, PHOTOS_PER_ROW).map(photoRow);

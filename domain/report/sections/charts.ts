@@ -86,4 +86,8 @@ function elementCharts(source: Source): ChartBlock[] {
   return percentCharts(rows, legend).map((chart) => ({ ...chart, scale: 'count', max, thresholds: [] }));
 }
 
-export const elementsSection = (source: Source): Section => section(source, 'elements', elementCharts(source));
+export function elementsSection(source: Source): Section {
+  // The cover's reasons quote an element's figure within one step, which is not the one drawn here.
+  const intro = source.workbook.audit.kind === 'processStep' ? source.t('report.allSteps') : '';
+  return section(source, 'elements', elementCharts(source), intro);
+}
