@@ -125,7 +125,7 @@ test('long text, markup and photos come out whole through both print engines', a
   const figuresOf = (bytes) =>
     pdfPages(bytes)
       .join(' ')
-      .replace(/Audit report - .*?Page \d+ of \d+/g, '')
+      .replace(/Audit report - .*?\(provisional\)|Page \d+ of \d+/g, '')
       .match(/[\d.]*\d/g)
       .sort();
   expect(figuresOf(pdf.bytes)).toEqual(figuresOf(printed));
