@@ -127,6 +127,8 @@ export const report = defineTexts({
     mailBody: 'Attached is the report on the audit “{{title}}” at {{organisation}} on {{day}}.\n\nResult: {{result}}',
     errors: {
       printerSilent: 'The PDF was not ready after two minutes. Close other apps, then try again.',
+      tooManyPictures:
+        'This device prints about 1,800 pictures in one report at most. Export an audit package and make the PDF in the browser.',
       engineMissing: 'The PDF tools could not be loaded. Check that the app is still being served, then try again.',
     },
   },
@@ -261,6 +263,8 @@ export const report = defineTexts({
     errors: {
       printerSilent:
         'Das PDF war nach zwei Minuten nicht fertig. Schließen Sie andere Apps und versuchen Sie es erneut.',
+      tooManyPictures:
+        'Dieses Gerät druckt höchstens etwa 1.800 Bilder in einem Bericht. Exportieren Sie ein Auditpaket und erstellen Sie das PDF im Browser.',
       engineMissing:
         'Die PDF-Werkzeuge ließen sich nicht laden. Prüfen Sie, ob die App noch bereitgestellt wird, und versuchen Sie es erneut.',
     },

@@ -4,8 +4,10 @@ import { Platform } from 'react-native';
 import { picture } from '@/domain/report/paper/boxes';
 import { phoneDisk } from '@/tests/native/expoFileSystem';
 
+import { imaging } from './imaging';
 import { PRINT_TIME_LIMIT_MS, printer } from './printer';
 
+jest.mock('./imaging', () => ({ imaging: { open: jest.fn() } }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 const paper = {
@@ -23,10 +25,10 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function printedOptions() {
+async function printedOptions(printed = paper) {
   const uri = phoneDisk.write('Caches/Print/7F3A.pdf', '%PDF');
   printToFileAsync.mockResolvedValue({ uri, numberOfPages: 1 });
-  expect(await printer.toPdf(paper)).toBe(uri);
+  expect(await printer.toPdf(printed)).toBe(uri);
   return printToFileAsync.mock.calls[0][0];
 }
 
@@ -56,4 +58,19 @@ test('gives up on a web view that never answers', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   printToFileAsync.mockImplementation(() => new Promise(() => jest.advanceTimersByTime(PRINT_TIME_LIMIT_MS)));
   await expect(printer.toPdf(paper)).rejects.toThrow('report.errors.printerSilent');
+});
+
+test('only Android makes the photos smaller, so that its web view takes the page', async () => {
+  const pictures = Array.from({ length: 250 }, (_, index) => `${index}.jpg`);
+  for (const file of pictures) phoneDisk.write(`Documents/data/media/${file}`, Buffer.alloc(54_000));
+  const jpeg = async (side) => ({
+    bytes: side * 80,
+    uri: phoneDisk.write('Caches/small.jpg', Buffer.alloc(side * 80)),
+  });
+  imaging.open.mockResolvedValue({ jpeg, close() {} });
+  const content = pictures.map((file) => picture({ file, width: 4, height: 3 }, '', { width: 8, height: 8 }));
+
+  const { html } = await printedOptions({ ...paper, content, pictures });
+  const sizes = [...html.matchAll(/base64,([^"]+)/g)].map(([, base64]) => (base64.length * 3) / 4);
+  expect(sizes).toEqual(Array(250).fill(Platform.OS === 'ios' ? 54_000 : 480 * 80));
 });

@@ -11,10 +11,13 @@ import { selfContainedHtml } from './selfContainedHtml';
 /** expo-print never answers if the system ends its web view. */
 export const PRINT_TIME_LIMIT_MS = 120_000;
 
+/** Android's web view silently drops a page whose base64 form passes 20 MiB. */
+const ANDROID_PAGE_BYTES = 15_500_000;
+
 /** iOS takes the margins as an option; Android only from the page's CSS, and would follow the system's text size. */
 async function printOptions(paper: Paper) {
   const isIos = Platform.OS === 'ios';
-  const html = await selfContainedHtml(paper, { ownMargins: !isIos });
+  const html = await selfContainedHtml(paper, isIos ? { ownMargins: false } : { mostBytes: ANDROID_PAGE_BYTES });
   return { html, width: PAGE.width, height: PAGE.height, ...(isIos ? { margins: PAGE.margins } : { textZoom: 100 }) };
 }
 

@@ -1,13 +1,17 @@
 import { pageHtml } from '@/domain/report/html/page';
 import type { Paper } from '@/domain/report/paper/paper';
-import { fileStore } from '@/services/device/fileStore';
 
-async function dataUri(file: string): Promise<[string, string]> {
-  const type = file.endsWith('.png') ? 'png' : 'jpeg';
-  return [file, `data:image/${type};base64,${await fileStore.readBase64(await fileStore.uri(file))}`];
-}
+import { inlinePictures } from './inlinePictures';
 
-/** With its pictures inside it, since iOS prints no local files. */
-export async function selfContainedHtml(paper: Paper, options?: { ownMargins: boolean }): Promise<string> {
-  return pageHtml(paper, new Map(await Promise.all(paper.pictures.map(dataUri))), options);
+/** What a picture's data URI needs besides the picture. */
+const URI_BYTES = 32;
+
+/** With its pictures inside it, since iOS prints no local files. Photos get smaller where it would pass `mostBytes`. */
+export async function selfContainedHtml(
+  paper: Paper,
+  { ownMargins = true, mostBytes = Infinity } = {},
+): Promise<string> {
+  const textBytes = new TextEncoder().encode(pageHtml(paper, new Map(), { ownMargins })).length;
+  const base64Bytes = mostBytes - textBytes - URI_BYTES * paper.pictures.length;
+  return pageHtml(paper, await inlinePictures(paper.pictures, (base64Bytes * 3) / 4), { ownMargins });
 }
