@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignaturePanel } from '@/components/ink/SignaturePanel';
@@ -30,7 +30,11 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
   const workbook = useSettled(useWorkbook((whole) => whole));
   const latest = useLive(readAttachments, useAuditId());
   const attachments = useSettled(latest);
-  const report = attachments && buildReport(workbook, attachments, language, today);
+  // The compiler does not remember this by itself.
+  const report = useMemo(
+    () => attachments && buildReport(workbook, attachments, language, today),
+    [workbook, attachments, language, today],
+  );
   useEffect(() => report && preparePdf(report), [report]);
   const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
