@@ -55,10 +55,10 @@ export function pointsSection(source: Source): Section {
   const columns = [
     { label: t('report.column.number'), width: 5.5, centred: true },
     { label: t('points.field.description'), width: 34 },
-    { label: t('report.column.question'), width: 15 },
-    { label: t('points.field.owner'), width: 19 },
+    { label: t('report.column.question'), width: 17 },
+    { label: t('points.field.owner'), width: 16 },
     { label: t('points.field.dueDate'), width: 13 },
-    { label: t('points.field.status'), width: 13.5, centred: true },
+    { label: t('points.field.status'), width: 14.5, centred: true },
   ];
   const rows = points.map((point) => {
     const entry = entryByKey.get(slotKey(point));
