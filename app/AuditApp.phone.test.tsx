@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { startApp } from '@/hooks/useStartup';
 import { closeDatabase, withConnection } from '@/services/db/database';
+import { keepHouse } from '@/services/housekeeping';
 import { setPreference } from '@/services/settings';
 import { disk } from '@/tests/standIns/disk';
 import { addAudit, freshDevice } from '@/tests/support/device';
@@ -13,7 +14,7 @@ jest.mock('expo-sqlite', () => require('@/tests/standIns/expoSqlite'));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/services/device/dataFolder', () => ({ claimDataFolder: async () => undefined }));
-jest.mock('@/services/housekeeping', () => ({ keepHouse: async () => {} }));
+jest.mock('@/services/housekeeping', () => ({ keepHouse: jest.fn() }));
 jest.mock('@/services/media/sweep', () => ({ spareExistingFiles: async () => {} }));
 jest.mock('./screenTable', () => {
   const unused = Object.assign(() => null, { preload: async () => {} });
@@ -47,6 +48,7 @@ test('a start that failed can be tried again, and then shows the audits in the c
 
   await act(() => setPreference('language', 'en'));
   await screen.findByRole('button', { name: 'Start: Brake line series audit' }, PATIENT);
+  await waitFor(() => expect(keepHouse).toHaveBeenCalledTimes(1), PATIENT);
   await closeDatabase();
   disk.destroy();
 });
