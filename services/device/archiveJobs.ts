@@ -1,15 +1,11 @@
-import { MEGABYTE } from '@/config/limits';
 import { AppError } from '@/domain/errors';
 
 import type { ArchiveEntry, Job, MediaPair } from './archive.types';
 import { blobSource } from './blobSource';
+import { chunksOf, forEachAtOnce, readChunk, recycle, type ByteSink, type ByteSource } from './byteStreams';
 import { opfsFolder } from './fileStore.web';
-import { forEachAtOnce, listZip, readZip, readZipEntry, writeZip, type ByteSink, type ByteSource } from './zipStreams';
-
-export interface GivenZip {
-  uri: string;
-  blob: Blob;
-}
+import { countFileGarbage } from './garbage';
+import { listZip, readZip, readZipEntry, writeZip } from './zipStreams';
 
 export type GivenSource = { path: string } & ({ blob: Blob } | { mediaFile: string });
 
@@ -24,18 +20,17 @@ interface WorkerFileHandle extends FileSystemFileHandle {
   }>;
 }
 
-const fileIn = async (folder: FileSystemDirectoryHandle, name: string, create = false): Promise<WorkerFileHandle> =>
-  (await folder.getFileHandle(name, { create })) as WorkerFileHandle;
+async function fileIn(folder: FileSystemDirectoryHandle, name: string, create = false): Promise<WorkerFileHandle> {
+  countFileGarbage();
+  return (await folder.getFileHandle(name, { create })) as WorkerFileHandle;
+}
 
 const workFolder = async (name: string): Promise<FileSystemDirectoryHandle> =>
   (await opfsFolder('scratch')).getDirectoryHandle(name, { create: true });
 
-let lastZip: { uri: string; source: ByteSource } | undefined;
-
-/** A check reads one zip several times; with the same source, its directory is parsed once. */
-async function zipSource({ uri, blob }: GivenZip): Promise<ByteSource> {
-  if (lastZip?.uri !== uri) lastZip = { uri, source: await blobSource(blob) };
-  return lastZip.source;
+function reading<Result>(zip: Blob, work: (source: ByteSource) => Promise<Result>): Promise<Result> {
+  const source = blobSource(zip);
+  return work(source).finally(source.close);
 }
 
 const busyFiles = new Set<WorkerFileHandle>();
@@ -50,9 +45,8 @@ function holding<Result>(file: WorkerFileHandle, call: Promise<Result>): Promise
 async function fileSource(folder: FileSystemDirectoryHandle, name: string): Promise<ByteSource> {
   const file = await fileIn(folder, name);
   const access = await holding(file, file.createSyncAccessHandle({ mode: 'read-only' }));
-  function read(at: number, length: number): Uint8Array {
-    const bytes = new Uint8Array(length);
-    return bytes.subarray(0, access.read(bytes, { at }));
+  function read(target: Uint8Array, at: number): void {
+    if (access.read(target, { at }) !== target.length) throw new Error(`${name} ends early`);
   }
   return { size: access.getSize(), read, close: () => access.close() };
 }
@@ -67,10 +61,13 @@ async function fileSink(file: WorkerFileHandle): Promise<ByteSink> {
 
 async function haveSameBytes(a: ByteSource, b: ByteSource): Promise<boolean> {
   if (a.size !== b.size) return false;
-  for (let position = 0; position < a.size; position += MEGABYTE) {
-    const length = Math.min(MEGABYTE, a.size - position);
+  let position = 0;
+  for await (const ofA of chunksOf(a)) {
+    const ofB = await readChunk(b, position);
     // IndexedDB's key order is the one native comparison of bytes that a browser offers.
-    if (indexedDB.cmp(await a.read(position, length), await b.read(position, length)) !== 0) return false;
+    if (indexedDB.cmp(ofA, ofB) !== 0) return false;
+    position += ofA.length;
+    [ofA, ofB].forEach(recycle);
   }
   return true;
 }
@@ -82,25 +79,22 @@ export const archiveJobs = {
     const target = await fileIn(await workFolder(work), 'archive.zip', true);
     const inputs = sources.map((source) => ({
       path: source.path,
-      open: () => ('blob' in source ? blobSource(source.blob) : fileSource(media, source.mediaFile)),
+      open: async () => ('blob' in source ? blobSource(source.blob) : fileSource(media, source.mediaFile)),
     }));
     await writeZip(inputs, await fileSink(target), job);
-    return target.getFile();
+    return holding(target, target.getFile());
   },
 
-  list: async ({ zip }: { zip: GivenZip }): Promise<ArchiveEntry[]> => listZip(await zipSource(zip)),
+  list: ({ zip }: { zip: Blob }): Promise<ArchiveEntry[]> => reading(zip, listZip),
 
-  read: async ({ zip, entry }: { zip: GivenZip; entry: ArchiveEntry }): Promise<Uint8Array> =>
-    readZipEntry(await zipSource(zip), entry),
+  read: ({ zip, entry }: { zip: Blob; entry: ArchiveEntry }): Promise<Uint8Array> =>
+    reading(zip, (source) => readZipEntry(source, entry)),
 
-  async unpack(
-    order: { work: string; zip: GivenZip; folder: string; entries: ArchiveEntry[] },
-    job: Job,
-  ): Promise<void> {
+  async unpack(order: { work: string; zip: Blob; folder: string; entries: ArchiveEntry[] }, job: Job): Promise<void> {
     const target = await workFolder(order.work);
     const open = async ({ path }: ArchiveEntry): Promise<ByteSink> =>
       fileSink(await fileIn(target, path.slice(order.folder.length), true));
-    await readZip(await zipSource(order.zip), order.entries, open, job);
+    await reading(order.zip, (source) => readZip(source, order.entries, open, job));
   },
 
   async differing({ work, names }: { work: string; names: string[] }): Promise<string[]> {
@@ -112,7 +106,7 @@ export const archiveJobs = {
         for (const folder of folders) sources.push(await fileSource(folder, name));
         if (!(await haveSameBytes(...(sources as [ByteSource, ByteSource])))) differing.push(name);
       } finally {
-        for (const source of sources) source.close?.();
+        for (const source of sources) source.close();
       }
     });
     return differing;

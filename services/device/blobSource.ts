@@ -1,53 +1,49 @@
 import { MEGABYTE } from '@/config/limits';
+import { lane } from '@/utils/promises';
 
-import type { ByteSource } from './zipStreams';
+import type { ByteSource } from './byteStreams';
 
-const BLOCK_BYTES = 2 * MEGABYTE;
-const BLOCKS_KEPT = 6;
+/** Reading over a gap this long is quicker than starting anew behind it. */
+const LONGEST_GAP_BYTES = MEGABYTE;
+const PIECE_BYTES = MEGABYTE;
 
-/** Frees a buffer at once, after those who already wait for it. The garbage collector would let dozens pile up. */
-const free = (buffer: Promise<ArrayBuffer>): void => void Promise.allSettled([buffer.then((own) => own.transfer(0))]);
+/**
+ * Reads a blob as one stream into one buffer, for as long as the positions ascend. Each `arrayBuffer()` of a slice would
+ * be a round trip to another process, and would leave its bytes to the garbage collector.
+ */
+export function blobSource(blob: Blob): ByteSource {
+  const reads = lane();
+  let stream: ReadableStreamBYOBReader | undefined;
+  /** What the stream gave last, and where that lies in the blob. */
+  let piece = new Uint8Array(Math.min(blob.size, PIECE_BYTES)).subarray(0, 0);
+  let pieceStart = 0;
 
-/** A blob of at most one block, read in one piece. */
-async function smallSource(blob: Blob): Promise<ByteSource> {
-  const reading = blob.arrayBuffer();
-  const buffer = await reading;
-  return {
-    size: blob.size,
-    read: (position, length) => new Uint8Array(buffer).subarray(position, position + length),
-    close: () => free(reading),
-  };
-}
-
-function largeSource(blob: Blob): ByteSource {
-  const recent = new Map<number, Promise<ArrayBuffer>>();
-
-  function block(start: number): Promise<ArrayBuffer> {
-    const bytes = recent.get(start) ?? blob.slice(start, start + BLOCK_BYTES).arrayBuffer();
-    recent.delete(start);
-    recent.set(start, bytes);
-    for (const [oldStart, old] of [...recent].slice(0, -BLOCKS_KEPT)) {
-      recent.delete(oldStart);
-      free(old);
-    }
-    return bytes;
+  function close(): void {
+    void Promise.allSettled([stream?.cancel()]);
+    stream = undefined;
   }
 
-  async function read(position: number, length: number): Promise<Uint8Array> {
-    const within = position % BLOCK_BYTES;
-    if (length === 0 || within + length > BLOCK_BYTES) {
-      return new Uint8Array(await blob.slice(position, position + length).arrayBuffer());
+  async function fill(target: Uint8Array, position: number): Promise<void> {
+    if (!stream || position < pieceStart || position > pieceStart + piece.length + LONGEST_GAP_BYTES) {
+      close();
+      [stream, piece, pieceStart] = [
+        blob.slice(position).stream().getReader({ mode: 'byob' }),
+        piece.subarray(0, 0),
+        position,
+      ];
     }
-    const start = position - within;
-    const bytes = block(start);
-    // A failure is thrown when that block is needed.
-    void Promise.allSettled([block(start + BLOCK_BYTES)]);
-    return new Uint8Array(await bytes, within, length).slice();
+    for (let filled = 0; ;) {
+      const within = position + filled - pieceStart;
+      const part = piece.subarray(within, within + target.length - filled);
+      target.set(part, filled);
+      filled += part.length;
+      if (filled === target.length) return;
+      pieceStart += piece.length;
+      const { done, value } = await stream.read(new Uint8Array(piece.buffer));
+      if (done) throw new Error('The file ends early');
+      piece = value;
+    }
   }
 
-  return { size: blob.size, read, close: () => recent.forEach(free) };
+  return { size: blob.size, read: (target, position) => reads.run(() => fill(target, position)), close };
 }
-
-/** Every read of a blob is a round trip to another process, so it is read in blocks and ahead. */
-export const blobSource = async (blob: Blob): Promise<ByteSource> =>
-  blob.size <= BLOCK_BYTES ? smallSource(blob) : largeSource(blob);

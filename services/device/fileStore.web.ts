@@ -1,5 +1,6 @@
 import { blobOf, releaseUrl, urlFor } from './blobUrls';
 import type { FileStore } from './fileStore.types';
+import { countFileGarbage } from './garbage';
 
 type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterableIterator<string> };
 
@@ -53,7 +54,10 @@ export const fileStore: FileStore = {
   },
   async list() {
     const names: string[] = [];
-    for await (const name of (await opfsFolder('media')).keys()) names.push(name);
+    for await (const name of (await opfsFolder('media')).keys()) {
+      names.push(name);
+      countFileGarbage();
+    }
     return names;
   },
   async remove(name) {

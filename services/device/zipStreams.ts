@@ -1,27 +1,15 @@
 import * as zip from '@zip.js/zip.js/index-native.cjs';
+import { makeZip } from 'client-zip';
+import { buf as crc32 } from 'crc-32';
 
-import { limits, MEGABYTE } from '@/config/limits';
+import { limits } from '@/config/limits';
 import { AppError, toAppError } from '@/domain/errors';
 
 import type { ArchiveEntry, Job } from './archive.types';
-
-/** Files that are unpacked at once, or opened ahead for packing, so that waiting overlaps with work. */
-const AT_ONCE = 6;
+import { chunksOf, openedAhead, recycle, type ByteSink, type ByteSource } from './byteStreams';
 
 // This module runs in a worker already; handing each chunk to a further one would only copy it.
-zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE / 4, maxWorkers: AT_ONCE });
-
-/** Bytes that can be read at any position. */
-export interface ByteSource {
-  size: number;
-  read(position: number, length: number): Uint8Array | Promise<Uint8Array>;
-  close?(): void;
-}
-
-export interface ByteSink {
-  write(chunk: Uint8Array): void;
-  close(): void;
-}
+zip.configure({ useWebWorkers: false });
 
 export interface ZipInput {
   path: string;
@@ -35,59 +23,67 @@ class SourceReader extends zip.Reader<ByteSource> {
   }
 
   async readUint8Array(position: number, length: number): Promise<Uint8Array> {
-    return this.source.read(position, Math.max(0, Math.min(length, this.size - position)));
+    const bytes = new Uint8Array(Math.max(0, Math.min(length, this.size - position)));
+    await this.source.read(bytes, position);
+    return bytes;
   }
 }
 
-/** Like `Promise.all` over a few items at a time, except that it ends only once all started work has. */
-export async function forEachAtOnce<Item>(items: Item[], work: (item: Item) => Promise<unknown>): Promise<void> {
-  const failures: unknown[] = [];
-  let next = 0;
-  async function lane(): Promise<void> {
-    while (next < items.length && failures.length === 0) {
-      await work(items[next++] as Item).catch((error: unknown) => failures.push(error));
+const cancelled = (): AppError => new AppError('transfer.errors.cancelled');
+
+type Packer = (files: AsyncIterable<[ZipInput, ByteSource]>, target: WritableStream<Uint8Array>) => Promise<unknown>;
+
+export const packers = {
+  /** client-zip passes each chunk on as it is, where zip.js copies it twice on its way through ten streams. */
+  quick(files, target) {
+    async function* entries(): AsyncGenerator<{ name: string; input: AsyncIterable<Uint8Array> }> {
+      for await (const [{ path }, source] of files) yield { name: path, input: chunksOf(source) };
+    }
+    return makeZip(entries()).pipeTo(target);
+  },
+  async manyEntries(files, target) {
+    const writer = new zip.ZipWriter(target, { level: 0 });
+    for await (const [{ path }, source] of files) await writer.add(path, new SourceReader(source));
+    return writer.close();
+  },
+} satisfies Record<string, Packer>;
+
+/** This many entries need Zip64, which client-zip writes only for large sizes. Its zip would hide the rest. */
+const ZIP64_ENTRIES = 0xffff;
+
+export const packerFor = (entries: number): Packer => (entries < ZIP64_ENTRIES ? packers.quick : packers.manyEntries);
+
+export async function writeZip(
+  inputs: ZipInput[],
+  sink: ByteSink,
+  { onProgress, signal }: Job = {},
+  pack = packerFor(inputs.length),
+): Promise<void> {
+  async function* opened(): AsyncGenerator<[ZipInput, ByteSource], void> {
+    let packed = 0;
+    for await (const file of openedAhead(inputs, (input) => input.open())) {
+      yield file;
+      onProgress?.(++packed / inputs.length);
     }
   }
-  await Promise.all(Array.from({ length: AT_ONCE }, lane));
-  if (failures.length > 0) throw failures[0];
-}
-
-export async function writeZip(inputs: ZipInput[], sink: ByteSink, { onProgress, signal }: Job = {}): Promise<void> {
-  const writer = new zip.ZipWriter(new WritableStream({ write: sink.write }), { level: 0, signal });
-  const opening: Promise<ByteSource>[] = [];
-  let next = 0;
+  function write(chunk: Uint8Array): void {
+    if (signal?.aborted) throw cancelled();
+    sink.write(chunk);
+    recycle(chunk);
+  }
+  const files = opened();
   try {
-    for (const [index, { path }] of inputs.entries()) {
-      while (next < inputs.length && opening.length < AT_ONCE) {
-        const opened = (inputs[next++] as ZipInput).open();
-        // A failure is thrown when its turn comes.
-        void Promise.allSettled([opened]);
-        opening.push(opened);
-      }
-      const source = await (opening[0] as Promise<ByteSource>);
-      await writer.add(path, new SourceReader(source));
-      void opening.shift();
-      source.close?.();
-      onProgress?.((index + 1) / inputs.length);
-    }
-    await writer.close();
+    await pack(files, new WritableStream({ write }));
   } catch (error) {
-    throw signal?.aborted ? new AppError('transfer.errors.cancelled') : toAppError(error);
+    throw toAppError(error);
   } finally {
-    await Promise.allSettled(opening.map(async (source) => (await source).close?.()));
+    await files.return();
     sink.close();
   }
 }
 
-/** The library's entries take some kilobytes each, so a longer directory is parsed again at every pass. */
-const MOST_ENTRIES_HELD = 10_000;
-
-const directories = new WeakMap<ByteSource, zip.Entry[]>();
-
-/** Hands the zip's entries to `visit`, a batch at a time, until it returns true. */
-async function visitEntries(source: ByteSource, visit: (batch: zip.Entry[]) => Promise<boolean>): Promise<void> {
-  const known = directories.get(source);
-  if (known) return void (await visit(known));
+/** The library's entries take some kilobytes each, so they are never collected in a list. */
+async function* entriesOf(source: ByteSource): AsyncGenerator<zip.Entry> {
   // Names are judged by the caller, in the same way on every platform.
   const reader = new zip.ZipReader(new SourceReader(source), { checkSignature: true, filenameValidation: 'tolerant' });
   let declared = 0;
@@ -99,33 +95,67 @@ async function visitEntries(source: ByteSource, visit: (batch: zip.Entry[]) => P
     },
   };
   const entries = reader.getEntriesGenerator(options);
-  let batch: zip.Entry[] = [];
-  let count = 0;
-  for (;;) {
+  for (let count = 1; ; count++) {
     const next = await entries
       .next()
       .catch((cause) => Promise.reject(new AppError('transfer.errors.cutOff', {}, cause)));
-    if (next.done) break;
-    if (Math.max(++count, declared) > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
-    if (batch.push(next.value) < MOST_ENTRIES_HELD) continue;
-    if (await visit(batch)) return;
-    batch = [];
+    if (next.done) return;
+    if (Math.max(count, declared) > limits.archiveEntries) throw new AppError('transfer.errors.tooManyEntries');
+    yield next.value;
   }
-  if (batch.length === count) directories.set(source, batch);
-  await visit(batch);
 }
 
 export async function listZip(source: ByteSource): Promise<ArchiveEntry[]> {
   const listed: ArchiveEntry[] = [];
-  await visitEntries(source, async (batch) => {
-    for (const { filename: path, uncompressedSize: size, encrypted } of batch) listed.push({ path, size, encrypted });
-    return false;
-  });
+  for await (const { filename: path, uncompressedSize: size, encrypted } of entriesOf(source)) {
+    listed.push({ path, size, encrypted });
+  }
   return listed;
 }
 
 const changed = ({ path }: ArchiveEntry, cause?: unknown): AppError =>
   new AppError('transfer.errors.changed', { file: path }, cause);
+
+async function* matching(source: ByteSource, wanted: ArchiveEntry[]): AsyncGenerator<[ArchiveEntry, zip.FileEntry]> {
+  if (wanted.length === 0) return;
+  const unread = new Map(wanted.map((entry) => [entry.path, entry]));
+  for await (const found of entriesOf(source)) {
+    const entry = unread.get(found.filename);
+    if (!entry || found.directory) continue;
+    yield [entry, found];
+    unread.delete(entry.path);
+    if (unread.size === 0) return;
+  }
+  throw changed(unread.values().next().value as ArchiveEntry);
+}
+
+const STORED = 0;
+const STOP = AbortSignal.abort();
+
+/**
+ * Where the bytes of an uncompressed entry start. Told to stop, zip.js still reads and checks the entry's header. Its
+ * option `checkOverlappingEntryOnly` would do the same, but holds on to every entry.
+ */
+async function storedAt(found: zip.FileEntry): Promise<number | undefined> {
+  if (found.compressionMethod !== STORED || found.encrypted) return undefined;
+  await found.getData(new zip.Uint8ArrayWriter(), { signal: STOP }).catch((error: unknown) => {
+    if (error !== STOP.reason) throw error;
+  });
+  return found.localDirectory?.dataOffset;
+}
+
+/** Fails on a wrong checksum. Bytes that need no inflating are spared zip.js's streams and their copies. */
+async function readEntry(source: ByteSource, found: zip.FileEntry, write: ByteSink['write']): Promise<void> {
+  const start = await storedAt(found);
+  if (start === undefined) return void (await found.getData(new WritableStream({ write })));
+  let checksum = 0;
+  for await (const chunk of chunksOf(source, start, start + found.compressedSize)) {
+    checksum = crc32(chunk, checksum);
+    write(chunk);
+    recycle(chunk);
+  }
+  if (checksum >>> 0 !== found.crc32) throw new Error('Wrong CRC-32');
+}
 
 /** Writes each of the wanted entries to the sink that `open` gives for it. */
 export async function readZip(
@@ -136,38 +166,24 @@ export async function readZip(
 ): Promise<void> {
   const total = wanted.reduce((sum, { size }) => sum + size, 0);
   let done = 0;
-  const unread = new Map(wanted.map((entry) => [entry.path, entry]));
-
-  async function unpack(stored: zip.Entry): Promise<void> {
-    const entry = unread.get(stored.filename);
-    if (!entry || stored.directory) return;
-    unread.delete(entry.path);
-    const sink = await open(entry);
+  for await (const [[entry, found], sink] of openedAhead(matching(source, wanted), ([next]) => open(next))) {
     let written = 0;
     let writeFailure: AppError | undefined;
     const write = (chunk: Uint8Array): void => {
       written += chunk.length;
       if (written > entry.size) throw changed(entry);
       try {
+        if (signal?.aborted) throw cancelled();
         sink.write(chunk);
       } catch (error) {
         throw (writeFailure = toAppError(error));
       }
       onProgress?.((done += chunk.length) / total);
     };
-    try {
-      await stored.getData(new WritableStream({ write }), { signal });
-    } catch (cause) {
-      throw signal?.aborted ? new AppError('transfer.errors.cancelled') : (writeFailure ?? changed(entry, cause));
-    } finally {
-      sink.close();
-    }
+    await readEntry(source, found, write).catch((cause) => Promise.reject(writeFailure ?? changed(entry, cause)));
+    if (signal?.aborted) throw cancelled();
     if (written !== entry.size) throw changed(entry);
   }
-
-  await visitEntries(source, (batch) => forEachAtOnce(batch, unpack).then(() => unread.size === 0));
-  const [missing] = unread.values();
-  if (missing) throw changed(missing);
 }
 
 export async function readZipEntry(source: ByteSource, entry: ArchiveEntry): Promise<Uint8Array> {

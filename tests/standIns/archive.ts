@@ -13,7 +13,8 @@ function sourceOf(file) {
   const bytes = fs.readFileSync(file);
   return {
     size: bytes.length,
-    read: (position, length) => Uint8Array.from(bytes.subarray(position, position + length)),
+    read: (target, position) => target.set(new Uint8Array(bytes.buffer, bytes.byteOffset + position, target.length)),
+    close() {},
   };
 }
 
