@@ -4,7 +4,7 @@ import type { ArchiveEntry, Job, MediaPair } from './archive.types';
 import { blobSource } from './blobSource';
 import { chunksOf, forEachAtOnce, readChunk, recycle, type ByteSink, type ByteSource } from './byteStreams';
 import { opfsFolder } from './fileStore.web';
-import { countFileGarbage } from './garbage';
+import { countFileGarbage, holding } from './garbage';
 import { listZip, readZip, readZipEntry, writeZip } from './zipStreams';
 
 export type GivenSource = { path: string } & ({ blob: Blob } | { mediaFile: string });
@@ -31,14 +31,6 @@ const workFolder = async (name: string): Promise<FileSystemDirectoryHandle> =>
 function reading<Result>(zip: Blob, work: (source: ByteSource) => Promise<Result>): Promise<Result> {
   const source = blobSource(zip);
   return work(source).finally(source.close);
-}
-
-const busyFiles = new Set<WorkerFileHandle>();
-
-/** Chromium may never answer if the file's handle is garbage-collected meanwhile, so it is held until then. */
-function holding<Result>(file: WorkerFileHandle, call: Promise<Result>): Promise<Result> {
-  busyFiles.add(file);
-  return call.finally(() => busyFiles.delete(file));
 }
 
 /** Reads straight from the disk, where a blob's bytes would pass through the browser's main process. */

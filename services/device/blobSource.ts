@@ -2,6 +2,7 @@ import { MEGABYTE } from '@/config/limits';
 import { lane } from '@/utils/promises';
 
 import type { ByteSource } from './byteStreams';
+import { holding } from './garbage';
 
 /** Reading over a gap this long is quicker than starting anew behind it. */
 const LONGEST_GAP_BYTES = MEGABYTE;
@@ -39,7 +40,7 @@ export function blobSource(blob: Blob): ByteSource {
       filled += part.length;
       if (filled === target.length) return;
       pieceStart += piece.length;
-      const { done, value } = await stream.read(new Uint8Array(piece.buffer));
+      const { done, value } = await holding(stream, stream.read(new Uint8Array(piece.buffer)));
       if (done) throw new Error('The file ends early');
       piece = value;
     }

@@ -18,3 +18,14 @@ export function countFileGarbage(): void {
   clearTimeout(tally.release);
   tally.release = setTimeout(() => delete tally.ballast, BALLAST_HELD_MS);
 }
+
+const busy = new Set<object>();
+
+/**
+ * Chromium never answers a call on a file's handle or a blob's reader that is collected meanwhile. That someone awaits
+ * the answer does not keep it alive, so it is held until then.
+ */
+export function holding<Result>(owner: object, call: Promise<Result>): Promise<Result> {
+  busy.add(owner);
+  return call.finally(() => busy.delete(owner));
+}
