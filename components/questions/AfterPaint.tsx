@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { useWorkbookSource, WorkbookContext, type WorkbookSource } from '@/hooks/useWorkbook';
+import { afterPaint } from '@/utils/afterPaint';
 import { observable } from '@/utils/observable';
 
 function lagging(source: WorkbookSource): WorkbookSource & { follow: () => () => void } {
@@ -13,17 +14,14 @@ function lagging(source: WorkbookSource): WorkbookSource & { follow: () => () =>
   }
 
   function onChange(): void {
-    if (!waiting) requestAnimationFrame(() => setTimeout(catchUp));
+    if (!waiting) afterPaint(catchUp);
     waiting = true;
   }
 
   return { get: source.get, subscribe: painted.subscribe, follow: () => source.subscribe(onChange) };
 }
 
-/**
- * Its children hear of a change one painted frame late, so that the question itself is painted first. React's own
- * deferring would not do: FlashList changes its layouts while rendering, and throws if that is interrupted.
- */
+/** Its children hear of a change one painted frame late, so that the question itself is painted first. */
 export function AfterPaint({ children }: { children: ReactNode }): ReactNode {
   const source = useWorkbookSource();
   const late = useMemo(() => lagging(source), [source]);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SignaturePanel } from '@/components/ink/SignaturePanel';
@@ -12,6 +12,7 @@ import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import { readAttachments } from '@/services/report/attachments';
 import { preparePdf } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
+import { afterPaint } from '@/utils/afterPaint';
 
 import { PreviewRow } from './PreviewRow';
 import { SummaryFields } from './SummaryFields';
@@ -39,7 +40,9 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
   const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
   // The cover fills the screen, so it does not wait for what is below it.
-  const below = useDeferredValue(report, null);
+  const [coverPainted, setCoverPainted] = useState(false);
+  useEffect(() => report && afterPaint(() => setCoverPainted(true)), [report]);
+  const below = coverPainted ? report : undefined;
   // Signing is the next step once the audit is completed, so it moves up from the end.
   const completed = useIsCompleted();
   return (
