@@ -106,6 +106,8 @@ export const transfer = defineTexts({
       unsafePath: 'The file names a path outside the app’s folder: “{{path}}”.',
       encrypted: 'The file has been zipped again with a password. Zip it without one.',
       invalidData: 'The data in this file is damaged, or was changed outside the app.',
+      tooMuchToPack:
+        'One archive holds at most 100,000 files and a database of 512 MB. Save older audits as audit packages and delete them, then try again.',
       tooManyEntries: 'The file has more than 100,000 entries, which is the limit.',
       tooLarge: 'Unpacked, the file needs {{needed}} MB, and this device has {{free}} MB free.',
       databaseTooLarge: 'The database in this file is larger than {{limit}} MB, which is the limit.',
@@ -223,6 +225,8 @@ export const transfer = defineTexts({
       unsafePath: 'Die Datei nennt einen Pfad außerhalb des App-Ordners: „{{path}}“.',
       encrypted: 'Die Datei wurde mit einem Passwort neu gepackt. Packen Sie sie ohne Passwort.',
       invalidData: 'Die Daten in dieser Datei sind beschädigt oder wurden außerhalb der App verändert.',
+      tooMuchToPack:
+        'Ein Archiv fasst höchstens 100.000 Dateien und eine Datenbank von 512 MB. Speichern Sie ältere Audits als Auditpakete, löschen Sie sie und versuchen Sie es erneut.',
       tooManyEntries: 'Die Datei hat mehr als 100.000 Einträge; das ist die Obergrenze.',
       tooLarge: 'Entpackt braucht die Datei {{needed}} MB; auf diesem Gerät sind {{free}} MB frei.',
       databaseTooLarge: 'Die Datenbank in dieser Datei ist größer als {{limit}} MB; das ist die Obergrenze.',

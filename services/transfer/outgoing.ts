@@ -1,3 +1,5 @@
+import { limits } from '@/config/limits';
+import { AppError } from '@/domain/errors';
 import { DATABASE_PATH, MANIFEST_PATH, MEDIA_PATH } from '@/domain/transfer/layout';
 import { APP_MARK, ARCHIVE_FORMAT, type ArchiveKind, type Manifest } from '@/domain/transfer/manifest';
 import { flushDrafts } from '@/services/autosave';
@@ -69,6 +71,10 @@ export async function packArchive({ kind, name, narrow }: Order, job?: Job): Pro
     const media = files
       .filter((file) => present.has(file))
       .map((file) => ({ path: MEDIA_PATH + file, mediaFile: file }));
+    // An archive that no restore takes must not pass for a second copy.
+    if (temporary.length + media.length > limits.archiveEntries || image.length > limits.archiveDatabaseBytes) {
+      throw new AppError('transfer.errors.tooMuchToPack');
+    }
     return { manifest, file: await zipFiles(name, [...temporary, ...media], job) };
   } finally {
     await Promise.all([snapshot.release(), ...temporary.map(({ uri }) => fileStore.release(uri))]).catch(reportProblem);

@@ -5,6 +5,7 @@ import path from 'node:path';
 import fc from 'fast-check';
 
 import { limits } from '@/config/limits';
+import { DATABASE_PATH } from '@/domain/transfer/layout';
 import { fileStore } from '@/services/device/fileStore';
 import { disk } from '@/tests/standIns/disk';
 import { incomingFile } from '@/tests/standIns/picker';
@@ -12,7 +13,7 @@ import { backupBytes, importFrom, restoreFrom, storedState } from '@/tests/suppo
 import { addAudit, freshDevice } from '@/tests/support/device';
 import { fillDevice } from '@/tests/support/fullDevice';
 import { addTestPhoto } from '@/tests/support/photos';
-import { insidePhoto, rezipped, withByteChanged, withManifest, withSql, workOf } from '@/tests/support/zips';
+import { insidePhoto, rezipped, unzipped, withByteChanged, withManifest, withSql, workOf } from '@/tests/support/zips';
 
 import { recogniseArchive } from './recognise';
 
@@ -105,6 +106,17 @@ test('a package with several audits is refused', async () => {
   const refusal = importFrom(await withManifest(backup, { kind: 'package' }));
   await expect(refusal).rejects.toMatchObject({ code: 'transfer.errors.invalidData' });
   expect(storedState()).toEqual(before);
+});
+
+test('a backup that a restore would refuse is not written', async () => {
+  const contents = await unzipped(await backupBytes());
+  const needs = { archiveEntries: Object.keys(contents).length, archiveDatabaseBytes: contents[DATABASE_PATH].length };
+  for (const [limit, needed] of Object.entries(needs)) {
+    jest.replaceProperty(limits, limit, needed - 1);
+    await expect(backupBytes()).rejects.toMatchObject({ code: 'transfer.errors.tooMuchToPack' });
+    jest.replaceProperty(limits, limit, needed);
+  }
+  await restoreFrom(await backupBytes());
 });
 
 test('each limit lets its own value pass and refuses one more', async () => {
