@@ -19,6 +19,9 @@ export function countFileGarbage(): void {
   tally.release = setTimeout(() => delete tally.ballast, BALLAST_HELD_MS);
 }
 
+/** Gives a chunk's memory back now, where the collector would let dozens pile up. Nothing may use its buffer again. */
+export const free = ({ buffer }: Uint8Array): void => void (buffer as Partial<ArrayBuffer>).transfer?.(0);
+
 const busy = new Set<object>();
 
 /**

@@ -1,15 +1,15 @@
 import * as zip from '@zip.js/zip.js/index-native.cjs';
 import { makeZip } from 'client-zip';
-import { buf as crc32 } from 'crc-32';
 
-import { limits } from '@/config/limits';
+import { limits, MEGABYTE } from '@/config/limits';
 import { AppError, toAppError } from '@/domain/errors';
 
 import type { ArchiveEntry, Job } from './archive.types';
 import { chunksOf, openedAhead, recycle, type ByteSink, type ByteSource } from './byteStreams';
+import { free } from './garbage';
 
 // This module runs in a worker already; handing each chunk to a further one would only copy it.
-zip.configure({ useWebWorkers: false });
+zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE });
 
 export interface ZipInput {
   path: string;
@@ -85,7 +85,7 @@ export async function writeZip(
 /** The library's entries take some kilobytes each, so they are never collected in a list. */
 async function* entriesOf(source: ByteSource): AsyncGenerator<zip.Entry> {
   // Names are judged by the caller, in the same way on every platform.
-  const reader = new zip.ZipReader(new SourceReader(source), { checkSignature: true, filenameValidation: 'tolerant' });
+  const reader = new zip.ZipReader(new SourceReader(source), { checkCrc32: true, filenameValidation: 'tolerant' });
   let declared = 0;
   // The first report of progress tells how many entries there are, and further ones only cost time.
   const options: zip.ZipReaderGetEntriesOptions = {
@@ -129,34 +129,6 @@ async function* matching(source: ByteSource, wanted: ArchiveEntry[]): AsyncGener
   throw changed(unread.values().next().value as ArchiveEntry);
 }
 
-const STORED = 0;
-const STOP = AbortSignal.abort();
-
-/**
- * Where the bytes of an uncompressed entry start. Told to stop, zip.js still reads and checks the entry's header. Its
- * option `checkOverlappingEntryOnly` would do the same, but holds on to every entry.
- */
-async function storedAt(found: zip.FileEntry): Promise<number | undefined> {
-  if (found.compressionMethod !== STORED || found.encrypted) return undefined;
-  await found.getData(new zip.Uint8ArrayWriter(), { signal: STOP }).catch((error: unknown) => {
-    if (error !== STOP.reason) throw error;
-  });
-  return found.localDirectory?.dataOffset;
-}
-
-/** Fails on a wrong checksum. Bytes that need no inflating are spared zip.js's streams and their copies. */
-async function readEntry(source: ByteSource, found: zip.FileEntry, write: ByteSink['write']): Promise<void> {
-  const start = await storedAt(found);
-  if (start === undefined) return void (await found.getData(new WritableStream({ write })));
-  let checksum = 0;
-  for await (const chunk of chunksOf(source, start, start + found.compressedSize)) {
-    checksum = crc32(chunk, checksum);
-    write(chunk);
-    recycle(chunk);
-  }
-  if (checksum >>> 0 !== found.crc32) throw new Error('Wrong CRC-32');
-}
-
 /** Writes each of the wanted entries to the sink that `open` gives for it. */
 export async function readZip(
   source: ByteSource,
@@ -179,8 +151,11 @@ export async function readZip(
         throw (writeFailure = toAppError(error));
       }
       onProgress?.((done += chunk.length) / total);
+      free(chunk);
     };
-    await readEntry(source, found, write).catch((cause) => Promise.reject(writeFailure ?? changed(entry, cause)));
+    await found
+      .getData(new WritableStream({ write }))
+      .catch((cause) => Promise.reject(writeFailure ?? changed(entry, cause)));
     if (signal?.aborted) throw cancelled();
     if (written !== entry.size) throw changed(entry);
   }
