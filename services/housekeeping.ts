@@ -1,5 +1,4 @@
 import { seedCatalogues } from '@/services/catalogues/builtIn';
-import { fileStore } from '@/services/device/fileStore';
 import { spareExistingFiles, sweepMedia } from '@/services/media/sweep';
 import { recoverPick } from '@/services/photos/library';
 import { resumeShots } from '@/services/photos/resume';
@@ -7,11 +6,11 @@ import { reportProblem } from '@/services/problems';
 import { expireRestoreUndo } from '@/services/transfer/undoExpiry';
 
 /** Finishes or clears what the last run left behind. */
-export async function keepHouse(): Promise<void> {
+export async function keepHouse(dropLeftovers: () => Promise<void>): Promise<void> {
   await spareExistingFiles();
   await seedCatalogues();
   await recoverPick().catch(reportProblem);
-  await fileStore.clearScratch();
+  await dropLeftovers();
   await expireRestoreUndo();
   await sweepMedia();
   await resumeShots();

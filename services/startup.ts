@@ -1,15 +1,20 @@
 import { seedCatalogues } from '@/services/catalogues/builtIn';
 import { openDatabase } from '@/services/db/database';
+import { fileStore } from '@/services/device/fileStore';
 import { spareExistingFiles } from '@/services/media/sweep';
 
 /** All that must happen before the first screen. Returns the housekeeping, which need not. */
 export async function openStorage(): Promise<() => Promise<void>> {
-  const { isNew } = await openDatabase();
+  const opening = openDatabase();
+  // Found now and dropped later, since by then the user may have begun a backup or an import.
+  const leftovers = fileStore.findLeftovers();
+  await Promise.allSettled([opening, leftovers]);
+  const { isNew } = await opening;
   if (isNew) {
     await spareExistingFiles();
     await seedCatalogues();
   }
   return async () => {
-    if (!isNew) await (await import('./housekeeping')).keepHouse();
+    if (!isNew) await (await import('./housekeeping')).keepHouse(async () => (await leftovers)());
   };
 }

@@ -38,7 +38,7 @@ async function inWorker<Name extends keyof ArchiveJobs>(
   }
 }
 
-/** What cannot be removed now goes with the scratch folder at the next start. */
+/** What cannot be removed now is dropped after the next start. */
 async function removeWorkFolder(work: string): Promise<void> {
   await Promise.allSettled([opfsFolder('scratch').then((folder) => folder.removeEntry(work, { recursive: true }))]);
 }

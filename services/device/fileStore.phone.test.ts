@@ -26,6 +26,6 @@ test('SQLite gets the folder as a URL, and iCloud is kept out of the same folder
 test('clearing removes what the libraries left in the cache, and nothing else there', async () => {
   const picked = phoneDisk.write('Caches/DocumentPicker/1.pdf', 'x');
   const other = phoneDisk.write('Caches/fonts/icons.ttf', 'x');
-  await fileStore.clearScratch();
+  await fileStore.findLeftovers().then((drop) => drop());
   expect([new File(picked).exists, new File(other).exists]).toEqual([false, true]);
 });

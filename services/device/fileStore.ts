@@ -68,9 +68,10 @@ export const fileStore: FileStore = {
   async release(uri) {
     if (!uri.startsWith(dataDirectory().uri)) deleteIfPresent(new File(uri));
   },
-  async clearScratch() {
-    deleteIfPresent(scratchDirectory());
-    for (const name of LIBRARY_CACHES) deleteIfPresent(new Directory(Paths.cache, name));
+  async findLeftovers() {
+    const folders = [scratchDirectory(), ...LIBRARY_CACHES.map((name) => new Directory(Paths.cache, name))];
+    const found = folders.flatMap((folder) => (folder.exists ? folder.list() : []));
+    return async () => found.forEach(deleteIfPresent);
   },
   space: async () => ({ used: dataDirectory().size ?? 0, free: Paths.availableDiskSpace }),
 };

@@ -19,7 +19,7 @@ export interface FileStore {
   scratch(name: string, content: Uint8Array | string, mime: string): Promise<string>;
   /** Drops a temporary file: ours, or the copy that a camera, picker or printer left. */
   release(uri: string): Promise<void>;
-  /** Drops all temporary files. */
-  clearScratch(): Promise<void>;
+  /** Notes the temporary files that exist now. The returned function drops those, and spares any made since. */
+  findLeftovers(): Promise<() => Promise<void>>;
   space(): Promise<{ used: number; free: number }>;
 }

@@ -81,7 +81,12 @@ export const fileStore: FileStore = {
   async release(uri) {
     if (!openedUrls.has(uri)) releaseUrl(uri);
   },
-  clearScratch: async () => removeIfPresent(await navigator.storage.getDirectory(), 'scratch'),
+  async findLeftovers() {
+    const folder = await opfsFolder('scratch');
+    const found: string[] = [];
+    for await (const name of folder.keys()) found.push(name);
+    return async () => void (await Promise.all(found.map((name) => removeIfPresent(folder, name))));
+  },
   async space() {
     const { usage = 0, quota = 0 } = await navigator.storage.estimate();
     return { used: usage, free: quota - usage };

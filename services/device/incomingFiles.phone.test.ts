@@ -57,7 +57,7 @@ describe('Open with', () => {
     const stale = phoneDisk.write('Caches/arrivals/1/old.pdf', 'x');
     Linking.getInitialURL.mockResolvedValue(handOver('Plan.pdf'));
     const file = await new Promise((resolve) => listenForOpenedFiles(resolve));
-    await fileStore.clearScratch();
+    await fileStore.findLeftovers().then((drop) => drop());
     expect(`${phoneDisk.read(file.uri)}`).toBe('bytes');
     expect(new File(stale).exists).toBe(false);
     listenForOpenedFiles(() => {});

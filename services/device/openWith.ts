@@ -13,7 +13,7 @@ import { newId } from './ids';
 /** Asking for a file's name loads it whole. */
 const MOST_BYTES_TO_ASK_NAME = 25 * 2 ** 20;
 
-/** Apart from the other temporary files, which are cleared just after the start that a file may have caused. */
+/** Apart from the other temporary files, since the file that caused a start could pass for a leftover. */
 const arrivals = (): Directory => new Directory(Paths.cache, 'arrivals');
 
 const isFile = (url: string | null): url is string => /^(content|file):/.test(url ?? '');

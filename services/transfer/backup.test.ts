@@ -140,7 +140,7 @@ test('progress rises to the end, and cancelling or a full disk leaves no file be
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
   expect([progress.length > 10, progress.at(-1)]).toEqual([true, 1]);
 
-  await fileStore.clearScratch();
+  await fileStore.findLeftovers().then((drop) => drop());
   const cancelling = new AbortController();
   const job = { signal: cancelling.signal, onProgress: (done) => done > 0.5 && cancelling.abort() };
   await expect(makeBackup(t, job)).rejects.toMatchObject({ code: 'transfer.errors.cancelled' });

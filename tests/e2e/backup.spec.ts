@@ -214,3 +214,25 @@ test('Home reminds after a week without a backup, until one is made', async ({ p
   await expect(shown(page, 'Brake line series audit')).toBeVisible();
   await expect(shown(page, 'is in no backup')).toHaveCount(0);
 });
+
+test('clearing up after a start spares a restore that has begun', async ({ page }) => {
+  await createAudit(page);
+  const scratch = (make?) =>
+    page.evaluate(async (name) => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('scratch', { create: true });
+      if (name) await folder.getDirectoryHandle(name, { create: true });
+      return Array.fromAsync(folder.keys());
+    }, make);
+  await scratch('leftover');
+  let startClearing;
+  const mayClear = new Promise((resolve) => (startClearing = resolve));
+  await page.route('**/housekeeping-*.js', (route) => mayClear.then(() => route.continue()));
+
+  await offerBackup(page, zipFile(sampleBytes('backup')));
+  await expect(button(page, 'Restore and replace')).toBeVisible();
+  expect(await scratch()).toHaveLength(2);
+  startClearing();
+  await expect.poll(scratch).not.toContain('leftover');
+  await button(page, 'Restore and replace').click();
+  await expect(shown(page, 'Backup restored')).toBeVisible();
+});

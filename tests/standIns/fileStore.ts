@@ -38,7 +38,10 @@ export const fileStore = {
   async release(uri) {
     if (!fileURLToPath(uri).startsWith(disk.folder('data'))) fs.rmSync(fileURLToPath(uri), { force: true });
   },
-  clearScratch: async () => fs.rmSync(disk.folder('scratch'), { recursive: true }),
+  async findLeftovers() {
+    const found = fs.readdirSync(disk.folder('scratch')).map((name) => path.join(disk.folder('scratch'), name));
+    return async () => found.forEach((entry) => fs.rmSync(entry, { recursive: true, force: true }));
+  },
   space: async () => ({
     used: fs.readdirSync(mediaPath('')).reduce((sum, name) => sum + fs.statSync(mediaPath(name)).size, 0),
     free: disk.full ? 0 : 64 * 2 ** 30,

@@ -71,11 +71,14 @@ export function fileStoreContract(store, setFull: (full: boolean) => void) {
     expect(await store.list()).toEqual([]);
   });
 
-  test('clearing and releasing never touch the media folder', async () => {
+  test('clearing spares newer temporary files, and like releasing never touches the media folder', async () => {
     const uri = await source();
     await store.put('a.bin', uri);
     await store.release(await store.uri('a.bin'));
-    await store.clearScratch();
+    const dropLeftovers = await store.findLeftovers();
+    const later = await source();
+    await dropLeftovers();
+    expect(await store.readBytes(later)).toEqual(BYTES);
     await expect(store.sizeOf(uri)).rejects.toBeDefined();
     expect(await store.readBytes(await store.uri('a.bin'))).toEqual(BYTES);
   });
