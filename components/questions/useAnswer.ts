@@ -2,7 +2,7 @@ import type { Answer, AnswerChange } from '@/domain/audits/answer';
 import type { SlotFinder } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
-import { useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
+import { useAuditId, useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 import { changeAnswer } from '@/services/audits/answers';
 
 /** For a handler: the slot at the time of the tap. */
@@ -21,6 +21,7 @@ export function useRated(slot: Slot): Pick<Answer, 'rating' | 'notEvaluated'> {
 }
 
 export function useAnswerChange(find: SlotFinder): (change: AnswerChange) => void {
-  const source = useWorkbookSource();
-  return (change) => changeAnswer(source.get().audit.id, find(source.get()).key, change);
+  const auditId = useAuditId();
+  const slotAtTap = useSlotAtTap(find);
+  return (change) => changeAnswer(auditId, slotAtTap().key, change);
 }

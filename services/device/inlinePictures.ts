@@ -14,8 +14,12 @@ async function smallerBase64(uri: string, mostBytes: number): Promise<string> {
   try {
     for (let step = 0; ; step++) {
       const copy = await picture.jpeg(SMALLER.longSides[step]!, SMALLER.quality);
-      const base64 = await fileStore.readBase64(copy.uri).finally(() => fileStore.release(copy.uri));
-      if (copy.bytes <= mostBytes || step === SMALLER.longSides.length - 1) return base64;
+      try {
+        if (copy.bytes <= mostBytes || step === SMALLER.longSides.length - 1)
+          return await fileStore.readBase64(copy.uri);
+      } finally {
+        await fileStore.release(copy.uri);
+      }
     }
   } finally {
     picture.close();

@@ -1,4 +1,6 @@
-import type { Size, TextLook } from '../paper/boxes';
+import type { Size } from '@/domain/drawing/geometry';
+
+import type { TextLook } from '../paper/boxes';
 import { PAGE } from '../paper/sheet';
 
 export const PAGE_ROOM = PAGE.height - PAGE.margins.top - PAGE.margins.bottom;

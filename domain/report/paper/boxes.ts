@@ -1,5 +1,7 @@
 import { colors } from '@/config/tokens';
 import type { StoredImage } from '@/domain/audits/attachments';
+import type { Size } from '@/domain/drawing/geometry';
+import { containedSize } from '@/domain/photos/sizes';
 
 import type { Paint } from '../blocks';
 import { printable } from '../html/markup';
@@ -20,11 +22,6 @@ export interface Look extends TextLook {
   left?: number;
   right?: number;
   bottom?: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export interface Span {
@@ -116,8 +113,8 @@ export const padded = (cells: GridCell[], count: number): GridCell[] => [
 ];
 
 export function fitted(image: Size, room: Size): Size {
-  const scale = Math.min(room.width / image.width, room.height / image.height);
-  return { width: Number((image.width * scale).toFixed(2)), height: Number((image.height * scale).toFixed(2)) };
+  const { width, height } = containedSize(image, room);
+  return { width: Number(width.toFixed(2)), height: Number(height.toFixed(2)) };
 }
 
 /** As large as fits the room, undistorted. */

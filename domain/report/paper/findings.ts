@@ -1,4 +1,5 @@
 import { colors } from '@/config/tokens';
+import type { Size } from '@/domain/drawing/geometry';
 import { chunk } from '@/utils/collections';
 import { joinFilled, shorten } from '@/utils/text';
 
@@ -19,7 +20,6 @@ import {
   type Child,
   type GridCell,
   type Look,
-  type Size,
 } from './boxes';
 import { CONTENT_WIDTH, TABLE_LOOKS } from './sheet';
 
