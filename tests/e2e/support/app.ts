@@ -1,11 +1,12 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { chromiumOptions } from '../../../scripts/lib/chromium';
+import { addLag } from './lag';
 import { Profile } from './profile';
 
 interface Fixtures {
   /** Watches a context. The test fails if one of its pages throws or asks anything of another host. */
-  guard: (context: BrowserContext) => void;
+  guard: (context: BrowserContext) => Promise<void>;
   /** Makes a further empty profile on disk. */
   newProfile: (options?: { cameraAllowed?: boolean; heapMegabytes?: number }) => Profile;
   /** A profile on disk: `open()`, `kill()`, and `open()` again. */
@@ -33,6 +34,7 @@ export const test = base.extend<Fixtures>({
         context.on('page', (page) => page.on('websocket', (socket) => noteRequest(socket.url())));
         context.on('page', interceptPickers);
         context.pages().forEach(interceptPickers);
+        return addLag(context);
       });
       expect(faults, 'The app must not throw, nor ask anything of another host').toEqual([]);
     },
@@ -40,7 +42,7 @@ export const test = base.extend<Fixtures>({
   ],
 
   context: async ({ context, guard }, provide) => {
-    guard(context);
+    await guard(context);
     await provide(context);
   },
 

@@ -12,14 +12,14 @@ export class Profile {
 
   constructor(
     private readonly options: LaunchOptions,
-    private readonly onLaunch?: (context: BrowserContext) => void,
+    private readonly onLaunch?: (context: BrowserContext) => Promise<void>,
   ) {}
 
   /** Starts the browser, closing it first if it runs, and returns a blank tab. */
   async launch(): Promise<Page> {
     await this.close();
     this.context = await chromium.launchPersistentContext(this.folder, this.options);
-    this.onLaunch?.(this.context);
+    await this.onLaunch?.(this.context);
     return this.context.pages()[0] ?? this.context.newPage();
   }
 
