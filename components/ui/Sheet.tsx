@@ -1,17 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
-import { useDialogLayer } from '@/services/device/focus';
 
 import { Button } from './Button';
 import { ButtonRow, ButtonsStretch } from './ButtonRow';
 import { FormScroll } from './FormScroll';
 import { GestureRoot } from './GestureRoot';
+import { ModalLayer } from './ModalLayer';
 import { secondTap } from './secondTap';
-import { tellOfOpenKeyboard } from './keyboard';
 import { endConfirmations } from './toasts';
 import { Subtitle } from './Type';
 
@@ -44,19 +43,10 @@ export function Sheet({
   const { t } = useTexts();
   const insets = useSafeAreaInsets();
   const isPhone = useLayout() === 'phone';
-  const layer = useDialogLayer();
   useEffect(endConfirmations, []);
   const content = <ButtonsStretch value={false}>{children}</ButtonsStretch>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onShow={tellOfOpenKeyboard}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <GestureRoot style={{ flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.5)' }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
@@ -69,8 +59,7 @@ export function Sheet({
             }}
           >
             <View className={`z-10 shrink overflow-hidden bg-card ${PANELS[size]}`}>
-              {/* Takes the focus first, so that the title is read and no keyboard opens unasked. */}
-              <View ref={layer} tabIndex={-1} className="min-h-14 flex-row items-center gap-2 py-1 pl-4 pr-1">
+              <View className="min-h-14 flex-row items-center gap-2 py-1 pl-4 pr-1">
                 <Subtitle className="flex-1 py-2" numberOfLines={3}>
                   {title}
                 </Subtitle>
@@ -93,6 +82,6 @@ export function Sheet({
         </KeyboardAvoidingView>
         {above}
       </GestureRoot>
-    </Modal>
+    </ModalLayer>
   );
 }

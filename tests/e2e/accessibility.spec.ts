@@ -43,6 +43,27 @@ for (const { name, language, viewport, textSize, axe } of SETUPS) {
   });
 }
 
+test('a dialog has the keyboard from the moment that it shows', async ({ page }) => {
+  await createAudit(page);
+  await button(page, 'Open points').click();
+  await button(page, 'Add open point').click();
+  await field(page, 'Description').fill('Label the crates');
+  await button(page, 'Cancel').focus();
+
+  // All in one task of the page, which leaves the app no time for a further render.
+  const seen = await page.evaluate(async () => {
+    const stops = [];
+    for (let count = 0; count < 2; count++) {
+      document.activeElement.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape', bubbles: true }));
+      for (let turn = 0; turn < 20; turn++) await Promise.resolve();
+      stops.push(document.activeElement.ariaLabel);
+    }
+    return stops;
+  });
+  expect(seen).toEqual(['Discard your changes?', 'Cancel']);
+  await expect(field(page, 'Description')).toHaveValue('Label the crates');
+});
+
 test('the keyboard finds its place on a new screen, on the way back and after a dialog', async ({ page }) => {
   await createAudit(page);
   await page.keyboard.press('Tab');
