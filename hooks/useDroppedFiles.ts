@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { AppError } from '@/domain/errors';
 import { listenForDrops } from '@/services/device/drop';
@@ -17,7 +17,7 @@ export function useDroppedFiles(onFiles: (files: IncomingFile[]) => unknown, ena
     if (files.length === 0) throw new AppError('documents.errors.folderDropped');
     await onFiles(files);
   });
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!listening) return;
     return listenForDrops({ onFiles: (files) => void take(files).catch(reportProblem), onHover: setHovering });
   }, [listening]);

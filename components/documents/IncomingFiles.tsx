@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
 import { useObservable } from '@/hooks/useObservable';
 import { listenForDrops } from '@/services/device/drop';
@@ -10,7 +10,7 @@ import { intakeDialog, receiveFiles } from './receiveFiles';
 /** Takes the files that other apps open with this one, and those dropped on a screen that has no use for them. */
 export function IncomingFiles(): ReactNode {
   useEffect(() => listenForOpenedFiles((file) => file.then((one) => receiveFiles([one])).catch(reportProblem)), []);
-  useEffect(
+  useLayoutEffect(
     () => listenForDrops({ lastResort: true, onFiles: (files) => receiveFiles(files).catch(reportProblem) }),
     [],
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FigureLayer } from '@/components/drawing/FigureLayer';
@@ -96,7 +96,10 @@ export function EditorCanvas({ baseFile }: { baseFile: string }): ReactNode {
   const view = useRef<View>(null);
   const count = useSession(({ edits }) => edits.marks.length);
   const isMeasured = useSession(({ lens }) => lens.frame.width > 0);
-  useEffect(() => (view.current ? onWheelZoom(view.current, (factor, at) => act(zoom, factor, at)) : undefined), [act]);
+  useLayoutEffect(
+    () => (view.current ? onWheelZoom(view.current, (factor, at) => act(zoom, factor, at)) : undefined),
+    [act],
+  );
   return (
     <StrokeSurface
       ref={view}

@@ -12,6 +12,7 @@ import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 import { observable, type Observable } from '@/utils/observable';
 
+const UNMEASURED: Size = { width: 1, height: 1 };
 const NO_STROKE: Stroke = [];
 const figures = new WeakMap<Stroke, PathFigure>();
 
@@ -44,7 +45,7 @@ interface InkPadProps {
 export function InkPad({ strokes, onChange, locked, children }: InkPadProps): ReactNode {
   const { t } = useTexts();
   const [pen] = useState(() => observable(NO_STROKE));
-  const [size, setSize] = useState<Size>({ width: 1, height: 1 });
+  const [size, setSize] = useState(UNMEASURED);
   const scale = padScale(strokes, size);
   const area = wholeOf({ width: size.width / scale, height: size.height / scale });
   const frozen = locked || strokes.length === 0;
@@ -71,7 +72,10 @@ export function InkPad({ strokes, onChange, locked, children }: InkPadProps): Re
         />
         <Button icon="trash" label={t('common.clear')} disabled={frozen} onPress={() => onChange(() => [])} />
       </View>
-      <View className="flex-1 overflow-hidden rounded-control border border-edge">
+      <View
+        pointerEvents={size === UNMEASURED ? 'none' : 'auto'}
+        className="flex-1 overflow-hidden rounded-control border border-edge"
+      >
         <StrokeSurface
           label={t('ink.pad')}
           className="flex-1"

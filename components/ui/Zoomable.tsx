@@ -29,16 +29,18 @@ export function Zoomable({ shape, children }: ZoomableProps): ReactNode {
   return (
     <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
       {kit && frame && (
-        <kit.ResumableZoom ref={zoom} maxScale={MOST_ZOOM} extendGestures>
-          <View pointerEvents="none" style={containedSize(shape ?? frame, frame)}>
-            {children}
+        <>
+          <kit.ResumableZoom ref={zoom} maxScale={MOST_ZOOM} extendGestures>
+            <View pointerEvents="none" style={containedSize(shape ?? frame, frame)}>
+              {children}
+            </View>
+          </kit.ResumableZoom>
+          <View className="absolute bottom-3 right-3 flex-row gap-2">
+            <Button iconOnly icon="zoom-out" label={t('photos.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+            <Button iconOnly icon="zoom-in" label={t('photos.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
           </View>
-        </kit.ResumableZoom>
+        </>
       )}
-      <View className="absolute bottom-3 right-3 flex-row gap-2">
-        <Button iconOnly icon="zoom-out" label={t('photos.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
-        <Button iconOnly icon="zoom-in" label={t('photos.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
-      </View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 
 import type { KeyListenerProps } from './KeyListener.types';
 
@@ -20,7 +20,7 @@ export function KeyListener({ onKey, onSubmit }: KeyListenerProps): ReactNode {
     return (event.key !== 'Enter' || target.tabIndex < 0) && onKey(event.key);
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent): void => {
       if (!handle(event)) return;
       event.preventDefault();

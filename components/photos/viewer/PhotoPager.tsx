@@ -43,6 +43,9 @@ export function PhotoPager({ ids, index, onShow }: PhotoPagerProps): ReactNode {
   const kit = useZoomKit();
   const gallery = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState<Size>();
+
+  // The gallery loads late, and then starts at the photo in view.
+  const turnTo = (at: number): void => (gallery.current ? gallery.current.setIndex(at) : onShow(ids[at]!));
   const arrow = (step: -1 | 1): ReactNode =>
     ids[index + step] && (
       <View className={`absolute rounded-full bg-black/60 ${step < 0 ? 'left-2' : 'right-2'}`}>
@@ -51,7 +54,7 @@ export function PhotoPager({ ids, index, onShow }: PhotoPagerProps): ReactNode {
           variant="onBrand"
           icon={step < 0 ? 'chevron-left' : 'chevron-right'}
           label={t(step < 0 ? 'photos.viewer.previous' : 'photos.viewer.next')}
-          onPress={() => gallery.current?.setIndex(index + step)}
+          onPress={() => turnTo(index + step)}
         />
       </View>
     );
