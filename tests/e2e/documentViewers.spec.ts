@@ -17,10 +17,11 @@ async function open(page, document) {
 /** The page is in view, and what is drawn on it is that page. */
 async function expectSheet(page, number) {
   await expect(sheet(page, number)).toBeInViewport();
-  const band = sheet(page, number)
-    .locator('canvas')
-    .evaluate((canvas) => [...canvas.getContext('2d').getImageData(5, 5, 1, 1).data.slice(0, 3)]);
-  expect(await band).toEqual(bandColor(number));
+  const band = () =>
+    sheet(page, number)
+      .locator('canvas')
+      .evaluate((canvas) => [...canvas.getContext('2d').getImageData(5, 5, 1, 1).data.slice(0, 3)]);
+  await expect.poll(band).toEqual(bandColor(number));
   await expect(field(page, 'Page')).toHaveValue(`${number}`);
 }
 

@@ -92,7 +92,7 @@ test('a name that exists offers keep both, replace and skip', async ({ page }) =
 
   const expected = { 'a.txt': 'old', 'a (2).txt': 'new', 'b.txt': 'new', 'c.txt': 'old', 'd.txt': 'old' };
   for (const [name, text] of Object.entries(expected)) expect(`${(await exported(page, name)).bytes}`).toBe(text);
-  expect(await storedFiles(page)).toBe(5);
+  await expect.poll(() => storedFiles(page)).toBe(5);
 });
 
 test('cancelling keeps what is in and leaves out the rest', async ({ page }) => {
@@ -128,7 +128,7 @@ test('files at the limits pass, and one byte more is refused', async ({ profile 
   await expect(resultOf(page, 'over.bin')).toContainText('A document can be at most 250 MB.');
   await expect(resultOf(page, 'over.jpg')).toContainText('An image can be at most 100 MB.');
   await expect(resultOf(page, 'empty.pdf')).toContainText('The file is empty.');
-  expect(await storedFiles(page)).toBe(2);
+  await expect.poll(() => storedFiles(page)).toBe(2);
   for (const path of paths) rmSync(path);
 });
 

@@ -127,7 +127,7 @@ test('an empty or discarded drawing leaves no ink, note or file', async ({ page 
   await button(page, 'Discard').click();
   await button(page, 'Done').click();
 
-  expect(await mediaFiles(page)).toEqual([]);
+  await expect.poll(() => mediaFiles(page)).toEqual([]);
   await page.reload();
   await expect(shown(page, 'No notes yet')).toBeVisible();
 });
@@ -201,5 +201,5 @@ test('a completed report is signed with name and time, and reopening removes the
   await button(page.getByRole('dialog'), 'Reopen').click();
   await button(page, 'Report').click();
   await expect(shown(page, 'Not signed')).toHaveCount(3);
-  expect(await mediaFiles(page)).toEqual([]);
+  await expect.poll(() => mediaFiles(page)).toEqual([]);
 });

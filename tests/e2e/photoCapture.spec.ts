@@ -97,7 +97,7 @@ test('pictures are stored upright, within 2048 px, on white and without metadata
   await expectBareJpeg(flattened, 300, 200);
   expect(await quadrantColours(flattened)).toEqual(Array(4).fill('#ffffff'));
   // Each photo has its two small copies, and nothing is left of the files with their metadata.
-  expect((await mediaFiles(page)).map((name) => name.split('.').at(-1))).toEqual(Array(6).fill('jpg'));
+  await expect.poll(() => mediaFiles(page)).toEqual(Array(6).fill(expect.stringMatching(/\.jpg$/)));
 });
 
 test('thirty full-size photos are all kept, and the PDF gets four small upright copies', async ({ page }, testInfo) => {

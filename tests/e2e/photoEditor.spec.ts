@@ -20,6 +20,7 @@ import { mediaFiles } from './support/photos';
 
 test('undo, redo and delete work, and leaving with changes asks first', async ({ page }) => {
   await openEditor(page, greyPicture(1000, 750));
+  await expect.poll(() => mediaFiles(page)).toHaveLength(3);
   const files = await mediaFiles(page);
   const at = await placeOf(page, SMALL);
   await drag(page, at(100, 100), at(500, 100));

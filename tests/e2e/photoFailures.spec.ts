@@ -33,7 +33,7 @@ test('broken, empty and unsupported files are named, and the others arrive', asy
   await expect(shown(page, 'the file is empty: empty.jpg')).toBeVisible();
   await expect(shown(page, 'not a supported picture: cut off.jpg, notes.txt')).toBeVisible();
   await expect(tiles(page)).toHaveCount(2);
-  expect(await mediaFiles(page)).toHaveLength(6);
+  await expect.poll(() => mediaFiles(page)).toHaveLength(6);
 });
 
 test('a HEIC photo is named, also under a JPEG’s name, and leaves nothing behind', async ({ page }) => {
@@ -50,7 +50,7 @@ test('a HEIC photo is named, also under a JPEG’s name, and leaves nothing behi
   await expect(page.getByRole('heading', { name: '2.1' })).toBeVisible();
   await expect(tiles(page)).toHaveCount(2);
   await expect(shown(page, 'could not be processed')).toBeHidden();
-  expect(await mediaFiles(page)).toHaveLength(6);
+  await expect.poll(() => mediaFiles(page)).toHaveLength(6);
 });
 
 test('a shot that cannot be processed is kept, and a retry makes it a photo of its question', async ({ page }) => {
@@ -59,7 +59,7 @@ test('a shot that cannot be processed is kept, and a retry makes it a photo of i
   await expect(shown(page, STUCK)).toBeVisible();
   await button(page.getByRole('main'), 'Try again').click();
   await expect(shown(page, '1 photo could not be processed.')).toBeVisible();
-  expect(await mediaFiles(page)).toEqual([expect.stringMatching(/\.shot$/)]);
+  await expect.poll(() => mediaFiles(page)).toEqual([expect.stringMatching(/\.shot$/)]);
 
   await page.context().unrouteAll();
   await button(page.getByRole('main'), 'Try again').click();
@@ -75,7 +75,7 @@ test('such a shot is discarded only after a question', async ({ page }) => {
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog', { name: 'Discard the unprocessed photos?' }), 'Cancel').click();
   await expect(shown(page, STUCK)).toBeVisible();
-  expect(await mediaFiles(page)).toHaveLength(1);
+  await expect.poll(() => mediaFiles(page)).toHaveLength(1);
 
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog'), 'Discard').click();

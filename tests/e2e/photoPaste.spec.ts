@@ -63,5 +63,5 @@ test('in a finding, copied text with a picture is text, and a picture alone is a
   await expect(shown(page, '1 photo added to: 2.1')).toBeVisible();
   await expect(field(page, 'Finding')).toHaveValue('Burr: 0.4 mm');
   await expect(tiles(page)).toHaveCount(1);
-  expect(await mediaFiles(page)).toHaveLength(3);
+  await expect.poll(() => mediaFiles(page)).toHaveLength(3);
 });

@@ -1,10 +1,10 @@
 import type { BrowserContext } from '@playwright/test';
 
 /** In milliseconds. One step of the user takes many round trips to SQLite's worker. */
-const LAGS = { renders: 80, timers: 80, workers: 15, scripts: 300 };
+const LAGS = { renders: 80, timers: 80, workers: 15, files: 50, scripts: 300 };
 
 /** Runs in the page. Each kind of work is late by a fixed time, and so keeps its order. */
-function delayDeferredWork({ renders, timers, workers, scripts }: Partial<typeof LAGS>) {
+function delayDeferredWork({ renders, timers, workers, files, scripts }: Partial<typeof LAGS>) {
   const later = window.setTimeout.bind(window);
 
   if (renders) {
@@ -28,6 +28,15 @@ function delayDeferredWork({ renders, timers, workers, scripts }: Partial<typeof
           later(() => this.dispatchEvent(new MessageEvent('message', { data: event.data })), workers);
         });
       }
+    };
+  }
+
+  for (const name of files ? ['getFileHandle', 'removeEntry'] : []) {
+    const folder = FileSystemDirectoryHandle.prototype;
+    const work = folder[name];
+    folder[name] = async function (...args) {
+      await new Promise((resolve) => later(resolve, files));
+      return work.apply(this, args);
     };
   }
 
