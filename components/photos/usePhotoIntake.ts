@@ -1,10 +1,11 @@
 import { notify } from '@/components/ui/toasts';
+import type { SlotFinder } from '@/domain/audits/run';
 import type { Placement } from '@/domain/audits/slots';
 import { placementLabel, placementOf } from '@/domain/photos/album';
 import type { Destination } from '@/domain/photos/photo';
 import { useDroppedFiles } from '@/hooks/useDroppedFiles';
 import { useTexts } from '@/hooks/useTexts';
-import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
+import { useIsCompleted, useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 import { pickPictures } from '@/services/photos/library';
 import { takeIn } from '@/services/photos/shots';
 import { reportProblem } from '@/services/problems';
@@ -14,8 +15,15 @@ export function usePlacementLabel(placement: Placement): string {
   return useWorkbook((workbook) => placementLabel(workbook, placement, t, language));
 }
 
-export function useDestination(placement: Placement): Destination {
-  return { auditId: useAuditId(), ...placementOf(placement) };
+export type PhotoTarget = Placement | SlotFinder;
+
+/** Tells where a photo goes that is taken at the moment of the call. */
+export function useDestination(target: PhotoTarget): () => Destination {
+  const source = useWorkbookSource();
+  return () => {
+    const workbook = source.get();
+    return { auditId: workbook.audit.id, ...placementOf(typeof target === 'function' ? target(workbook) : target) };
+  };
 }
 
 /** Ends with the picker, so that a button is free again while the pictures are stored. */
@@ -31,7 +39,7 @@ export function usePhotoDrop(placement: Placement, enabled = true): string | nul
   const place = usePlacementLabel(placement);
   const completed = useIsCompleted();
   const hovering = useDroppedFiles(async (files) => {
-    const count = await takeIn(destination, files);
+    const count = await takeIn(destination(), files);
     if (count > 0) notify(t('photos.added', { count, place }));
   }, enabled);
   return hovering && !completed ? t('photos.dropHere', { place }) : null;

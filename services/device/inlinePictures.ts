@@ -2,28 +2,18 @@ import { AppError } from '@/domain/errors';
 import { fileStore } from '@/services/device/fileStore';
 import { imaging } from '@/services/device/imaging';
 
-const SMALLER = { longSides: [640, 480, 360, 240, 160], quality: 0.3 };
+import { jpegWithin, type JpegSteps } from './jpegWithin';
+
+const SMALLER: JpegSteps = [640, 480, 360, 240, 160].map((longSide) => [longSide, 0.3]);
 /** With less, a photo shows nothing any more. */
 const LEAST_PHOTO_BYTES = 6000;
 
 const isPhoto = (file: string): boolean => !file.endsWith('.png');
 
-/** In the largest size that fits, else in the smallest. */
 async function smallerBase64(uri: string, mostBytes: number): Promise<string> {
-  const picture = await imaging.open(uri, Math.max(...SMALLER.longSides));
-  try {
-    for (let step = 0; ; step++) {
-      const copy = await picture.jpeg(SMALLER.longSides[step]!, SMALLER.quality);
-      try {
-        if (copy.bytes <= mostBytes || step === SMALLER.longSides.length - 1)
-          return await fileStore.readBase64(copy.uri);
-      } finally {
-        await fileStore.release(copy.uri);
-      }
-    }
-  } finally {
-    picture.close();
-  }
+  const picture = await imaging.open(uri, SMALLER[0]![0]);
+  const copy = await jpegWithin(picture, SMALLER, mostBytes).finally(() => picture.close());
+  return fileStore.readBase64(copy.uri).finally(() => fileStore.release(copy.uri));
 }
 
 /** A data URI for each media file. If together they pass `mostBytes`, the photos share what the ink leaves. */

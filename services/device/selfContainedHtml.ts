@@ -11,7 +11,8 @@ export async function selfContainedHtml(
   paper: Paper,
   { ownMargins = true, mostBytes = Infinity } = {},
 ): Promise<string> {
-  const textBytes = new TextEncoder().encode(pageHtml(paper, new Map(), { ownMargins })).length;
+  const html = (pictures: Map<string, string>): string => pageHtml(paper, pictures, { ownMargins });
+  const textBytes = mostBytes === Infinity ? 0 : new TextEncoder().encode(html(new Map())).length;
   const base64Bytes = mostBytes - textBytes - URI_BYTES * paper.pictures.length;
-  return pageHtml(paper, await inlinePictures(paper.pictures, (base64Bytes * 3) / 4), { ownMargins });
+  return html(await inlinePictures(paper.pictures, (base64Bytes * 3) / 4));
 }

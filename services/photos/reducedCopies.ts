@@ -3,6 +3,7 @@ import type { Photo } from '@/domain/photos/photo';
 import { fileStore } from '@/services/device/fileStore';
 import { imaging } from '@/services/device/imaging';
 import type { Jpeg, OpenPicture } from '@/services/device/imaging.types';
+import { jpegWithin } from '@/services/device/jpegWithin';
 import type { NewFile } from '@/services/media/mediaFiles';
 import { bothFinished } from '@/utils/promises';
 
@@ -46,18 +47,10 @@ export async function keepJpeg({ uri }: Jpeg, add: AddFile): Promise<string> {
   }
 }
 
-async function reportCopy(picture: OpenPicture, step = 0): Promise<Jpeg> {
-  const [longSide, quality] = REPORT_COPY_STEPS[step]!;
-  const copy = await picture.jpeg(longSide, quality);
-  if (copy.bytes <= REPORT_COPY_BYTES || step === REPORT_COPY_STEPS.length - 1) return copy;
-  await fileStore.release(copy.uri);
-  return reportCopy(picture, step + 1);
-}
-
 export async function addCopiesOf(picture: OpenPicture, add: AddFile): Promise<ReducedCopies> {
   const keep = (jpeg: Jpeg): Promise<string> => keepJpeg(jpeg, add);
   const [reportFile, thumbFile] = await bothFinished(
-    reportCopy(picture).then(keep),
+    jpegWithin(picture, REPORT_COPY_STEPS, REPORT_COPY_BYTES).then(keep),
     picture.jpeg(...THUMBNAIL).then(keep),
   );
   return { reportFile, thumbFile };

@@ -22,12 +22,13 @@ import { keptFiles, readRestoreUndo, undoEnds, writeRestoreUndo } from './restor
 const filesOr = async (named: Promise<string[]>): Promise<string[]> => (await unlessDamaged(named)) ?? fileStore.list();
 
 /** No other write can fall between what `replace` reads and its switch. The rest is repeated at every start. */
-async function switchData(replace: (live: Connection) => Promise<void>): Promise<void> {
+async function switchData(replace: (live: Connection, liveFiles: string[]) => Promise<void>): Promise<void> {
   await flushDrafts();
   const earlierFiles = await withConnection(
     async (live) => {
-      const files = [...(await filesOr(namedFiles(live))), ...(await filesOr(keptFiles(live)))];
-      await replace(live);
+      const liveFiles = await filesOr(namedFiles(live));
+      const files = [...liveFiles, ...(await filesOr(keptFiles(live)))];
+      await replace(live, liveFiles);
       return files;
     },
     { replacesData: true },
@@ -50,11 +51,10 @@ export function restoreBackup(backup: IncomingArchive): Promise<void> {
   const { copy, manifest } = backup;
   return withArchiveFiles(backup, { renameAll: false }, (renamed) =>
     withNewFiles((add) =>
-      switchData(async (live) => {
+      switchData(async (live, earlierFiles) => {
         await adoptDeviceState(copy, live);
         await renameFiles(copy, renamed);
         await settingRows.upsert(copy, { id: 'lastBackupAt', value: manifest.createdAt });
-        const earlierFiles = await filesOr(namedFiles(live));
         await writeRestoreUndo(copy, { file: await keepImage(live, add), restoredAt: now() }, earlierFiles);
         await copyOver(copy, live);
       }),

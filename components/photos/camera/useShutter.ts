@@ -12,13 +12,14 @@ import { reportProblem } from '@/services/problems';
 /** The shutter is free again as soon as the camera has handed over its picture. */
 export function useShutter(
   shutter: RefObject<Shutter | null>,
-  destination: Destination,
+  aim: () => Destination,
 ): [shoot: () => void, exposing: boolean] {
   const navigation = useNavigate();
   const exposure = useRef<Promise<unknown>>(undefined);
 
   const [shoot, exposing] = useCommand(() => {
     hapticTick();
+    const destination = aim();
     exposure.current = shutter.current
       ?.release()
       .then((uri) => void takeIn(destination, [{ uri, name: '' }]).catch(reportProblem));
