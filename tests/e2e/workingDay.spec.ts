@@ -140,6 +140,7 @@ for (const { language, device, viewport, percent } of DAYS) {
         await look('open points');
         await back();
         await tap('common.places.photos');
+        await expect(page.getByRole('heading', { name: '3.2' })).toBeVisible();
         await look('photos');
         await back();
       });

@@ -1,17 +1,26 @@
-import { test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { translator, type TextKey } from '../../../config/texts';
 import { button, field, radio } from './flows';
 
 const DOUBLE_TAP = { ms: 600, pixels: 40 };
 
+/** Looks again if the control is replaced meanwhile, as Back is when a screen has loaded. */
+async function middleOf(control: Locator) {
+  let middle;
+  await expect(async () => {
+    await control.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await control.boundingBox();
+    middle = { x: x + width / 2, y: y + height / 2 };
+  }).toPass({ timeout: 30_000 });
+  return middle;
+}
+
 /** Taps like a person, who does not hit one spot twice so fast that it counts as a double tap. */
 function fingerOn(page: Page) {
   let last = { x: NaN, y: NaN, time: 0 };
   return async (control: Locator) => {
-    await control.scrollIntoViewIfNeeded();
-    const box = await control.boundingBox();
-    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const { x, y } = await middleOf(control);
     const isNear = Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.pixels;
     if (isNear) await page.waitForTimeout(Math.max(0, last.time + DOUBLE_TAP.ms - Date.now()));
     await control.tap();
