@@ -137,3 +137,21 @@ test('the viewer swipes and zooms, and a caption stays with its photo', async ({
   await expect.poll(async () => Math.round((await picture.boundingBox()).width / width)).toBe(4);
   expect((await share(page)).name).toBe('Brake line series audit - Burr on the _flange_.jpg');
 });
+
+test('the viewer’s arrows work before its gallery has loaded, which then starts at that photo', async ({ page }) => {
+  await openWithPhotos(page, 3);
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/web/index-*.js', (route) => released.then(() => route.continue()));
+  await tiles(page).first().click();
+  await button(page, 'Next photo').click();
+  await expect(shown(page, 'Photo 2 of 3')).toBeVisible();
+  await field(page, 'Caption').fill('Second');
+  const picture = page.getByRole('img', { name: 'Second' });
+  await expect(picture).toHaveCount(0);
+
+  release();
+  await expect(picture).toHaveJSProperty('naturalWidth', 410);
+  await expect(picture).toBeInViewport({ ratio: 0.9 });
+  await expect(shown(page, 'Photo 2 of 3')).toBeVisible();
+});
