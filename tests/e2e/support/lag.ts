@@ -31,7 +31,8 @@ function delayDeferredWork({ renders, timers, workers, files, scripts }: Partial
     };
   }
 
-  for (const name of files ? ['getFileHandle', 'removeEntry'] : []) {
+  // A blank tab has no file system.
+  for (const name of files && isSecureContext ? ['getFileHandle', 'removeEntry'] : []) {
     const folder = FileSystemDirectoryHandle.prototype;
     const work = folder[name];
     folder[name] = async function (...args) {
