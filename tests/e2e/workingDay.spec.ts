@@ -179,7 +179,7 @@ for (const { language, device, viewport, percent } of DAYS) {
 
         const other = await secondProfile.open();
         const there = userOf(other, language);
-        await expect(shown(other, t('home.empty'))).toBeVisible();
+        await expect(other.getByRole('main')).toContainText(t('home.empty'));
         await look('empty', other);
         await there.tap('home.haveBackup');
         await there.pick('transfer.restore.pick', zipFile(readFileSync(backup.path), backup.name));
