@@ -62,6 +62,10 @@ test('a dialog has the keyboard from the moment that it shows', async ({ page })
   });
   expect(seen).toEqual(['Discard your changes?', 'Cancel']);
   await expect(field(page, 'Description')).toHaveValue('Label the crates');
+
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').press('Enter');
+  await expect(button(page, 'Add open point')).toBeFocused();
 });
 
 test('the keyboard finds its place on a new screen, on the way back and after a dialog', async ({ page }) => {
