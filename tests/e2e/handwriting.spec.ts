@@ -127,7 +127,7 @@ test('an empty or discarded drawing leaves no ink, note or file', async ({ page 
   await button(page, 'Discard').click();
   await button(page, 'Done').click();
 
-  await expect.poll(() => mediaFiles(page)).toEqual([]);
+  expect(await mediaFiles(page)).toEqual([]);
   await page.reload();
   await expect(shown(page, 'No notes yet')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { expect, test } from './support/app';
 import { button, createAudit, field, shown } from './support/flows';
+import { middleOf } from './support/layout';
 import { chooseFromLibrary, jpegFile, mediaFiles, share, tiles } from './support/photos';
 import { untilDraggable } from './support/sorting';
 
@@ -53,11 +54,6 @@ async function drag(page, from, to) {
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
   await page.mouse.move(to.x, to.y, { steps: 25 });
-}
-
-async function middleOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 test('photos are ticked, assigned and ordered, and the screen shows which go into the report', async ({ page }) => {

@@ -32,13 +32,15 @@ function delayDeferredWork({ renders, timers, workers, files, scripts }: Partial
   }
 
   // A blank tab has no file system.
-  for (const name of files && isSecureContext ? ['getFileHandle', 'removeEntry'] : []) {
+  if (files && isSecureContext) {
     const folder = FileSystemDirectoryHandle.prototype;
-    const work = folder[name];
-    folder[name] = async function (...args) {
-      await new Promise((resolve) => later(resolve, files));
-      return work.apply(this, args);
-    };
+    for (const name of ['getFileHandle', 'removeEntry']) {
+      const work = folder[name];
+      folder[name] = async function (...args) {
+        await new Promise((resolve) => later(resolve, files));
+        return work.apply(this, args);
+      };
+    }
   }
 
   if (scripts) {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 /** Runs in the page. */
 function measure(wholeWords: boolean) {
@@ -62,6 +62,11 @@ function measure(wholeWords: boolean) {
 
 /** Targets under 48, and controls or text that are cut off, in the topmost dialog or else the screen. */
 export const layoutFaults = (page: Page, { wholeWords }) => page.evaluate(measure, wholeWords);
+
+export async function middleOf(locator: Locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
 
 /** Resolves once no element has come, gone or moved for a few frames. */
 export function atRest(page: Page) {

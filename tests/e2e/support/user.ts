@@ -2,16 +2,16 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { translator, type TextKey } from '../../../config/texts';
 import { button, field, radio } from './flows';
+import { middleOf } from './layout';
 
 const DOUBLE_TAP = { ms: 600, pixels: 40 };
 
 /** Looks again if the control is replaced meanwhile, as Back is when a screen has loaded. */
-async function middleOf(control: Locator) {
+async function aimAt(control: Locator) {
   let middle;
   await expect(async () => {
     await control.scrollIntoViewIfNeeded();
-    const { x, y, width, height } = await control.boundingBox();
-    middle = { x: x + width / 2, y: y + height / 2 };
+    middle = await middleOf(control);
   }).toPass({ timeout: 30_000 });
   return middle;
 }
@@ -20,7 +20,7 @@ async function middleOf(control: Locator) {
 function fingerOn(page: Page) {
   let last = { x: NaN, y: NaN, time: 0 };
   return async (control: Locator) => {
-    const { x, y } = await middleOf(control);
+    const { x, y } = await aimAt(control);
     const isNear = Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.pixels;
     if (isNear) await page.waitForTimeout(Math.max(0, last.time + DOUBLE_TAP.ms - Date.now()));
     await control.tap();
