@@ -6,7 +6,7 @@ import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
 import { MENU } from '@/config/menu';
 import { useIsStarted } from '@/hooks/useStartup';
 import { useTexts } from '@/hooks/useTexts';
-import { ScreenFocus } from '@/services/device/ScreenFocus';
+import { ScreenFocus } from '@/services/device/screenFocus';
 import type { Routes } from '@/types/routes';
 
 import { linking } from './linking';

@@ -3,7 +3,7 @@ import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { AppError } from '@/domain/errors';
 import { listenForDrops } from '@/services/device/drop';
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 import { reportProblem } from '@/services/problems';
 
 /**

@@ -11,6 +11,7 @@ import { reportProblem } from '@/services/problems';
 import { readPreferences, type Preferences } from '@/services/settings';
 import { openStorage } from '@/services/startup';
 import { observable } from '@/utils/observable';
+import { ignoreFailure } from '@/utils/promises';
 
 import { useObservable } from './useObservable';
 
@@ -27,7 +28,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Drafts that could not be stored get another try when the app leaves or returns; the warning shows the outcome. */
 export function guardDrafts(): () => void {
   const subscription = AppState.addEventListener('change', () => {
-    void Promise.allSettled([flushDrafts()]);
+    void ignoreFailure(flushDrafts());
     dropOldExportCopies().catch(reportProblem);
   });
   const stopWarning = warnBeforeClosing(() => saveState.get().status === 'failed');

@@ -6,7 +6,7 @@
     <meta name="color-scheme" content="only light" />
     <title>%WEB_TITLE%</title>
     <script>
-      // The first try of services/device/dataFolder.web.ts, made while the app's script is still loading.
+      // The first try of services/device/dataFolder/index.web.ts, made while the app's script is still loading.
       window.earlyClaim = new Promise((resolve) =>
         navigator.locks?.request('vehicle-audit-checklist', { ifAvailable: true }, (lock) => {
           resolve(lock !== null);

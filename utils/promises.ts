@@ -1,3 +1,10 @@
+/** Waits for work whose failure changes nothing for the caller, such as cleaning up after another failure. */
+export const ignoreFailure = (work: Promise<unknown> | undefined): Promise<void> =>
+  Promise.resolve(work).then(
+    () => undefined,
+    () => undefined,
+  );
+
 /** Like `Promise.all`, but a failure waits for the other to end, so that cleaning up cannot overtake it. */
 export async function bothFinished<First, Second>(
   first: Promise<First>,
@@ -5,23 +12,4 @@ export async function bothFinished<First, Second>(
 ): Promise<[First, Second]> {
   await Promise.allSettled([first, second]);
   return Promise.all([first, second]);
-}
-
-export interface Lane {
-  /** Runs the job after those before it, whether they failed or not. */
-  run<Result>(job: () => Promise<Result>): Promise<Result>;
-  /** Resolves once the jobs given so far have ended. */
-  idle(): Promise<unknown>;
-}
-
-export function lane(): Lane {
-  let last: Promise<unknown> = Promise.resolve();
-  return {
-    run(job) {
-      const result = last.then(job);
-      last = Promise.allSettled([result]);
-      return result;
-    },
-    idle: () => last,
-  };
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EmptyCard } from '@/components/ui/EmptyCard';
-import type { AuditDocument } from '@/domain/audits/attachments';
+import type { AuditDocument } from '@/domain/documents/document';
 import { lazyLibrary } from '@/hooks/lazyLibrary';
 import { useTexts } from '@/hooks/useTexts';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, type ButtonVariant } from '@/components/ui/Button';
-import type { AuditDocument } from '@/domain/audits/attachments';
+import type { AuditDocument } from '@/domain/documents/document';
 import { useTexts } from '@/hooks/useTexts';
 import { documentFile } from '@/services/documents/documentFile';
 

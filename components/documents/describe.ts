@@ -1,4 +1,4 @@
-import type { AuditDocument } from '@/domain/audits/attachments';
+import type { AuditDocument } from '@/domain/documents/document';
 import { kindOf, typeLabel, type DocumentKind } from '@/domain/documents/fileTypes';
 import type { Texts } from '@/hooks/useTexts';
 import type { IconName } from '@/types/icons';

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 import type { Destination } from '@/services/documents/importFiles';
+import { jobQueue } from '@/utils/jobQueue';
 import { observable } from '@/utils/observable';
 
 /** Drawn by `IncomingFiles` at the app's root, so that it outlasts the screen on which the files arrived. */
 export const intakeDialog = observable<ReactNode>(null);
 
-let queue: Promise<unknown> = Promise.resolve();
+const batches = jobQueue();
 
 /** Leads files through their dialogs, one batch at a time, and releases them. With no destination, it asks for one. */
 export function receiveFiles(files: IncomingFile[], destination?: Destination): Promise<void> {
   if (files.length === 0) return Promise.resolve();
-  const taken = queue.then(async () => (await import('./intake/takeIn')).takeIn(files, destination, intakeDialog.set));
-  queue = Promise.allSettled([taken]);
-  return taken;
+  return batches.run(async () => (await import('./intake/takeIn')).takeIn(files, destination, intakeDialog.set));
 }

@@ -2,9 +2,9 @@ import { ask, confirmAction, type Choice } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
 import type { Translate } from '@/config/texts';
 import { useTexts } from '@/hooks/useTexts';
-import type { LabelledFile } from '@/services/device/files.types';
+import type { LabelledFile } from '@/services/device/files/types';
 import { mailer } from '@/services/device/mailer';
-import type { MailText } from '@/services/device/mailer.types';
+import type { MailText } from '@/services/device/mailer/types';
 import { sharer } from '@/services/device/sharer';
 import { noteExportCopy } from '@/services/media/exportCopies';
 

@@ -4,7 +4,7 @@ import { PixelRatio, View } from 'react-native';
 import { colors } from '@/config/tokens';
 import { pixelSize } from '@/domain/drawing/scene';
 import { useObservable } from '@/hooks/useObservable';
-import { stagedScene, type StagedScene } from '@/services/device/stagedScene';
+import { stagedScene, type StagedScene } from '@/services/device/rasteriser/stagedScene';
 
 import { FigureLayer } from './FigureLayer';
 import { PictureLayer } from './PictureLayer';

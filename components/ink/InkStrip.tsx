@@ -6,8 +6,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import { StoredPicture } from '@/components/ui/StoredPicture';
 import { notify } from '@/components/ui/toasts';
 import { Touch } from '@/components/ui/Touch';
-import type { Ink } from '@/domain/audits/attachments';
 import { clamp } from '@/domain/drawing/geometry';
+import type { Ink } from '@/domain/ink/ink';
 import { useTexts } from '@/hooks/useTexts';
 import { deleteInk, type InkTarget } from '@/services/ink/inks';
 

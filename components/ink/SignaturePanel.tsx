@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { confirmAction } from '@/components/ui/questions';
 import { StoredPicture } from '@/components/ui/StoredPicture';
 import { Body, Caption, Label, Subtitle } from '@/components/ui/Type';
-import { SIGNER_ROLES, type Signature, type SignerRole } from '@/domain/audits/attachments';
+import { SIGNER_ROLES, type Signature, type SignerRole } from '@/domain/ink/signature';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';

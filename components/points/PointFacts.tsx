@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import type { Tone } from '@/config/tokens';
-import { isOverdue, type ListedPoint, type PointStatus } from '@/domain/audits/attachments';
 import { originLabel, standingLabel } from '@/domain/points/labels';
+import { isOverdue, type ListedPoint, type PointStatus } from '@/domain/points/point';
 import { useTexts } from '@/hooks/useTexts';
 import type { Day } from '@/types/time';
 import { formatDay } from '@/utils/dates';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Body } from '@/components/ui/Type';
-import type { ListedPoint } from '@/domain/audits/attachments';
 import type { SlotFinder } from '@/domain/audits/run';
 import { slotRef } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
+import type { ListedPoint } from '@/domain/points/point';
 import { isLow } from '@/domain/scoring/ratings';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';

@@ -4,8 +4,8 @@ import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-g
 
 import { Strong } from '@/components/ui/Type';
 import { toneColors } from '@/config/tokens';
-import { POINT_STATUSES, type PointStatus } from '@/domain/audits/attachments';
 import { statusLabel } from '@/domain/points/labels';
+import { POINT_STATUSES, type PointStatus } from '@/domain/points/point';
 import { useTexts } from '@/hooks/useTexts';
 
 import { STATUS_TONES } from './PointFacts';

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Body, Strong } from '@/components/ui/Type';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
-import { KEYS_ALWAYS_HEARD } from '@/services/device/KeyListener';
+import { KEYS_ALWAYS_HEARD } from '@/services/device/keyListener';
 
 import { useShortcutsOn } from './Shortcuts';
 

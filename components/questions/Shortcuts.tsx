@@ -8,7 +8,7 @@ import type { Rating, Scheme } from '@/domain/scoring/ratings';
 import { useLive } from '@/hooks/useLive';
 import { useWorkbookSource } from '@/hooks/useWorkbook';
 import { changeAnswer } from '@/services/audits/answers';
-import { KeyListener, KEYS_ALWAYS_HEARD } from '@/services/device/KeyListener';
+import { KeyListener, KEYS_ALWAYS_HEARD } from '@/services/device/keyListener';
 import { readPreferences } from '@/services/settings';
 
 import type { RunControls } from './useRun';

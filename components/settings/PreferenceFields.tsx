@@ -6,7 +6,7 @@ import { Option } from '@/components/ui/Option';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useAutosavedText } from '@/hooks/useAutosavedText';
 import { useTexts } from '@/hooks/useTexts';
-import { KEYS_ALWAYS_HEARD } from '@/services/device/KeyListener';
+import { KEYS_ALWAYS_HEARD } from '@/services/device/keyListener';
 import { reportProblem } from '@/services/problems';
 import { setPreference, type Preferences } from '@/services/settings';
 

@@ -10,7 +10,7 @@ import { colors } from '@/config/tokens';
 import { describeError } from '@/domain/errors';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 import { archiveVisit } from '@/services/transfer/archiveVisit';
 import type { ImportChoice } from '@/services/transfer/importPackage';
 import type { IncomingArchive } from '@/services/transfer/incoming';

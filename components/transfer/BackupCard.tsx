@@ -10,7 +10,7 @@ import { Caption, Subtitle } from '@/components/ui/Type';
 import { useLive } from '@/hooks/useLive';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { pickFiles } from '@/services/device/picker';
 import { reportProblem } from '@/services/problems';

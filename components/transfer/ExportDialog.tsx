@@ -5,7 +5,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { useCommand } from '@/hooks/useCommand';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
-import type { Job } from '@/services/device/archive.types';
+import type { Job } from '@/services/device/archive/types';
 import { jobRunner } from '@/services/transfer/jobRunner';
 
 import { JobProgress } from './JobProgress';

@@ -1,7 +1,7 @@
 import { useSendFiles, type SendOptions } from '@/components/documents/useSendFiles';
 import { ask } from '@/components/ui/questions';
 import { useTexts } from '@/hooks/useTexts';
-import type { LabelledFile } from '@/services/device/files.types';
+import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 
 export interface MadeZip {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTexts } from '@/hooks/useTexts';
-import { DayPicker } from '@/services/device/DayPicker';
+import { DayPicker } from '@/services/device/dayPicker';
 import type { Day } from '@/types/time';
 
 import { Button } from './Button';

@@ -1,8 +1,8 @@
-import type { AuditDocument } from '@/domain/audits/attachments';
 import type { Language } from '@/types/language';
 import { compareText, matchesSearch } from '@/utils/text';
 
 import { kindOf, type DocumentKind } from './fileTypes';
+import type { AuditDocument } from './document';
 
 /** Where a document belongs: an audit's id, or null for the general documents. */
 export type Place = string | null;

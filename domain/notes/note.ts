@@ -1,4 +1,4 @@
-import type { Ink } from '@/domain/audits/attachments';
+import type { Ink } from '@/domain/ink/ink';
 import type { Instant } from '@/types/time';
 
 /** Names a note, which is stored only while it has text or ink. */

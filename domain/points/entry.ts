@@ -1,8 +1,9 @@
 import { mixed, object, string, type ObjectSchema } from 'yup';
 
-import { POINT_STATUSES, type OpenPoint, type PointStatus } from '@/domain/audits/attachments';
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { isDay } from '@/utils/dates';
+
+import { POINT_STATUSES, type OpenPoint, type PointStatus } from './point';
 
 /** What the auditor enters about an open point. */
 export type PointEntry = Pick<OpenPoint, 'description' | 'owner' | 'dueDate' | 'status'>;

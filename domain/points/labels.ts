@@ -1,8 +1,9 @@
 import type { Translate } from '@/config/texts';
-import type { ListedPoint, MilestoneRef, OpenPoint, PointStatus } from '@/domain/audits/attachments';
 import { milestoneLabel } from '@/domain/audits/labels';
 import type { Language } from '@/types/language';
 import { formatDay } from '@/utils/dates';
+
+import type { ListedPoint, MilestoneRef, OpenPoint, PointStatus } from './point';
 
 export const statusLabel = (status: PointStatus, t: Translate): string => t(`points.status.${status}`);
 

@@ -1,5 +1,5 @@
-import type { StoredImage } from '@/domain/audits/attachments';
 import type { Explanation } from '@/domain/scoring/describe';
+import type { StoredImage } from '@/types/storedImage';
 
 /** What a report is made of. All text is final: the preview and the PDF only lay it out. */
 

@@ -1,11 +1,14 @@
 import { limits } from '@/config/limits';
 import { translator, type Translate } from '@/config/texts';
 import type { Answer } from '@/domain/audits/answer';
-import type { AuditDocument, DocumentLink, Ink, ListedPoint, Signature } from '@/domain/audits/attachments';
 import { scopeLabel } from '@/domain/audits/labels';
 import { slotKey, type Placement, type Slot } from '@/domain/audits/slots';
 import { answerOf, hasFinding, type Workbook } from '@/domain/audits/workbook';
+import type { AuditDocument, DocumentLink } from '@/domain/documents/document';
+import type { Ink } from '@/domain/ink/ink';
+import type { Signature } from '@/domain/ink/signature';
 import type { Photo } from '@/domain/photos/photo';
+import type { ListedPoint } from '@/domain/points/point';
 import { isLow, severity } from '@/domain/scoring/ratings';
 import type { Language } from '@/types/language';
 import type { Day } from '@/types/time';

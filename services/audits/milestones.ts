@@ -1,10 +1,10 @@
 import type { Translate } from '@/config/texts';
-import { isUnfinished } from '@/domain/audits/attachments';
 import type { Audit } from '@/domain/audits/audit';
 import { slotRef } from '@/domain/audits/slots';
 import { answerOf, type Workbook } from '@/domain/audits/workbook';
 import { asEarlierMilestone, nextHead } from '@/domain/development/milestones';
 import { AppError } from '@/domain/errors';
+import { isUnfinished } from '@/domain/points/point';
 import { requireWorkbook } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { pointsOfAudit } from '@/services/db/pointRows';

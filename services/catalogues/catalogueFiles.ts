@@ -9,7 +9,7 @@ import { writeCsv } from '@/domain/csv/writeCsv';
 import { readCatalogue } from '@/services/db/catalogueRows';
 import { read, write } from '@/services/db/database';
 import { catalogues } from '@/services/db/tables';
-import type { IncomingFile, LabelledFile } from '@/services/device/files.types';
+import type { IncomingFile, LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
 import type { Language } from '@/types/language';

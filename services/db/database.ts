@@ -2,6 +2,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { AppError, toAppError } from '@/domain/errors';
 import { claimDataFolder, moveDatabase } from '@/services/device/dataFolder';
+import { jobQueue } from '@/utils/jobQueue';
+import { ignoreFailure } from '@/utils/promises';
 
 import { migrate } from './migrations';
 import { connect, inTransaction, type Connection, type Sql } from './sql';
@@ -16,18 +18,12 @@ export interface Commit {
 }
 
 let current: Connection | null = null;
-let queue: Promise<unknown> = Promise.resolve();
+/** A job that waits for another job never ends: pass its `sql` on instead. */
+const queue = jobQueue();
 const listeners = new Set<(commit: Commit) => void>();
 
-/** One job at a time, in order. A job that waits for another job never ends: pass its `sql` on instead. */
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(job);
-  queue = Promise.allSettled([result]);
-  return result;
-}
-
 function enqueue<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
-  return inTurn(() => {
+  return queue.run(() => {
     if (!current) throw new AppError('common.errors.databaseClosed');
     return job(current);
   });
@@ -79,12 +75,12 @@ async function open(): Promise<{ isNew: boolean }> {
   try {
     connection = connect(await openDatabaseAsync(DATABASE_NAME, {}, directory));
     // Deleted rows are overwritten, so that no copy of the database can reveal them.
-    await connection.script('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    await connection.script('PRAGMA secure_delete = ON');
     const isNew = (await migrate(connection)) === 0;
     current = connection;
     return { isNew };
   } catch (cause) {
-    await Promise.allSettled([connection?.close()]);
+    await ignoreFailure(connection?.close());
     const error = toAppError(cause);
     throw error.code === 'common.errors.unexpected'
       ? new AppError('common.errors.databaseUnreadable', error.values, cause)
@@ -93,13 +89,13 @@ async function open(): Promise<{ isNew: boolean }> {
 }
 
 /** Jobs may be queued at once: they wait for it. A database that cannot be opened is reported and left as it is. */
-export const openDatabase = (): Promise<{ isNew: boolean }> => inTurn(open);
+export const openDatabase = (): Promise<{ isNew: boolean }> => queue.run(open);
 
-export const closeDatabase = (): Promise<void> => inTurn(close);
+export const closeDatabase = (): Promise<void> => queue.run(close);
 
 /** Keeps the database under another name, so that the next opening makes a new one. */
 export const setDatabaseAside = (): Promise<void> =>
-  inTurn(async () => {
+  queue.run(async () => {
     await close();
     await moveDatabase(DATABASE_NAME, `damaged-${Date.now()}.db`);
   });

@@ -1,5 +1,6 @@
-import type { Ink, Signature } from '@/domain/audits/attachments';
 import { slotKey } from '@/domain/audits/slots';
+import type { Ink } from '@/domain/ink/ink';
+import type { Signature } from '@/domain/ink/signature';
 import type { InkedNote, Note, NoteRef } from '@/domain/notes/note';
 import { groupBy } from '@/utils/collections';
 import { isBlank } from '@/utils/text';

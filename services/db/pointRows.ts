@@ -1,6 +1,6 @@
-import type { ListedPoint, MilestoneRef, OpenPoint, PointStatus } from '@/domain/audits/attachments';
 import { slotKey } from '@/domain/audits/slots';
 import { AppError } from '@/domain/errors';
+import type { ListedPoint, MilestoneRef, OpenPoint, PointStatus } from '@/domain/points/point';
 import type { Day } from '@/types/time';
 import { groupBy } from '@/utils/collections';
 

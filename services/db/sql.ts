@@ -1,6 +1,7 @@
 import type { SQLiteDatabase, SQLiteExecuteAsyncResult, SQLiteStatement } from 'expo-sqlite';
 
 import { toAppError } from '@/domain/errors';
+import { ignoreFailure } from '@/utils/promises';
 
 export type SqlValue = string | number | null;
 
@@ -23,7 +24,7 @@ export function connect(database: SQLiteDatabase): Connection {
   const prepared = new Map<string, SQLiteStatement>();
 
   // Finalising repeats the statement's last error, and in the browser hides its cause.
-  const discard = (statement: SQLiteStatement): Promise<unknown> => Promise.allSettled([statement.finalizeAsync()]);
+  const discard = (statement: SQLiteStatement): Promise<void> => ignoreFailure(statement.finalizeAsync());
 
   async function execute<Row, Result>(
     text: string,
@@ -66,7 +67,7 @@ export async function inTransaction<Result>(sql: Sql, work: () => Promise<Result
     return result;
   } catch (error) {
     // On a full disk SQLite has rolled back by itself, and this error would hide the cause.
-    await Promise.allSettled([sql.script('ROLLBACK')]);
+    await ignoreFailure(sql.script('ROLLBACK'));
     throw error;
   }
 }

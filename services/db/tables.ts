@@ -1,11 +1,14 @@
 import type { Answer, EarlierAnswer } from '@/domain/audits/answer';
-import type { AuditDocument, DocumentLink, Ink, OpenPoint, Signature } from '@/domain/audits/attachments';
 import type { Audit } from '@/domain/audits/audit';
 import type { SlotRef } from '@/domain/audits/slots';
 import type { CatalogueElement, CatalogueHead, Question } from '@/domain/catalogues/catalogue';
+import type { AuditDocument, DocumentLink } from '@/domain/documents/document';
+import type { Ink } from '@/domain/ink/ink';
+import type { Signature } from '@/domain/ink/signature';
 import type { Note } from '@/domain/notes/note';
 import type { Photo, Shot } from '@/domain/photos/photo';
 import type { Tag } from '@/domain/keywords/keywordIndex';
+import type { OpenPoint } from '@/domain/points/point';
 import type { ProcessStep, ProductGroup } from '@/domain/steps/productGroup';
 import type { Instant } from '@/types/time';
 

@@ -1,5 +1,5 @@
-import type { AuditDocument } from '@/domain/audits/attachments';
-import type { LabelledFile } from '@/services/device/files.types';
+import type { AuditDocument } from '@/domain/documents/document';
+import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 
 /** The stored file as it came in, under the document's name. */

@@ -1,5 +1,5 @@
-import type { AuditDocument, DocumentLink } from '@/domain/audits/attachments';
 import type { Audit } from '@/domain/audits/audit';
+import type { AuditDocument, DocumentLink } from '@/domain/documents/document';
 import type { ListedDocument, Place } from '@/domain/documents/listing';
 import { touchAudit } from '@/services/db/auditRows';
 import type { Sql } from '@/services/db/sql';

@@ -1,18 +1,19 @@
 import { MEGABYTE } from '@/config/limits';
-import type { AuditDocument } from '@/domain/audits/attachments';
 import type { SlotRef } from '@/domain/audits/slots';
+import type { AuditDocument } from '@/domain/documents/document';
 import { identify, SIGNATURE_BYTES, sizeLimitOf, storedEnding } from '@/domain/documents/fileTypes';
 import type { Place } from '@/domain/documents/listing';
 import { AppError, toAppError } from '@/domain/errors';
 import { read, write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { audits, documents } from '@/services/db/tables';
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 import { safeFileName, uniqueName } from '@/utils/fileNames';
+import { ignoreFailure } from '@/utils/promises';
 
 import { findByName, namesIn, touchAuditsOf } from './documentRows';
 import { addLink } from './links';
@@ -85,7 +86,7 @@ async function importFile(incoming: IncomingFile, destination: Destination, job:
   });
   if (!stored.earlierFile) return { status: stored.name === name ? 'imported' : 'numbered', name: stored.name };
   // The new file is in either way; what cannot be removed now goes with the next sweep.
-  await Promise.allSettled([discardFiles([stored.earlierFile])]);
+  await ignoreFailure(discardFiles([stored.earlierFile]));
   return { status: 'replaced', name };
 }
 

@@ -1,5 +1,5 @@
-import type { AuditDocument } from '@/domain/audits/attachments';
-import type { IncomingFile } from '@/services/device/files.types';
+import type { AuditDocument } from '@/domain/documents/document';
+import type { IncomingFile } from '@/services/device/files/types';
 import { observable, type Observable } from '@/utils/observable';
 
 import { importFiles, type ClashChoice, type Destination, type ImportResult } from './importFiles';

@@ -1,4 +1,4 @@
-import type { AuditDocument, DocumentLink } from '@/domain/audits/attachments';
+import type { AuditDocument, DocumentLink } from '@/domain/documents/document';
 import type { Place } from '@/domain/documents/listing';
 import { nameSchema } from '@/domain/documents/nameSchema';
 import { AppError, type ErrorCode } from '@/domain/errors';

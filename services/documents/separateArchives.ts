@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { loadTransfers } from '@/services/transfer/loadTransfers';
 
@@ -16,8 +16,8 @@ export async function separateArchives(
   const ordinary: IncomingFile[] = [];
   for (const file of files) {
     // A file that cannot be read fails again in the import, which names the cause beside it.
-    const [outcome] = await Promise.allSettled([isOurArchive(file)]);
-    (outcome.status === 'fulfilled' && outcome.value ? archives : ordinary).push(file);
+    const isArchive = await isOurArchive(file).catch(() => false);
+    (isArchive ? archives : ordinary).push(file);
   }
   return { archives, ordinary };
 }

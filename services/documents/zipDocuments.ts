@@ -1,6 +1,6 @@
-import type { AuditDocument } from '@/domain/audits/attachments';
-import type { Job } from '@/services/device/archive.types';
-import type { LabelledFile } from '@/services/device/files.types';
+import type { AuditDocument } from '@/domain/documents/document';
+import type { Job } from '@/services/device/archive/types';
+import type { LabelledFile } from '@/services/device/files/types';
 import { holdFiles } from '@/services/media/mediaFiles';
 import { loadTransfers } from '@/services/transfer/loadTransfers';
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';

@@ -1,10 +1,10 @@
-import type { StoredImage } from '@/domain/audits/attachments';
 import { pixelSize } from '@/domain/drawing/scene';
 import type { Stroke } from '@/domain/drawing/stroke';
 import { inkScene } from '@/domain/ink/inkScene';
 import { fileStore } from '@/services/device/fileStore';
 import { rasteriser } from '@/services/device/rasteriser';
 import { withNewFiles } from '@/services/media/mediaFiles';
+import type { StoredImage } from '@/types/storedImage';
 
 /** Paints the strokes into the media folder, and lets `commit` store the row that names the picture. */
 export function withInkImage<Result>(

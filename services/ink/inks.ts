@@ -1,9 +1,9 @@
-import type { Ink } from '@/domain/audits/attachments';
 import { assertEditable } from '@/domain/audits/audit';
 import { slotKey, slotRef, WHOLE_AUDIT, type SlotRef } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
 import type { Stroke } from '@/domain/drawing/stroke';
 import { AppError } from '@/domain/errors';
+import type { Ink } from '@/domain/ink/ink';
 import type { NoteRef } from '@/domain/notes/note';
 import { changeAnswer, liveWorkbook } from '@/services/audits/answers';
 import { flushDrafts } from '@/services/autosave';

@@ -1,6 +1,6 @@
-import type { SignerRole } from '@/domain/audits/attachments';
 import type { Stroke } from '@/domain/drawing/stroke';
 import { AppError } from '@/domain/errors';
+import type { SignerRole } from '@/domain/ink/signature';
 import { flushDrafts } from '@/services/autosave';
 import { write } from '@/services/db/database';
 import { signaturesOfAudit } from '@/services/db/noteRows';

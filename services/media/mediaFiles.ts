@@ -3,7 +3,8 @@ import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
-import { lane } from '@/utils/promises';
+import { jobQueue } from '@/utils/jobQueue';
+import { ignoreFailure } from '@/utils/promises';
 
 /** Files that must stay although no row may name them: on their way in, being exported, or awaiting an undo. */
 const holds = new Set<{ files: Set<string>; undoOf?: string | null }>();
@@ -11,8 +12,11 @@ const holds = new Set<{ files: Set<string>; undoOf?: string | null }>();
 const isHeld = (file: string): boolean =>
   [...holds].some(({ files }) => files.has(file.replace(/\.(part|crswap)$/, '')));
 
-/** Removing takes time, in which a file can be named again. A hold ends in this lane, so it outlasts earlier removals. */
-const removing = lane();
+/**
+ * Removing a file takes time, in which a row can come to name it again. So a hold is released in this queue too: every
+ * removal that was queued before the release still sees the hold.
+ */
+const removing = jobQueue();
 
 async function removeUnwanted(files: string[]): Promise<void> {
   if (files.length === 0) return;
@@ -67,7 +71,7 @@ export async function withNewFiles<Result>(
   } catch (error) {
     holds.delete(hold);
     // What cannot be removed now goes with the next sweep.
-    await Promise.allSettled([discardFiles([...hold.files])]);
+    await ignoreFailure(discardFiles([...hold.files]));
     throw toAppError(error);
   } finally {
     holds.delete(hold);

@@ -2,7 +2,7 @@ import type { Destination } from '@/domain/photos/photo';
 import { flushDrafts } from '@/services/autosave';
 import { read, write } from '@/services/db/database';
 import { photoLibrary } from '@/services/device/photoLibrary';
-import type { PickedPicture } from '@/services/device/photoLibrary.types';
+import type { PickedPicture } from '@/services/device/photoLibrary/types';
 import { reportProblem } from '@/services/problems';
 import { settingRows } from '@/services/settings';
 

@@ -3,7 +3,7 @@ import { scopeLabel } from '@/domain/audits/labels';
 import { slotKey } from '@/domain/audits/slots';
 import { requireWorkbook } from '@/services/db/auditRows';
 import { read } from '@/services/db/database';
-import type { LabelledFile } from '@/services/device/files.types';
+import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { zipFiles } from '@/services/transfer/zipFiles';
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';

@@ -2,8 +2,8 @@ import { limits } from '@/config/limits';
 import type { Photo } from '@/domain/photos/photo';
 import { fileStore } from '@/services/device/fileStore';
 import { imaging } from '@/services/device/imaging';
-import type { Jpeg, OpenPicture } from '@/services/device/imaging.types';
-import { jpegWithin } from '@/services/device/jpegWithin';
+import type { Jpeg, OpenPicture } from '@/services/device/imaging/types';
+import { jpegWithin } from '@/services/device/imaging/jpegWithin';
 import type { NewFile } from '@/services/media/mediaFiles';
 import { bothFinished } from '@/utils/promises';
 

@@ -4,7 +4,7 @@ import type { Destination, Shot } from '@/domain/photos/photo';
 import { requireEditable } from '@/services/db/auditRows';
 import { read, write } from '@/services/db/database';
 import { shots } from '@/services/db/tables';
-import type { LabelledFile } from '@/services/device/files.types';
+import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
@@ -12,7 +12,7 @@ import { reportProblem } from '@/services/problems';
 import { groupBy } from '@/utils/collections';
 import { now } from '@/utils/dates';
 import { observable } from '@/utils/observable';
-import { lane } from '@/utils/promises';
+import { jobQueue } from '@/utils/jobQueue';
 import { shorten } from '@/utils/text';
 
 import { developShot } from './develop';
@@ -33,8 +33,8 @@ interface Failure {
 export const stuckShots = observable<ReadonlySet<string>>(new Set());
 
 // Two lanes, so that making a shot safe never waits for the processing of another.
-const securing = lane();
-const developing = lane();
+const securing = jobQueue();
+const developing = jobQueue();
 
 function markStuck(id: string, stuck: boolean): void {
   const others = [...stuckShots.get()].filter((other) => other !== id);

@@ -1,7 +1,7 @@
-import { isOverdue } from '@/domain/audits/attachments';
 import { WHOLE_AUDIT } from '@/domain/audits/slots';
 import { carriedLabel, originLabel, standingLabel } from '@/domain/points/labels';
 import { translator } from '@/config/texts';
+import { isOverdue } from '@/domain/points/point';
 import { completeAudit, deleteAudit } from '@/services/audits/lifecycle';
 import { auditTotals } from '@/services/audits/auditList';
 import { read, write } from '@/services/db/database';

@@ -1,6 +1,6 @@
-import type { OpenPoint, PointStatus } from '@/domain/audits/attachments';
 import { WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import { validEntry, type PointEntry } from '@/domain/points/entry';
+import type { OpenPoint, PointStatus } from '@/domain/points/point';
 import { hasPlace, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { requireOwnPoint } from '@/services/db/pointRows';

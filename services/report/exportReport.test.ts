@@ -6,7 +6,7 @@ import { NOT_EVALUATED, NOT_YET_DUE, rate } from '@/domain/audits/answer';
 import { paperOf } from '@/domain/report/paper/paper';
 import { changeAnswer } from '@/services/audits/answers';
 import { completeAudit, saveSummary } from '@/services/audits/lifecycle';
-import { fitsPdfFont } from '@/services/device/pdfFont';
+import { fitsPdfFont } from '@/services/device/printer/web/pdfFont';
 import { deletePhotos, setCaption } from '@/services/photos/arrange';
 import { disk } from '@/tests/standIns/disk';
 import { printer } from '@/tests/standIns/printer';

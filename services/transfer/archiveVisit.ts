@@ -1,6 +1,6 @@
 import { reportProblem } from '@/services/problems';
 import { observable, type Observable } from '@/utils/observable';
-import { lane } from '@/utils/promises';
+import { jobQueue } from '@/utils/jobQueue';
 
 import type { IncomingArchive } from './incoming';
 import { loadTransfers } from './loadTransfers';
@@ -22,7 +22,7 @@ export interface ArchiveVisit {
 
 export function archiveVisit(uri: string): ArchiveVisit {
   const state = observable<VisitState>({ step: 'checking', percent: 0 });
-  const steps = lane();
+  const steps = jobQueue();
   let opened: IncomingArchive | undefined;
 
   async function check(signal: AbortSignal): Promise<void> {

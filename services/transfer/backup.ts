@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { Translate } from '@/config/texts';
 import type { Sql } from '@/services/db/sql';
-import type { Job } from '@/services/device/archive.types';
+import type { Job } from '@/services/device/archive/types';
 import { developUnstuck } from '@/services/photos/shots';
 import { settingRows, type Preferences } from '@/services/settings';
 

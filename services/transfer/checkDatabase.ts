@@ -19,7 +19,7 @@ function insist(holds: boolean, what: string): void {
 }
 
 async function checkStructure(copy: Sql): Promise<void> {
-  await copy.script('PRAGMA trusted_schema = OFF; PRAGMA foreign_keys = ON;');
+  await copy.script('PRAGMA trusted_schema = OFF');
   const verdict = await copy.first<{ integrity_check: string }>('PRAGMA integrity_check(1)');
   insist(verdict?.integrity_check === 'ok', 'Integrity check failed');
   // An empty database would be migrated into a valid one, and replace everything with nothing.

@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors';
 import { findRoot, leavesFolder, MANIFEST_PATH } from '@/domain/transfer/layout';
 import { parseManifest, type Manifest } from '@/domain/transfer/manifest';
 import { archive } from '@/services/device/archive';
-import type { ArchiveEntry } from '@/services/device/archive.types';
+import type { ArchiveEntry } from '@/services/device/archive/types';
 import { fileStore } from '@/services/device/fileStore';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];

@@ -1,8 +1,8 @@
 import { translator } from '@/config/texts';
 import { photoName, zipNameOf } from '@/domain/transfer/names';
 import { read } from '@/services/db/database';
-import type { Job } from '@/services/device/archive.types';
-import type { LabelledFile } from '@/services/device/files.types';
+import type { Job } from '@/services/device/archive/types';
+import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { holdFiles } from '@/services/media/mediaFiles';
 import { reportProblem } from '@/services/problems';

@@ -1,4 +1,4 @@
-import type { AuditDocument } from '@/domain/audits/attachments';
+import type { AuditDocument } from '@/domain/documents/document';
 import type { Sql } from '@/services/db/sql';
 import { documents } from '@/services/db/tables';
 

@@ -5,7 +5,7 @@ import type { Manifest } from '@/domain/transfer/manifest';
 import { openImage } from '@/services/db/copies';
 import type { Connection } from '@/services/db/sql';
 import { archive } from '@/services/device/archive';
-import type { ArchiveEntry, Job, MediaPair, Unpacked } from '@/services/device/archive.types';
+import type { ArchiveEntry, Job, MediaPair, Unpacked } from '@/services/device/archive/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
 import { holdFiles, presentFiles } from '@/services/media/mediaFiles';

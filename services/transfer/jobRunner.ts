@@ -1,5 +1,5 @@
 import { hasCode } from '@/domain/errors';
-import type { Job } from '@/services/device/archive.types';
+import type { Job } from '@/services/device/archive/types';
 import { observable, type Observable } from '@/utils/observable';
 
 /** Long work with its progress, one piece at a time. */

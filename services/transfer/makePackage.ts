@@ -4,7 +4,7 @@ import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { readColumns } from '@/services/db/structure';
 import { audits } from '@/services/db/tables';
-import type { Job } from '@/services/device/archive.types';
+import type { Job } from '@/services/device/archive/types';
 import { finishShots } from '@/services/photos/shots';
 
 import { auditTables } from './auditRecords';

@@ -1,5 +1,5 @@
 import { AppError, hasCode } from '@/domain/errors';
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 
 import { readContents } from './contents';
 

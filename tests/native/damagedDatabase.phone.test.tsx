@@ -5,7 +5,7 @@ import { render } from '@testing-library/react-native';
 import { AuditApp } from '@/app/AuditApp';
 import { startApp } from '@/hooks/useStartup';
 import { closeDatabase } from '@/services/db/database';
-import { dataDirectory } from '@/services/device/folders';
+import { dataDirectory } from '@/services/device/files/folders';
 import { sweepMedia } from '@/services/media/sweep';
 
 import { phoneDisk } from './expoFileSystem';

@@ -3,7 +3,7 @@ import * as fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { listZip, readZip, readZipEntry, writeZip } from '@/services/device/zipStreams';
+import { listZip, readZip, readZipEntry, writeZip } from '@/services/device/archive/web/zipStreams';
 
 import { disk } from './disk';
 

@@ -1,4 +1,4 @@
-import { selfContainedHtml } from '@/services/device/selfContainedHtml';
+import { selfContainedHtml } from '@/services/device/printer/selfContainedHtml';
 
 import { fileStore } from './fileStore';
 

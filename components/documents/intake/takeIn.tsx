@@ -3,7 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { ArchiveDialog } from '@/components/transfer/ArchiveDialog';
 import { whenNoDialog } from '@/components/ui/Overlays';
 import { afterDialogCloses } from '@/components/ui/questions';
-import type { IncomingFile } from '@/services/device/files.types';
+import type { IncomingFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import type { Destination } from '@/services/documents/importFiles';
 import { startImport } from '@/services/documents/importRun';

@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
-import type { AuditDocument } from '@/domain/audits/attachments';
+import type { AuditDocument } from '@/domain/documents/document';
 import { nameSchema } from '@/domain/documents/nameSchema';
 import { toAppError, type ErrorCode } from '@/domain/errors';
 import { useTexts } from '@/hooks/useTexts';

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import type { AuditDocument } from '@/domain/audits/attachments';
+import type { AuditDocument } from '@/domain/documents/document';
 import { kindOf, type DocumentKind } from '@/domain/documents/fileTypes';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useTexts } from '@/hooks/useTexts';

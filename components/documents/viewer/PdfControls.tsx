@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Body } from '@/components/ui/Type';
 import { useTexts } from '@/hooks/useTexts';
-import { PDF_ZOOMS } from '@/services/device/PdfView.types';
+import { PDF_ZOOMS } from '@/services/device/pdfView/types';
 
 interface PdfControlsProps {
   page: number;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { useTexts } from '@/hooks/useTexts';
-import { PdfView } from '@/services/device/PdfView';
-import type { PdfViewHandle } from '@/services/device/PdfView.types';
+import { PdfView } from '@/services/device/pdfView';
+import type { PdfViewHandle } from '@/services/device/pdfView/types';
 
 import { Waiting } from '../Waiting';
 import { PdfControls } from './PdfControls';

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyCard } from '@/components/ui/EmptyCard';
-import type { AuditDocument } from '@/domain/audits/attachments';
+import type { AuditDocument } from '@/domain/documents/document';
 import { useTexts } from '@/hooks/useTexts';
 import { documentFile } from '@/services/documents/documentFile';
 import type { IconName } from '@/types/icons';

@@ -8,7 +8,7 @@ import { Touch } from '@/components/ui/Touch';
 import type { Placement } from '@/domain/audits/slots';
 import { useTexts } from '@/hooks/useTexts';
 import { Viewfinder } from '@/services/device/camera';
-import type { Lens, Shutter, ViewfinderProps } from '@/services/device/camera.types';
+import type { Lens, Shutter, ViewfinderProps } from '@/services/device/camera/types';
 
 import { LibraryButton } from '../CaptureButtons';
 import { useDestination } from '../usePhotoIntake';

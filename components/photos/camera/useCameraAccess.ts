@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { cameraPermission } from '@/services/device/camera';
-import type { CameraAccess } from '@/services/device/camera.types';
+import type { CameraAccess } from '@/services/device/camera/types';
 import { reportProblem } from '@/services/problems';
 
 interface CameraAccessControl {

@@ -4,10 +4,11 @@ import { useRef, type RefObject } from 'react';
 import type { Destination } from '@/domain/photos/photo';
 import { useCommand } from '@/hooks/useCommand';
 import { useNavigate } from '@/hooks/useNavigate';
-import type { Shutter } from '@/services/device/camera.types';
+import type { Shutter } from '@/services/device/camera/types';
 import { hapticTick } from '@/services/device/haptics';
 import { takeIn } from '@/services/photos/shots';
 import { reportProblem } from '@/services/problems';
+import { ignoreFailure } from '@/utils/promises';
 
 /** The shutter is free again as soon as the camera has handed over its picture. */
 export function useShutter(
@@ -28,7 +29,7 @@ export function useShutter(
 
   // Closing the camera in the middle of an exposure would lose the photo.
   usePreventRemove(exposing, ({ data }) => {
-    void Promise.allSettled([exposure.current]).then(() => navigation.dispatch(data.action));
+    void ignoreFailure(exposure.current).then(() => navigation.dispatch(data.action));
   });
 
   return [shoot, exposing];

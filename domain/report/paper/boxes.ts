@@ -1,7 +1,7 @@
 import { colors } from '@/config/tokens';
-import type { StoredImage } from '@/domain/audits/attachments';
 import type { Size } from '@/domain/drawing/geometry';
 import { containedSize } from '@/domain/photos/sizes';
+import type { StoredImage } from '@/types/storedImage';
 
 import type { Paint } from '../blocks';
 import { printable } from '../html/markup';

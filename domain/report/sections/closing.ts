@@ -1,4 +1,4 @@
-import { SIGNER_ROLES } from '@/domain/audits/attachments';
+import { SIGNER_ROLES } from '@/domain/ink/signature';
 import { ratingLabel } from '@/domain/scoring/describe';
 import { GRADE_C_BELOW, ONE_GRADE_BELOW } from '@/domain/scoring/evaluate';
 import { RATINGS } from '@/domain/scoring/ratings';

@@ -1,8 +1,8 @@
 import { toneColors } from '@/config/tokens';
-import { isUnfinished } from '@/domain/audits/attachments';
 import type { AuditHead } from '@/domain/audits/audit';
 import { milestoneLabel } from '@/domain/audits/labels';
 import { worded } from '@/domain/catalogues/catalogue';
+import { isUnfinished } from '@/domain/points/point';
 import { coverageLabel, explainVerdict, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
 import { RATINGS } from '@/domain/scoring/ratings';
 import { formatDay } from '@/utils/dates';

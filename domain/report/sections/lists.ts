@@ -1,8 +1,8 @@
 import { toneColors } from '@/config/tokens';
 import { missingEvidence } from '@/domain/audits/answer';
-import { isOverdue, type ListedPoint } from '@/domain/audits/attachments';
 import { slotKey } from '@/domain/audits/slots';
 import { carriedLabel, originLabel, statusLabel } from '@/domain/points/labels';
+import { isOverdue, type ListedPoint } from '@/domain/points/point';
 import { groupBy } from '@/utils/collections';
 import { formatDay } from '@/utils/dates';
 import { compareText, joinFilled } from '@/utils/text';

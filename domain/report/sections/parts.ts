@@ -1,7 +1,7 @@
 import type { TextKey } from '@/config/texts';
-import type { MilestoneRef } from '@/domain/audits/attachments';
 import { milestoneLabel } from '@/domain/audits/labels';
 import { shortTitle, type Question } from '@/domain/catalogues/catalogue';
+import type { MilestoneRef } from '@/domain/points/point';
 import { joinFilled } from '@/utils/text';
 
 import type { Block, Cell, Column, Section } from '../blocks';

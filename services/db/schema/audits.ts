@@ -1,11 +1,7 @@
-const RATING = `NUMERIC CHECK (rating IN (10, 8, 6, 4, 0, 'green', 'yellow', 'red'))`;
+import type { Schema } from './schema';
 
-export const auditSchema = `
-CREATE TABLE settings (
-  id TEXT PRIMARY KEY NOT NULL,
-  value TEXT
-);
-
+export const auditSchema: Schema = {
+  1: `
 CREATE TABLE audits (
   id TEXT PRIMARY KEY NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('process', 'potential', 'development', 'processStep', 'generic')),
@@ -55,30 +51,5 @@ CREATE INDEX auditsByState ON audits (state);
 CREATE INDEX auditsBySeries ON audits (seriesId);
 CREATE INDEX auditsByCatalogue ON audits (catalogueId);
 CREATE INDEX auditsByProductGroup ON audits (productGroupId) WHERE productGroupId IS NOT NULL;
-
-CREATE TABLE answers (
-  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
-  questionId TEXT NOT NULL,
-  scope TEXT NOT NULL,
-  rating ${RATING},
-  notEvaluated INTEGER NOT NULL CHECK (NOT notEvaluated OR rating IS NULL),
-  notYetDue INTEGER NOT NULL,
-  reason TEXT NOT NULL,
-  finding TEXT NOT NULL,
-  flagged INTEGER NOT NULL,
-  evidence TEXT NOT NULL,
-  updatedAt TEXT NOT NULL,
-  PRIMARY KEY (auditId, questionId, scope)
-) WITHOUT ROWID;
-
-CREATE TABLE earlierAnswers (
-  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
-  questionId TEXT NOT NULL,
-  scope TEXT NOT NULL,
-  rating ${RATING},
-  notEvaluated INTEGER NOT NULL,
-  notYetDue INTEGER NOT NULL,
-  finding TEXT NOT NULL,
-  PRIMARY KEY (auditId, questionId, scope)
-) WITHOUT ROWID;
-`;
+`,
+};

@@ -1,4 +1,7 @@
-export const catalogueSchema = `
+import type { Schema } from './schema';
+
+export const catalogueSchema: Schema = {
+  1: `
 CREATE TABLE catalogues (
   id TEXT PRIMARY KEY NOT NULL,
   familyId TEXT NOT NULL,
@@ -45,20 +48,5 @@ CREATE TABLE tags (
   word TEXT NOT NULL,
   UNIQUE (familyId, questionId, word)
 );
-
-CREATE TABLE productGroups (
-  id TEXT PRIMARY KEY NOT NULL,
-  name TEXT NOT NULL,
-  note TEXT NOT NULL,
-  archived INTEGER NOT NULL
-);
-
-CREATE TABLE processSteps (
-  id TEXT PRIMARY KEY NOT NULL,
-  groupId TEXT NOT NULL REFERENCES productGroups ON DELETE CASCADE,
-  name TEXT NOT NULL,
-  position INTEGER NOT NULL,
-  archived INTEGER NOT NULL
-);
-CREATE INDEX processStepsByGroup ON processSteps (groupId, position);
-`;
+`,
+};

@@ -1,4 +1,7 @@
-export const documentSchema = `
+import type { Schema } from './schema';
+
+export const documentSchema: Schema = {
+  1: `
 CREATE TABLE documents (
   id TEXT PRIMARY KEY NOT NULL,
   auditId TEXT REFERENCES audits ON DELETE CASCADE,
@@ -19,4 +22,5 @@ CREATE TABLE documentLinks (
   UNIQUE (auditId, questionId, scope, documentId)
 );
 CREATE INDEX documentLinksByDocument ON documentLinks (documentId);
-`;
+`,
+};

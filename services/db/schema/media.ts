@@ -1,10 +1,16 @@
-export const mediaSchema = `
+import type { Schema } from './schema';
+
+export const mediaSchema: Schema = {
+  1: `
 -- Files that undoing the last restore needs.
 CREATE TABLE keptFiles (
   file TEXT PRIMARY KEY NOT NULL
 ) WITHOUT ROWID;
+`,
+};
 
--- Every file of the user's data, with the audit that it belongs to. A file can appear more than once.
+/** Every file of the user's data, with the audit that it belongs to. A file can appear more than once. */
+export const mediaFilesView = `
 CREATE VIEW mediaFiles (auditId, file) AS
   SELECT auditId, baseFile FROM photos
   UNION ALL SELECT auditId, file FROM photos

@@ -1,4 +1,7 @@
-export const photoSchema = `
+import type { Schema } from './schema';
+
+export const photoSchema: Schema = {
+  1: `
 CREATE TABLE photos (
   id TEXT PRIMARY KEY NOT NULL,
   auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
@@ -31,4 +34,5 @@ CREATE TABLE shots (
   resumptions INTEGER NOT NULL DEFAULT 0,
   takenAt TEXT NOT NULL
 );
-`;
+`,
+};

@@ -1,0 +1,20 @@
+import type { SlotRef } from '@/domain/audits/slots';
+import type { Instant } from '@/types/time';
+
+export interface AuditDocument {
+  id: string;
+  /** Null for a global document. */
+  auditId: string | null;
+  name: string;
+  mime: string;
+  file: string;
+  sizeBytes: number;
+  addedAt: Instant;
+}
+
+/** A document cited as evidence at a slot. */
+export interface DocumentLink extends SlotRef {
+  id: string;
+  auditId: string;
+  documentId: string;
+}

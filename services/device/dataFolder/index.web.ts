@@ -1,0 +1,54 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
+import { AppError } from '@/domain/errors';
+import { ignoreFailure } from '@/utils/promises';
+
+// A reloading page may still hold the lock for a moment.
+const LOCK_WAIT_MS = 2000;
+
+/** expo-sqlite keeps a database in one of a pool of files, after a header that starts with its path. */
+const POOL = { folder: 'expo-sqlite', headerBytes: 4096 };
+
+/** Whether public/index.html got the lock. */
+declare const earlyClaim: Promise<boolean>;
+
+let claimed = false;
+
+function waitForLock(): Promise<void> {
+  return new Promise<void>((resolve, reject) => {
+    const holdForever = (): Promise<never> => new Promise(() => resolve());
+    navigator.locks
+      .request('vehicle-audit-checklist', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForever)
+      .catch((cause: unknown) => reject(new AppError('common.errors.otherTab', {}, cause)));
+  });
+}
+
+/** Takes the browser's storage for this tab, since a second one cannot open the database. */
+export async function claimDataFolder(): Promise<string | undefined> {
+  if (claimed) return undefined;
+  if (!navigator.locks || !navigator.storage?.getDirectory) throw new AppError('common.errors.browserUnsupported');
+  if (!(await earlyClaim)) await waitForLock();
+  claimed = true;
+  // The browser may refuse; the data is then as safe as any site's.
+  void ignoreFailure(navigator.storage.persist());
+  return undefined;
+}
+
+async function storedDatabase(root: FileSystemDirectoryHandle, name: string): Promise<Blob> {
+  const pool = await root.getDirectoryHandle(POOL.folder);
+  for await (const handle of pool.values()) {
+    if (handle.kind !== 'file') continue;
+    const file = await handle.getFile();
+    if ((await file.slice(0, POOL.headerBytes).text()).startsWith(`/${name}\0`)) return file.slice(POOL.headerBytes);
+  }
+  throw new Error(`${name} is not in the pool`);
+}
+
+/** Makes a closed database a file beside the media folder. The pool cannot rename, so it is deleted once copied whole. */
+export async function moveDatabase(name: string, newName: string): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const database = await storedDatabase(root, name);
+  const copy = await root.getFileHandle(newName, { create: true });
+  await database.stream().pipeTo(await copy.createWritable());
+  await deleteDatabaseAsync(name);
+}

@@ -1,0 +1,96 @@
+import { ignoreFailure } from '@/utils/promises';
+
+import { blobOf, releaseUrl, urlFor } from '../files/web/blobUrls';
+import type { FileStore } from './types';
+import { countFileGarbage } from '../archive/web/garbage';
+
+type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterableIterator<string> };
+
+const mediaUrls = new Map<string, Promise<string>>();
+const openedUrls = new Set<string>();
+
+export async function opfsFolder(name: 'media' | 'scratch'): Promise<Folder> {
+  return (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true })) as Folder;
+}
+
+async function removeIfPresent(folder: FileSystemDirectoryHandle, name: string): Promise<void> {
+  try {
+    await folder.removeEntry(name, { recursive: true });
+  } catch (error) {
+    if ((error as DOMException).name !== 'NotFoundError') throw error;
+  }
+}
+
+async function openUrl(name: string): Promise<string> {
+  try {
+    const url = urlFor(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
+    openedUrls.add(url);
+    return url;
+  } catch (error) {
+    mediaUrls.delete(name);
+    throw error;
+  }
+}
+
+export const fileStore: FileStore = {
+  async put(name, sourceUri) {
+    const blob = blobOf(sourceUri);
+    const folder = await opfsFolder('media');
+    // A writable stream fills a swap file, which takes the file's place on closing.
+    const writable = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    try {
+      await writable.write(blob);
+      await writable.close();
+    } catch (error) {
+      await ignoreFailure(writable.abort());
+      // The file may stay locked a moment after the abort, which must not hide why writing failed. The sweep takes it.
+      await ignoreFailure(removeIfPresent(folder, name));
+      throw error;
+    }
+    return blob.size;
+  },
+  uri(name) {
+    const url = mediaUrls.get(name) ?? openUrl(name);
+    mediaUrls.set(name, url);
+    return url;
+  },
+  async list() {
+    const names: string[] = [];
+    for await (const name of (await opfsFolder('media')).keys()) {
+      names.push(name);
+      countFileGarbage();
+    }
+    return names;
+  },
+  async remove(name) {
+    void ignoreFailure(mediaUrls.get(name)?.then(releaseUrl));
+    mediaUrls.delete(name);
+    await removeIfPresent(await opfsFolder('media'), name);
+  },
+  sizeOf: async (uri) => blobOf(uri).size,
+  readBytes: async (uri, length) => new Uint8Array(await blobOf(uri).slice(0, length).arrayBuffer()),
+  async readBase64(uri) {
+    const reader = new FileReader();
+    reader.readAsDataURL(blobOf(uri));
+    await new Promise((resolve, reject) => {
+      reader.onload = resolve;
+      reader.onerror = () => reject(reader.error);
+    });
+    const dataUri = reader.result as string;
+    return dataUri.slice(dataUri.lastIndexOf(',') + 1);
+  },
+  scratch: async (_name, content, mime) => urlFor(new Blob([content as BlobPart], { type: mime })),
+  async release(uri) {
+    if (!openedUrls.has(uri)) releaseUrl(uri);
+  },
+  async findLeftovers() {
+    const folder = await opfsFolder('scratch');
+    const found: string[] = [];
+    for await (const name of folder.keys()) found.push(name);
+    return async () => void (await Promise.all(found.map((name) => removeIfPresent(folder, name))));
+  },
+  async space() {
+    const { usage = 0, quota = 0 } = await navigator.storage.estimate();
+    return { used: usage, free: quota - usage };
+  },
+};

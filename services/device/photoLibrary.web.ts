@@ -1,5 +1,0 @@
-import type { PhotoLibrary } from './photoLibrary.types';
-import { pickFiles } from './picker.web';
-
-// expo-image-picker's browser version fails the whole choice over one file that is no picture.
-export const photoLibrary: PhotoLibrary = { pick: () => pickFiles({ type: 'image/*', multiple: true }) };

@@ -1,0 +1,98 @@
+import { AppError } from '@/domain/errors';
+import type { Paper } from '@/domain/report/paper/paper';
+
+import { urlFor } from '../files/web/blobUrls';
+import { fitsPdfFont } from './web/pdfFont';
+import type { PdfJob, PdfReply } from './web/pdfWorker';
+import type { Printer } from './types';
+import { selfContainedHtml } from './selfContainedHtml';
+
+/** Lets the preview paint first. */
+const PREPARE_AFTER_MS = 300;
+/** A longer report is too much work to start on before it is asked for. */
+const MOST_PREPARED_CHARACTERS = 200_000;
+
+let prepared: { job: string; pdf: Promise<Blob | null> } | undefined;
+/** How many PDFs the user is waiting for. */
+let asked = 0;
+let worker: Worker | undefined;
+let dialogFrame: HTMLIFrameElement | undefined;
+
+/** Writing a long report would freeze the page. */
+function pdfWorker(): Worker {
+  if (worker) return worker;
+  const started = new Worker(new URL('./web/pdfWorker', window.location.href));
+  started.addEventListener('error', (event) => {
+    // Whoever waits for a PDF reports it; the next one gets a new worker.
+    event.preventDefault();
+    started.terminate();
+    worker = undefined;
+  });
+  return (worker = started);
+}
+
+/** As JSON, which reaches the worker sooner than a tree of objects. Stored pictures never change, so equal jobs give equal PDFs. */
+function jobOf({ name, language, pageLabel, content, pictures }: Paper): string {
+  const footer = { name, pageLabel: pageLabel('{page}', '{pages}') };
+  return JSON.stringify({ language, footer, content, folder: 'media', pictures } satisfies PdfJob);
+}
+
+function render(job: string): Promise<Blob> {
+  return new Promise((resolve, reject) => {
+    const { port1, port2 } = new MessageChannel();
+    const renderer = pdfWorker();
+    const fail = (cause: unknown): void => reject(new AppError('report.errors.engineMissing', {}, cause));
+    renderer.addEventListener('error', fail);
+    port1.onmessage = ({ data }: MessageEvent<PdfReply>) => {
+      renderer.removeEventListener('error', fail);
+      port1.close();
+      if ('pdf' in data) resolve(data.pdf);
+      else if (data.lacksFonts) fail(data.failure);
+      else reject(new Error(data.failure));
+    };
+    renderer.postMessage(job, [port2]);
+  });
+}
+
+export const printer: Printer = {
+  prepare(makePaper) {
+    pdfWorker();
+    const timer = setTimeout(() => {
+      const isTyping = document.activeElement instanceof HTMLTextAreaElement;
+      const paper = isTyping || asked > 0 ? null : makePaper();
+      if (!paper || paper.text.length > MOST_PREPARED_CHARACTERS) return;
+      const job = jobOf(paper);
+      // After a failure `toPdf` tries for itself, and reports its own.
+      prepared = { job, pdf: render(job).catch(() => null) };
+    }, PREPARE_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      prepared = undefined;
+    };
+  },
+  canDraw: fitsPdfFont,
+  async toPdf(paper) {
+    const job = jobOf(paper);
+    asked += 1;
+    try {
+      return urlFor((prepared?.job === job && (await prepared.pdf)) || (await render(job)));
+    } finally {
+      asked -= 1;
+    }
+  },
+  async openDialog(paper) {
+    const frame = Object.assign(document.createElement('iframe'), { title: paper.name, inert: true });
+    frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
+    frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+    frame.srcdoc = await selfContainedHtml(paper);
+    // Not every browser waits in `print`, so a frame stays until the next one.
+    dialogFrame?.remove();
+    dialogFrame = frame;
+    await new Promise((loaded) => document.body.appendChild(frame).addEventListener('load', loaded));
+    // The dialog suggests the page's title as the file's name.
+    const { title } = document;
+    document.title = paper.name;
+    frame.contentWindow?.print();
+    document.title = title;
+  },
+};
