@@ -9,10 +9,13 @@ const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription: 'The camera takes the photos that you attach to a question as evidence.',
     NSPhotoLibraryUsageDescription: 'Photos that you choose are attached to a question as evidence.',
+    NSPhotoLibraryAddUsageDescription: 'A photo of evidence that you share with “Save Image” is added to your photos.',
   },
   de: {
     NSCameraUsageDescription: 'Mit der Kamera nehmen Sie Fotos auf, die Sie einer Frage als Nachweis beifügen.',
     NSPhotoLibraryUsageDescription: 'Fotos, die Sie auswählen, werden einer Frage als Nachweis beigefügt.',
+    NSPhotoLibraryAddUsageDescription:
+      'Ein Foto eines Nachweises, das Sie mit „Bild sichern“ teilen, wird Ihren Fotos hinzugefügt.',
   },
 };
 
@@ -80,6 +83,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
+      ...PERMISSION_TEXTS.en,
       // Any of these three would expose the database and the photos to a connected computer or the Files app.
       UIFileSharingEnabled: false,
       LSSupportsOpeningDocumentsInPlace: false,
@@ -112,6 +116,8 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', themeColor: BRAND, favicon: './assets/icons/favicon.png' },
   experiments: { reactCompiler: true },
   plugins: [
+    // iOS 27 ends an app without a scene manifest at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { ...photoPermissions, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     [
       'expo-image-picker',

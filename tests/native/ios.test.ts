@@ -3,7 +3,11 @@ import plist from '@expo/plist';
 import { GeneratedProject } from './generatedProject';
 
 const APP = 'VehicleAuditChecklist';
-const PERMISSION_KEYS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const PERMISSION_KEYS = [
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 const project = new GeneratedProject('ios');
 const info = () => plist.parse(project.read(`${APP}/Info.plist`));
@@ -16,6 +20,18 @@ beforeAll(() => project.generate());
 afterAll(() => project.remove());
 
 describe('the iOS project', () => {
+  it('starts in a scene, as iOS 27 demands, and only there', () => {
+    expect(info().UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+      },
+    });
+    const appDelegate = project.read(`${APP}/AppDelegate.swift`);
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
   it('runs on iPhone and iPad', () => {
     expect(new Set(buildSetting('TARGETED_DEVICE_FAMILY'))).toEqual(new Set(['1,2']));
   });
@@ -34,8 +50,12 @@ describe('the iOS project', () => {
     expect(Math.min(...targets)).toBeGreaterThanOrEqual(15.5);
   });
 
-  it('asks for the camera and the photos alone', () => {
-    expect(Object.keys(info()).filter((key) => key.endsWith('UsageDescription'))).toEqual(PERMISSION_KEYS);
+  it('asks for the camera and the photos alone, "Save Image" in the share sheet included', () => {
+    expect(
+      Object.keys(info())
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
+    ).toEqual(PERMISSION_KEYS);
     expect(plist.parse(project.read(`${APP}/${APP}.entitlements`))).toEqual({});
   });
 
