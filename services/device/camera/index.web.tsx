@@ -4,7 +4,9 @@ import { limits } from '@/config/limits';
 import { reportProblem } from '@/services/problems';
 
 import { urlFor } from '../files/web/blobUrls';
+import { workerClient } from '../worker/web/workerClient';
 import type { CameraPermission, Lens, ViewfinderProps } from './types';
+import type { FrameJobs } from './web/frameWorker';
 
 // expo-camera's browser version records at the browser's default of 640 × 480, too little to read a label.
 const WANTED_SIZE = { width: { ideal: limits.photoLongSide }, height: { ideal: (limits.photoLongSide * 3) / 4 } };
@@ -23,26 +25,15 @@ function stop(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
 }
 
-let encoder: Worker | undefined;
-
-/** In a worker of its own, which is never busy with earlier shots. The shutter sends one frame at a time. */
-function encode(frame: ImageBitmap): Promise<Blob> {
-  const worker = (encoder ??= new Worker(new URL('./web/frameWorker', window.location.href)));
-  return new Promise((resolve, reject) => {
-    worker.onmessage = ({ data }) => (data instanceof Blob ? resolve(data) : reject(new Error(String(data))));
-    worker.onerror = ({ message }) => {
-      encoder = undefined;
-      reject(new Error(message));
-    };
-    worker.postMessage(frame, [frame]);
-  });
-}
+/** Apart from the imaging worker, which may be busy with earlier shots. */
+const encoder = workerClient<FrameJobs>(() => new Worker(new URL('./web/frameWorker', window.location.href)));
 
 /** The middle of the current frame. Few browsers can zoom the lens itself. */
 async function grabFrame(video: HTMLVideoElement, magnification: number): Promise<string> {
   const [width, height] = [Math.round(video.videoWidth / magnification), Math.round(video.videoHeight / magnification)];
   const [left, top] = [(video.videoWidth - width) / 2, (video.videoHeight - height) / 2];
-  return urlFor(await encode(await createImageBitmap(video, left, top, width, height)));
+  const frame = await createImageBitmap(video, left, top, width, height);
+  return urlFor(await encoder.run('encode', frame, { transfer: [frame] }));
 }
 
 function useStream(facing: Lens['facing'], onFailed: ViewfinderProps['onFailed']): MediaStream | undefined {

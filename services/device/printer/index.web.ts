@@ -1,9 +1,9 @@
-import { AppError } from '@/domain/errors';
 import type { Paper } from '@/domain/report/paper/paper';
 
 import { urlFor } from '../files/web/blobUrls';
+import { workerClient } from '../worker/web/workerClient';
 import { fitsPdfFont } from './web/pdfFont';
-import type { PdfJob, PdfReply } from './web/pdfWorker';
+import type { PdfJob, PdfJobs } from './web/pdfWorker';
 import type { Printer } from './types';
 import { selfContainedHtml } from './selfContainedHtml';
 
@@ -15,21 +15,10 @@ const MOST_PREPARED_CHARACTERS = 200_000;
 let prepared: { job: string; pdf: Promise<Blob | null> } | undefined;
 /** How many PDFs the user is waiting for. */
 let asked = 0;
-let worker: Worker | undefined;
 let dialogFrame: HTMLIFrameElement | undefined;
 
 /** Writing a long report would freeze the page. */
-function pdfWorker(): Worker {
-  if (worker) return worker;
-  const started = new Worker(new URL('./web/pdfWorker', window.location.href));
-  started.addEventListener('error', (event) => {
-    // Whoever waits for a PDF reports it; the next one gets a new worker.
-    event.preventDefault();
-    started.terminate();
-    worker = undefined;
-  });
-  return (worker = started);
-}
+const worker = workerClient<PdfJobs>(() => new Worker(new URL('./web/pdfWorker', window.location.href)));
 
 /** As JSON, which reaches the worker sooner than a tree of objects. Stored pictures never change, so equal jobs give equal PDFs. */
 function jobOf({ name, language, pageLabel, content, pictures }: Paper): string {
@@ -37,26 +26,10 @@ function jobOf({ name, language, pageLabel, content, pictures }: Paper): string 
   return JSON.stringify({ language, footer, content, folder: 'media', pictures } satisfies PdfJob);
 }
 
-function render(job: string): Promise<Blob> {
-  return new Promise((resolve, reject) => {
-    const { port1, port2 } = new MessageChannel();
-    const renderer = pdfWorker();
-    const fail = (cause: unknown): void => reject(new AppError('report.errors.engineMissing', {}, cause));
-    renderer.addEventListener('error', fail);
-    port1.onmessage = ({ data }: MessageEvent<PdfReply>) => {
-      renderer.removeEventListener('error', fail);
-      port1.close();
-      if ('pdf' in data) resolve(data.pdf);
-      else if (data.lacksFonts) fail(data.failure);
-      else reject(new Error(data.failure));
-    };
-    renderer.postMessage(job, [port2]);
-  });
-}
+const render = (job: string): Promise<Blob> => worker.run('render', job);
 
 export const printer: Printer = {
   prepare(makePaper) {
-    pdfWorker();
     const timer = setTimeout(() => {
       const isTyping = document.activeElement instanceof HTMLTextAreaElement;
       const paper = isTyping || asked > 0 ? null : makePaper();

@@ -3,6 +3,9 @@ import './pdfWorkerSetup';
 import 'pdfkit';
 import { create, type Font } from 'fontkit';
 
+import { AppError } from '@/domain/errors';
+
+import { serveJobs } from '../../worker/web/serveJobs';
 import { writePdf, type PdfContent, type PdfFiles } from './pdfWriter';
 
 export interface PdfJob extends PdfContent {
@@ -11,11 +14,9 @@ export interface PdfJob extends PdfContent {
   pictures: string[];
 }
 
-export type PdfReply = { pdf: Blob } | { failure: string; lacksFonts: boolean };
-
 async function fetchFont(weight: string): Promise<Font> {
-  const response = await fetch(`${self.location.origin}/vendor/Roboto-${weight}.ttf`);
-  if (!response.ok) throw new Error(`${response.url}: ${response.status}`);
+  const response = await fetch(`${self.location.origin}/vendor/Roboto-${weight}.ttf`).catch(() => null);
+  if (!response?.ok) throw new AppError('report.errors.engineMissing');
   return create(new Uint8Array(await response.arrayBuffer())) as Font;
 }
 
@@ -36,9 +37,8 @@ async function render(job: PdfJob): Promise<Blob> {
   return writePdf(job, { regular, bold, pictures: await readPictures(job) });
 }
 
-self.onmessage = ({ data, ports: [port] }: MessageEvent<string>) => {
-  render(JSON.parse(data) as PdfJob).then(
-    (pdf) => port?.postMessage({ pdf } satisfies PdfReply),
-    (error: unknown) => port?.postMessage({ failure: String(error), lacksFonts: !fonts } satisfies PdfReply),
-  );
-};
+const pdfJobs = { render: (job: string): Promise<Blob> => render(JSON.parse(job) as PdfJob) };
+
+export type PdfJobs = typeof pdfJobs;
+
+serveJobs(pdfJobs);

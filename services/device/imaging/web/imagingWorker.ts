@@ -1,24 +1,11 @@
 import type { Size } from '@/domain/drawing/geometry';
+import { AppError } from '@/domain/errors';
 import { reducedSize, stepsDown } from '@/domain/photos/sizes';
 import { jobQueue } from '@/utils/jobQueue';
 
-export type ImagingTask =
-  | { step: 'open'; blob: Blob; longSide: number }
-  | { step: 'jpeg'; longSide: number; quality: number }
-  | { step: 'close' };
+import { serveJobs } from '../../worker/web/serveJobs';
 
-export interface ImagingRequest {
-  id: number;
-  picture: number;
-  task: ImagingTask;
-}
-
-export interface ImagingReply {
-  id: number;
-  encoded?: Size & { blob: Blob };
-  failure?: { unreadable: boolean; detail: string };
-}
-
+type Encoded = Size & { blob: Blob };
 type Picture = ImageBitmap | OffscreenCanvas;
 
 /** By picture, the sizes drawn so far, each smaller than the one before. */
@@ -42,8 +29,13 @@ function draw(source: Picture, size: Size, onWhite = false): OffscreenCanvas {
   return rest.reduce<OffscreenCanvas>((larger, step) => paint(larger, step, false), paint(source, first!, onWhite));
 }
 
+const decode = (blob: Blob): Promise<ImageBitmap> =>
+  createImageBitmap(blob).catch((error: Error) => {
+    throw error.name === 'InvalidStateError' ? new AppError('photos.errors.unreadable', {}, error) : error;
+  });
+
 async function open(blob: Blob, longSide: number): Promise<OffscreenCanvas> {
-  const [start, bitmap] = await Promise.all([blob.slice(0, 1).arrayBuffer(), createImageBitmap(blob)]);
+  const [start, bitmap] = await Promise.all([blob.slice(0, 1).arrayBuffer(), decode(blob)]);
   try {
     // Only a JPEG starts like this, and it has nothing transparent.
     return draw(bitmap, reducedSize(bitmap, longSide), new Uint8Array(start)[0] !== 0xff);
@@ -52,7 +44,7 @@ async function open(blob: Blob, longSide: number): Promise<OffscreenCanvas> {
   }
 }
 
-async function encode(drawn: OffscreenCanvas[], longSide: number, quality: number): Promise<ImagingReply['encoded']> {
+async function encode(drawn: OffscreenCanvas[], longSide: number, quality: number): Promise<Encoded> {
   const size = reducedSize(drawn[0]!, longSide);
   const nearest = drawn.filter(({ width, height }) => width >= size.width && height >= size.height).at(-1)!;
   const canvas = nearest.width === size.width && nearest.height === size.height ? nearest : draw(nearest, size);
@@ -60,23 +52,17 @@ async function encode(drawn: OffscreenCanvas[], longSide: number, quality: numbe
   return { ...size, blob: await canvas.convertToBlob({ type: 'image/jpeg', quality }) };
 }
 
-async function perform({ picture, task }: ImagingRequest): Promise<ImagingReply['encoded']> {
-  if (task.step === 'jpeg') return encode(pictures.get(picture)!, task.longSide, task.quality);
-  if (task.step === 'open') pictures.set(picture, [await open(task.blob, task.longSide)]);
-  else pictures.delete(picture);
-  return undefined;
-}
-
-const reply = (message: ImagingReply): void => self.postMessage(message);
-
 // One by one, so that the page can store the first JPEG while the next is made.
 const tasks = jobQueue();
 
-self.onmessage = ({ data }: MessageEvent<ImagingRequest>) =>
-  tasks
-    .run(() => perform(data))
-    .then(
-      (encoded) => reply({ id: data.id, encoded }),
-      (error: Error) =>
-        reply({ id: data.id, failure: { unreadable: error.name === 'InvalidStateError', detail: String(error) } }),
-    );
+const imagingJobs = {
+  open: ({ picture, blob, longSide }: { picture: number; blob: Blob; longSide: number }): Promise<void> =>
+    tasks.run(async () => void pictures.set(picture, [await open(blob, longSide)])),
+  jpeg: ({ picture, longSide, quality }: { picture: number; longSide: number; quality: number }): Promise<Encoded> =>
+    tasks.run(() => encode(pictures.get(picture)!, longSide, quality)),
+  close: (picture: number): Promise<void> => tasks.run(async () => void pictures.delete(picture)),
+};
+
+export type ImagingJobs = typeof imagingJobs;
+
+serveJobs(imagingJobs);

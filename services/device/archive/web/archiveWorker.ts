@@ -1,0 +1,4 @@
+import { serveJobs } from '../../worker/web/serveJobs';
+import { archiveJobs } from './jobs';
+
+serveJobs(archiveJobs);
