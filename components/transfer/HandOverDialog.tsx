@@ -1,9 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Labelled } from '@/components/ui/Labelled';
 import { Notice } from '@/components/ui/Notice';
-import { Option } from '@/components/ui/Option';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { Body, Caption } from '@/components/ui/Type';
 import { useLive } from '@/hooks/useLive';
@@ -12,8 +9,8 @@ import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
 import { handOverDocuments } from '@/services/transfer/handOverDocuments';
 import { loadTransfers } from '@/services/transfer/loadTransfers';
 import { LANGUAGES, type Language } from '@/types/language';
-import { formatBytes } from '@/utils/numbers';
 
+import { DocumentTicks } from './DocumentTicks';
 import { ExportDialog } from './ExportDialog';
 
 export function HandOverDialog({ preset, onClose }: { preset?: Language; onClose: () => void }): ReactNode {
@@ -23,10 +20,9 @@ export function HandOverDialog({ preset, onClose }: { preset?: Language; onClose
   const documents = useLive(handOverDocuments, auditId) ?? [];
   const [language, setLanguage] = useState(preset ?? spoken);
   const [documentIds, setDocumentIds] = useState<string[]>([]);
-  const allTicked = documentIds.length === documents.length;
-
-  const toggle = (id: string): void =>
-    setDocumentIds(documentIds.includes(id) ? documentIds.filter((other) => other !== id) : [...documentIds, id]);
+  const own = documents.filter((document) => document.auditId !== null);
+  const general = documents.filter((document) => document.auditId === null);
+  const ticks = { ticked: documentIds, onChange: setDocumentIds };
 
   return (
     <ExportDialog
@@ -45,29 +41,20 @@ export function HandOverDialog({ preset, onClose }: { preset?: Language; onClose
         value={language}
         onChange={setLanguage}
       />
-      <Labelled
+      <DocumentTicks
         label={t('transfer.handOver.documents')}
-        hint={documents.length ? '' : t('transfer.handOver.noDocuments')}
-      >
-        {documents.map(({ id, name, sizeBytes }) => (
-          <Option
-            key={id}
-            role="checkbox"
-            label={name}
-            caption={formatBytes(sizeBytes, spoken)}
-            checked={documentIds.includes(id)}
-            onPress={() => toggle(id)}
-          />
-        ))}
-        {documents.length > 1 && (
-          <Button
-            variant="quiet"
-            className="self-start"
-            label={t(allTicked ? 'documents.selectNone' : 'documents.selectAll')}
-            onPress={() => setDocumentIds(allTicked ? [] : documents.map(({ id }) => id))}
-          />
-        )}
-      </Labelled>
+        hint={own.length > 0 ? '' : t('transfer.handOver.noDocuments')}
+        documents={own}
+        {...ticks}
+      />
+      {general.length > 0 && (
+        <DocumentTicks
+          label={t('transfer.handOver.general')}
+          hint={t('transfer.handOver.generalHint')}
+          documents={general}
+          {...ticks}
+        />
+      )}
     </ExportDialog>
   );
 }

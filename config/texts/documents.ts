@@ -44,6 +44,12 @@ export const documents = defineTexts({
     deleteLinks_other: 'This also removes {{count}} links to questions, and their citations in the report.',
     deleted_one: 'Deleted “{{name}}”',
     deleted_other: 'Deleted {{count}} documents',
+    report: {
+      mark: 'In the report',
+      markHint: 'The report lists its name, although no question cites it',
+      unmark: 'Not in the report',
+      unmarkHint: 'The report lists its name only if a question cites it',
+    },
     place: {
       import_one: 'Where does this file belong?',
       import_other: 'Where do these {{count}} files belong?',
@@ -72,6 +78,8 @@ export const documents = defineTexts({
       existing: 'Stored: {{facts}}',
       incoming: 'New: {{size}}',
       hint: 'Replacing deletes the stored file. Its links to questions stay.',
+      kept_one: 'After replacing, the completed audit “{{audit}}” keeps the stored file. Other links lead to the new one.',
+      kept_other: 'After replacing, {{count}} completed audits keep the stored file. Other links lead to the new one.',
       forAll: 'Do the same for the other files',
       keepBoth: 'Keep both',
       replace: 'Replace',
@@ -194,6 +202,12 @@ export const documents = defineTexts({
     deleteLinks_other: 'Damit entfallen auch {{count}} Verknüpfungen mit Fragen und ihre Verweise im Bericht.',
     deleted_one: '„{{name}}“ gelöscht',
     deleted_other: '{{count}} Dokumente gelöscht',
+    report: {
+      mark: 'Im Bericht',
+      markHint: 'Der Bericht nennt den Namen, auch ohne Verweis bei einer Frage',
+      unmark: 'Nicht im Bericht',
+      unmarkHint: 'Der Bericht nennt den Namen nur, wenn eine Frage darauf verweist',
+    },
     place: {
       import_one: 'Wohin gehört diese Datei?',
       import_other: 'Wohin gehören diese {{count}} Dateien?',
@@ -222,6 +236,8 @@ export const documents = defineTexts({
       existing: 'Gespeichert: {{facts}}',
       incoming: 'Neu: {{size}}',
       hint: 'Ersetzen löscht die gespeicherte Datei. Ihre Verknüpfungen mit Fragen bleiben.',
+      kept_one: 'Beim Ersetzen behält das abgeschlossene Audit „{{audit}}“ die gespeicherte Datei. Andere Verknüpfungen führen zur neuen.',
+      kept_other: 'Beim Ersetzen behalten {{count}} abgeschlossene Audits die gespeicherte Datei. Andere Verknüpfungen führen zur neuen.',
       forAll: 'Für die übrigen Dateien übernehmen',
       keepBoth: 'Beide behalten',
       replace: 'Ersetzen',

@@ -10,6 +10,8 @@ export interface AuditDocument {
   file: string;
   sizeBytes: number;
   addedAt: Instant;
+  /** Its audit's report names it even if no question cites it. Never so for a global document. */
+  inReport: boolean;
 }
 
 /** A document cited as evidence at a slot. */

@@ -58,5 +58,5 @@ export const inks = table<Ink>('inks');
 export const signatures = table<Signature>('signatures');
 export const photos = table<Photo>('photos', { json: ['edits'], flags: ['inReport'] });
 export const shots = table<Shot>('shots');
-export const documents = table<AuditDocument>('documents');
+export const documents = table<AuditDocument>('documents', { flags: ['inReport'] });
 export const documentLinks = table<DocumentLink>('documentLinks');

@@ -11,15 +11,21 @@ const LISTED = `
     (SELECT count(*) FROM documentLinks WHERE documentId = documents.id) AS linkCount
   FROM documents LEFT JOIN audits ON audits.id = documents.auditId`;
 
+const selectListed = async (sql: Sql, clause: string, ...values: string[]): Promise<ListedDocument[]> =>
+  (await sql.all<object>(`${LISTED} ${clause}`, ...values)).map(documents.decode<ListedDocument>);
+
 /** For an audit, its documents and the general ones; otherwise all. */
 export const listDocuments = (sql: Sql, place: Place): Promise<ListedDocument[]> =>
-  place === null ? sql.all(LISTED) : sql.all(`${LISTED} WHERE auditId = ? OR auditId IS NULL`, place);
+  place === null ? selectListed(sql, '') : selectListed(sql, 'WHERE auditId = ? OR auditId IS NULL', place);
 
-export const findDocument = (sql: Sql, id: string): Promise<ListedDocument | null> =>
-  sql.first(`${LISTED} WHERE documents.id = ?`, id);
+export const findDocument = async (sql: Sql, id: string): Promise<ListedDocument | null> =>
+  (await selectListed(sql, 'WHERE documents.id = ?', id))[0] ?? null;
+
+/** The audits that keep the same revision of a document share its file. */
+const BYTES = 'SELECT total(sizeBytes) AS bytes FROM (SELECT DISTINCT file, sizeBytes FROM documents)';
 
 export const sumDocumentBytes = async (sql: Sql): Promise<number> =>
-  (await sql.first<{ bytes: number }>('SELECT total(sizeBytes) AS bytes FROM documents'))?.bytes ?? 0;
+  (await sql.first<{ bytes: number }>(BYTES))?.bytes ?? 0;
 
 export type NamedLink = DocumentLink & Pick<AuditDocument, 'name' | 'mime'>;
 

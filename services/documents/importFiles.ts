@@ -17,6 +17,7 @@ import { ignoreFailure } from '@/utils/promises';
 
 import { findByName, namesIn, touchAuditsOf } from './documentRows';
 import { addLink } from './links';
+import { keepCitedRevision } from './revisions';
 
 export interface Destination {
   place: Place;
@@ -39,7 +40,7 @@ export interface ImportJob {
   signal?: AbortSignal;
 }
 
-type Content = Omit<AuditDocument, 'id' | 'auditId'>;
+type Content = Omit<AuditDocument, 'id' | 'auditId' | 'inReport'>;
 
 async function acceptedType(file: IncomingFile): Promise<string> {
   if (file.size === 0) throw new AppError('documents.errors.empty');
@@ -54,13 +55,14 @@ async function linkIfAsked(sql: Sql, { place, slot }: Destination, documentId: s
   if (slot && place !== null) await addLink(sql, place, slot, documentId);
 }
 
-/** A replaced document keeps its id, and so its links. Returns the file that it had. */
+/** A replaced document keeps its id, and so its links, except those of other, completed audits. Returns the file that it had. */
 async function storeRow(sql: Sql, content: Content, destination: Destination, replace: boolean) {
   const { place } = destination;
   if (place !== null) await audits.get(sql, place);
   const earlier = replace ? await findByName(sql, place, content.name) : undefined;
   const name = earlier ? content.name : uniqueName(content.name, await namesIn(sql, place));
-  const document = { ...content, name, id: earlier?.id ?? newId(), auditId: place };
+  const document = { ...content, name, id: earlier?.id ?? newId(), auditId: place, inReport: earlier?.inReport ?? false };
+  if (earlier) await keepCitedRevision(sql, earlier);
   await documents.upsert(sql, document);
   await linkIfAsked(sql, destination, document.id);
   await touchAuditsOf(sql, document);

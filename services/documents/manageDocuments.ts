@@ -31,6 +31,17 @@ export async function renameDocument(id: string, typed: string): Promise<void> {
   });
 }
 
+/** Whether the document's own audit names it in its report without a citation. */
+export function setDocumentInReport(id: string, inReport: boolean): Promise<void> {
+  return write(async (sql) => {
+    const document = await documents.get(sql, id);
+    if (document.auditId === null) throw new AppError('common.errors.gone');
+    if (document.inReport === inReport) return;
+    await documents.update(sql, id, { inReport });
+    await touchAuditsOf(sql, document);
+  });
+}
+
 /** One audit's report must not depend on a document that is deleted with another. */
 async function assertNotCitedElsewhere(sql: Sql, { id, name }: AuditDocument, auditId: string): Promise<void> {
   const foreign = (await linksTo(sql, id)).find((link) => link.auditId !== auditId);
@@ -41,7 +52,10 @@ async function assertNotCitedElsewhere(sql: Sql, { id, name }: AuditDocument, au
   });
 }
 
-/** Moves all or none. A name that is taken in the new place gets a number; returns the names given so. */
+/**
+ * Moves all or none. A mark for one audit's report does not carry over to another. A name that is taken in the new
+ * place gets a number; returns the names given so.
+ */
 export function moveDocuments(ids: string[], place: Place): Promise<string[]> {
   return write(async (sql) => {
     if (place !== null) await audits.get(sql, place);
@@ -52,7 +66,7 @@ export function moveDocuments(ids: string[], place: Place): Promise<string[]> {
       if (place !== null) await assertNotCitedElsewhere(sql, document, place);
       const name = uniqueName(document.name, await namesIn(sql, place));
       if (name !== document.name) numbered.push(name);
-      await documents.update(sql, id, { auditId: place, name });
+      await documents.update(sql, id, { auditId: place, name, inReport: false });
       await touchAuditsOf(sql, document);
       await touchAuditsOf(sql, { id, auditId: place });
     }

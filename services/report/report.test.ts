@@ -139,7 +139,8 @@ describe('findings', () => {
     await pointAt(auditId, slot, 'Rate the suppliers');
     await documentAt(auditId, 'Ratings.xlsx', [slot]);
     await documentAt(auditId, 'Agreement.pdf', [slot], null);
-    await documentAt(auditId, 'Layout.pdf');
+    await documentAt(auditId, 'Layout.pdf', [], auditId, true);
+    await documentAt(auditId, 'Private phase-out plan.pdf');
     await documentAt(auditId, 'Private global.pdf', [], null);
     await documentAt(otherId, 'Private other.pdf');
     const note = newNote(auditId);

@@ -66,8 +66,9 @@ export function readDisk(root) {
   const rows = rowsOf(readFileSync(path.join(root, 'data/audits.db')));
   const media = path.join(root, 'data/media');
   const files = new Map(readdirSync(media).map((name) => [name, readFileSync(path.join(media, name))]));
-  const documentOf = ({ id, name, file }) => ({
+  const documentOf = ({ id, name, file, inReport }) => ({
     id,
+    inReport: inReport === 1,
     name: name.replace(/ \(\d+\)/, ''),
     content: `${files.get(file)}`,
   });

@@ -49,7 +49,7 @@ async function addProject() {
   const note = newNote(freeze);
   await saveNoteText(note, 'Private: ask about the night shift');
   await inkAt(freeze, { noteId: note.id });
-  await documentAt(freeze, 'Prüfplan.txt', [slot]);
+  await documentAt(freeze, 'Prüfplan.txt', [slot], freeze, true);
   await documentAt(freeze, 'Customer requirements.txt', [slot], null);
   await completeAudit(freeze);
   await sign(freeze, 'leadAuditor', 'Lead auditor');

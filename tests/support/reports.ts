@@ -85,10 +85,10 @@ export const sign = (auditId, role, name, svg?) =>
   storeDrawing((sql, image) => signatures.insert(sql, { ...image, auditId, role, name, signedAt: AT }), svg);
 
 /** A document of `ownerId`, or a global one for null, that the audit cites at these slots. */
-export function documentAt(auditId, name, slots = [], ownerId = auditId) {
+export function documentAt(auditId, name, slots = [], ownerId = auditId, inReport = false) {
   const id = randomUUID();
   return storeFile('paper', 'bin', async (sql, file) => {
-    await documents.insert(sql, { id, auditId: ownerId, name, mime: 'text/plain', file, sizeBytes: 5, addedAt: AT });
+    await documents.insert(sql, { id, auditId: ownerId, name, mime: 'text/plain', file, sizeBytes: 5, addedAt: AT, inReport });
     await documentLinks.insert(
       sql,
       slots.map((slot) => ({ id: randomUUID(), auditId, documentId: id, ...slotRef(slot) })),

@@ -30,7 +30,7 @@ export function DocumentRow({ document, place, selected, onPress, onMenu }: Docu
   const texts = useTexts();
   const { t } = texts;
   const isPhone = useLayout() === 'phone';
-  const { name, mime, auditId, auditTitle, linkCount } = document;
+  const { name, mime, auditId, auditTitle, linkCount, inReport } = document;
   const facts = factsOf(document, texts);
   const elsewhere = auditId !== place && (auditTitle ?? t('documents.general'));
 
@@ -48,6 +48,7 @@ export function DocumentRow({ document, place, selected, onPress, onMenu }: Docu
             <Caption>{facts}</Caption>
           </View>
           {elsewhere && <Badge icon={auditId ? 'clipboard' : 'folder'} label={elsewhere} />}
+          {inReport && <Badge tone="active" icon="eye" label={t('documents.report.mark')} />}
           {linkCount > 0 && <Badge tone="active" icon="paperclip" label={t('documents.cited', { count: linkCount })} />}
         </View>
       </Touch>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { afterDialogCloses, confirmAction, showMenu } from '@/components/ui/questions';
+import { afterDialogCloses, confirmAction, showMenu, type MenuAction } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
 import type { ListedDocument, Place } from '@/domain/documents/listing';
 import { useTexts } from '@/hooks/useTexts';
 import { documentFile } from '@/services/documents/documentFile';
-import { deleteDocuments, moveDocuments } from '@/services/documents/manageDocuments';
+import { deleteDocuments, moveDocuments, setDocumentInReport } from '@/services/documents/manageDocuments';
 import { zipDocuments } from '@/services/documents/zipDocuments';
 import { reportProblem } from '@/services/problems';
 import { jobRunner } from '@/services/transfer/jobRunner';
@@ -72,6 +72,13 @@ export function useDocumentActions(): DocumentActions {
     notify(t('documents.deleted', wordsFor(chosen)), await deleteDocuments(idsOf(chosen)));
   }
 
+  const reportMark = ({ id, inReport }: ListedDocument): MenuAction => ({
+    label: t(inReport ? 'documents.report.unmark' : 'documents.report.mark'),
+    caption: t(inReport ? 'documents.report.unmarkHint' : 'documents.report.markHint'),
+    icon: inReport ? 'eye-off' : 'eye',
+    run: () => setDocumentInReport(id, !inReport),
+  });
+
   const openMenu = (document: ListedDocument): Promise<void> =>
     showMenu(document.name, [
       {
@@ -80,6 +87,7 @@ export function useDocumentActions(): DocumentActions {
         run: () => setDialog(<RenameDialog document={document} onClose={close} />),
       },
       { label: t('documents.move'), icon: 'corner-up-right', run: () => move([document]) },
+      document.auditId !== null && (document.inReport || document.linkCount === 0) && reportMark(document),
       { label: t('common.delete'), icon: 'trash-2', destructive: true, run: () => remove([document]) },
     ]);
 

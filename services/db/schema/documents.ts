@@ -23,4 +23,5 @@ CREATE TABLE documentLinks (
 );
 CREATE INDEX documentLinksByDocument ON documentLinks (documentId);
 `,
+  2: 'ALTER TABLE documents ADD COLUMN inReport INTEGER NOT NULL DEFAULT 0;',
 };

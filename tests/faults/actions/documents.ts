@@ -8,10 +8,18 @@ function link(own, slot, documentId) {
   if (!isLinked && hasSlot(own, slot)) own.links.push({ slot, documentId });
 }
 
+function keepRevision(audit, document) {
+  const links = audit.links.filter(({ documentId }) => documentId === document.id);
+  if (audit.state !== 'Completed' || links.length === 0) return;
+  audit.documents.push({ ...document, id: undefined });
+  for (const cited of links) cited.documentId = undefined;
+}
+
 function importDocument({ audit, slot, dice, rows, world: now }) {
   const place = dice.oneIn(3) ? null : (audit?.id ?? null);
   const replaced = dice.oneIn(3) ? dice.pick(documentsAt(now, place)) : undefined;
   if (replaced && byId(rows.documents, replaced.id).name !== replaced.name) return null;
+  if (replaced && documentsAt(now, place).filter(({ name }) => name === replaced.name).length > 1) return null;
   const document = { name: replaced?.name ?? `${dice.word()}.txt`, content: dice.text() };
   const cites = place !== null && dice.oneIn(2);
   return {
@@ -21,8 +29,9 @@ function importDocument({ audit, slot, dice, rows, world: now }) {
       if (error) throw error;
     },
     effect(world, own) {
+      if (replaced && place === null) for (const other of world.audits) keepRevision(other, replaced);
       if (replaced) Object.assign(byId(documentsAt(world, place), replaced.id), document);
-      else documentsAt(world, place).push(document);
+      else documentsAt(world, place).push({ ...document, inReport: false });
       if (cites) link(own, slot, replaced?.id);
     },
   };
@@ -59,6 +68,13 @@ const renameDocument = onDocument((document, place, { dice }) => {
   };
 });
 
+const markDocument = onDocument(({ id, inReport }, place) =>
+  place && {
+    run: (app) => app.setDocumentInReport(id, !inReport),
+    effect: (world) => Object.assign(byId(documentsAt(world, place), id), { inReport: !inReport }),
+  },
+);
+
 const moveDocument = onDocument((document, place, { audit }) => {
   const target = place === null ? audit.id : null;
   const cites = ({ id, links }) => id !== target && links.some(({ documentId }) => documentId === document.id);
@@ -66,7 +82,8 @@ const moveDocument = onDocument((document, place, { audit }) => {
     run: (app) => app.moveDocuments([document.id], target),
     effect(world) {
       if (target !== null && world.audits.some(cites)) return;
-      documentsAt(world, target).push(...takeOut(documentsAt(world, place), ({ id }) => id === document.id));
+      takeOut(documentsAt(world, place), ({ id }) => id === document.id);
+      documentsAt(world, target).push({ ...document, inReport: false });
     },
   };
 });
@@ -91,5 +108,5 @@ const deleteDocument = onDocument((document, place, { world: before }) => {
 
 export const documentActions = {
   ...{ importDocument, citeDocument, unciteDocument },
-  ...{ renameDocument, moveDocument, deleteDocument },
+  ...{ renameDocument, markDocument, moveDocument, deleteDocument },
 };
