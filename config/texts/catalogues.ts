@@ -76,7 +76,9 @@ export const catalogues = defineTexts({
       refused: 'Correct “{{file}}” and import it again.',
       atLine: 'Line {{line}}: {{message}}',
       takenTitle: '“{{name}}” exists already',
-      taken: 'If you replace it, existing audits keep the questions that they were started with.',
+      taken:
+        'If you replace it, existing audits keep the questions that they were started with. The new version is in {{language}}, with the scoring scheme “{{scheme}}”.',
+      lostTags: 'These tags would be lost, because the file no longer has their question: {{tags}}',
       takenByBuiltIn: 'A built-in catalogue cannot be replaced.',
       replace: 'Replace',
       keepBoth: 'Keep both',
@@ -214,7 +216,9 @@ export const catalogues = defineTexts({
       refused: 'Korrigieren Sie „{{file}}“ und importieren Sie die Datei erneut.',
       atLine: 'Zeile {{line}}: {{message}}',
       takenTitle: '„{{name}}“ gibt es bereits',
-      taken: 'Wenn Sie den Katalog ersetzen, behalten bestehende Audits die Fragen, mit denen sie begonnen wurden.',
+      taken:
+        'Wenn Sie den Katalog ersetzen, behalten bestehende Audits die Fragen, mit denen sie begonnen wurden. Die neue Version ist auf {{language}} und hat das Bewertungsschema „{{scheme}}“.',
+      lostTags: 'Diese Stichwörter gingen verloren, weil ihre Frage in der Datei fehlt: {{tags}}',
       takenByBuiltIn: 'Ein mitgelieferter Katalog lässt sich nicht ersetzen.',
       replace: 'Ersetzen',
       keepBoth: 'Beide behalten',

@@ -78,7 +78,8 @@ export const documents = defineTexts({
       existing: 'Stored: {{facts}}',
       incoming: 'New: {{size}}',
       hint: 'Replacing deletes the stored file. Its links to questions stay.',
-      kept_one: 'After replacing, the completed audit “{{audit}}” keeps the stored file. Other links lead to the new one.',
+      kept_one:
+        'After replacing, the completed audit “{{audit}}” keeps the stored file. Other links lead to the new one.',
       kept_other: 'After replacing, {{count}} completed audits keep the stored file. Other links lead to the new one.',
       forAll: 'Do the same for the other files',
       keepBoth: 'Keep both',
@@ -236,8 +237,10 @@ export const documents = defineTexts({
       existing: 'Gespeichert: {{facts}}',
       incoming: 'Neu: {{size}}',
       hint: 'Ersetzen löscht die gespeicherte Datei. Ihre Verknüpfungen mit Fragen bleiben.',
-      kept_one: 'Beim Ersetzen behält das abgeschlossene Audit „{{audit}}“ die gespeicherte Datei. Andere Verknüpfungen führen zur neuen.',
-      kept_other: 'Beim Ersetzen behalten {{count}} abgeschlossene Audits die gespeicherte Datei. Andere Verknüpfungen führen zur neuen.',
+      kept_one:
+        'Beim Ersetzen behält das abgeschlossene Audit „{{audit}}“ die gespeicherte Datei. Andere Verknüpfungen führen zur neuen.',
+      kept_other:
+        'Beim Ersetzen behalten {{count}} abgeschlossene Audits die gespeicherte Datei. Andere Verknüpfungen führen zur neuen.',
       forAll: 'Für die übrigen Dateien übernehmen',
       keepBoth: 'Beide behalten',
       replace: 'Ersetzen',

@@ -98,19 +98,3 @@ export function elementsOf({ elements, language }: CatalogueDraft): CatalogueEle
     })),
   }));
 }
-
-/** A question keeps the id of the earlier one with its element code and number, and with it its tags. */
-export function withIds(content: ElementContent[], earlier: CatalogueElement[], newId: () => string): DraftElement[] {
-  const place = (code: string, number: string): string => JSON.stringify([identity(code), identity(number)]);
-  const known = new Map(
-    earlier.flatMap(({ code, questions }) => questions.map(({ number, id }) => [place(code, number), id] as const)),
-  );
-  return content.map((element) => ({
-    ...element,
-    id: newId(),
-    questions: element.questions.map((question) => ({
-      ...question,
-      id: known.get(place(element.code, question.number)) ?? newId(),
-    })),
-  }));
-}

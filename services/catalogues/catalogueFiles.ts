@@ -1,18 +1,28 @@
 import { translator } from '@/config/texts';
-import type { CatalogueHead } from '@/domain/catalogues/catalogue';
+import type { Catalogue, CatalogueHead } from '@/domain/catalogues/catalogue';
 import { catalogueTable } from '@/domain/catalogues/csvColumns';
-import { identity, withIds, type CatalogueSettings, type ElementContent } from '@/domain/catalogues/draft';
+import {
+  blankSettings,
+  draftOf,
+  identity,
+  type CatalogueSettings,
+  type ElementContent,
+} from '@/domain/catalogues/draft';
 import { freeName } from '@/domain/catalogues/draftRules';
 import { parseCatalogue, refuseIfTooLarge, type CsvReading } from '@/domain/catalogues/parseCatalogue';
+import { withIds } from '@/domain/catalogues/succession';
 import { templateElements } from '@/domain/catalogues/template';
 import { writeCsv } from '@/domain/csv/writeCsv';
 import { readCatalogue } from '@/services/db/catalogueRows';
 import { read, write } from '@/services/db/database';
+import type { Sql } from '@/services/db/sql';
 import { catalogues } from '@/services/db/tables';
 import type { IncomingFile, LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
+import { listTags } from '@/services/keywords/tags';
 import type { Language } from '@/types/language';
+import { groupBy } from '@/utils/collections';
 
 import { isCurrent, namesOf, takenNames } from './catalogueList';
 import { insertVersion, requireCustom } from './customCatalogues';
@@ -33,6 +43,13 @@ export async function readCatalogueFile({ uri, size }: IncomingFile): Promise<Cs
   }
 }
 
+/** What the import form starts with: the settings of the user's catalogue of that name, if there is one. */
+export async function proposeSettings(name: string, language: Language): Promise<CatalogueSettings> {
+  const namesake = await findByName(name);
+  const blank = blankSettings(name, language);
+  return namesake && !namesake.builtIn ? { ...blank, language: namesake.language, scheme: namesake.scheme } : blank;
+}
+
 export async function findByName(name: string): Promise<CatalogueHead | undefined> {
   const current = (await read((sql) => catalogues.select(sql))).filter(isCurrent);
   return current.find((head) => namesOf(head).some((other) => identity(other) === identity(name)));
@@ -46,19 +63,48 @@ export function importCatalogue(content: ElementContent[], settings: CatalogueSe
   });
 }
 
-/** Makes the file the next version of a catalogue, which keeps its downgrade setting and leaves the archive. */
+/** The settings that the user has changed for a replacement. All others stay as the catalogue has them. */
+export type SettingsChange = Partial<CatalogueSettings>;
+
+async function nextVersion(sql: Sql, familyId: string, content: ElementContent[], change: SettingsChange) {
+  const head = await requireCustom(sql, familyId);
+  const catalogue = (await readCatalogue(sql, head.id)) as Catalogue;
+  const earlier = draftOf(catalogue, head.language, translator(head.language));
+  const draft = { ...earlier, ...change, elements: withIds(content, earlier.elements, newId) };
+  return { head, earlier, draft };
+}
+
+export interface Replacement extends Pick<CatalogueSettings, 'language' | 'scheme'> {
+  /** The tagged questions that have no successor in the file. */
+  lostTags: { number: string; words: string[] }[];
+}
+
+/** What `replaceCatalogue` would make of the catalogue. */
+export function previewReplacement(
+  familyId: string,
+  content: ElementContent[],
+  change: SettingsChange = {},
+): Promise<Replacement> {
+  return read(async (sql) => {
+    const { earlier, draft } = await nextVersion(sql, familyId, content, change);
+    const staying = new Set(draft.elements.flatMap(({ questions }) => questions.map(({ id }) => id)));
+    const tagsOf = groupBy(await listTags(sql, familyId), ({ questionId }) => questionId);
+    const lostTags = earlier.elements
+      .flatMap(({ questions }) => questions)
+      .filter(({ id }) => tagsOf.has(id) && !staying.has(id))
+      .map(({ id, number }) => ({ number, words: tagsOf.get(id)!.map(({ word }) => word) }));
+    return { language: draft.language, scheme: draft.scheme, lostTags };
+  });
+}
+
+/** Makes the file the next version of a catalogue, which leaves the archive. */
 export function replaceCatalogue(
   familyId: string,
   content: ElementContent[],
-  settings: CatalogueSettings,
+  change: SettingsChange = {},
 ): Promise<CatalogueHead> {
   return write(async (sql) => {
-    const earlier = await requireCustom(sql, familyId);
-    const elements = withIds(content, (await readCatalogue(sql, earlier.id))?.elements ?? [], newId);
-    return insertVersion(
-      sql,
-      { ...settings, downgrade: earlier.downgrade, elements },
-      { ...earlier, status: 'active' },
-    );
+    const { head, draft } = await nextVersion(sql, familyId, content, change);
+    return insertVersion(sql, draft, { ...head, status: 'active' });
   });
 }

@@ -1,6 +1,6 @@
 import { limits } from '@/config/limits';
 import { translator } from '@/config/texts';
-import { blankSettings, draftOf } from '@/domain/catalogues/draft';
+import { draftOf } from '@/domain/catalogues/draft';
 import { moved, withQuestionIn } from '@/domain/catalogues/draftEdits';
 import { deleteAudit } from '@/services/audits/lifecycle';
 import { read } from '@/services/db/database';
@@ -12,7 +12,14 @@ import { addCatalogue, element } from '@/tests/support/catalogues';
 import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
 
 import { BUILT_IN_IDS } from './builtIn';
-import { findByName, makeTemplate, readCatalogueFile, replaceCatalogue } from './catalogueFiles';
+import {
+  findByName,
+  makeTemplate,
+  previewReplacement,
+  proposeSettings,
+  readCatalogueFile,
+  replaceCatalogue,
+} from './catalogueFiles';
 import { inListOrder, listVersions, readLatest } from './catalogueList';
 import { deleteCatalogue, duplicateCatalogue, saveCatalogue, setCatalogueArchived } from './customCatalogues';
 
@@ -87,6 +94,31 @@ test('a catalogue is not deleted while an audit has any of its versions, but can
   expect([await stored(), await tagsOf(familyId)]).toEqual([[], []]);
 });
 
+test('replacing keeps the scheme and language, unless the user changes them', async () => {
+  const { familyId } = await addCatalogue('Dies', undefined, { scheme: 'traffic', language: 'de' });
+  const content = [element('A', { a1: [] })];
+  expect(await proposeSettings('dies', 'en')).toMatchObject({ scheme: 'traffic', language: 'de' });
+  expect(await proposeSettings('Moulds', 'en')).toMatchObject({ scheme: 'score0to10', language: 'en' });
+  expect(await replaceCatalogue(familyId, content)).toMatchObject({ scheme: 'traffic', language: 'de' });
+  expect(await replaceCatalogue(familyId, content, { language: 'en' })).toMatchObject({
+    scheme: 'traffic',
+    language: 'en',
+  });
+});
+
+test('a tag follows a renumbered question, and one that would be lost is named beforehand', async () => {
+  const { familyId } = await addCatalogue('Dies');
+  const [first, second] = (await draftFor(familyId)).elements[0].questions;
+  await addTags(familyId, first.id, 'Goes|Too');
+  await addTags(familyId, second.id, 'Follows');
+  const content = [{ code: 'A', title: '', questions: [{ ...second, number: 'a1' }] }];
+
+  expect((await previewReplacement(familyId, content)).lostTags).toEqual([{ number: 'a1', words: ['Goes', 'Too'] }]);
+  await replaceCatalogue(familyId, content);
+  expect((await draftFor(familyId)).elements[0].questions).toMatchObject([{ id: second.id, number: 'a1' }]);
+  expect(await tagsOf(familyId)).toEqual(['Follows']);
+});
+
 test('replacing keeps the tags of questions that are still there, and the downgrade setting', async () => {
   const { familyId } = await addCatalogue('Dies', undefined, { downgrade: false });
   const [kept, dropped] = (await draftFor(familyId)).elements[0].questions;
@@ -95,7 +127,7 @@ test('replacing keeps the tags of questions that are still there, and the downgr
   await setCatalogueArchived(familyId, true);
 
   expect((await findByName(' dies ')).familyId).toBe(familyId);
-  await replaceCatalogue(familyId, [element('A', { a0: [], a1: [] })], blankSettings('Dies', 'en'));
+  await replaceCatalogue(familyId, [element('A', { a0: [], a1: [] })]);
   const draft = await draftFor(familyId);
   expect(draft).toMatchObject({ downgrade: false, elements: [{ questions: [{ number: 'a0' }, { id: kept.id }] }] });
   expect([await stored(), await tagsOf(familyId)]).toEqual([['Dies 2 active'], ['Stays']]);

@@ -61,7 +61,13 @@ async function storeRow(sql: Sql, content: Content, destination: Destination, re
   if (place !== null) await audits.get(sql, place);
   const earlier = replace ? await findByName(sql, place, content.name) : undefined;
   const name = earlier ? content.name : uniqueName(content.name, await namesIn(sql, place));
-  const document = { ...content, name, id: earlier?.id ?? newId(), auditId: place, inReport: earlier?.inReport ?? false };
+  const document = {
+    ...content,
+    name,
+    id: earlier?.id ?? newId(),
+    auditId: place,
+    inReport: earlier?.inReport ?? false,
+  };
   if (earlier) await keepCitedRevision(sql, earlier);
   await documents.upsert(sql, document);
   await linkIfAsked(sql, destination, document.id);

@@ -1,4 +1,3 @@
-import { blankSettings } from '@/domain/catalogues/draft';
 import { searchIndex } from '@/domain/keywords/keywordIndex';
 import { replaceCatalogue } from '@/services/catalogues/catalogueFiles';
 import { setCatalogueArchived } from '@/services/catalogues/customCatalogues';
@@ -49,7 +48,7 @@ test('a tag is stored once, and leaves the index when removed', async () => {
 test('an audit sees its own version, even when the catalogue is replaced and archived', async () => {
   const { id, familyId } = await addCatalogue('Dies', [element('A', { a1: ['Xy old'] })]);
   const auditId = await addAudit({ kind: 'generic', catalogueId: id });
-  await replaceCatalogue(familyId, [element('A', { a1: ['Xy new'] })], blankSettings('Dies', 'en'));
+  await replaceCatalogue(familyId, [element('A', { a1: ['Xy new'] })]);
   expect([await find('xy old'), await find('xy new')]).toMatchObject([[], [{ label: 'Xy new' }]]);
   await setCatalogueArchived(familyId, true);
   expect(await find('xy new')).toEqual([]);

@@ -88,7 +88,16 @@ export const sign = (auditId, role, name, svg?) =>
 export function documentAt(auditId, name, slots = [], ownerId = auditId, inReport = false) {
   const id = randomUUID();
   return storeFile('paper', 'bin', async (sql, file) => {
-    await documents.insert(sql, { id, auditId: ownerId, name, mime: 'text/plain', file, sizeBytes: 5, addedAt: AT, inReport });
+    await documents.insert(sql, {
+      id,
+      auditId: ownerId,
+      name,
+      mime: 'text/plain',
+      file,
+      sizeBytes: 5,
+      addedAt: AT,
+      inReport,
+    });
     await documentLinks.insert(
       sql,
       slots.map((slot) => ({ id: randomUUID(), auditId, documentId: id, ...slotRef(slot) })),

@@ -25,7 +25,11 @@ export function ClashQuestion({ clash, othersFollow }: { clash: Clash; othersFol
         <Strong>{t('documents.clash.title', { name: existing.name })}</Strong>
         <Caption>{t('documents.clash.existing', { facts: factsOf(existing, texts) })}</Caption>
         <Caption>{t('documents.clash.incoming', { size: formatBytes(file.size, language) })}</Caption>
-        <Caption>{keeping.length > 0 ? t('documents.clash.kept', { count: keeping.length, audit: keeping[0]?.title }) : t('documents.clash.hint')}</Caption>
+        <Caption>
+          {keeping.length > 0
+            ? t('documents.clash.kept', { count: keeping.length, audit: keeping[0]?.title })
+            : t('documents.clash.hint')}
+        </Caption>
       </View>
       {othersFollow && (
         <Option

@@ -68,11 +68,12 @@ const renameDocument = onDocument((document, place, { dice }) => {
   };
 });
 
-const markDocument = onDocument(({ id, inReport }, place) =>
-  place && {
-    run: (app) => app.setDocumentInReport(id, !inReport),
-    effect: (world) => Object.assign(byId(documentsAt(world, place), id), { inReport: !inReport }),
-  },
+const markDocument = onDocument(
+  ({ id, inReport }, place) =>
+    place && {
+      run: (app) => app.setDocumentInReport(id, !inReport),
+      effect: (world) => Object.assign(byId(documentsAt(world, place), id), { inReport: !inReport }),
+    },
 );
 
 const moveDocument = onDocument((document, place, { audit }) => {
