@@ -17,7 +17,7 @@ const node = {
       { jsxRuntime: 'automatic', disableESTransforms: true },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!client-zip/|linebreak/|unicode-trie/)'],
+  transformIgnorePatterns: ['/node_modules/(?!client-zip/|image-dimensions/|linebreak/|unicode-trie/)'],
   moduleNameMapper: {
     '^expo-sqlite$': '<rootDir>/tests/standIns/expoSqlite.ts',
     '^@/services/device/(.+)$': ['<rootDir>/tests/standIns/$1.ts', '<rootDir>/services/device/$1'],
@@ -46,7 +46,7 @@ function phone(platform) {
       ...preset.moduleNameMapper,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(nativewind|@shopify/flash-list|yoga-layout|'),
+      pattern.replace('(?!(', '(?!(nativewind|image-dimensions|@shopify/flash-list|yoga-layout|'),
     ),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/native/libraryMocks.js'],
