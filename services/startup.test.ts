@@ -27,7 +27,7 @@ test.each([
   [
     'that is damaged',
     () => closeDatabase().then(() => writeFileSync(databasePath(), 'x'.repeat(9000))),
-    'databaseUnreadable',
+    'databaseDamaged',
   ],
 ])('a database %s is reported, and it and its files are left alone', async (_name, spoil, code) => {
   addStrayFile();

@@ -1,5 +1,6 @@
 import { seedCatalogues } from '@/services/catalogues/builtIn';
 import { openDatabase } from '@/services/db/database';
+import { keepReserve } from '@/services/db/reserve';
 import { fileStore } from '@/services/device/fileStore';
 import { spareExistingFiles } from '@/services/media/sweep';
 
@@ -16,5 +17,6 @@ export async function openStorage(): Promise<() => Promise<void>> {
   }
   return async () => {
     if (!isNew) await (await import('./housekeeping')).keepHouse(async () => (await leftovers)());
+    await keepReserve();
   };
 }

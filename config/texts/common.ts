@@ -56,6 +56,14 @@ export const common = defineTexts({
     },
     errors: {
       storageFull: 'Saving failed: the storage is full. Free some space, then try again.',
+      storageFailed:
+        'The storage could not be read or written. It is probably full. Free some space and try again; if that does not help, restart the device.',
+      storageBusy: 'The storage is busy. Try again in a moment.',
+      fileGone: 'A file that this needs is no longer there. It may have been moved or deleted.',
+      notAllowed: 'The device did not allow this. Check the app’s permissions, or choose another file or folder.',
+      outOfMemory: 'The device has run out of memory. Close other apps, then try again.',
+      databaseDamaged:
+        'Part of the database is damaged. In Settings, make a backup: it holds all that can still be read. Then restore that backup or an earlier one.',
       unexpected: 'That did not work. ({{detail}})',
       gone: 'This entry no longer exists.',
       textTooLong: 'A field holds at most 20,000 characters.',
@@ -127,6 +135,15 @@ export const common = defineTexts({
     },
     errors: {
       storageFull: 'Speichern fehlgeschlagen: Der Speicher ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
+      storageFailed:
+        'Der Speicher ließ sich nicht lesen oder beschreiben. Vermutlich ist er voll. Schaffen Sie Platz und versuchen Sie es erneut; hilft das nicht, starten Sie das Gerät neu.',
+      storageBusy: 'Der Speicher ist gerade belegt. Versuchen Sie es gleich noch einmal.',
+      fileGone: 'Eine benötigte Datei ist nicht mehr vorhanden. Vielleicht wurde sie verschoben oder gelöscht.',
+      notAllowed:
+        'Das Gerät hat das nicht erlaubt. Prüfen Sie die Berechtigungen der App oder wählen Sie eine andere Datei oder einen anderen Ordner.',
+      outOfMemory: 'Der Arbeitsspeicher reicht nicht aus. Schließen Sie andere Apps und versuchen Sie es erneut.',
+      databaseDamaged:
+        'Ein Teil der Datenbank ist beschädigt. Erstellen Sie in den Einstellungen eine Sicherung: Sie enthält alles, was noch lesbar ist. Stellen Sie dann diese oder eine frühere Sicherung wieder her.',
       unexpected: 'Das hat nicht funktioniert. ({{detail}})',
       gone: 'Diesen Eintrag gibt es nicht mehr.',
       textTooLong: 'Ein Feld fasst höchstens 20.000 Zeichen.',

@@ -3,6 +3,7 @@ import { AppError } from '@/domain/errors';
 import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
 import { hasSignatures, requireWorkbook, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
+import { writeToFreeSpace } from '@/services/db/reserve';
 import { audits, signatures } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
@@ -43,7 +44,7 @@ export async function reopenAudit(auditId: string): Promise<void> {
 }
 
 export async function deleteAudit(auditId: string): Promise<void> {
-  const files = await write(async (sql) => {
+  const files = await writeToFreeSpace(async (sql) => {
     const owned = await surrenderFilesOf(sql, auditId);
     await audits.remove(sql, auditId);
     await dropUnusedVersions(sql);

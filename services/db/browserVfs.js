@@ -23,7 +23,11 @@ export class AccessHandlePoolVFS extends PoolVfs {
   }
 
   jWrite(...args) {
-    return asResultCode(() => super.jWrite(...args));
+    return asResultCode(() => {
+      // The pool calls it an I/O error when the browser takes only some of the bytes, as it does on a full disk.
+      const result = super.jWrite(...args);
+      return result === SQLITE_IOERR ? SQLITE_FULL : result;
+    });
   }
 
   jTruncate(...args) {

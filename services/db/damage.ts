@@ -1,10 +1,8 @@
 import { toAppError } from '@/domain/errors';
 
-// How SQLite says that the file itself is bad. A locked file or a failed read may be sound, and open the next time.
-const DAMAGE = /file is not a database|disk image is malformed|malformed database schema|unsupported file format/;
+/** Only when SQLite calls the file itself bad. A locked file or a failed read may be sound, and open the next time. */
+export const isDatabaseDamaged = (error: unknown): boolean => toAppError(error).code === 'common.errors.databaseDamaged';
 
-export const isDatabaseDamaged = (error: unknown): boolean => DAMAGE.test(String(toAppError(error).values.detail));
-
-/** Null if the rows lie in a damaged part of the file. For a restore, which is the way out of such damage. */
+/** Null if the rows lie in a damaged part of the file. For backup and restore, which are the way out of such damage. */
 export const unlessDamaged = <Result>(reading: Promise<Result>): Promise<Result | null> =>
   reading.catch((error: unknown) => (isDatabaseDamaged(error) ? null : Promise.reject(error)));

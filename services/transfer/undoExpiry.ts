@@ -1,4 +1,5 @@
-import { read, write } from '@/services/db/database';
+import { read } from '@/services/db/database';
+import { writeToFreeSpace } from '@/services/db/reserve';
 import { discardFiles } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 
@@ -6,7 +7,7 @@ import { clearRestoreUndo, keptFiles, readRestoreUndo, undoEnds } from './restor
 
 /** Deletes the data from before the last restore. */
 export async function forgetRestoreUndo(): Promise<void> {
-  const files = await write(async (sql) => {
+  const files = await writeToFreeSpace(async (sql) => {
     const kept = await keptFiles(sql);
     await clearRestoreUndo(sql);
     return kept;

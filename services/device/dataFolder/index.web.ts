@@ -3,6 +3,8 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { AppError } from '@/domain/errors';
 import { ignoreFailure } from '@/utils/promises';
 
+import { urlFor } from '../files/web/blobUrls';
+
 // A reloading page may still hold the lock for a moment.
 const LOCK_WAIT_MS = 2000;
 
@@ -29,7 +31,7 @@ export async function claimDataFolder(): Promise<string | undefined> {
   if (!navigator.locks || !navigator.storage?.getDirectory) throw new AppError('common.errors.browserUnsupported');
   if (!(await earlyClaim)) await waitForLock();
   claimed = true;
-  // The browser may refuse; the data is then as safe as any site's.
+  // Not awaited, since Firefox asks the user.
   void ignoreFailure(navigator.storage.persist());
   return undefined;
 }
@@ -52,3 +54,22 @@ export async function moveDatabase(name: string, newName: string): Promise<void>
   await database.stream().pipeTo(await copy.createWritable());
   await deleteDatabaseAsync(name);
 }
+
+export async function reserveSpace(name: string, bytes: number): Promise<void> {
+  const file = await (await navigator.storage.getDirectory()).getFileHandle(name, { create: true });
+  if ((await file.getFile()).size !== bytes) await new Blob([new Uint8Array(bytes)]).stream().pipeTo(await file.createWritable());
+}
+
+export async function listDataFolder(): Promise<string[]> {
+  const names: string[] = [];
+  for await (const { name } of (await navigator.storage.getDirectory()).values()) names.push(name);
+  return names;
+}
+
+export const dataFileUri = async (name: string): Promise<string> =>
+  urlFor(await (await (await navigator.storage.getDirectory()).getFileHandle(name)).getFile());
+
+export const deleteDataFile = async (name: string): Promise<void> =>
+  (await navigator.storage.getDirectory()).removeEntry(name);
+
+export const mayBeEvicted = async (): Promise<boolean> => !(await navigator.storage.persisted());
