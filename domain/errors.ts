@@ -19,7 +19,10 @@ export const hasCode = (error: unknown, ...codes: ErrorCode[]): boolean =>
 
 /** How SQLite, the browser, Android and iOS word the causes that a user can do something about. The first match counts. */
 const KNOWN_CAUSES: [RegExp, ErrorCode][] = [
-  [/disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC|no space left|enough space|out of space/i, 'common.errors.storageFull'],
+  [
+    /disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC|no space left|enough space|out of space/i,
+    'common.errors.storageFull',
+  ],
   [
     /file is not a database|disk image is malformed|malformed database schema|unsupported file format/,
     'common.errors.databaseDamaged',

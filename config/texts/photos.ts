@@ -84,7 +84,7 @@ export const photos = defineTexts({
       broken: 'Not added, because damaged or not a supported picture: {{names}}',
       empty: 'Not added, because the file is empty: {{names}}',
       tooLarge: 'Not added, because a picture may have at most {{limit}} MB: {{names}}',
-      notCopied: 'Not added, because the file could not be copied: {{names}} ({{detail}})',
+      notCopied: 'Not added, because the file could not be copied: {{names}}',
       emptyShot: 'The camera delivered no picture. Take the photo again.',
       unfinished_one: '{{count}} photo could not be processed. Open the audit’s photos to try again or discard it.',
       unfinished_other:
@@ -174,7 +174,7 @@ export const photos = defineTexts({
       broken: 'Nicht hinzugefügt, weil beschädigt oder kein unterstütztes Bild: {{names}}',
       empty: 'Nicht hinzugefügt, weil die Datei leer ist: {{names}}',
       tooLarge: 'Nicht hinzugefügt, weil ein Bild höchstens {{limit}} MB haben darf: {{names}}',
-      notCopied: 'Nicht hinzugefügt, weil sich die Datei nicht kopieren ließ: {{names}} ({{detail}})',
+      notCopied: 'Nicht hinzugefügt, weil sich die Datei nicht kopieren ließ: {{names}}',
       emptyShot: 'Die Kamera hat kein Bild geliefert. Nehmen Sie das Foto erneut auf.',
       unfinished_one:
         '{{count}} Foto ließ sich nicht verarbeiten. Unter den Fotos des Audits können Sie es erneut versuchen oder es verwerfen.',

@@ -96,8 +96,8 @@ async function secure({ auditId, questionId, scope }: Destination, { uri, name }
 
 function refusal({ name }: Arrival, cause: unknown): Failure {
   const error = toAppError(cause);
-  const isUnexplained = name !== '' && hasCode(error, 'common.errors.unexpected');
-  return { name, error: isUnexplained ? new AppError('photos.errors.notCopied', error.values, cause) : error };
+  const namesNoFile = name !== '' && error.code.startsWith('common.') && !hasCode(error, 'common.errors.storageFull');
+  return { name, error: namesNoFile ? new AppError('photos.errors.notCopied', error.values, cause) : error };
 }
 
 /**

@@ -57,7 +57,8 @@ export async function moveDatabase(name: string, newName: string): Promise<void>
 
 export async function reserveSpace(name: string, bytes: number): Promise<void> {
   const file = await (await navigator.storage.getDirectory()).getFileHandle(name, { create: true });
-  if ((await file.getFile()).size !== bytes) await new Blob([new Uint8Array(bytes)]).stream().pipeTo(await file.createWritable());
+  if ((await file.getFile()).size !== bytes)
+    await new Blob([new Uint8Array(bytes)]).stream().pipeTo(await file.createWritable());
 }
 
 export async function listDataFolder(): Promise<string[]> {
