@@ -10,6 +10,7 @@ import { dropOldExportCopies } from '@/services/media/exportCopies';
 import { reportProblem } from '@/services/problems';
 import { readPreferences, type Preferences } from '@/services/settings';
 import { openStorage } from '@/services/startup';
+import { unsavedWork } from '@/services/unsaved/unsavedWork';
 import { observable } from '@/utils/observable';
 import { ignoreFailure } from '@/utils/promises';
 
@@ -42,6 +43,7 @@ export function guardDrafts(): () => void {
 export function startApp(): void {
   startup.set({ status: 'opening' });
   const opening = openStorage();
+  const stopFollowing = unsavedWork.subscribe(() => undefined);
   const preferences = liveQuery(readPreferences);
   // This queues the query ahead of any screen's, and reports again whenever a preference changes.
   const stop = preferences.subscribe(() => void report().finally(SplashScreen.hide));
@@ -58,6 +60,7 @@ export function startApp(): void {
       if (isFirst) setTimeout(() => housekeeping().catch(reportProblem), HOUSEKEEPING_DELAY_MS);
     } catch (error) {
       stop();
+      stopFollowing();
       startup.set({ status: 'failed', error });
     }
   }

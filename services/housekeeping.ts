@@ -4,6 +4,7 @@ import { recoverPick } from '@/services/photos/library';
 import { resumeShots } from '@/services/photos/resume';
 import { reportProblem } from '@/services/problems';
 import { expireRestoreUndo } from '@/services/transfer/undoExpiry';
+import { dropOrphanedWork } from '@/services/unsaved/unsavedWork';
 
 /** Finishes or clears what the last run left behind. */
 export async function keepHouse(dropLeftovers: () => Promise<void>): Promise<void> {
@@ -12,6 +13,7 @@ export async function keepHouse(dropLeftovers: () => Promise<void>): Promise<voi
   await recoverPick().catch(reportProblem);
   await dropLeftovers();
   await expireRestoreUndo();
+  await dropOrphanedWork();
   await sweepMedia();
   await resumeShots();
 }

@@ -6,6 +6,7 @@ import { QuestionDialog } from '@/components/catalogues/QuestionDialog';
 import { QuestionRow } from '@/components/catalogues/QuestionRow';
 import { PageHead } from '@/components/frame/PageHead';
 import { Screen } from '@/components/frame/Screen';
+import { ReopenedTag } from '@/components/keywords/QuestionTags';
 import { Button } from '@/components/ui/Button';
 import { LongList } from '@/components/ui/LongList';
 import { Caption } from '@/components/ui/Type';
@@ -49,6 +50,7 @@ export default function CatalogueScreen({ route, navigation }: ScreenProps<'Cata
         }
       />
       {open && <QuestionDialog catalogue={catalogue} question={open.question} onClose={() => setOpenId(null)} />}
+      <ReopenedTag />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { TotalTiles } from '@/components/home/TotalTiles';
 import { BackupReminder } from '@/components/transfer/BackupReminder';
 import { Button } from '@/components/ui/Button';
 import { EmptyCard } from '@/components/ui/EmptyCard';
+import { UnsavedOffers } from '@/components/unsaved/UnsavedOffers';
 import { useLatest } from '@/hooks/useLatest';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
@@ -39,6 +40,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNo
     return (
       <Screen>
         <PageHead title={t('common.places.audits')} />
+        <UnsavedOffers />
         <EmptyCard icon="clipboard" title={t('home.empty')} message={t('home.emptyMessage')}>
           {newAudit}
           <Button variant="quiet" label={t('home.haveBackup')} onPress={() => navigation.navigate('Settings')} />
@@ -55,6 +57,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNo
         header={
           <View className="gap-4 pb-4">
             <PageHead title={t('common.places.audits')}>{newAudit}</PageHead>
+            <UnsavedOffers />
             <BackupReminder />
             <TotalTiles totals={totals} onFilter={setFilter} />
             <FilterRow filter={filter} totals={totals} onFilter={setFilter} />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components/frame/Screen';
 import { KeywordDialog } from '@/components/keywords/KeywordDialog';
 import { KeywordList } from '@/components/keywords/KeywordList';
+import { ReopenedTag } from '@/components/keywords/QuestionTags';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { readKeywordIndex } from '@/services/keywords/keywordIndex';
@@ -20,6 +21,7 @@ export default function KeywordsScreen({ route }: ScreenProps<'Keywords'>): Reac
       {index && entry && (
         <KeywordDialog entry={entry} slotKeys={index.slotKeys} auditId={auditId} onClose={() => setOpenId(null)} />
       )}
+      <ReopenedTag />
     </Screen>
   );
 }

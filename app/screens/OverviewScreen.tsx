@@ -12,8 +12,9 @@ import { SubjectTiles } from '@/components/overview/SubjectTiles';
 import { ResultSummary } from '@/components/results/ResultSummary';
 import { ScopeResults } from '@/components/results/ScopeResults';
 import { Card } from '@/components/ui/Card';
+import { UnsavedOffers } from '@/components/unsaved/UnsavedOffers';
 import { useLayout } from '@/hooks/useLayout';
-import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
+import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
 
 function Overview(): ReactNode {
@@ -25,6 +26,7 @@ function Overview(): ReactNode {
   return (
     <AuditFrame actions={<AuditMenu />}>
       <OverviewHead />
+      <UnsavedOffers auditId={useAuditId()} />
       <FlaggedNotice />
       {tilesFirst && <SubjectTiles />}
       <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>

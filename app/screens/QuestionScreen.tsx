@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { ReopenedTag } from '@/components/keywords/QuestionTags';
 import { QuestionRun } from '@/components/questions/QuestionRun';
 import { isRunFilter } from '@/domain/audits/run';
 import { rememberPlace } from '@/services/audits/answers';
@@ -23,6 +24,7 @@ export default function QuestionScreen(props: ScreenProps<'Question'>): ReactNod
     <WorkbookGate auditId={auditId}>
       <Arrival {...props} />
       <QuestionRun filter={isRunFilter(filter) ? filter : 'all'} />
+      <ReopenedTag />
     </WorkbookGate>
   );
 }

@@ -1,15 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useForm, useFormState, type Resolver } from 'react-hook-form';
+import type { Resolver } from 'react-hook-form';
 
 import { FormButtons } from '@/components/frame/FormButtons';
 import { Screen } from '@/components/frame/Screen';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import type { AuditHead } from '@/domain/audits/audit';
 import { headSchema } from '@/domain/audits/headSchema';
 import { useTexts } from '@/hooks/useTexts';
+import type { Work } from '@/services/unsaved/unsavedWork';
+import type { ScreenProps } from '@/types/routes';
 
 import { FieldGrid, HeadDay, HeadText } from './HeadInputs';
 import { KindFields } from './KindFields';
@@ -26,9 +30,12 @@ interface HeadFormProps {
 
 export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadFormProps): ReactNode {
   const { t } = useTexts();
-  const { control, handleSubmit } = useForm({ defaultValues: initial, resolver });
-  const saved = useDiscardGuard(useFormState({ control }).isDirty);
-  const { supplierNumber, product, reason, participants, distribution } = initial;
+  const auditId = useRoute<ScreenProps<'AuditForm'>['route']>().params?.auditId;
+  const work: Work = { id: `head:${auditId ?? 'new'}`, label: auditId ? 'audits.editHead' : 'audits.newAudit' };
+  const form = useKeptForm(work, { defaultValues: initial, resolver });
+  const { control, handleSubmit } = form;
+  const saved = useDiscardGuard(form.hasChanges, form);
+  const { supplierNumber, product, reason, participants, distribution } = form.getValues();
   const [moreOpen, setMoreOpen] = useState([supplierNumber, product, reason, participants, distribution].some(Boolean));
   return (
     <Screen title={title} body="form" footer={<FormButtons onSave={handleSubmit((head) => onSave(head, saved))} />}>

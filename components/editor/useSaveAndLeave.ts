@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { confirmAction } from '@/components/ui/questions';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import type { Kept } from '@/components/unsaved/useKeptWork';
 import type { Translate } from '@/config/texts';
 import { hasChanges } from '@/domain/editor/session';
 import { isBlackout } from '@/domain/photos/edits';
@@ -26,12 +27,12 @@ async function confirmBurning(count: number, photo: Photo, t: Translate): Promis
 }
 
 /** Saves and goes back. Any other way out asks first if there are changes; a failed save stays in the editor. */
-export function useSaveAndLeave(photo: Photo): [save: () => void, saving: boolean] {
+export function useSaveAndLeave(photo: Photo, kept: Kept): [save: () => void, saving: boolean] {
   const { t } = useTexts();
   const navigation = useNavigate();
   const source = useSessionSource();
   const isChanged = useSession(hasChanges);
-  const markSaved = useDiscardGuard(isChanged);
+  const markSaved = useDiscardGuard(isChanged, kept);
   useEffect(() => warnBeforeClosing(() => isChanged), [isChanged]);
 
   return useCommand(async () => {

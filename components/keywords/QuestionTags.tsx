@@ -6,28 +6,40 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { GuardedDialog } from '@/components/ui/GuardedDialog';
 import { notify } from '@/components/ui/toasts';
+import { Reopen } from '@/components/unsaved/Reopen';
+import { useKeptState } from '@/components/unsaved/useKeptWork';
 import { worded, type Question } from '@/domain/catalogues/catalogue';
 import type { Tag } from '@/domain/keywords/keywordIndex';
 import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { addTags, listTags, removeTag } from '@/services/keywords/tags';
+import type { Work } from '@/services/unsaved/unsavedWork';
 import { isBlank } from '@/utils/text';
 
-function TagDialog(props: Pick<Tag, 'familyId' | 'questionId'> & { onClose: () => void }): ReactNode {
+type TagTarget = Pick<Tag, 'familyId' | 'questionId'>;
+
+function TagDialog(props: TagTarget & { onClose: () => void }): ReactNode {
   const { familyId, questionId, onClose } = props;
   const { t } = useTexts();
-  const [text, setText] = useState('');
+  const work: Work = {
+    id: `tag:${familyId}:${questionId}`,
+    label: 'keywords.addTag',
+    target: { familyId, questionId },
+  };
+  const [text, setText, kept] = useKeptState(work, '');
   const [tried, setTried] = useState(false);
   const [save] = useCommand(async () => {
     setTried(true);
     if (isBlank(text)) return;
     await addTags(familyId, questionId, text);
+    kept.end();
     onClose();
   });
   return (
     <GuardedDialog
       hasChanges={!isBlank(text)}
+      kept={kept}
       title={t('keywords.addTag')}
       onClose={onClose}
       footer={<Button variant="primary" label={t('common.save')} onPress={save} />}
@@ -43,6 +55,10 @@ function TagDialog(props: Pick<Tag, 'familyId' | 'questionId'> & { onClose: () =
       />
     </GuardedDialog>
   );
+}
+
+export function ReopenedTag(): ReactNode {
+  return <Reopen<TagTarget> prefix="tag:">{(target, close) => <TagDialog {...target} onClose={close} />}</Reopen>;
 }
 
 interface QuestionTagsProps {

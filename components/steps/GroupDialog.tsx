@@ -1,16 +1,29 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { BoundField, FormDialog } from '@/components/ui/FormDialog';
+import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import { activeSteps, groupRules, type GroupDraft, type ProductGroup } from '@/domain/steps/productGroup';
 import { useTexts } from '@/hooks/useTexts';
+import { productGroups } from '@/services/db/tables';
 import { newId } from '@/services/device/ids';
 import { saveGroup } from '@/services/steps/productGroups';
+import type { Work } from '@/services/unsaved/unsavedWork';
 
 export const newGroup = (): ProductGroup => ({ id: newId(), name: '', note: '', archived: false, steps: [] });
+
+const workOn = (group: ProductGroup): Work =>
+  group.name
+    ? {
+        id: `group:${group.id}`,
+        label: 'steps.editGroup',
+        row: { table: productGroups.name, id: group.id },
+        target: group,
+      }
+    : { id: 'group:new', label: 'steps.newGroup', target: group };
 
 interface GroupDialogProps {
   group: ProductGroup;
@@ -23,7 +36,7 @@ interface GroupDialogProps {
 export function GroupDialog({ group, groups, onClose, onSaved }: GroupDialogProps): ReactNode {
   const { t } = useTexts();
   const others = groups.filter(({ id }) => id !== group.id);
-  const form = useForm<GroupDraft>({
+  const form = useKeptForm<GroupDraft>(workOn(group), {
     resolver: yupResolver(groupRules(others.map(({ name }) => name))),
     defaultValues: { id: group.id, name: group.name, note: group.note, steps: activeSteps(group) },
   });

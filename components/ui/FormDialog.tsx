@@ -8,6 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
+import type { KeptForm } from '@/components/unsaved/useKeptForm';
 import type { ErrorCode } from '@/domain/errors';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -19,23 +20,31 @@ interface FormDialogProps<Values extends FieldValues> {
   title: string;
   /** The main button's label; "Save" by default. */
   action?: string;
-  form: Pick<UseFormReturn<Values>, 'control' | 'handleSubmit'>;
-  /** Gets valid values only. The dialog stays open until its owner closes it. */
+  form: KeptForm<Values> | UseFormReturn<Values>;
+  /** Gets valid values only. It closes the dialog, or answers `false` if nothing was saved. */
   onSubmit: (values: Values) => unknown;
   onClose: () => void;
   children: ReactNode;
 }
+
+/** What the dialog's main button does. */
+export const submitting = <Values extends FieldValues>(
+  form: KeptForm<Values>,
+  onSubmit: (values: Values) => unknown,
+): Promise<unknown> => form.handleSubmit((values) => form.endAfter(() => onSubmit(values)))();
 
 /** A form in a dialog, which asks before entries are discarded. */
 export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Values>): ReactNode {
   const { title, action, form, onSubmit, onClose, children } = props;
   const { t } = useTexts();
   const { isDirty } = useFormState({ control: form.control });
-  const submit = (): Promise<unknown> => form.handleSubmit(onSubmit)();
+  const kept = 'end' in form ? form : undefined;
+  const submit = (): Promise<unknown> => (kept ? submitting(kept, onSubmit) : form.handleSubmit(onSubmit)());
   return (
     <GuardedDialog
       title={title}
-      hasChanges={isDirty}
+      hasChanges={kept?.hasChanges ?? isDirty}
+      kept={kept}
       onClose={onClose}
       footer={<Button variant="primary" label={action ?? t('common.save')} onPress={submit} />}
     >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { Kept } from '@/components/unsaved/useKeptWork';
 import { useCommand } from '@/hooks/useCommand';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -9,10 +10,14 @@ import type { SheetProps } from './Sheet';
 import { confirmDiscard } from './useDiscardGuard';
 
 /** A dialog with Cancel before its own buttons, which asks before changes are discarded. */
-export function GuardedDialog(props: SheetProps & { hasChanges: boolean }): ReactNode {
-  const { hasChanges, onClose, footer, ...sheet } = props;
+export function GuardedDialog(props: SheetProps & { hasChanges: boolean; kept?: Kept }): ReactNode {
+  const { hasChanges, kept, onClose, footer, ...sheet } = props;
   const { t } = useTexts();
-  const [leave] = useCommand(async () => (!hasChanges || (await confirmDiscard(t))) && onClose());
+  const [leave] = useCommand(async () => {
+    if (hasChanges && !(await confirmDiscard(t))) return;
+    kept?.end();
+    onClose();
+  });
   return (
     <Dialog
       {...sheet}

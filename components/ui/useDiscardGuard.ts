@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import type { Kept } from '@/components/unsaved/useKeptWork';
 import type { Translate } from '@/config/texts';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
@@ -17,14 +18,17 @@ export const confirmDiscard = (t: Translate): Promise<boolean> =>
   });
 
 /** Asks before a screen with unsaved changes is left. Call the returned function once they are saved. */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, kept?: Kept): () => void {
   const { t } = useTexts();
   const navigation = useNavigate();
   const saved = useRef(false);
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (saved.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
+    if (!saved.current && !(await confirmDiscard(t))) return;
+    kept?.end();
+    navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;
+    kept?.end();
   };
 }

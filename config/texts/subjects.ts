@@ -17,6 +17,7 @@ import { scoring } from './scoring';
 import { settings } from './settings';
 import { steps } from './steps';
 import { transfer } from './transfer';
+import { unsaved } from './unsaved';
 
 export const subjects = {
   audits,
@@ -38,4 +39,5 @@ export const subjects = {
   settings,
   steps,
   transfer,
+  unsaved,
 };

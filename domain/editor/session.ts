@@ -92,6 +92,15 @@ function commit(session: Session, change: Partial<PhotoEdits>): Session {
   return settled({ ...session, edits, past: [...session.past, session.edits], future: [] });
 }
 
+/** What a sitting that was cut short leaves. */
+export type Unsaved = Pick<Session, 'edits' | 'typing'>;
+
+/** Takes it up as one step, which Undo takes back. */
+export const resume = (session: Session, { edits, typing }: Unsaved): Session => ({
+  ...commit(session, edits),
+  typing,
+});
+
 const unaimed = { selected: null, ratio: 'free' } as const;
 
 export function undo(session: Session): Session {

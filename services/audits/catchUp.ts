@@ -1,8 +1,10 @@
 import { flushDrafts } from '@/services/autosave';
 import { finishShots } from '@/services/photos/shots';
+import { refuseUnsavedBlackout } from '@/services/unsaved/blackouts';
 
 /** Stores the audit's last shot and last keystroke. Shots take seconds, in which the user can type, so they go first. */
 export async function catchUp(auditId: string): Promise<void> {
   await finishShots(auditId);
   await flushDrafts();
+  await refuseUnsavedBlackout(auditId);
 }

@@ -12,6 +12,7 @@ import { pointSchema } from './schema/points';
 import { productGroupSchema } from './schema/productGroups';
 import { settingSchema } from './schema/settings';
 import { signatureSchema } from './schema/signatures';
+import { unsavedWorkSchema } from './schema/unsavedWork';
 import { inTransaction, type Sql } from './sql';
 
 export const SCHEMA_VERSION = 2;
@@ -30,6 +31,7 @@ const SUBJECTS = [
   photoSchema,
   documentSchema,
   mediaSchema,
+  unsavedWorkSchema,
 ];
 
 /** Views and triggers hold no data. They are dropped before the steps, and made as they are today afterwards. */

@@ -6,6 +6,7 @@ import { read } from '@/services/db/database';
 import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { zipFiles } from '@/services/transfer/zipFiles';
+import { refuseUnsavedBlackout } from '@/services/unsaved/blackouts';
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';
 import { joinFilled } from '@/utils/text';
 
@@ -16,6 +17,7 @@ const MOST_LOOSE_FILES = 4;
 
 /** The flattened copies, never the pictures under the marks, named after audit, question and caption. */
 export async function photoFiles(auditId: string, ids: string[], t: Translate): Promise<LabelledFile[]> {
+  await refuseUnsavedBlackout(auditId);
   const [{ audit, slotByKey }, photos] = await read(
     async (sql) => [await requireWorkbook(sql, auditId), await readPhotos(sql, auditId, ids)] as const,
   );

@@ -45,7 +45,7 @@ test('every table is either part of an audit or known to stay behind, and every 
   const { rows, files } = storedState();
   const others = Object.keys(rows).filter((table) => !filledTables(filtered(rows, isOf(ids.freeze))).includes(table));
   expect(others.join(' ')).toBe(
-    'catalogues elements keptFiles processSteps productGroups questions settings shots tags',
+    'catalogues elements keptFiles processSteps productGroups questions settings shots tags unsavedWork',
   );
   const cells = Object.values(rows).flat().flatMap(Object.entries);
   const naming = cells.filter(([, value]) => Object.keys(files).some((file) => String(value).includes(file)));

@@ -12,6 +12,7 @@ import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { holdFiles } from '@/services/media/mediaFiles';
 import { reportProblem } from '@/services/problems';
+import { removeUnsavedWork } from '@/services/unsaved/unsavedWork';
 import { now } from '@/utils/dates';
 
 import { namedFiles } from './namedFiles';
@@ -40,6 +41,7 @@ const takeSnapshot = (): Promise<{ image: Uint8Array; createdAt: string; release
 const narrowed = (image: Uint8Array, narrow: Order['narrow']): Promise<{ image: Uint8Array; files: string[] }> =>
   withImage(image, async (copy) => {
     await copy.script('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;');
+    await removeUnsavedWork(copy);
     await narrow(copy);
     // Rebuilds the file, so that no free page holds a removed row.
     await copy.script('VACUUM');

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -12,15 +11,21 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { notify } from '@/components/ui/toasts';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import type { CatalogueDraft, CatalogueSettings } from '@/domain/catalogues/draft';
+import { Reopen } from '@/components/unsaved/Reopen';
+import { useKeptForm } from '@/components/unsaved/useKeptForm';
+import { useKeptState } from '@/components/unsaved/useKeptWork';
+import type { CatalogueDraft, CatalogueSettings, DraftElement } from '@/domain/catalogues/draft';
 import { settingsRules } from '@/domain/catalogues/draftRules';
 import { useLayout } from '@/hooks/useLayout';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { takenNames, type CatalogueSummary } from '@/services/catalogues/catalogueList';
 import { saveCatalogue } from '@/services/catalogues/customCatalogues';
+import { catalogues } from '@/services/db/tables';
+import type { Work } from '@/services/unsaved/unsavedWork';
 
 import { ElementList } from './ElementList';
+import { PartDialog, type Part } from './PartDialog';
 import { QuestionList } from './QuestionList';
 import { ScrollerContext } from './SortableRows';
 
@@ -31,6 +36,15 @@ interface CatalogueEditorProps {
   versions: CatalogueSummary[];
 }
 
+const workOn = (familyId?: string): Work =>
+  familyId
+    ? {
+        id: `catalogue:${familyId}`,
+        label: 'catalogues.editor.title',
+        row: { table: catalogues.name, column: 'familyId', id: familyId },
+      }
+    : { id: 'catalogue:new', label: 'catalogues.new' };
+
 /** Elements and the chosen one's questions are side by side; a phone shows one or the other. */
 export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorProps): ReactNode {
   const { t } = useTexts();
@@ -38,15 +52,19 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
   const isPhone = useLayout() === 'phone';
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [{ elements: original, ...defaultValues }] = useState(draft);
-  const [elements, setElements] = useState(original);
+  const work = workOn(familyId);
+  const partWork = { ...work, id: `${work.id}/part` };
+  const [elements, setElements] = useKeptState({ ...work, id: `${work.id}/elements` }, original);
+  const [edited, setEdited] = useState<Part | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [listsTop, setListsTop] = useState(0);
-  const { control, handleSubmit } = useForm<CatalogueSettings>({
+  const form = useKeptForm<CatalogueSettings>(work, {
     resolver: yupResolver(settingsRules(takenNames(versions, familyId))),
     defaultValues,
   });
-  const hasChanges = useFormState({ control }).isDirty || elements !== original;
-  const allowLeaving = useDiscardGuard(hasChanges);
+  const { control, handleSubmit } = form;
+  const hasChanges = form.hasChanges || elements !== original;
+  const allowLeaving = useDiscardGuard(hasChanges, form);
   const selected = elements.find(({ id }) => id === selectedId) ?? (isPhone ? undefined : elements[0]);
   const showsQuestionsOnly = isPhone && selected !== undefined;
   const isUsed = versions.some((version) => version.familyId === familyId && version.auditCount > 0);
@@ -64,6 +82,15 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
     setSelectedId(elementId);
     scroller.current?.scrollTo({ y: isPhone || elementId === null ? 0 : listsTop, animated: !isPhone });
   }
+
+  function takePart(changed: DraftElement[], elementId: string): void {
+    setElements(changed);
+    if (elementId !== selected?.id) show(elementId);
+  }
+
+  const partDialog = (part: Part, close: () => void): ReactNode => (
+    <PartDialog work={partWork} part={part} elements={elements} onDone={takePart} onClose={close} />
+  );
 
   return (
     <Screen
@@ -88,18 +115,32 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
             >
               {!showsQuestionsOnly && (
                 <View className="flex-[2]">
-                  <ElementList elements={elements} selectedId={selected?.id} onSelect={show} onChange={setElements} />
+                  <ElementList
+                    elements={elements}
+                    selectedId={selected?.id}
+                    onSelect={show}
+                    onEdit={(element) => setEdited({ element })}
+                    onChange={setElements}
+                  />
                 </View>
               )}
               {selected && (
                 <View className="flex-[3]">
-                  <QuestionList key={selected.id} element={selected} elements={elements} onChange={setElements} />
+                  <QuestionList
+                    key={selected.id}
+                    element={selected}
+                    elements={elements}
+                    onEdit={(question) => setEdited({ element: selected, question })}
+                    onChange={setElements}
+                  />
                 </View>
               )}
             </View>
           </View>
         </ScrollerContext>
       </Animated.ScrollView>
+      {edited && partDialog(edited, () => setEdited(null))}
+      <Reopen prefix={partWork.id}>{partDialog}</Reopen>
     </Screen>
   );
 }

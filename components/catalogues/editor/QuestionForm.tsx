@@ -1,13 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { boolean, string } from 'yup';
 
 import { BoundField, FormDialog } from '@/components/ui/FormDialog';
 import { Option } from '@/components/ui/Option';
+import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import { KEYWORD_SEPARATOR, splitKeywords, type DraftQuestion } from '@/domain/catalogues/draft';
 import { questionRules, type QuestionEntry } from '@/domain/catalogues/draftRules';
 import { useTexts } from '@/hooks/useTexts';
+import type { Work } from '@/services/unsaved/unsavedWork';
 
 interface Entry extends QuestionEntry {
   keywords: string;
@@ -15,6 +17,7 @@ interface Entry extends QuestionEntry {
 }
 
 interface QuestionFormProps {
+  work: Work;
   question: DraftQuestion;
   /** The other questions of its element. */
   others: DraftQuestion[];
@@ -22,11 +25,11 @@ interface QuestionFormProps {
   onClose: () => void;
 }
 
-export function QuestionForm({ question, others, onDone, onClose }: QuestionFormProps): ReactNode {
+export function QuestionForm({ work, question, others, onDone, onClose }: QuestionFormProps): ReactNode {
   const { t } = useTexts();
   const { id, keywords, ...rest } = question;
   const rules = questionRules(others.map(({ number }) => number));
-  const form = useForm<Entry>({
+  const form = useKeptForm<Entry>(work, {
     resolver: yupResolver(rules.shape({ keywords: string().defined(), isStar: boolean().required() })),
     defaultValues: { ...rest, keywords: keywords.join(` ${KEYWORD_SEPARATOR} `) },
   });

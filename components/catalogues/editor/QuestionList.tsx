@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,32 +11,26 @@ import { AppError } from '@/domain/errors';
 import { useTexts } from '@/hooks/useTexts';
 import { newId } from '@/services/device/ids';
 
-import { QuestionForm } from './QuestionForm';
 import { SortableRows } from './SortableRows';
 
 interface QuestionListProps {
   element: DraftElement;
   elements: DraftElement[];
+  onEdit: (question: DraftQuestion) => void;
   onChange: (elements: DraftElement[]) => void;
 }
 
 const labelOf = ({ number, text }: DraftQuestion): string => `${number} ${text}`;
 
-export function QuestionList({ element, elements, onChange }: QuestionListProps): ReactNode {
+export function QuestionList({ element, elements, onEdit, onChange }: QuestionListProps): ReactNode {
   const { t } = useTexts();
-  const [edited, setEdited] = useState<DraftQuestion | null>(null);
   const { questions } = element;
   const setQuestions = (changed: DraftQuestion[]): void =>
     onChange(withItem(elements, { ...element, questions: changed }));
 
   function add(): void {
     if (countQuestions(elements) >= limits.catalogueQuestions) throw new AppError('catalogues.errors.tooManyQuestions');
-    setEdited({ id: newId(), number: '', text: '', info: '', keywords: [], isStar: false });
-  }
-
-  function keep(question: DraftQuestion): void {
-    setEdited(null);
-    setQuestions(withItem(questions, question));
+    onEdit({ id: newId(), number: '', text: '', info: '', keywords: [], isStar: false });
   }
 
   async function moveAway(question: DraftQuestion): Promise<void> {
@@ -65,21 +59,13 @@ export function QuestionList({ element, elements, onChange }: QuestionListProps)
             icon: 'corner-up-right',
             run: () => moveAway(question),
           },
-          { label: t('common.edit'), icon: 'edit-2', run: () => setEdited(question) },
+          { label: t('common.edit'), icon: 'edit-2', run: () => onEdit(question) },
           { label: t('common.delete'), icon: 'trash-2', destructive: true, run: () => remove(question) },
         ]}
-        onPress={setEdited}
+        onPress={onEdit}
         onReorder={setQuestions}
       />
       <Button icon="plus" label={t('catalogues.editor.addQuestion')} onPress={add} />
-      {edited && (
-        <QuestionForm
-          question={edited}
-          others={without(questions, edited)}
-          onDone={keep}
-          onClose={() => setEdited(null)}
-        />
-      )}
     </Card>
   );
 }

@@ -1,57 +1,52 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import { Field } from '@/components/ui/Field';
+import { BoundField, FormDialog, submitting } from '@/components/ui/FormDialog';
+import { Reopen } from '@/components/unsaved/Reopen';
+import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import type { AuditDocument } from '@/domain/documents/document';
 import { nameSchema } from '@/domain/documents/nameSchema';
-import { toAppError, type ErrorCode } from '@/domain/errors';
+import { toAppError } from '@/domain/errors';
 import { useTexts } from '@/hooks/useTexts';
+import { documents } from '@/services/db/tables';
 import { renameDocument } from '@/services/documents/manageDocuments';
 import { reportProblem } from '@/services/problems';
 import { splitEnding } from '@/utils/fileNames';
 
-export function RenameDialog({ document, onClose }: { document: AuditDocument; onClose: () => void }): ReactNode {
-  const { t } = useTexts();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: yupResolver(nameSchema),
-    defaultValues: { name: document.name },
-  });
-  const ending = splitEnding(document.name)[1];
+type Named = Pick<AuditDocument, 'id' | 'name'>;
 
-  function refuse(error: unknown): void {
+export function RenameDialog({ document, onClose }: { document: Named; onClose: () => void }): ReactNode {
+  const { t } = useTexts();
+  const { id, name } = document;
+  const form = useKeptForm(
+    { id: `rename:${id}`, label: 'documents.rename', row: { table: documents.name, id }, target: { id, name } },
+    { resolver: yupResolver(nameSchema), defaultValues: { name } },
+  );
+  const ending = splitEnding(name)[1];
+
+  function refuse(error: unknown): false {
     const { code } = toAppError(error);
-    if (code.startsWith('documents.')) setError('name', { message: code });
+    if (code.startsWith('documents.')) form.setError('name', { message: code });
     else reportProblem(error);
+    return false;
   }
 
-  const save = handleSubmit(({ name }) => renameDocument(document.id, name).then(onClose, refuse));
-  const footer = (
-    <>
-      <Button label={t('common.cancel')} onPress={onClose} />
-      <Button variant="primary" label={t('common.save')} onPress={save} />
-    </>
-  );
+  const save = (entry: { name: string }): Promise<unknown> => renameDocument(id, entry.name).then(onClose, refuse);
   return (
-    <Dialog title={t('documents.rename')} onClose={onClose} footer={footer}>
-      <Controller
-        control={control}
+    <FormDialog title={t('documents.rename')} form={form} onSubmit={save} onClose={onClose}>
+      <BoundField
+        autoFocus
+        autoCorrect={false}
+        control={form.control}
         name="name"
-        render={({ field, fieldState: { error } }) => (
-          <Field
-            autoFocus
-            autoCorrect={false}
-            label={t('documents.name')}
-            hint={ending && t('documents.endingStays', { ending })}
-            error={error && t(error.message as ErrorCode)}
-            value={field.value}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => void save()}
-          />
-        )}
+        label={t('documents.name')}
+        hint={ending && t('documents.endingStays', { ending })}
+        onSubmitEditing={() => void submitting(form, save)}
       />
-    </Dialog>
+    </FormDialog>
   );
+}
+
+export function ReopenedRename(): ReactNode {
+  return <Reopen<Named> prefix="rename:">{(named, close) => <RenameDialog document={named} onClose={close} />}</Reopen>;
 }
