@@ -5,22 +5,19 @@ const { withNativeWind } = require('nativewind/metro');
 
 const defaults = getDefaultConfig(__dirname);
 defaults.resolver.assetExts.push('wasm');
-// In the browser a module runs when it is first used, which spares the start libraries that Home does not need.
-defaults.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+// A module runs when it is first used, which spares the start the libraries that Home does not need.
+defaults.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-/** Modules of libraries that the browser build takes from this project instead. Each file says why. */
-const BROWSER_SUBSTITUTES = new Map([
-  ['./wa-sqlite/AccessHandlePoolVFS', 'services/db/browserVfs.js'],
-  [defaults.transformer.asyncRequireModulePath, 'app/browser/asyncRequire.js'],
-  ...['nativewind', 'react-native-css-interop']
-    .flatMap((name) => [name, `${name}/jsx-runtime`, `${name}/jsx-dev-runtime`])
-    .map((name) => [name, 'app/browser/jsxRuntime.js']),
-]);
+// expo-sqlite's file layer for the browser breaks on a full disk. Ours says how.
 defaults.resolver.resolveRequest = (context, name, platform) => {
-  const substitute = platform === 'web' && BROWSER_SUBSTITUTES.get(name);
-  return context.resolveRequest(context, substitute ? path.join(__dirname, substitute) : name, platform);
+  const isFileLayer = name === './wa-sqlite/AccessHandlePoolVFS';
+  return context.resolveRequest(
+    context,
+    isFileLayer ? path.join(__dirname, 'services/db/browserVfs.js') : name,
+    platform,
+  );
 };
 
 // The DSN is compiled into the code, and Metro's cache would otherwise keep the previous one.

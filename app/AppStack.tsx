@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
 
 import { IncomingFiles } from '@/components/documents/IncomingFiles';
 import { ScreenBoundary } from '@/components/frame/ScreenBoundary';
@@ -11,22 +12,12 @@ import type { Routes } from '@/types/routes';
 
 import { linking } from './linking';
 import { screens } from './screenTable';
-import { Stack } from './Stack';
 
-/** The screens of the core job are loaded while Home is being read. A failure shows when one is opened. */
-function preloadCoreScreens(): void {
-  const { Overview, Question, AuditForm } = screens;
-  void Promise.allSettled([Overview, Question, AuditForm].map(({ preload }) => preload()));
-}
+const Stack = createNativeStackNavigator<Routes>();
 
-/** Apart from the navigator, which would otherwise render again when the start ends. */
-function OnceStarted(): ReactNode {
-  const isStarted = useIsStarted();
-  useEffect(() => {
-    const timer = isStarted ? setTimeout(preloadCoreScreens) : undefined;
-    return () => clearTimeout(timer);
-  }, [isStarted]);
-  return isStarted && <IncomingFiles />;
+/** Holds back what must not take its first state from a language or a database that is not yet known. */
+function OnceStarted({ children }: { children: ReactNode }): ReactNode {
+  return useIsStarted() && children;
 }
 
 const isInMenu = (name: string): boolean => MENU.some(({ route }) => route === name);
@@ -42,17 +33,19 @@ export function AppStack(): ReactNode {
           // From iOS 26 a swipe anywhere would go back, also one that turns a photo or sets a point's status.
           fullScreenGestureEnabled: false,
         })}
-        screenLayout={({ children }) => (
+        screenLayout={({ route, children }) => (
           <ScreenFocus>
-            <ScreenBoundary>{children}</ScreenBoundary>
+            <ScreenBoundary>{route.name === 'Home' ? children : <OnceStarted>{children}</OnceStarted>}</ScreenBoundary>
           </ScreenFocus>
         )}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />
+        {Object.entries(screens).map(([name, getScreen]) => (
+          <Stack.Screen key={name} name={name as keyof Routes} getComponent={getScreen as () => ComponentType} />
         ))}
       </Stack.Navigator>
-      <OnceStarted />
+      <OnceStarted>
+        <IncomingFiles />
+      </OnceStarted>
     </NavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { startApp } from '@/hooks/useStartup';
 import { closeDatabase, withConnection } from '@/services/db/database';
+import { SCHEMA_VERSION } from '@/services/db/migrations';
 import { keepHouse } from '@/services/housekeeping';
 import { setPreference } from '@/services/settings';
 import { disk } from '@/tests/standIns/disk';
@@ -16,12 +17,7 @@ jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/services/device/dataFolder', () => ({ claimDataFolder: async () => undefined }));
 jest.mock('@/services/housekeeping', () => ({ keepHouse: jest.fn() }));
 jest.mock('@/services/media/sweep', () => ({ spareExistingFiles: async () => {} }));
-jest.mock('./screenTable', () => {
-  const unused = Object.assign(() => null, { preload: async () => {} });
-  return {
-    screens: { Home: require('./screens/HomeScreen').default, Overview: unused, Question: unused, AuditForm: unused },
-  };
-});
+jest.mock('./screenTable', () => ({ screens: { Home: () => require('./screens/HomeScreen').default } }));
 
 const PATIENT = { timeout: 20_000 };
 
@@ -41,7 +37,7 @@ test('a start that failed can be tried again, and then shows the audits in the c
   expect(SplashScreen.hide).toHaveBeenCalled();
 
   const database = await require('expo-sqlite').openDatabaseAsync('audits.db');
-  await database.execAsync('PRAGMA user_version = 1');
+  await database.execAsync(`PRAGMA user_version = ${SCHEMA_VERSION}`);
   await database.closeAsync();
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   await screen.findByRole('button', { name: 'Starten: Brake line series audit' }, PATIENT);

@@ -4,11 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RasterStage } from '@/components/drawing/RasterStage';
 import { StartFailure } from '@/components/frame/StartFailure';
-import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Overlays } from '@/components/ui/Overlays';
 import { i18nIn } from '@/config/texts';
 import { useCrashReports } from '@/hooks/useCrashReports';
@@ -53,7 +53,7 @@ export function AuditApp(): ReactNode {
   const startup = useStartup();
   useEffect(guardDrafts, []);
   return (
-    <GestureRoot style={{ flex: 1 }}>
+    <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <StatusBar style={startup.status === 'failed' ? 'dark' : 'light'} />
         {startup.status === 'failed' ? (
@@ -64,6 +64,6 @@ export function AuditApp(): ReactNode {
           <RunningApp preferences={startup.status === 'ready' ? startup.preferences : undefined} />
         )}
       </SafeAreaProvider>
-    </GestureRoot>
+    </GestureHandlerRootView>
   );
 }

@@ -2,27 +2,45 @@ import type { ComponentType } from 'react';
 
 import type { Routes, ScreenProps } from '@/types/routes';
 
-import { lazyScreen } from './lazyScreen';
+import AuditFormScreen from './screens/AuditFormScreen';
+import CameraScreen from './screens/CameraScreen';
+import CatalogueEditorScreen from './screens/CatalogueEditorScreen';
+import CatalogueScreen from './screens/CatalogueScreen';
+import CataloguesScreen from './screens/CataloguesScreen';
+import DocumentViewerScreen from './screens/DocumentViewerScreen';
+import DocumentsScreen from './screens/DocumentsScreen';
 import HomeScreen from './screens/HomeScreen';
+import KeywordsScreen from './screens/KeywordsScreen';
+import NotesScreen from './screens/NotesScreen';
+import OpenPointsScreen from './screens/OpenPointsScreen';
+import OverviewScreen from './screens/OverviewScreen';
+import PhotoEditorScreen from './screens/PhotoEditorScreen';
+import PhotoViewerScreen from './screens/PhotoViewerScreen';
+import PhotosScreen from './screens/PhotosScreen';
+import ProductGroupsScreen from './screens/ProductGroupsScreen';
+import QuestionScreen from './screens/QuestionScreen';
+import ReportScreen from './screens/ReportScreen';
+import SettingsScreen from './screens/SettingsScreen';
 
+/** Functions, so that a screen's modules run when it first opens and not at the start. */
 export const screens = {
-  Home: HomeScreen,
-  AuditForm: lazyScreen(() => import('./screens/AuditFormScreen')),
-  Overview: lazyScreen(() => import('./screens/OverviewScreen')),
-  Question: lazyScreen(() => import('./screens/QuestionScreen')),
-  Report: lazyScreen(() => import('./screens/ReportScreen')),
-  OpenPoints: lazyScreen(() => import('./screens/OpenPointsScreen')),
-  Notes: lazyScreen(() => import('./screens/NotesScreen')),
-  Photos: lazyScreen(() => import('./screens/PhotosScreen')),
-  Camera: lazyScreen(() => import('./screens/CameraScreen')),
-  PhotoViewer: lazyScreen(() => import('./screens/PhotoViewerScreen')),
-  PhotoEditor: lazyScreen(() => import('./screens/PhotoEditorScreen')),
-  Documents: lazyScreen(() => import('./screens/DocumentsScreen')),
-  DocumentViewer: lazyScreen(() => import('./screens/DocumentViewerScreen')),
-  Catalogues: lazyScreen(() => import('./screens/CataloguesScreen')),
-  Catalogue: lazyScreen(() => import('./screens/CatalogueScreen')),
-  CatalogueEditor: lazyScreen(() => import('./screens/CatalogueEditorScreen')),
-  ProductGroups: lazyScreen(() => import('./screens/ProductGroupsScreen')),
-  Keywords: lazyScreen(() => import('./screens/KeywordsScreen')),
-  Settings: lazyScreen(() => import('./screens/SettingsScreen')),
-} satisfies { [Name in keyof Routes]: ComponentType<ScreenProps<Name>> };
+  Home: () => HomeScreen,
+  AuditForm: () => AuditFormScreen,
+  Overview: () => OverviewScreen,
+  Question: () => QuestionScreen,
+  Report: () => ReportScreen,
+  OpenPoints: () => OpenPointsScreen,
+  Notes: () => NotesScreen,
+  Photos: () => PhotosScreen,
+  Camera: () => CameraScreen,
+  PhotoViewer: () => PhotoViewerScreen,
+  PhotoEditor: () => PhotoEditorScreen,
+  Documents: () => DocumentsScreen,
+  DocumentViewer: () => DocumentViewerScreen,
+  Catalogues: () => CataloguesScreen,
+  Catalogue: () => CatalogueScreen,
+  CatalogueEditor: () => CatalogueEditorScreen,
+  ProductGroups: () => ProductGroupsScreen,
+  Keywords: () => KeywordsScreen,
+  Settings: () => SettingsScreen,
+} satisfies { [Name in keyof Routes]: () => ComponentType<ScreenProps<Name>> };

@@ -14,20 +14,7 @@
         }),
       );
     </script>
-    <link rel="preload" href="/vendor/Feather.ttf" as="font" crossorigin />
     <style>
-      @font-face {
-        font-family: feather;
-        src: url('/vendor/Feather.ttf');
-        font-display: block;
-      }
-      .icon {
-        width: 1em;
-        height: 1em;
-        flex: none;
-        font: 1em/1 feather;
-        user-select: none;
-      }
       html,
       body,
       #root {

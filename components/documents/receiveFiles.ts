@@ -5,6 +5,8 @@ import type { Destination } from '@/services/documents/importFiles';
 import { jobQueue } from '@/utils/jobQueue';
 import { observable } from '@/utils/observable';
 
+import { takeIn } from './intake/takeIn';
+
 /** Drawn by `IncomingFiles` at the app's root, so that it outlasts the screen on which the files arrived. */
 export const intakeDialog = observable<ReactNode>(null);
 
@@ -13,5 +15,5 @@ const batches = jobQueue();
 /** Leads files through their dialogs, one batch at a time, and releases them. With no destination, it asks for one. */
 export function receiveFiles(files: IncomingFile[], destination?: Destination): Promise<void> {
   if (files.length === 0) return Promise.resolve();
-  return batches.run(async () => (await import('./intake/takeIn')).takeIn(files, destination, intakeDialog.set));
+  return batches.run(() => takeIn(files, destination, intakeDialog.set));
 }

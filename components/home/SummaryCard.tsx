@@ -15,6 +15,7 @@ import { coverageLabel } from '@/domain/scoring/describe';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import type { AuditSummary } from '@/services/audits/auditList';
+import { deleteAudit } from '@/services/audits/lifecycle';
 import { formatDay } from '@/utils/dates';
 import { joinFilled } from '@/utils/text';
 
@@ -23,9 +24,6 @@ const NEXT_STEPS = {
   InProgress: { label: 'audits.resume', route: 'Question', variant: 'primary' },
   Completed: { label: 'common.places.report', route: 'Report', variant: 'secondary' },
 } as const;
-
-/** Loaded on use, since its module brings the photo and form libraries with it. */
-const deleteAudit = async (id: string): Promise<void> => (await import('@/services/audits/lifecycle')).deleteAudit(id);
 
 export function SummaryCard({ audit }: { audit: AuditSummary }): ReactNode {
   const { t, language } = useTexts();

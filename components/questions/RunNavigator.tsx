@@ -9,7 +9,6 @@ import type { Slot } from '@/domain/audits/slots';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbookSource } from '@/hooks/useWorkbook';
 
-import { AfterPaint } from './AfterPaint';
 import { QuestionList } from './QuestionList';
 import type { RunControls } from './useRun';
 
@@ -67,9 +66,7 @@ export function DockedNavigator({ filter, run }: NavigatorProps): ReactNode {
           onPress={() => setExpanded(!expanded)}
         />
       </View>
-      <AfterPaint>
-        <QuestionList filter={filter} expanded={expanded} onJump={run.jump} />
-      </AfterPaint>
+      <QuestionList filter={filter} expanded={expanded} onJump={run.jump} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { colors } from '@/config/tokens';
 import type { IconName } from '@/types/icons';
 
-export interface GlyphProps {
+interface GlyphProps {
   name: IconName;
   size?: number;
   color?: string;

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -8,7 +9,6 @@ import { useTexts } from '@/hooks/useTexts';
 import { Button } from './Button';
 import { ButtonRow, ButtonsStretch } from './ButtonRow';
 import { FormScroll } from './FormScroll';
-import { GestureRoot } from './GestureRoot';
 import { ModalLayer } from './ModalLayer';
 import { secondTap } from './secondTap';
 import { endConfirmations } from './toasts';
@@ -47,7 +47,7 @@ export function Sheet({
   const content = <ButtonsStretch value={false}>{children}</ButtonsStretch>;
   return (
     <ModalLayer label={title} onClose={onClose}>
-      <GestureRoot style={{ flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.5)' }}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.5)' }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
             className={`flex-1 items-center ${isPhone ? 'm-2 justify-end' : 'm-6 justify-center'}`}
@@ -81,7 +81,7 @@ export function Sheet({
           </View>
         </KeyboardAvoidingView>
         {above}
-      </GestureRoot>
+      </GestureHandlerRootView>
     </ModalLayer>
   );
 }

@@ -1,8 +1,8 @@
 import { useId, type ReactNode, type Ref } from 'react';
-import type { GestureResponderEvent, PressableProps, View } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps, type View } from 'react-native';
 
-import { PressArea } from './PressArea';
 import { secondTap } from './secondTap';
+import { pressOnSpace } from './spaceKey';
 
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
@@ -20,11 +20,12 @@ export function Touch({ role = 'button', className = '', onPress, disabled, once
     if (second === null || (second === 'again' && !once)) onPress();
   }
   return (
-    <PressArea
+    <Pressable
       role={role}
       disabled={disabled}
       onPress={press}
       className={`min-h-12 active:opacity-60 ${className}`}
+      {...(role !== 'button' && !disabled && pressOnSpace(onPress))}
       {...rest}
     />
   );

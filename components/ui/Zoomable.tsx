@@ -1,13 +1,12 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import type { Size } from '@/domain/drawing/geometry';
 import { containedSize } from '@/domain/photos/sizes';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
-import { useZoomKit } from './gestureLibraries';
 
 const MOST_ZOOM = 6;
 const ZOOM_STEP = 2;
@@ -22,19 +21,18 @@ interface ZoomableProps {
 /** Fills its parent. Pinch, double tap or the buttons zoom, and dragging pans. */
 export function Zoomable({ shape, children }: ZoomableProps): ReactNode {
   const { t } = useTexts();
-  const kit = useZoomKit();
   const zoom = useRef<ResumableZoomRefType>(null);
   const [frame, setFrame] = useState<Size>();
   const zoomBy = (factor: number): void => zoom.current?.zoom(zoom.current.getState().scale * factor);
   return (
     <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      {kit && frame && (
+      {frame && (
         <>
-          <kit.ResumableZoom ref={zoom} maxScale={MOST_ZOOM} extendGestures>
+          <ResumableZoom ref={zoom} maxScale={MOST_ZOOM} extendGestures>
             <View pointerEvents="none" style={containedSize(shape ?? frame, frame)}>
               {children}
             </View>
-          </kit.ResumableZoom>
+          </ResumableZoom>
           <View className="absolute bottom-3 right-3 flex-row gap-2">
             <Button iconOnly icon="zoom-out" label={t('photos.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
             <Button iconOnly icon="zoom-in" label={t('photos.zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />

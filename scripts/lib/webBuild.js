@@ -43,19 +43,11 @@ function copyVendorFiles() {
   }
 }
 
-/** Metro has the page load whatever two lazy chunks share. app/browser/asyncRequire.js loads it with the first of them. */
-function deferSharedCode() {
-  const page = path.join(DIST, 'index.html');
-  const script = /<script src="([^"]+\/__common-\w+\.js)" defer><\/script>/;
-  fs.writeFileSync(page, fs.readFileSync(page, 'utf8').replace(script, '<meta name="shared-code" content="$1">'));
-}
-
 function buildWeb() {
   const sources = fingerprintSources();
   fs.rmSync(STAMP, { force: true });
   copyVendorFiles();
   if (!runExpo(['export', '--platform', 'web', '--output-dir', DIST])) return false;
-  deferSharedCode();
   fs.writeFileSync(STAMP, sources);
   return true;
 }

@@ -2,10 +2,10 @@ import { createContext, useContext, useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
 
 import { ActionsButton } from '@/components/catalogues/ActionsButton';
 import { Button } from '@/components/ui/Button';
-import { useSortable } from '@/components/ui/gestureLibraries';
 import { Icon } from '@/components/ui/Icon';
 import { showMenu, type MenuAction } from '@/components/ui/questions';
 import { Touch } from '@/components/ui/Touch';
@@ -32,8 +32,6 @@ interface RowProps extends RowLook {
 }
 
 function DragHandle(): ReactNode {
-  const Sortable = useSortable();
-  if (!Sortable) return null;
   return (
     <Sortable.Handle>
       <View aria-hidden testID="drag-handle" className="h-12 w-12 items-center justify-center">
@@ -97,7 +95,6 @@ interface SortableRowsProps<Item> {
 export function SortableRows<Item extends { id: string }>(props: SortableRowsProps<Item>): ReactNode {
   const { items, lookOf, actionsOf, onPress, onReorder } = props;
   const { t } = useTexts();
-  const Sortable = useSortable();
   const scroller = useContext(ScrollerContext);
   const total = items.length;
   const [view, setView] = useState({ index: 0, total });
@@ -122,7 +119,7 @@ export function SortableRows<Item extends { id: string }>(props: SortableRowsPro
     ]);
   }
 
-  if (!Sortable || total === 0) return null;
+  if (total === 0) return null;
   return (
     <>
       {total > PAGE && <Pager start={start} total={total} onTurn={turnTo} />}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useSortable } from '@/components/ui/gestureLibraries';
 import { Icon } from '@/components/ui/Icon';
 import { Caption } from '@/components/ui/Type';
 import { limits } from '@/config/limits';
@@ -31,9 +31,7 @@ interface OrderTileProps extends ThumbnailProps {
 
 function OrderTile({ photo, index, isLast, onPlace }: OrderTileProps): ReactNode {
   const { t } = useTexts();
-  const Sortable = useSortable();
   const number = index + 1;
-  if (!Sortable) return null;
   return (
     <View className="rounded-control border border-line bg-inset p-1">
       <Sortable.Handle>
@@ -72,7 +70,6 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
   const auditId = useAuditId();
   const all = usePhotosAt(placement).photos;
   const photos = all.slice(0, MOST_ORDERED);
-  const Sortable = useSortable();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const most = limits.reportPhotosPerSlot;
   const columns = useLayout() === 'phone' ? 2 : most;
@@ -91,26 +88,24 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
     >
       <Caption className="px-1">{joinFilled(hints, ' ')}</Caption>
       <Animated.ScrollView ref={scroller}>
-        {Sortable && (
-          <Sortable.Grid
-            customHandle
-            dragActivationDelay={0}
-            // Or a drag that starts briskly is taken for scrolling.
-            dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
-            scrollableRef={scroller}
-            columns={columns}
-            rowGap={8}
-            columnGap={8}
-            data={photos}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => (
-              <OrderTile photo={item} index={index} isLast={index === photos.length - 1} onPlace={place} />
-            )}
-            onDragEnd={({ key, fromIndex, toIndex }) => {
-              if (toIndex !== fromIndex) place(key, toIndex).catch(reportProblem);
-            }}
-          />
-        )}
+        <Sortable.Grid
+          customHandle
+          dragActivationDelay={0}
+          // Or a drag that starts briskly is taken for scrolling.
+          dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
+          scrollableRef={scroller}
+          columns={columns}
+          rowGap={8}
+          columnGap={8}
+          data={photos}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <OrderTile photo={item} index={index} isLast={index === photos.length - 1} onPlace={place} />
+          )}
+          onDragEnd={({ key, fromIndex, toIndex }) => {
+            if (toIndex !== fromIndex) place(key, toIndex).catch(reportProblem);
+          }}
+        />
       </Animated.ScrollView>
     </Dialog>
   );

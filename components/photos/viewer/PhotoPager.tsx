@@ -1,9 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { GalleryRefType } from 'react-native-zoom-toolkit';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { Button } from '@/components/ui/Button';
-import { useZoomKit } from '@/components/ui/gestureLibraries';
 import { StoredPicture } from '@/components/ui/StoredPicture';
 import type { Size } from '@/domain/drawing/geometry';
 import { containedSize } from '@/domain/photos/sizes';
@@ -40,11 +39,10 @@ function Page({ id, frame, isShown }: { id: string; frame: Size; isShown: boolea
 /** Swiping or the arrows turn the page; pinch and double tap zoom. */
 export function PhotoPager({ ids, index, onShow }: PhotoPagerProps): ReactNode {
   const { t } = useTexts();
-  const kit = useZoomKit();
   const gallery = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState<Size>();
 
-  // The gallery loads late, and then starts at the photo in view.
+  // The gallery waits for its frame, and then starts at the photo in view.
   const turnTo = (at: number): void => (gallery.current ? gallery.current.setIndex(at) : onShow(ids[at]!));
   const arrow = (step: -1 | 1): ReactNode =>
     ids[index + step] && (
@@ -60,8 +58,8 @@ export function PhotoPager({ ids, index, onShow }: PhotoPagerProps): ReactNode {
     );
   return (
     <View className="flex-1 justify-center bg-black" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      {kit && frame && (
-        <kit.Gallery
+      {frame && (
+        <Gallery
           ref={gallery}
           data={ids}
           initialIndex={index}
