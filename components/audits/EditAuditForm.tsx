@@ -5,10 +5,12 @@ import type { AuditHead } from '@/domain/audits/audit';
 import { tidyHead } from '@/domain/audits/head';
 import { scopeLabel } from '@/domain/audits/labels';
 import { TRACKS } from '@/domain/catalogues/catalogue';
+import { useLive } from '@/hooks/useLive';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 import { previewLoss, updateHead } from '@/services/audits/editHead';
+import { isInSeries } from '@/services/audits/series';
 
 import { HeadForm } from './HeadForm';
 
@@ -16,6 +18,7 @@ export function EditAuditForm(): ReactNode {
   const { t } = useTexts();
   const navigation = useNavigate();
   const audit = useWorkbook((workbook) => workbook.audit);
+  const inSeries = useLive(isInSeries, audit.id);
 
   async function acceptsLoss(head: AuditHead): Promise<boolean> {
     const loss = await previewLoss(audit.id, head);
@@ -39,6 +42,11 @@ export function EditAuditForm(): ReactNode {
 
   const initial = { ...tidyHead(audit), tracks: audit.tracks.length > 0 ? audit.tracks : [...TRACKS] };
   return (
-    <HeadForm title={t('audits.editHead')} initial={initial} kindFixed={audit.history.length > 0} onSave={update} />
+    <HeadForm
+      title={t('audits.editHead')}
+      initial={initial}
+      kindFixed={inSeries ?? audit.history.length > 0}
+      onSave={update}
+    />
   );
 }

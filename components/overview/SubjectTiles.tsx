@@ -24,8 +24,12 @@ export function SubjectTiles(): ReactNode {
       route: 'OpenPoints',
       icon: 'flag',
       title: t('common.places.openPoints'),
-      caption: counted(({ openPoints, overduePoints }) =>
-        t('audits.pointCounts', { open: openPoints, overdue: overduePoints }),
+      caption: counted(({ openPoints, overduePoints, carriedPoints }) =>
+        t(carriedPoints > 0 ? 'points.countsWithCarried' : 'audits.pointCounts', {
+          open: openPoints,
+          overdue: overduePoints,
+          carried: carriedPoints,
+        }),
       ),
     },
     {

@@ -3,17 +3,17 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ask } from '@/components/ui/questions';
+import { ask, confirmAction } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
-import { Body } from '@/components/ui/Type';
+import { Body, Caption } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
 import { slotKey } from '@/domain/audits/slots';
-import { statusLabel } from '@/domain/points/labels';
+import { auditLabel, formerLabel, statusLabel } from '@/domain/points/labels';
 import { POINT_STATUSES, type ListedPoint, type PointStatus } from '@/domain/points/point';
 import { useCommand } from '@/hooks/useCommand';
 import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { deletePoint, setPointStatus } from '@/services/points/points';
+import { auditsLosing, deletePoint, setPointStatus } from '@/services/points/points';
 import type { Day } from '@/types/time';
 
 import { PointFacts } from './PointFacts';
@@ -27,8 +27,8 @@ interface PointCardProps {
 }
 
 export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
-  const { t } = useTexts();
-  const { id, auditId, seq, status, carriedTo } = point;
+  const { t, language } = useTexts();
+  const { id, auditId, seq, status } = point;
   const place = usePlaceLabel(point);
   const openQuestion = useOpenQuestion();
 
@@ -42,17 +42,28 @@ export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
     if (chosen && chosen !== status) changeStatus(chosen);
   }
 
-  const remove = async (): Promise<void> => notify(t('points.deleted', { seq }), await deletePoint(id));
+  async function remove(): Promise<void> {
+    const losing = await auditsLosing(id);
+    const question = {
+      title: t('points.deleteShared', { seq, count: losing.length }),
+      message: losing.map((audit) => auditLabel(audit, t, language)).join('\n'),
+      action: t('common.delete'),
+      destructive: true,
+    };
+    if (losing.length > 1 && !(await confirmAction(question))) return;
+    notify(t('points.deleted', { seq }), await deletePoint(id));
+  }
 
-  const card = (
-    <Card role="group" aria-label={t('points.numbered', { seq })}>
-      <PointFacts point={point} today={today} />
-      <Body color={colors.title}>{point.description}</Body>
-      <View className="flex-row flex-wrap gap-2">
-        {place !== '' && (
-          <Button trailingIcon="chevron-right" label={place} onPress={() => openQuestion(auditId, slotKey(point))} />
-        )}
-        {!carriedTo && (
+  return (
+    <StatusSwipe status={status} onChange={changeStatus}>
+      <Card role="group" aria-label={t('points.numbered', { seq })}>
+        <PointFacts point={point} today={today} />
+        <Body color={colors.title}>{point.description}</Body>
+        {point.former.length > 0 && <Caption>{formerLabel(point, t, language)}</Caption>}
+        <View className="flex-row flex-wrap gap-2">
+          {place !== '' && (
+            <Button trailingIcon="chevron-right" label={place} onPress={() => openQuestion(auditId, slotKey(point))} />
+          )}
           <View className="grow flex-row justify-end gap-2">
             <Button
               trailingIcon="chevron-down"
@@ -63,16 +74,8 @@ export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
             <Button iconOnly icon="edit-2" label={t('points.edit', { seq })} onPress={() => onEdit(point)} />
             <Button iconOnly once icon="trash-2" label={t('points.delete', { seq })} onPress={remove} />
           </View>
-        )}
-      </View>
-    </Card>
-  );
-
-  return carriedTo ? (
-    card
-  ) : (
-    <StatusSwipe status={status} onChange={changeStatus}>
-      {card}
+        </View>
+      </Card>
     </StatusSwipe>
   );
 }

@@ -13,7 +13,7 @@ import type { Placement } from '@/domain/audits/slots';
 import type { ErrorCode } from '@/domain/errors';
 import { entrySchema, type PointEntry } from '@/domain/points/entry';
 import { statusLabel } from '@/domain/points/labels';
-import { POINT_STATUSES, type OpenPoint } from '@/domain/points/point';
+import { POINT_STATUSES, type ListedPoint } from '@/domain/points/point';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId } from '@/hooks/useWorkbook';
 import { addPoint, changePoint } from '@/services/points/points';
@@ -21,7 +21,7 @@ import { addPoint, changePoint } from '@/services/points/points';
 import { usePlaceLabel } from './usePlaceLabel';
 
 /** A stored point, or where a new one belongs and the text that it starts with. */
-export type PointTarget = OpenPoint | (Placement & { description: string });
+export type PointTarget = ListedPoint | (Placement & { description: string });
 
 const BLANK_ENTRY: PointEntry = { description: '', owner: '', dueDate: null, status: 'Open' };
 

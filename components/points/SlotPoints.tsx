@@ -19,7 +19,7 @@ import { PointFacts } from './PointFacts';
 
 function PointSummary({ point, onEdit }: { point: ListedPoint; onEdit: () => void }): ReactNode {
   const { t } = useTexts();
-  const { seq, description, carriedTo } = point;
+  const { seq, description } = point;
   return (
     <View
       role="group"
@@ -30,9 +30,7 @@ function PointSummary({ point, onEdit }: { point: ListedPoint; onEdit: () => voi
         <Body numberOfLines={3}>{description}</Body>
         <PointFacts point={point} today={useToday()} />
       </View>
-      {!carriedTo && (
-        <Button iconOnly variant="quiet" icon="edit-2" label={t('points.edit', { seq })} onPress={onEdit} />
-      )}
+      <Button iconOnly variant="quiet" icon="edit-2" label={t('points.edit', { seq })} onPress={onEdit} />
     </View>
   );
 }

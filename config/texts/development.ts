@@ -22,7 +22,10 @@ export const development = defineTexts({
     nothingUnanswered: 'No question there is unanswered.',
     marked_one: 'One question marked as not yet due',
     marked_other: '{{count}} questions marked as not yet due',
-    errors: { notCompleted: 'Complete this development audit before you start the next milestone.' },
+    errors: {
+      notCompleted: 'Complete this development audit before you start the next milestone.',
+      kindFixed: 'This audit belongs to a series of audits, so its type cannot be changed.',
+    },
   },
   de: {
     bothTracks: 'Produkt und Prozess',
@@ -45,6 +48,9 @@ export const development = defineTexts({
     nothingUnanswered: 'Dort ist keine Frage unbeantwortet.',
     marked_one: 'Eine Frage als noch nicht fällig markiert',
     marked_other: '{{count}} Fragen als noch nicht fällig markiert',
-    errors: { notCompleted: 'Schließen Sie dieses Entwicklungsaudit ab, bevor Sie den nächsten Meilenstein starten.' },
+    errors: {
+      notCompleted: 'Schließen Sie dieses Entwicklungsaudit ab, bevor Sie den nächsten Meilenstein starten.',
+      kindFixed: 'Dieses Audit gehört zu einer Auditreihe. Seine Art lässt sich daher nicht ändern.',
+    },
   },
 });

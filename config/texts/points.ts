@@ -13,6 +13,9 @@ export const points = defineTexts({
     overdue: 'Overdue',
     origin: 'From {{audit}}, no. {{seq}}',
     carriedTo: 'Carried to {{audit}}',
+    former: 'Listed here before as: {{wording}}',
+    countsWithCarried: '{{open}} open, {{overdue}} overdue, {{carried}} carried on',
+    deleteShared: 'Delete open point {{seq}} from {{count}} audits?',
     edit: 'Edit open point {{seq}}',
     delete: 'Delete open point {{seq}}',
     statusOf: 'Status of open point {{seq}}',
@@ -26,7 +29,6 @@ export const points = defineTexts({
     showAll: 'Show all',
     errors: {
       descriptionRequired: 'Description required',
-      carried: 'This point was carried to a later milestone. Change it there.',
     },
   },
   de: {
@@ -41,6 +43,9 @@ export const points = defineTexts({
     overdue: 'Überfällig',
     origin: 'Aus {{audit}}, Nr. {{seq}}',
     carriedTo: 'Übernommen in {{audit}}',
+    former: 'Hier zuvor geführt als: {{wording}}',
+    countsWithCarried: '{{open}} offen, {{overdue}} überfällig, {{carried}} weitergeführt',
+    deleteShared: 'Offenen Punkt {{seq}} aus {{count}} Audits löschen?',
     edit: 'Offenen Punkt {{seq}} bearbeiten',
     delete: 'Offenen Punkt {{seq}} löschen',
     statusOf: 'Status des offenen Punkts {{seq}}',
@@ -54,7 +59,6 @@ export const points = defineTexts({
     showAll: 'Alle anzeigen',
     errors: {
       descriptionRequired: 'Beschreibung erforderlich',
-      carried: 'Dieser Punkt wurde in einen späteren Meilenstein übernommen. Ändern Sie ihn dort.',
     },
   },
 });

@@ -94,7 +94,6 @@ export const report = defineTexts({
     noChanges: 'No score has changed.',
     noReason: 'No reason given',
     noPoints: 'There are no open points.',
-    carried: 'Carried over',
     yes: 'yes',
     rule: {
       ratings: 'Each question is rated: {{ratings}}.',
@@ -227,7 +226,6 @@ export const report = defineTexts({
     noChanges: 'Keine Bewertung hat sich geändert.',
     noReason: 'Ohne Begründung',
     noPoints: 'Es gibt keine offenen Punkte.',
-    carried: 'Übernommen',
     yes: 'ja',
     rule: {
       ratings: 'Jede Frage wird bewertet: {{ratings}}.',

@@ -4,33 +4,46 @@ import type { Day, Instant } from '@/types/time';
 export const POINT_STATUSES = ['Open', 'InProgress', 'Done'] as const;
 export type PointStatus = (typeof POINT_STATUSES)[number];
 
-/** Names an audit of the same project. */
+/** Names an audit of the same series. */
 export interface MilestoneRef {
   title: string;
   milestone: string;
   date: Day;
 }
 
-export interface OpenPoint extends Placement {
+/** Belongs to a series, and lives while any of its audits shows it. */
+export interface OpenPoint {
   id: string;
-  auditId: string;
+  /** The audit that raised it, which may be deleted or on another device. */
+  originId: string;
+  origin: MilestoneRef;
   seq: number;
   description: string;
   owner: string;
   dueDate: Day | null;
   status: PointStatus;
-  /** A point and its copies at later milestones share a chain; only the highest generation counts. */
-  chainId: string;
-  generation: number;
-  origin: (MilestoneRef & { seq: number }) | null;
   createdAt: Instant;
 }
 
-export interface ListedPoint extends OpenPoint {
+/** What an audit said about a point, where that differed when two versions of the point became one. */
+export type FormerWording = Partial<Pick<OpenPoint, 'seq' | 'description' | 'owner' | 'dueDate'>>;
+
+/** Puts a point into an audit, at one of its questions or at none. */
+export interface ShownPoint extends Placement {
+  auditId: string;
+  pointId: string;
+  former: FormerWording[];
+}
+
+/** A point as one audit shows it. */
+export interface ListedPoint extends OpenPoint, Omit<ShownPoint, 'pointId'> {
+  /** The next audit that shows it too. */
   carriedTo: MilestoneRef | null;
 }
 
-export const isUnfinished = ({ status, carriedTo }: ListedPoint): boolean => status !== 'Done' && !carriedTo;
+export const milestoneRef = ({ title, milestone, date }: MilestoneRef): MilestoneRef => ({ title, milestone, date });
 
-export const isOverdue = (point: ListedPoint, today: Day): boolean =>
+export const isUnfinished = ({ status }: OpenPoint): boolean => status !== 'Done';
+
+export const isOverdue = (point: OpenPoint, today: Day): boolean =>
   isUnfinished(point) && point.dueDate !== null && point.dueDate < today;

@@ -1,12 +1,15 @@
 import { hasSignatures } from '@/services/db/auditRows';
 import { read } from '@/services/db/database';
-import { UNFINISHED } from '@/services/db/pointRows';
+import { COUNTS_HERE, SHOWN, UNFINISHED } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
 import type { Day } from '@/types/time';
 
+const UNFINISHED_POINTS = `${SHOWN} WHERE auditId = asked.id AND ${UNFINISHED}`;
+
 const COUNTS = {
-  openPoints: `openPoints point WHERE auditId = asked.id AND ${UNFINISHED}`,
-  overduePoints: `openPoints point WHERE auditId = asked.id AND dueDate < asked.today AND ${UNFINISHED}`,
+  openPoints: `${UNFINISHED_POINTS} AND ${COUNTS_HERE}`,
+  overduePoints: `${UNFINISHED_POINTS} AND dueDate < asked.today AND ${COUNTS_HERE}`,
+  carriedPoints: `${UNFINISHED_POINTS} AND NOT ${COUNTS_HERE}`,
   photos: 'photos WHERE auditId = asked.id',
   unassignedPhotos: 'photos WHERE auditId = asked.id AND questionId IS NULL',
   notes: 'notes WHERE auditId = asked.id',

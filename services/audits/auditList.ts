@@ -1,6 +1,6 @@
 import type { Audit, AuditKind, AuditState } from '@/domain/audits/audit';
 import type { Grade } from '@/domain/scoring/ratings';
-import { UNFINISHED } from '@/services/db/pointRows';
+import { COUNTS_HERE, SHOWN, UNFINISHED } from '@/services/db/pointRows';
 import type { Sql, SqlValue } from '@/services/db/sql';
 import type { Day } from '@/types/time';
 import { searchWords } from '@/utils/text';
@@ -41,7 +41,7 @@ export function listAudits(sql: Sql, filter: AuditFilter, limit: number): Promis
     ['date >= ?', filter.from],
     ['date <= ?', filter.to],
     [`coalesce(grade, 'none') = ?`, filter.result],
-    [`id IN (SELECT auditId FROM openPoints point WHERE dueDate < ? AND ${UNFINISHED})`, filter.overdueOn],
+    [`id IN (SELECT auditId FROM ${SHOWN} WHERE dueDate < ? AND ${UNFINISHED} AND ${COUNTS_HERE})`, filter.overdueOn],
     ...searchWords(filter.search).map((word): [string, string] => ['instr(searchText, ?)', word]),
   ];
   const used = conditions.filter(([, value]) => value !== null);
@@ -59,7 +59,7 @@ export async function auditTotals(sql: Sql, today: Day): Promise<AuditTotals> {
   const rows = await sql.all<{ name: keyof AuditTotals; count: number }>(
     `SELECT state AS name, count(*) AS count FROM audits GROUP BY state
      UNION ALL SELECT 'all', count(*) FROM audits
-     UNION ALL SELECT 'overduePoints', count(*) FROM openPoints point WHERE dueDate < ? AND ${UNFINISHED}`,
+     UNION ALL SELECT 'overduePoints', count(*) FROM openPoints WHERE dueDate < ? AND ${UNFINISHED}`,
     today,
   );
   const totals = { all: 0, Draft: 0, InProgress: 0, Completed: 0, overduePoints: 0 };

@@ -63,7 +63,7 @@ describe('the next milestone', () => {
     await completeWith(first, 4);
     const second = await startNextMilestone(first, t);
     expect(await pointsOf(second)).toMatchObject([
-      { seq: 1, description: 'Capacity study', ...FEASIBILITY, origin: { seq: 2, milestone: 'concept' } },
+      { seq: 2, description: 'Capacity study', ...FEASIBILITY, origin: { milestone: 'concept' } },
     ]);
     expect((await pointsOf(first))[1].carriedTo).toMatchObject({ milestone: 'designFreeze' });
     expect(await overdue()).toBe(1);
@@ -95,13 +95,17 @@ describe('the next milestone', () => {
     expect((await read((sql) => milestonesOf(sql, first))).map(({ id }) => id)).toEqual([second]);
   });
 
-  test('leaves a completed later audit as it was reported', async () => {
+  test('leaves a completed later audit as it was reported, until that is reopened', async () => {
     await completeWith(first, 4);
     const second = await startNextMilestone(first, t);
     await completeWith(second, 10);
     await reopenAudit(first);
     await completeWith(first, 6);
     expect((await workbookOf(second)).audit.history[0].percent).toBe(98.2);
+    await reopenAudit(second);
+    await completeWith(second, 10);
+    const { audit, earlier } = await workbookOf(second);
+    expect([audit.history[0].percent, earlier.get('3.2@process').rating]).toEqual([98.8, 6]);
   });
 
   test.each([

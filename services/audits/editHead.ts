@@ -16,6 +16,7 @@ import { isBlank } from '@/utils/text';
 
 import { catchUp } from './catchUp';
 import { refreshResult } from './createAudit';
+import { alignPoints, assertStaysInSeries } from './series';
 
 const AT_SLOTS = `WHERE auditId = ? AND questionId || '@' || scope IN (SELECT value FROM json_each(?))`;
 
@@ -51,7 +52,7 @@ export async function previewLoss(auditId: string, head: AuditHead): Promise<Los
       ).length,
       inks: await count('inks'),
       photos: await count('photos'),
-      points: await count('openPoints'),
+      points: await count('shownPoints'),
     };
     const scopes = [...new Set(dropped.map(({ scope }) => scope))];
     return Object.values(counts).some(Boolean) ? { scopes, ...counts } : null;
@@ -66,7 +67,7 @@ async function vacate(sql: Sql, auditId: string, slots: Slot[]): Promise<string[
     await sql.run(`DELETE FROM ${table} ${AT_SLOTS}`, ...values);
   const end = await nextPosition(sql, { auditId, ...WHOLE_AUDIT });
   await sql.run(`UPDATE photos SET inReport = 0, position = ? + rowid ${AT_SLOTS}`, end, ...values);
-  for (const table of ['photos', 'shots', 'openPoints']) {
+  for (const table of ['photos', 'shots', 'shownPoints']) {
     await sql.run(`UPDATE ${table} SET questionId = NULL, scope = '' ${AT_SLOTS}`, ...values);
   }
   return inkFiles.map(({ file }) => file);
@@ -79,9 +80,11 @@ export async function updateHead(auditId: string, given: AuditHead): Promise<voi
   const files = await write(async (sql) => {
     const workbook = await requireWorkbook(sql, auditId);
     assertEditable(workbook.audit);
+    await assertStaysInSeries(sql, workbook.audit, head);
     const orphaned = await vacate(sql, auditId, droppedSlots(workbook, head));
     await audits.update(sql, auditId, { ...head, searchText: searchTextOf(head) });
     await refreshResult(sql, auditId);
+    await alignPoints(sql, auditId);
     await dropUnusedVersions(sql);
     await touchAudit(sql, auditId);
     return orphaned;

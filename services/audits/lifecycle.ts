@@ -4,12 +4,13 @@ import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
 import { hasSignatures, requireWorkbook, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import { writeToFreeSpace } from '@/services/db/reserve';
+import { dropUnshownPoints } from '@/services/db/pointRows';
 import { audits, signatures } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 
 import { catchUp } from './catchUp';
-import { correctLaterMilestones } from './milestones';
+import { alignPoints, alignSeries } from './series';
 
 /** Completes the audit, or returns what is missing and changes nothing. */
 export async function completeAudit(auditId: string): Promise<Gap[]> {
@@ -25,7 +26,7 @@ export async function completeAudit(auditId: string): Promise<Gap[]> {
       completedAt,
       updatedAt: completedAt,
     });
-    await correctLaterMilestones(sql, workbook);
+    await alignSeries(sql, auditId);
     return [];
   });
 }
@@ -37,6 +38,7 @@ export async function reopenAudit(auditId: string): Promise<void> {
     const signed = await signatures.select(sql, 'WHERE auditId = ?', auditId);
     await sql.run('DELETE FROM signatures WHERE auditId = ?', auditId);
     await audits.update(sql, auditId, { state: 'InProgress', completedAt: null });
+    await alignSeries(sql, auditId);
     await touchAudit(sql, auditId);
     return signed;
   });
@@ -46,7 +48,9 @@ export async function reopenAudit(auditId: string): Promise<void> {
 export async function deleteAudit(auditId: string): Promise<void> {
   const files = await writeToFreeSpace(async (sql) => {
     const owned = await surrenderFilesOf(sql, auditId);
+    await alignPoints(sql, auditId);
     await audits.remove(sql, auditId);
+    await dropUnshownPoints(sql);
     await dropUnusedVersions(sql);
     return owned;
   });

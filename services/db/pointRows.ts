@@ -1,17 +1,27 @@
 import { slotKey } from '@/domain/audits/slots';
-import { AppError } from '@/domain/errors';
-import type { ListedPoint, MilestoneRef, OpenPoint, PointStatus } from '@/domain/points/point';
+import type { ListedPoint, MilestoneRef, PointStatus } from '@/domain/points/point';
 import type { Day } from '@/types/time';
 import { groupBy } from '@/utils/collections';
 
+import { touchAudit } from './auditRows';
 import type { Sql, SqlValue } from './sql';
-import { openPoints } from './tables';
+import { table } from './table';
+import { shownPoints } from './tables';
 
-const LATER_COPY = 'later.chainId = point.chainId AND later.generation > point.generation';
-const NOT_CARRIED = `NOT EXISTS (SELECT 1 FROM openPoints later WHERE ${LATER_COPY})`;
+/** Each point once for each audit that shows it. */
+export const SHOWN = 'shownPoints shown JOIN openPoints point ON point.id = shown.pointId';
 
-/** SQL for `isUnfinished`, over `openPoints point`. */
-export const UNFINISHED = `point.status <> 'Done' AND ${NOT_CARRIED}`;
+export const UNFINISHED = `status <> 'Done'`;
+
+/** Over `audits`. Two devices can each start the next milestone, so the length of the history alone does not decide. */
+export const SERIES_ORDER = 'json_array_length(history), createdAt, id';
+
+const LATER_AUDITS = `FROM audits
+  WHERE id IN (SELECT auditId FROM shownPoints WHERE pointId = shown.pointId AND auditId <> shown.auditId)
+    AND (${SERIES_ORDER}) > (SELECT ${SERIES_ORDER} FROM audits WHERE id = shown.auditId)`;
+
+/** Over `SHOWN`. A point counts once, in the latest audit that shows it. */
+export const COUNTS_HERE = `NOT EXISTS (SELECT 1 ${LATER_AUDITS})`;
 
 export interface PointFilter {
   status: PointStatus | null;
@@ -19,47 +29,52 @@ export interface PointFilter {
   overdueOn: Day | null;
 }
 
-async function selectPoints(sql: Sql, clause: string, ...values: SqlValue[]): Promise<ListedPoint[]> {
-  const rows = await sql.all<OpenPoint & { carriedTo: string | null }>(
-    `SELECT point.*, (
-       SELECT json_object('title', title, 'milestone', milestone, 'date', date)
-       FROM openPoints later JOIN audits ON audits.id = later.auditId
-       WHERE ${LATER_COPY} ORDER BY later.generation LIMIT 1
+const { decode } = table<ListedPoint>('openPoints', { json: ['origin', 'former', 'carriedTo'] });
+
+async function selectPoints(sql: Sql, where: string, values: SqlValue[], limit = -1): Promise<ListedPoint[]> {
+  const rows = await sql.all<object>(
+    `SELECT point.*, auditId, questionId, scope, former, (
+       SELECT json_object('title', title, 'milestone', milestone, 'date', date) ${LATER_AUDITS}
+       ORDER BY ${SERIES_ORDER} LIMIT 1
      ) AS carriedTo
-     FROM openPoints point ${clause}`,
+     FROM ${SHOWN} WHERE ${where} ORDER BY seq, createdAt, id LIMIT ?`,
     ...values,
+    limit,
   );
-  return rows.map(({ carriedTo, ...point }) => ({
-    ...openPoints.decode(point),
-    carriedTo: carriedTo ? (JSON.parse(carriedTo) as MilestoneRef) : null,
-  }));
+  return rows.map(decode<ListedPoint>);
 }
 
-/** By number. A limit of -1 is none. */
-export const pointsOfAudit = (sql: Sql, auditId: string, limit = -1): Promise<ListedPoint[]> =>
-  selectPoints(sql, 'WHERE auditId = ? ORDER BY seq LIMIT ?', auditId, limit);
+/** By number. */
+export const pointsOfAudit = (sql: Sql, auditId: string): Promise<ListedPoint[]> =>
+  selectPoints(sql, 'auditId = ?', [auditId]);
 
 /** The points of an audit's questions, by slot key. */
 export const pointsBySlot = async (sql: Sql, auditId: string): Promise<Map<string, ListedPoint[]>> =>
-  groupBy(await selectPoints(sql, 'WHERE auditId = ? AND questionId IS NOT NULL ORDER BY seq', auditId), slotKey);
+  groupBy(await selectPoints(sql, 'auditId = ? AND questionId IS NOT NULL', [auditId]), slotKey);
 
-/** A carried point has no status of its own any more, so it matches no filter. */
 export function matchingPoints(sql: Sql, auditId: string, filter: PointFilter, limit: number): Promise<ListedPoint[]> {
   return selectPoints(
     sql,
-    `WHERE auditId = ?
-       AND (? IS NULL OR (status = ? AND ${NOT_CARRIED}))
-       AND (? IS NULL OR (dueDate < ? AND ${UNFINISHED}))
-     ORDER BY seq LIMIT ?`,
-    ...[auditId, filter.status, filter.status, filter.overdueOn, filter.overdueOn, limit],
+    `auditId = ? AND (? IS NULL OR status = ?) AND (? IS NULL OR (dueDate < ? AND ${UNFINISHED}))`,
+    [auditId, filter.status, filter.status, filter.overdueOn, filter.overdueOn],
+    limit,
   );
 }
 
-/** The point, unless it is gone or was carried to a later milestone. */
-export async function requireOwnPoint(sql: Sql, id: string): Promise<OpenPoint> {
-  const [listed] = await selectPoints(sql, 'WHERE id = ?', id);
-  if (!listed) throw new AppError('common.errors.gone');
-  const { carriedTo, ...point } = listed;
-  if (carriedTo) throw new AppError('points.errors.carried');
-  return point;
+/** Earliest first. */
+export const auditsShowing = (sql: Sql, pointId: string): Promise<(MilestoneRef & { id: string })[]> =>
+  sql.all(
+    `SELECT id, title, milestone, date FROM audits
+     WHERE id IN (SELECT auditId FROM shownPoints WHERE pointId = ?) ORDER BY ${SERIES_ORDER}`,
+    pointId,
+  );
+
+/** Part of every change to a point. */
+export async function touchPoint(sql: Sql, pointId: string): Promise<void> {
+  for (const { auditId } of await shownPoints.select(sql, 'WHERE pointId = ?', pointId)) await touchAudit(sql, auditId);
+}
+
+/** Follows the removal of an audit. */
+export async function dropUnshownPoints(sql: Sql): Promise<void> {
+  await sql.run('DELETE FROM openPoints WHERE id NOT IN (SELECT pointId FROM shownPoints)');
 }

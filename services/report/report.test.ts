@@ -209,7 +209,7 @@ test('a development audit has its tracks, its gaps, and from the second mileston
     'Overdue / Open',
   ]);
   const [carried] = rowsOf((await blocksOf(first)).points);
-  expect([carried[1], carried[5]]).toEqual([expect.stringContaining('Carried to Design freeze'), 'Carried over']);
+  expect([carried[1], carried[5]]).toEqual([expect.stringContaining('Carried to Design freeze'), 'Overdue / Open']);
 });
 
 describe('a process-step audit', () => {

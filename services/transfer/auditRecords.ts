@@ -6,17 +6,30 @@ export type Row = Record<string, SqlValue>;
 /** An audit's rows as they are stored, by table. Nothing here knows a column, so new ones travel by themselves. */
 export type AuditRecords = Map<string, Row[]>;
 
-/** The tables that hold parts of an audit, each with the column that names the audit. */
+const SHOWN_POINTS = '(SELECT pointId FROM shownPoints WHERE auditId = ?)';
+
+function ownership(table: string, columns: string[]): string | undefined {
+  if (table === 'audits') return 'id IS ?';
+  if (table === 'openPoints') return `id IN ${SHOWN_POINTS}`;
+  if (columns.includes('auditId')) return 'auditId IS ?';
+  return columns.includes('pointId') ? `pointId IN ${SHOWN_POINTS}` : undefined;
+}
+
+/** The tables that hold parts of an audit or of the points that it shows, each with its condition on the audit's id. */
 export async function auditTables(sql: Sql): Promise<Map<string, string>> {
-  const parts = [...(await readColumns(sql))].filter(([, columns]) => columns.includes('auditId'));
-  return new Map([['audits', 'id'], ...parts.map(([table]): [string, string] => [table, 'auditId'])]);
+  const tables = new Map<string, string>();
+  for (const [table, columns] of await readColumns(sql)) {
+    const condition = ownership(table, columns);
+    if (condition) tables.set(table, condition);
+  }
+  return tables;
 }
 
 export async function readRecords(sql: Sql, auditId: string): Promise<AuditRecords> {
   const records: AuditRecords = new Map();
-  for (const [table, column] of await auditTables(sql)) {
+  for (const [table, condition] of await auditTables(sql)) {
     // Without an index, rows come in the order in which they were added, which some lists show.
-    records.set(table, await sql.all<Row>(`SELECT * FROM ${table} NOT INDEXED WHERE ${column} = ?`, auditId));
+    records.set(table, await sql.all<Row>(`SELECT * FROM ${table} NOT INDEXED WHERE ${condition}`, auditId));
   }
   return records;
 }

@@ -2,12 +2,12 @@ import type { Translate } from '@/config/texts';
 import type { Audit } from '@/domain/audits/audit';
 import { searchTextOf } from '@/domain/audits/head';
 import type { Catalogue } from '@/domain/catalogues/catalogue';
-import { correctLaterMilestones } from '@/services/audits/milestones';
+import { alignSeries } from '@/services/audits/series';
 import { flushDrafts } from '@/services/autosave';
 import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
-import { requireWorkbook } from '@/services/db/auditRows';
 import { readCatalogue } from '@/services/db/catalogueRows';
 import { write } from '@/services/db/database';
+import { dropUnshownPoints } from '@/services/db/pointRows';
 import type { Sql, SqlValue } from '@/services/db/sql';
 import { readReferences } from '@/services/db/structure';
 import { audits, documents } from '@/services/db/tables';
@@ -18,6 +18,7 @@ import { reportProblem } from '@/services/problems';
 
 import { insertRecords, readRecords, type AuditRecords, type Row } from './auditRecords';
 import { withArchiveFiles, type IncomingArchive } from './incoming';
+import { joinPoints } from './joinPoints';
 import { renameFiles } from './namedFiles';
 import { placeCatalogue } from './packageCatalogue';
 import { packagedAudit } from './preview';
@@ -58,7 +59,7 @@ async function renewIds(live: Sql, records: AuditRecords, all: boolean): Promise
 function detach(records: AuditRecords, row: Row, audit: Audit, t: Translate): void {
   const title = t('transfer.package.copyTitle', { title: audit.title });
   Object.assign(row, { title, searchText: searchTextOf({ ...audit, title }), seriesId: row.id });
-  for (const point of records.get('openPoints') ?? []) point.chainId = point.id ?? null;
+  for (const point of records.get('openPoints') ?? []) if (point.originId === audit.id) point.originId = row.id ?? null;
 }
 
 /** Adds the package's audit in one transaction, and returns its id on this device. */
@@ -70,23 +71,28 @@ export async function importPackage(incoming: IncomingArchive, choice: ImportCho
   await flushDrafts();
 
   async function store(live: Sql, renamed: Map<string, string>): Promise<{ id: string; replacedFiles: string[] }> {
-    const isPresent = (await audits.find(live, audit.id)) !== null;
-    const asCopy = isPresent && choice !== 'replace';
-    const replaces = isPresent && !asCopy;
+    const present = await audits.find(live, audit.id);
+    const asCopy = present !== null && choice !== 'replace';
+    const replaces = present !== null && !asCopy;
     const replacedFiles = replaces ? await surrenderFilesOf(live, audit.id) : [];
-    if (replaces) await audits.remove(live, audit.id);
+    if (replaces) {
+      await audits.remove(live, audit.id);
+      await dropUnshownPoints(live);
+    }
 
     const known = await knownDocuments(copy, live);
     await renameFiles(copy, renamed);
     const records = await readRecords(copy, audit.id);
     records.set('documents', records.get('documents')?.filter(({ id }) => !known.has(id ?? null)) ?? []);
+    if (!asCopy) await joinPoints(live, records, audit);
     await renewIds(live, records, asCopy);
     const row = records.get('audits')?.[0] as Row;
     row.catalogueId = await placeCatalogue(live, catalogue);
+    if (replaces) row.pointCounter = Math.max(audit.pointCounter, present.pointCounter);
     if (asCopy) detach(records, row, audit, t);
     await insertRecords(live, records);
     if (replaces) await dropUnusedVersions(live);
-    if (audit.state === 'Completed') await correctLaterMilestones(live, await requireWorkbook(live, row.id as string));
+    await alignSeries(live, row.id as string);
     return { id: row.id as string, replacedFiles };
   }
 

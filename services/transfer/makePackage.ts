@@ -22,7 +22,7 @@ async function keepOnly(copy: Sql, auditId: string): Promise<void> {
     auditId,
   );
   const owned = await auditTables(copy);
-  for (const [table, column] of owned) await copy.run(`DELETE FROM ${table} WHERE ${column} IS NOT ?`, auditId);
+  for (const [table, condition] of owned) await copy.run(`DELETE FROM ${table} WHERE NOT (${condition})`, auditId);
   await copy.run('DELETE FROM catalogues WHERE id <> ?', catalogueId);
   for (const table of (await readColumns(copy)).keys()) {
     if (!owned.has(table) && !CATALOGUE_TABLES.includes(table)) await copy.run(`DELETE FROM ${table}`);

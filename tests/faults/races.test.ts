@@ -75,7 +75,7 @@ describe('after a track has been dropped', () => {
     ];
     await dropTrack();
     for (const { undo } of toasts) await undo();
-    expect(storedState().rows).toMatchObject({ openPoints: [{ ...WHOLE_AUDIT, seq: 1 }], documentLinks: [] });
+    expect(storedState().rows).toMatchObject({ shownPoints: [WHOLE_AUDIT], documentLinks: [] });
     expect(await textsIn(auditId)).toEqual({ 'a.txt': 'A', 'b.txt': 'B' });
   });
 });

@@ -43,9 +43,9 @@ function auditOf(rows, audit, documentOf) {
     answers: Object.fromEntries(answers),
     inks: inksOf(null),
     notes: own('notes').map((note) => ({ id: note.id, text: note.text, inks: inksOf(note.id) })),
-    points: own('openPoints').map((point) => {
-      const { chainId, generation, seq, description, status } = point;
-      return { id: point.id, slot: slotOf(point), chainId, generation, seq, description, status };
+    points: own('shownPoints').map((shown) => {
+      const { seq, description, status } = byId(rows.openPoints, shown.pointId);
+      return { id: shown.pointId, slot: slotOf(shown), seq, description, status };
     }),
     photos: own('photos').map((photo) => ({
       id: photo.id,

@@ -31,7 +31,7 @@ async function expectDesignFreeze(auditId, bytes) {
   expect(answers.get('2.2@')).toMatchObject({ rating: 6, finding: 'Maß zu groß; "Öl" prüfen 🔧' });
   expect(earlier.get('2.2@').rating).toBe(8);
   expect(await read((sql) => pointsOfAudit(sql, auditId))).toMatchObject([
-    { seq: 1, description: 'Name a project lead', origin: { milestone: 'concept', seq: 1 } },
+    { seq: 1, description: 'Name a project lead', origin: { milestone: 'concept' } },
   ]);
 
   const { rows, files } = storedState();

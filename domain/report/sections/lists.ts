@@ -1,7 +1,7 @@
 import { toneColors } from '@/config/tokens';
 import { missingEvidence } from '@/domain/audits/answer';
 import { slotKey } from '@/domain/audits/slots';
-import { carriedLabel, originLabel, statusLabel } from '@/domain/points/labels';
+import { carriedLabel, formerLabel, originLabel, statusLabel } from '@/domain/points/labels';
 import { isOverdue, type ListedPoint } from '@/domain/points/point';
 import { groupBy } from '@/utils/collections';
 import { formatDay } from '@/utils/dates';
@@ -43,7 +43,6 @@ export function gapSections(source: Source): Section[] {
 }
 
 function statusCell(point: ListedPoint, { t, today }: Source): Cell {
-  if (point.carriedTo) return { text: t('report.carried') };
   const text = statusLabel(point.status, t);
   if (isOverdue(point, today)) return { text: t('points.overdue'), note: text, strong: true, paint: toneColors.bad };
   return point.status === 'Done' ? { text, paint: toneColors.good } : { text };
@@ -66,7 +65,10 @@ export function pointsSection(source: Source): Section {
       { text: String(point.seq), strong: true },
       {
         text: point.description.trim(),
-        note: joinFilled([originLabel(point, t, language), carriedLabel(point, t, language)], '\n'),
+        note: joinFilled(
+          [originLabel, carriedLabel, formerLabel].map((label) => label(point, t, language)),
+          '\n',
+        ),
       },
       { text: entry?.slot.question.number ?? '–', note: entry?.scope },
       { text: point.owner.trim() || '–' },

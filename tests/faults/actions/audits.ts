@@ -2,9 +2,9 @@ import { translator } from '@/config/texts';
 import { blankHead } from '@/domain/audits/head';
 
 import { handwritten } from '../../support/handwriting';
-import { hasSlot, mayComplete, resultOf, slotsOf } from '../oracle';
+import { hasSlot, mayComplete } from '../oracle';
+import { alignSeries, asMilestone, laterThan } from '../series';
 import { byId, isOpen, takeOut, WHOLE_AUDIT } from '../world';
-import { isCarried } from './points';
 
 const MOST_AUDITS = 4;
 const KINDS = ['process', 'potential', 'development', 'development', 'processStep', 'generic'];
@@ -29,26 +29,6 @@ const emptyAudit = () => ({
   ...{ inks: [], notes: [], points: [], photos: [], signatures: [], documents: [], links: [] },
 });
 
-const ratingsOf = (audit) => Object.fromEntries(slotsOf(audit).map(({ key, rating }) => [key, rating]));
-
-function asMilestone(audit) {
-  const { percent, grade } = resultOf(audit);
-  return { auditId: audit.id, percent, grade };
-}
-
-const laterThan = (audit, world) =>
-  world.audits.filter(
-    ({ seriesId, kind, history }) =>
-      seriesId === audit.seriesId && kind === 'development' && history.length > audit.history.length,
-  );
-
-export function correctLater(own, world) {
-  for (const later of own.kind === 'development' ? laterThan(own, world).filter(isOpen) : []) {
-    later.history = later.history.map((entry) => (entry.auditId === own.id ? asMilestone(own) : entry));
-    if (later.history.at(-1).auditId === own.id) later.earlier = ratingsOf(own);
-  }
-}
-
 function create(scene) {
   const { head, chosen } = choose(scene, scene.dice.pick(KINDS));
   if (!head || scene.world.audits.length >= MOST_AUDITS) return null;
@@ -58,7 +38,10 @@ function create(scene) {
 function editHead(scene) {
   const { audit, dice } = scene;
   if (!audit) return null;
-  const kind = audit.history.length === 0 && dice.oneIn(4) ? dice.pick(KINDS) : audit.kind;
+  const kind =
+    audit.history.length === 0 && laterThan(audit, scene.world).length === 0 && dice.oneIn(4)
+      ? dice.pick(KINDS)
+      : audit.kind;
   const { head, chosen } = choose(scene, kind, kind === audit.kind ? audit.catalogue : undefined);
   if (!head) return null;
   return {
@@ -82,14 +65,14 @@ const complete = ({ audit }) =>
     effect(world, own) {
       if (!isOpen(own) || !mayComplete(own)) return;
       own.state = 'Completed';
-      correctLater(own, world);
+      alignSeries(own, world);
     },
   };
 
 const reopen = ({ audit }) =>
   audit?.state === 'Completed' && {
     run: (app) => app.reopenAudit(audit.id),
-    effect: (_world, own) => Object.assign(own, { state: 'InProgress', signatures: [] }),
+    effect: (world, own) => alignSeries(Object.assign(own, { state: 'InProgress', signatures: [] }), world),
   };
 
 function sign({ audit, dice }) {
@@ -109,16 +92,10 @@ const nextMilestone = ({ audit }) =>
     run: (app) => app.startNextMilestone(audit.id, translator('en')),
     effect(world, own) {
       if (isOpen(own) || laterThan(own, world).length > 0) return;
-      const { kind, title, tracks, steps, catalogue } = own;
-      const points = own.points
-        .filter((point) => point.status !== 'Done' && !isCarried(point, world))
-        .sort((a, b) => a.seq - b.seq)
-        .map((point, index) => ({ ...point, seq: index + 1, generation: point.generation + 1 }));
-      world.audits.push({
-        ...{ ...emptyAudit(), kind, title, tracks, steps, catalogue, points, pointCounter: points.length },
-        history: [...own.history, asMilestone(own)],
-        earlier: ratingsOf(own),
-      });
+      const { seriesId, kind, title, tracks, steps, catalogue } = own;
+      const history = [...own.history, asMilestone(own)];
+      world.audits.push({ ...emptyAudit(), seriesId, kind, title, tracks, steps, catalogue, history });
+      alignSeries(own, world);
     },
   };
 

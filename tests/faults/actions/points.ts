@@ -1,11 +1,9 @@
 import { handwritten } from '../../support/handwriting';
 import { hasSlot } from '../oracle';
+import { alignPoints } from '../series';
 import { byId, isOpen, placementOf, takeOut, WHOLE_AUDIT } from '../world';
 
-export const isCarried = (point, world) =>
-  world.audits.some(({ points }) =>
-    points.some(({ chainId, generation }) => chainId === point.chainId && generation > point.generation),
-  );
+const showing = (world, { id }) => world.audits.filter(({ points }) => byId(points, id));
 
 /** What comes back to a question that has gone belongs to the audit as a whole. */
 export const stillAt = (audit, slot) => (hasSlot(audit, slot) ? slot : WHOLE_AUDIT);
@@ -15,28 +13,37 @@ function addPoint({ audit, place, dice }) {
   const entry = { description: dice.text(), status: 'Open' };
   return {
     run: (app) => app.addPoint(audit.id, placementOf(place), { ...entry, owner: '', dueDate: '2027-02-01' }),
-    effect: (_world, own) => own.points.push({ ...entry, slot: place, seq: ++own.pointCounter, generation: 0 }),
+    effect(world, own) {
+      own.points.push({ ...entry, id: 'new', slot: place, seq: ++own.pointCounter });
+      alignPoints(own, world);
+    },
   };
 }
 
-function setPointStatus({ audit, dice, world: now }) {
+function setPointStatus({ audit, dice }) {
   const point = dice.pick(audit?.points ?? []);
-  if (!point || isCarried(point, now)) return null;
-  const become = (status) => (world, own) => {
-    const stored = own && byId(own.points, point.id);
-    if (stored && !isCarried(stored, world)) stored.status = status;
+  if (!point) return null;
+  const become = (status) => (world) => {
+    for (const own of showing(world, point)) byId(own.points, point.id).status = status;
+    for (const own of showing(world, point)) alignPoints(own, world);
   };
   const status = dice.pick(['Open', 'InProgress', 'Done']);
   return { run: (app) => app.setPointStatus(point.id, status), effect: become(status), undone: become(point.status) };
 }
 
-function deletePoint({ audit, dice, world }) {
+function deletePoint({ audit, dice, world: before }) {
   const point = dice.pick(audit?.points ?? []);
-  if (!point || isCarried(point, world)) return null;
+  if (!point) return null;
   return {
     run: (app) => app.deletePoint(point.id),
-    effect: (_world, own) => takeOut(own.points, ({ id }) => id === point.id),
-    undone: (_world, own) => own?.points.push({ ...point, slot: stillAt(own, point.slot) }),
+    effect: (world) => world.audits.forEach(({ points }) => takeOut(points, ({ id }) => id === point.id)),
+    undone(world) {
+      for (const { id, points } of showing(before, point)) {
+        const own = byId(world.audits, id);
+        own?.points.push({ ...point, slot: stillAt(own, byId(points, point.id).slot) });
+      }
+      for (const own of showing(world, point)) alignPoints(own, world);
+    },
   };
 }
 

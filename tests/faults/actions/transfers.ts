@@ -1,7 +1,7 @@
 import { translator } from '@/config/texts';
 
-import { byId, copyOf, isOpen, takeOut } from '../world';
-import { correctLater } from './audits';
+import { alignSeries } from '../series';
+import { byId, copyOf, takeOut } from '../world';
 
 const unchanged = () => {};
 
@@ -49,17 +49,21 @@ function importAudit({ shelf, dice, world: now }) {
   if (!shelf.package || now.audits.length > 5) return null;
   const { bytes, audit, cited, listed } = shelf.package;
   const choice = byId(now.audits, audit.id) ? dice.pick(['replace', 'replace', 'keepBoth']) : 'add';
+  // Which status wins is left to the tests of a series.
+  const elsewhere = now.audits.flatMap(({ id, points }) => (id === audit.id ? [] : points));
+  if (elsewhere.some(({ id, status }) => status !== (byId(audit.points, id)?.status ?? status))) return null;
   const title = choice === 'keepBoth' ? translator('en')('transfer.package.copyTitle', audit) : audit.title;
   return {
     switchesData: true,
     run: (app) => app.importFrom(bytes, choice),
     effect(world) {
-      if (choice === 'replace') takeOut(world.audits, ({ id }) => id === audit.id);
+      const [replaced] = takeOut(world.audits, ({ id }) => choice === 'replace' && id === audit.id);
+      const pointCounter = Math.max(audit.pointCounter, replaced?.pointCounter ?? 0);
       const isGeneralHere = ({ id, content }) =>
         byId(world.documents, id)?.content === content && audit.links.some(({ documentId }) => documentId === id);
       const documents = [...audit.documents, ...cited].filter((document) => !isGeneralHere(document));
-      world.audits.push(copyOf({ ...audit, title, documents }));
-      if (choice !== 'keepBoth' && !isOpen(audit)) correctLater(audit, world);
+      world.audits.push(copyOf({ ...audit, title, documents, pointCounter }));
+      if (choice !== 'keepBoth') alignSeries(world.audits.at(-1), world);
       const isHere = ({ familyId }) => familyId === audit.catalogue.familyId;
       const isKnown = now.audits.some(({ catalogue }) => catalogue.id === audit.catalogue.id);
       if (listed && !isKnown && !world.catalogues.some(isHere)) world.catalogues.push(listed);
