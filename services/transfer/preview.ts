@@ -43,7 +43,8 @@ async function countHoldings(sql: Sql, auditId: string | null = null): Promise<H
        (SELECT count(*) FROM photos WHERE ${owned}) + (SELECT count(*) FROM shots WHERE ${owned}) AS photos,
        (SELECT count(*) FROM documents
          WHERE ${owned} OR id IN (SELECT documentId FROM documentLinks WHERE auditId = wanted.id)) AS documents,
-       (SELECT count(*) FROM (SELECT DISTINCT pointId FROM shownPoints WHERE ${owned})) AS points,
+       (SELECT count(status) FROM openPoints
+         WHERE wanted.id IS NULL OR id IN (SELECT pointId FROM shownPoints WHERE auditId = wanted.id)) AS points,
        (SELECT count(*) FROM catalogues WHERE NOT builtIn AND status <> 'superseded') AS catalogues
      FROM (SELECT ? AS id) wanted`,
     auditId,

@@ -61,7 +61,7 @@ test('the preview says what the backup holds and what it would replace, and chan
   const before = storedState();
   expect(await withArchive(backup, previewArchive)).toMatchObject({
     kind: 'backup',
-    incoming: { audits: 4, photos: 4, documents: 3, points: 2, catalogues: 1 },
+    incoming: { audits: 4, photos: 4, documents: 3, points: 1, catalogues: 1 },
     present: { audits: 1, photos: 1, documents: 0, points: 0, catalogues: 0 },
     workNotInBackup: ['Own work'],
     endsEarlierUndo: false,
