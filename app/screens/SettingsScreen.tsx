@@ -4,6 +4,7 @@ import { PageHead } from '@/components/frame/PageHead';
 import { Screen } from '@/components/frame/Screen';
 import { CrashReportSetting } from '@/components/settings/CrashReportSetting';
 import { PreferenceFields } from '@/components/settings/PreferenceFields';
+import { RecognitionSetting } from '@/components/settings/RecognitionSetting';
 import { BackupCard } from '@/components/transfer/BackupCard';
 import { Card } from '@/components/ui/Card';
 import { Caption, Strong } from '@/components/ui/Type';
@@ -21,6 +22,7 @@ export default function SettingsScreen(): ReactNode {
       {preferences && <PreferenceFields preferences={preferences} />}
       <BackupCard />
       <CrashReportSetting />
+      <RecognitionSetting />
       <Card>
         <Strong>{`${t('common.appName')}, ${t('settings.version', { version: appVersion() })}`}</Strong>
         <Caption>{t('settings.about')}</Caption>

@@ -7,6 +7,7 @@ import { saveInk, transcribeInk } from '@/services/ink/inks';
 import { HandwritingDialog } from './HandwritingDialog';
 
 jest.mock('@/services/ink/inks', () => ({ saveInk: jest.fn(), transcribeInk: jest.fn() }));
+jest.mock('@/services/ink/recognitionConsent', () => ({ mayRecognise: async () => true }));
 jest.mock('@react-navigation/native', () => ({ usePreventRemove: () => {}, useNavigation: () => ({}) }));
 
 const TARGET = { auditId: 'audit', slot: { questionId: '3.2', scope: 'process' } };

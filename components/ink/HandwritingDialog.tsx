@@ -12,6 +12,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { saveInk, transcribeInk, type InkTarget } from '@/services/ink/inks';
 import { reportProblem } from '@/services/problems';
 
+import { allowRecognition } from './allowRecognition';
 import { InkPad } from './InkPad';
 
 /** The ink is saved before it is read. If saving fails, the strokes stay on the pad. */
@@ -35,6 +36,7 @@ export function HandwritingDialog({ target, onClose }: { target: InkTarget; onCl
   }
 
   async function saveAndRead(): Promise<void> {
+    if (!(await allowRecognition(t))) return;
     await transcribeInk(target, await save(), language).then(
       (found) => found || notify(t('ink.nothingRecognised')),
       (error: unknown) => reportProblem(new AppError('ink.errors.notRead', { reason: describeError(error, t) }, error)),

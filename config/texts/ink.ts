@@ -8,6 +8,14 @@ export const ink = defineTexts({
     recognise: 'Recognise',
     keep: 'Keep as image',
     nothingRecognised: 'No text recognised – ink saved as image',
+    consent: {
+      title: 'Allow handwriting recognition?',
+      metrics:
+        'Google’s ML Kit reads your handwriting on this device. It sends Google data about the device, the app and its own use, but neither your handwriting nor the text.',
+      choice: '“Keep as image” works without it. You can withdraw your consent in Settings.',
+      agree: 'Allow',
+      setting: 'Allow handwriting recognition',
+    },
     numbered: 'Handwriting {{number}}',
     deleted: 'Handwriting deleted',
     signatures: 'Signatures',
@@ -24,6 +32,8 @@ export const ink = defineTexts({
     removeTitle: 'Remove the signature of {{name}}?',
     errors: {
       notRead: 'The ink is saved as an image, but its text could not be added. {{reason}}',
+      recogniserFailed: 'Handwriting recognition failed on this device.',
+      notAgreed: 'Handwriting recognition is switched off in Settings.',
       nameRequired: 'Name required',
       notCompleted: 'Complete the audit before signing it.',
     },
@@ -35,6 +45,14 @@ export const ink = defineTexts({
     recognise: 'Erkennen',
     keep: 'Als Bild behalten',
     nothingRecognised: 'Kein Text erkannt – Handschrift als Bild gespeichert',
+    consent: {
+      title: 'Handschrifterkennung erlauben?',
+      metrics:
+        'ML Kit von Google liest Ihre Handschrift auf diesem Gerät. Es sendet Daten über das Gerät, die App und seine Nutzung an Google, aber weder Ihre Handschrift noch den Text.',
+      choice: '„Als Bild behalten“ geht auch ohne. Sie können Ihre Einwilligung in den Einstellungen widerrufen.',
+      agree: 'Erlauben',
+      setting: 'Handschrifterkennung erlauben',
+    },
     numbered: 'Handschrift {{number}}',
     deleted: 'Handschrift gelöscht',
     signatures: 'Unterschriften',
@@ -52,6 +70,8 @@ export const ink = defineTexts({
     removeTitle: 'Unterschrift von {{name}} entfernen?',
     errors: {
       notRead: 'Die Handschrift ist als Bild gespeichert, ihr Text ließ sich aber nicht übernehmen. {{reason}}',
+      recogniserFailed: 'Die Handschrifterkennung ist auf diesem Gerät fehlgeschlagen.',
+      notAgreed: 'Die Handschrifterkennung ist in den Einstellungen ausgeschaltet.',
       nameRequired: 'Name erforderlich',
       notCompleted: 'Schließen Sie das Audit ab, bevor Sie es unterschreiben.',
     },

@@ -22,6 +22,7 @@ import { now } from '@/utils/dates';
 import { appendLine, joinFilled } from '@/utils/text';
 
 import { withInkImage } from './inkImage';
+import { mayRecognise } from './recognitionConsent';
 
 /** What handwriting is for: a slot's finding, or a note. */
 export type InkTarget = { auditId: string; slot: SlotRef } | { note: NoteRef };
@@ -73,6 +74,7 @@ async function appendToFinding(auditId: string, key: string, addition: string): 
 
 /** Reads a saved ink and appends its text to the target's. Tells whether there was any. */
 export async function transcribeInk(target: InkTarget, ink: Ink, language: Language): Promise<boolean> {
+  if (!(await mayRecognise())) throw new AppError('ink.errors.notAgreed');
   const lines = (await recognise(await fileStore.uri(ink.file), language)).split('\n');
   const text = joinFilled(lines, '\n').trim();
   // The engines read a sketch as signs such as "©".

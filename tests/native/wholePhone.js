@@ -23,7 +23,7 @@ jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: async () => null }));
-jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: async () => ({ text: '' }) }));
+jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn(async () => ({ text: '' })) }));
 
 /** The "PDF" holds the HTML that it was given. */
 jest.mock('expo-print', () => ({

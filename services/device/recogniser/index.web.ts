@@ -10,6 +10,8 @@ const MODELS: Record<Language, string> = { de: 'deu', en: 'eng' };
 /** Below this, what Tesseract returns for a sketch or a scribble is a string of stray characters. */
 const LEAST_CONFIDENCE = 40;
 
+export const sendsMetrics: boolean = false;
+
 const workers = new Map<Language, Promise<Worker>>();
 
 /** Without these paths, tesseract.js would fetch its parts from a CDN. */
