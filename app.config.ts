@@ -4,6 +4,16 @@ import { version } from './package.json';
 
 const APP_ID = 'app.vehicleauditchecklist';
 const BRAND = '#00529B';
+/** Google Play's limit. */
+const HIGHEST_BUILD_NUMBER = 2_100_000_000;
+
+/** An update needs a higher one. Version 1.2.3 gives 1020300, which leaves room for further builds of it. */
+function buildNumber(): number {
+  const [major = 0, minor = 0, patch = 0] = version.split('.').map((part) => parseInt(part, 10));
+  const number = Number(process.env.BUILD_NUMBER || major * 1_000_000 + minor * 10_000 + patch * 100);
+  if (Number.isInteger(number) && number >= 1 && number <= HIGHEST_BUILD_NUMBER) return number;
+  throw new Error(`BUILD_NUMBER must be a whole number from 1 to ${HIGHEST_BUILD_NUMBER}.`);
+}
 
 const PERMISSION_TEXTS = {
   en: {
@@ -81,6 +91,8 @@ const config: ExpoConfig = {
   locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber()),
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     supportsTablet: true,
     infoPlist: {
       ...PERMISSION_TEXTS.en,
@@ -98,6 +110,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber(),
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive-icon.png',
       monochromeImage: './assets/icons/adaptive-icon.png',
@@ -125,6 +138,9 @@ const config: ExpoConfig = {
     ],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 180, backgroundColor: BRAND }],
+    './plugins/withSteadyActivity',
+    './plugins/withOpenedFileOnce',
+    './plugins/withReleaseKey',
     './plugins/withoutDataExtraction',
     ['./plugins/withReleaseNetwork', { allowed: Boolean(process.env.EXPO_PUBLIC_SENTRY_DSN) }],
   ],

@@ -16,7 +16,7 @@ const buildSetting = (name: string) =>
     ([, value]) => value,
   );
 
-beforeAll(() => project.generate());
+beforeAll(() => project.generate({ BUILD_NUMBER: '1000007', APPLE_TEAM_ID: 'ABCDE12345' }));
 afterAll(() => project.remove());
 
 describe('the iOS project', () => {
@@ -30,6 +30,11 @@ describe('the iOS project', () => {
     const appDelegate = project.read(`${APP}/AppDelegate.swift`);
     expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
     expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  it('has the configured build number and team, so that it installs as an update', () => {
+    expect(info().CFBundleVersion).toBe('1000007');
+    expect(new Set(buildSetting('DEVELOPMENT_TEAM'))).toEqual(new Set(['ABCDE12345']));
   });
 
   it('runs on iPhone and iPad', () => {
