@@ -13,6 +13,11 @@ jest.mock('expo-file-system/legacy', () => require('./expoFileSystem').legacy);
 globalThis.XMLHttpRequest = require('./expoFileSystem').BlobRequest;
 afterEach(() => require('./expoFileSystem').phoneDisk.reset());
 
+// Under Jest it would look for a browser's sensors.
+jest.mock('../../node_modules/react-native-reanimated/lib/module/hook/useAnimatedSensor', () => ({
+  useAnimatedSensor: () => ({ sensor: require('./screenSensor').screenSensor }),
+}));
+
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./expoSqlite'));

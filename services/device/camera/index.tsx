@@ -6,7 +6,9 @@ import type { Size } from '@/domain/drawing/geometry';
 import { AppError } from '@/domain/errors';
 import { containedSize } from '@/domain/photos/sizes';
 
+import { turnedShot } from './turnedShot';
 import type { CameraPermission, ViewfinderProps } from './types';
+import { useOrientation } from './useOrientation';
 
 const SHOT_QUALITY = 0.92;
 
@@ -16,21 +18,18 @@ function nativeZoom(zoom: number): number {
   return zoom === 0 ? 0 : 0.15 + zoom * 0.6;
 }
 
-/** iOS crops the photo to the preview's shape, and in an upside-down window takes its width for its height. */
-function previewShape({ width, height }: Size, upsideDown: boolean): Size {
-  if (width > height) return { width: 4, height: 3 };
-  return upsideDown ? { width: 1, height: 1 } : { width: 3, height: 4 };
+/** iOS crops the photo to the preview's shape, and on an upside-down screen takes its width for its height. */
+function previewShape({ width, height }: Size, screenAngle: number): Size {
+  if (Platform.OS === 'ios' && screenAngle === 180) return { width: 1, height: 1 };
+  return width > height ? { width: 4, height: 3 } : { width: 3, height: 4 };
 }
 
-/** An iPhone's window never turns upside down. */
-const isIpad = (): boolean => Platform.OS === 'ios' && Platform.isPad;
-
-async function takePicture(camera: CameraView): Promise<string> {
+async function takePicture(camera: CameraView, clockwise: number): Promise<string> {
   // `skipProcessing` would be faster, but can leave the photo on its side.
   const { uri } = await camera.takePictureAsync({ quality: SHOT_QUALITY, exif: false });
   // iOS reports success even if it could not write.
   if (!uri) throw new AppError('common.errors.storageFull');
-  return uri;
+  return clockwise === 0 ? uri : turnedShot(uri, clockwise, SHOT_QUALITY);
 }
 
 export const cameraPermission: CameraPermission = {
@@ -43,10 +42,12 @@ export const cameraPermission: CameraPermission = {
 export function Viewfinder({ ref, facing, torch, zoom, onReady, onFailed }: ViewfinderProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const [frame, setFrame] = useState<Size>();
-  const [upsideDown, setUpsideDown] = useState(false);
-  const shape = previewShape(useWindowDimensions(), upsideDown);
+  const { screenAngle, missedAngle, onTilted } = useOrientation();
+  const shape = previewShape(useWindowDimensions(), screenAngle);
 
-  useImperativeHandle(ref, () => ({ release: () => takePicture(camera.current!) }));
+  // The front camera looks the other way, so to it the device has turned the other way.
+  const clockwise = facing === 'back' ? -missedAngle : missedAngle;
+  useImperativeHandle(ref, () => ({ release: () => takePicture(camera.current!, clockwise) }));
 
   return (
     <View
@@ -60,9 +61,7 @@ export function Viewfinder({ ref, facing, torch, zoom, onReady, onFailed }: View
           style={containedSize(shape, frame)}
           ratio="4:3"
           responsiveOrientationWhenOrientationLocked
-          onResponsiveOrientationChanged={({ orientation }) =>
-            setUpsideDown(isIpad() && orientation === 'portraitUpsideDown')
-          }
+          onResponsiveOrientationChanged={onTilted}
           facing={facing}
           enableTorch={torch}
           zoom={nativeZoom(zoom)}
