@@ -31,7 +31,14 @@ module.exports = function withReleaseKey(config) {
   return withAppBuildGradle(config, (mod) => {
     const key = releaseKey(mod.modRequest.projectRoot);
     const newSrc = key ? signing(key) : REFUSAL;
-    const merge = { src: mod.modResults.contents, newSrc, tag: TAG, anchor: /^dependencies \{/, offset: 0, comment: '//' };
+    const merge = {
+      src: mod.modResults.contents,
+      newSrc,
+      tag: TAG,
+      anchor: /^dependencies \{/,
+      offset: 0,
+      comment: '//',
+    };
     mod.modResults.contents = CodeGenerator.mergeContents(merge).contents;
     return mod;
   });

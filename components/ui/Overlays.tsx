@@ -76,7 +76,11 @@ export function Overlays(): ReactNode {
   const id = useId();
   useEffect(() => {
     hosts.set([...hosts.get(), id]);
-    return () => hosts.set(hosts.get().filter((other) => other !== id));
+    return () => {
+      hosts.set(hosts.get().filter((other) => other !== id));
+      // Android can mount the app anew in the same runtime, where the screen that asked is gone.
+      if (hosts.get().length === 0) openEnquiry.get()?.answer(null);
+    };
   }, [id]);
   const enquiry = useObservable(openEnquiry);
   const open = useObservable(hosts);

@@ -1,14 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { copyAsync } from 'expo-file-system/legacy';
-import { Linking } from 'react-native';
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { Linking, Platform, RootTagContext, type RootTag } from 'react-native';
 
 import { storedEnding } from '@/domain/documents/fileTypes';
 import { AppError } from '@/domain/errors';
 import { today } from '@/utils/dates';
 import { safeFileName, splitEnding } from '@/utils/fileNames';
 
+import { copyFromProvider } from '../files/providerCopy';
 import type { IncomingFile } from '../files/types';
 import { newId } from '../ids';
+
+type OnFile = (file: Promise<IncomingFile>) => void;
 
 /** Asking for a file's name loads it whole. */
 const MOST_BYTES_TO_ASK_NAME = 25 * 2 ** 20;
@@ -20,7 +23,8 @@ const isFile = (url: string | null): url is string => /^(content|file):/.test(ur
 const isInInbox = (url: string): boolean =>
   /^file:.*\/Documents\/Inbox\/[^/]+$/.test(url) && !/\/(\.|%2e){2}\//i.test(url);
 
-let startedWith: Promise<string | null> | undefined;
+/** The root view whose waiting files were taken. A new Android activity or iOS scene gets a new one, in the same runtime. */
+let servedRoot: RootTag | undefined;
 
 /** Only React Native's blobs tell what an Android app calls its file without also using that name as a path. */
 function nameGivenTo(url: string): Promise<string | undefined> {
@@ -43,12 +47,6 @@ function nameInAddress(url: string, mime: string): string {
   return splitEnding(tail)[1] ? tail : `${today()}.${storedEnding(mime)}`;
 }
 
-export async function copyFromProvider(source: File, copy: File): Promise<void> {
-  await source.copy(copy);
-  // A mail app may send through a pipe, which has no size and of which `copy` takes nothing.
-  if (copy.size === 0) await copyAsync({ from: source.uri, to: copy.uri });
-}
-
 async function takeOver(url: string): Promise<IncomingFile> {
   // iOS hands over its own copy in the inbox. A path to anything else would lead into this app's data.
   if (url.startsWith('file:') && !isInInbox(url)) throw new AppError('documents.errors.notHandedOver');
@@ -59,7 +57,8 @@ async function takeOver(url: string): Promise<IncomingFile> {
   let name: string | undefined;
   if (isInInbox(url)) {
     name = source.name;
-    await source.move(copy);
+    // At once, so that a second report of the same file finds it gone.
+    source.moveSync(copy);
   } else {
     await copyFromProvider(source, copy);
     if (copy.size <= MOST_BYTES_TO_ASK_NAME) name = await nameGivenTo(url);
@@ -67,16 +66,37 @@ async function takeOver(url: string): Promise<IncomingFile> {
   return { uri: copy.uri, name: safeFileName(name || nameInAddress(url, mime)), mime, size: copy.size };
 }
 
-/** Files that another app opens with this one, the one that started it included. */
-export function listenForOpenedFiles(onFile: (file: Promise<IncomingFile>) => void): () => void {
-  const take = (url: string | null): void => {
-    if (isFile(url)) onFile(takeOver(url));
-  };
-  if (!startedWith) {
-    if (arrivals().exists) arrivals().delete();
-    startedWith = Linking.getInitialURL();
-    startedWith.then(take, (error: unknown) => onFile(Promise.reject(error)));
+/** What was handed over before anything listened. On iOS the initial URL is that of the first scene, for good. */
+async function waitingFiles(): Promise<(string | null)[]> {
+  if (Platform.OS === 'android') return [await Linking.getInitialURL()];
+  const inbox = new Directory(Paths.document, 'Inbox');
+  return inbox.exists ? inbox.list().map(({ uri }) => uri) : [];
+}
+
+function listen(root: RootTag, onFile: OnFile): () => void {
+  const announced = new Set<string | null>();
+  function take(url: string | null): void {
+    if (!isFile(url) || (isInInbox(url) && !new File(url).exists)) return;
+    onFile(takeOver(url));
   }
-  const subscription = Linking.addEventListener('url', ({ url }) => take(url));
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    announced.add(url);
+    take(url);
+  });
+  if (servedRoot === undefined && arrivals().exists) arrivals().delete();
+  if (servedRoot !== root) {
+    servedRoot = root;
+    waitingFiles().then(
+      (urls) => urls.filter((url) => !announced.has(url)).forEach(take),
+      (error: unknown) => onFile(Promise.reject(error)),
+    );
+  }
   return () => subscription.remove();
+}
+
+/** Hands on each file that another app opens with this one, once, the one that started it included. */
+export function useOpenedFiles(onFile: OnFile): void {
+  const root = useContext(RootTagContext);
+  const onArrival = useEffectEvent(onFile);
+  useEffect(() => listen(root, (file) => onArrival(file)), [root]);
 }

@@ -7,8 +7,8 @@ import {
 } from 'expo-image-picker';
 import { AppState, Platform } from 'react-native';
 
+import { copyFromProvider } from '../files/providerCopy';
 import { scratchFile } from '../fileStore';
-import { copyFromProvider } from '../openWith';
 import type { PhotoLibrary, PickedPicture } from './types';
 
 async function pictureOf({ uri, fileName }: ImagePickerAsset): Promise<PickedPicture> {

@@ -1,67 +1,69 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { act, renderHook } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, RootTagContext } from 'react-native';
 
 import { phoneDisk } from '@/tests/native/expoFileSystem';
 import { today } from '@/utils/dates';
+import { ignoreFailure } from '@/utils/promises';
 
 import { fileStore } from '../fileStore';
-import { listenForOpenedFiles } from './index';
-import { pickFiles } from '../picker';
-
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
-describe('the picker', () => {
-  test('offers any file, and measures what the provider may not have', async () => {
-    const uri = phoneDisk.write('Caches/DocumentPicker/1.csv', 'a;b');
-    getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'Maße.csv' }] });
-    expect(await pickFiles({ multiple: true })).toEqual([{ uri, name: 'Maße.csv', mime: '', size: 3 }]);
-    expect(getDocumentAsync.mock.calls[0][0]).toMatchObject({
-      type: '*/*',
-      multiple: true,
-      copyToCacheDirectory: true,
-    });
-  });
-
-  test('on iOS it answers only once it has slid away, so that a dialog can follow', async () => {
-    jest.useFakeTimers();
-    getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
-    const answered = jest.fn();
-    void pickFiles().then(answered);
-    await jest.advanceTimersByTimeAsync(300);
-    expect(answered).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
-    await jest.advanceTimersByTimeAsync(300);
-    expect(answered).toHaveBeenCalledTimes(1);
-    jest.useRealTimers();
-  });
-
-  test('gives nothing when cancelled', async () => {
-    getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
-    expect(await pickFiles()).toEqual([]);
-  });
-});
+import { useOpenedFiles } from './index';
 
 describe('Open with', () => {
   const handOver = (name) =>
     Platform.OS === 'ios' ? phoneDisk.write(`Documents/Inbox/${name}`, 'bytes') : phoneDisk.provide(name, 'bytes');
 
-  function open(url) {
-    const onFile = jest.fn();
-    const stop = listenForOpenedFiles(onFile);
-    Linking.addEventListener.mock.lastCall[1]({ url });
-    stop();
-    return onFile.mock.lastCall?.[0];
+  /** Each Android activity and iOS scene has a root view of its own. */
+  function mountIn(rootTag) {
+    const onFile = jest.fn(ignoreFailure);
+    const wrapper = ({ children }) => <RootTagContext value={rootTag}>{children}</RootTagContext>;
+    const { unmount } = renderHook(() => useOpenedFiles(onFile), { wrapper });
+    return async () => {
+      await act(async () => {});
+      unmount();
+      return Promise.all(onFile.mock.calls.map(([file]) => file));
+    };
   }
 
-  test('the file that starts the app arrives once, and outlasts the clearing of temporary files', async () => {
+  const announce = (url) => Linking.addEventListener.mock.lastCall[1]({ url });
+  const startWith = (name) => {
+    const url = handOver(name);
+    // iOS keeps the address that started the runtime.
+    if (Platform.OS === 'android' || name === 'First.pdf') Linking.getInitialURL.mockResolvedValue(url);
+    return url;
+  };
+
+  async function open(url) {
+    const arrived = mountIn(41);
+    announce(url);
+    return (await arrived())[0];
+  }
+
+  afterEach(() => Linking.getInitialURL.mockResolvedValue(null));
+
+  test('the file that starts the app outlasts the clearing of temporary files', async () => {
     const stale = phoneDisk.write('Caches/arrivals/1/old.pdf', 'x');
-    Linking.getInitialURL.mockResolvedValue(handOver('Plan.pdf'));
-    const file = await new Promise((resolve) => listenForOpenedFiles(resolve));
+    startWith('Plan.pdf');
+    const [file] = await mountIn(1)();
     await fileStore.findLeftovers().then((drop) => drop());
     expect(`${phoneDisk.read(file.uri)}`).toBe('bytes');
     expect(new File(stale).exists).toBe(false);
-    listenForOpenedFiles(() => {});
-    expect(Linking.getInitialURL).toHaveBeenCalledTimes(1);
+  });
+
+  test('a new activity or scene in a running process gets its own file, once, and the earlier one stays', async () => {
+    startWith('First.pdf');
+    const [first] = await mountIn(11)();
+    expect(await mountIn(11)()).toEqual([]);
+    startWith('Second.pdf');
+    expect(await mountIn(21)()).toMatchObject([{ name: 'Second.pdf' }]);
+    expect(new File(first.uri).exists).toBe(true);
+  });
+
+  test('a file that is both waiting and announced arrives once', async () => {
+    const url = startWith('Plan.pdf');
+    const arrived = mountIn(31);
+    announce(url);
+    expect(await arrived()).toHaveLength(1);
   });
 
   test('a file arrives under its name; the other app keeps its own, and the inbox is emptied', async () => {
@@ -75,7 +77,7 @@ describe('Open with', () => {
   describe('from an Android provider', () => {
     test('its name is a label, never a path', async () => {
       const data = new Directory(phoneDisk.folder('Documents/data'));
-      const file = await open(phoneDisk.provide('../../../../Documents/data/audits.db-journal', 'bytes'));
+      const file = await open(phoneDisk.provide('../../../Documents/data/audits.db-journal', 'bytes'));
       expect([file.name, data.list()]).toEqual(['_.._.._Documents_data_audits.db-journal', []]);
       expect(new File(file.uri).parentDirectory.uri).toBe(new Directory(Paths.cache, 'arrivals').uri);
     });
@@ -95,7 +97,7 @@ describe('Open with', () => {
 
   test('a link is ignored, and a path into the app’s own data is refused', async () => {
     const database = phoneDisk.write('Documents/data/audits.db', 'x');
-    expect(open('https://example.com/a.pdf')).toBeUndefined();
+    expect(await open('https://example.com/a.pdf')).toBeUndefined();
     await expect(open(database)).rejects.toMatchObject({ code: 'documents.errors.notHandedOver' });
     expect(new File(database).exists).toBe(true);
   });
