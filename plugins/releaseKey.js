@@ -7,9 +7,10 @@ const NO_KEY =
 
 /** The Android key that the environment names, or null if it names none. The passwords stay in the environment. */
 function releaseKey(projectRoot) {
-  const { ANDROID_KEYSTORE, ANDROID_KEYSTORE_PASSWORD, ANDROID_KEY_ALIAS: alias } = process.env;
-  if (!ANDROID_KEYSTORE || !ANDROID_KEYSTORE_PASSWORD || !alias) return null;
-  const keystore = path.resolve(projectRoot, ANDROID_KEYSTORE);
+  const file = process.env.ANDROID_KEYSTORE;
+  const alias = process.env.ANDROID_KEY_ALIAS;
+  if (!file || !alias || !process.env.ANDROID_KEYSTORE_PASSWORD) return null;
+  const keystore = path.resolve(projectRoot, file);
   if (keystore.startsWith(path.join(projectRoot, 'android', path.sep))) {
     throw new Error('ANDROID_KEYSTORE must lie outside android/, which every build deletes.');
   }
