@@ -1,3 +1,5 @@
+import type { StepOrder } from '@/domain/audits/run';
+import type { RuleSetId } from '@/domain/scoring/ruleSets';
 import { write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { table } from '@/services/db/table';
@@ -7,6 +9,9 @@ import type { Instant } from '@/types/time';
 export interface Preferences {
   language: Language | 'device';
   auditorName: string;
+  /** For new audits. */
+  ruleSet: RuleSetId;
+  stepOrder: StepOrder;
   /** Whether the phone listens for a hardware keyboard; a browser always does. */
   keyboardShortcuts: boolean;
   crashReports: boolean;
@@ -16,6 +21,8 @@ export interface Preferences {
 const DEFAULTS: Preferences = {
   language: 'device',
   auditorName: '',
+  ruleSet: 'workbook',
+  stepOrder: 'byStep',
   keyboardShortcuts: false,
   crashReports: false,
   lastBackupAt: null,

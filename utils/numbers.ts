@@ -7,8 +7,8 @@ export function withDecimals(value: number, digits: number, language: Language):
   return language === 'de' ? text.replace('.', ',') : text;
 }
 
-export const formatPercent = (percent: number, language: Language): string =>
-  `${withDecimals(percent, 1, language)}\u00a0%`;
+export const formatPercent = (percent: number, language: Language, digits = 1): string =>
+  `${withDecimals(percent, digits, language)}\u00a0%`;
 
 export function formatBytes(bytes: number, language: Language): string {
   const power = Math.min(BYTE_UNITS.length - 1, Math.floor(Math.log2(Math.max(1, bytes)) / 10));

@@ -4,7 +4,6 @@ import { confirmAction } from '@/components/ui/questions';
 import type { AuditHead } from '@/domain/audits/audit';
 import { tidyHead } from '@/domain/audits/head';
 import { scopeLabel } from '@/domain/audits/labels';
-import { TRACKS } from '@/domain/catalogues/catalogue';
 import { useLive } from '@/hooks/useLive';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
@@ -40,7 +39,7 @@ export function EditAuditForm(): ReactNode {
     navigation.popTo('Overview', { auditId: audit.id });
   }
 
-  const initial = { ...tidyHead(audit), tracks: audit.tracks.length > 0 ? audit.tracks : [...TRACKS] };
+  const initial = tidyHead(audit);
   return (
     <HeadForm
       title={t('audits.editHead')}

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import type { Resolver } from 'react-hook-form';
+import { FormProvider, type Resolver } from 'react-hook-form';
 
 import { FormButtons } from '@/components/frame/FormButtons';
 import { Screen } from '@/components/frame/Screen';
@@ -48,7 +48,9 @@ export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadForm
           <HeadText control={control} name="auditors" />
         </FieldGrid>
       </Card>
-      <KindFields control={control} initial={initial} kindFixed={kindFixed} />
+      <FormProvider {...form}>
+        <KindFields control={control} initial={initial} kindFixed={kindFixed} />
+      </FormProvider>
       <Disclosure label={t('audits.moreDetails')} icon="plus-circle" open={moreOpen} onToggle={setMoreOpen}>
         <FieldGrid>
           <HeadText control={control} name="supplierNumber" />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormContext, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { DayField } from '@/components/ui/DayField';
@@ -23,6 +23,15 @@ export function useHeadField<Name extends keyof AuditHead>(control: HeadControl,
   const { field, fieldState } = useController({ control, name });
   const code = fieldState.error?.message as TextKey | undefined;
   return { value: field.value as AuditHead[Name], onChange: field.onChange, attach: field.ref, error: code && t(code) };
+}
+
+/** Sets several fields of the head at once. */
+export function useHeadChange(): (change: Partial<AuditHead>) => void {
+  const { setValue, formState } = useFormContext<AuditHead>();
+  const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+  return (change) => {
+    for (const name of Object.keys(change) as (keyof AuditHead)[]) setValue(name, change[name] ?? null, options);
+  };
 }
 
 export function HeadText({

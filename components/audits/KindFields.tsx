@@ -6,10 +6,11 @@ import { StepPicker, type StepChoice } from '@/components/steps/StepPicker';
 import { Card } from '@/components/ui/Card';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { AUDIT_KINDS, type AuditHead, type AuditKind } from '@/domain/audits/audit';
+import { startingScope } from '@/domain/audits/scope';
 import { useTexts } from '@/hooks/useTexts';
 import { BUILT_IN_IDS } from '@/services/catalogues/builtIn';
 
-import { useHeadField, type HeadControl } from './HeadInputs';
+import { useHeadChange, useHeadField, type HeadControl } from './HeadInputs';
 
 interface KindFieldsProps {
   control: HeadControl;
@@ -17,11 +18,19 @@ interface KindFieldsProps {
   kindFixed: boolean;
 }
 
-/** Going back to the type that the audit had gives it its own version of the catalogue again. */
+/** Going back to the type and catalogue that the audit had gives it its own scope again. */
+function scopeFor(kind: AuditKind, catalogueId: string, initial: AuditHead): Partial<AuditHead> {
+  const start = { ...startingScope(kind), catalogueId };
+  if (kind !== initial.kind || catalogueId !== initial.catalogueId) return start;
+  return Object.fromEntries((Object.keys(start) as (keyof typeof start)[]).map((name) => [name, initial[name]]));
+}
+
+/** Types that share a catalogue keep the audit's own version of it, and so their common answers. */
 function catalogueFor(kind: AuditKind, initial: AuditHead): string {
-  if (kind === initial.kind) return initial.catalogueId;
-  if (kind === 'generic') return '';
-  return BUILT_IN_IDS[kind === 'potential' ? 'potential' : 'process'];
+  const familyOf = (one: AuditKind) => (one === 'generic' || one === 'potential' ? one : 'process');
+  const family = familyOf(kind);
+  if (family === familyOf(initial.kind)) return initial.catalogueId;
+  return family === 'generic' ? '' : BUILT_IN_IDS[family];
 }
 
 function StepFields({ control }: { control: HeadControl }): ReactNode {
@@ -50,10 +59,10 @@ export function KindFields({ control, initial, kindFixed }: KindFieldsProps): Re
   const kind = useHeadField(control, 'kind');
   const catalogue = useHeadField(control, 'catalogueId');
 
-  function choose(next: AuditKind): void {
-    if (next === kind.value) return;
-    kind.onChange(next);
-    catalogue.onChange(catalogueFor(next, initial));
+  const change = useHeadChange();
+
+  function choose(next: AuditKind, catalogueId = catalogueFor(next, initial)): void {
+    if (next !== kind.value || catalogueId !== catalogue.value) change(scopeFor(next, catalogueId, initial));
   }
 
   return (
@@ -67,12 +76,12 @@ export function KindFields({ control, initial, kindFixed }: KindFieldsProps): Re
             caption: t(`audits.kindHint.${value}`),
           }))}
           value={kind.value}
-          onChange={choose}
+          onChange={(next) => next !== kind.value && choose(next)}
           disabled={kindFixed}
           hint={kindFixed ? t('audits.kindFixed') : undefined}
         />
         {kind.value === 'generic' && (
-          <CataloguePicker value={catalogue.value} error={catalogue.error} onChange={catalogue.onChange} />
+          <CataloguePicker value={catalogue.value} error={catalogue.error} onChange={(id) => choose('generic', id)} />
         )}
         {kind.value === 'processStep' && <StepFields control={control} />}
       </Card>

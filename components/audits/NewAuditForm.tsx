@@ -3,7 +3,6 @@ import { useRef, type ReactNode } from 'react';
 import { Screen } from '@/components/frame/Screen';
 import type { AuditHead } from '@/domain/audits/audit';
 import { blankHead } from '@/domain/audits/head';
-import { TRACKS } from '@/domain/catalogues/catalogue';
 import { useLive } from '@/hooks/useLive';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
@@ -34,6 +33,6 @@ export function NewAuditForm(): ReactNode {
 
   // A name just typed in Settings may still be on its way to the database.
   const auditors = draftValue<string>('auditorName') ?? preferences.auditorName;
-  const initial = { ...blankHead(today, BUILT_IN_IDS.process), auditors, tracks: [...TRACKS] };
+  const initial = { ...blankHead(today, BUILT_IN_IDS.process), auditors, ruleSet: preferences.ruleSet };
   return <HeadForm title={t('audits.newAudit')} initial={initial} onSave={create} />;
 }

@@ -36,7 +36,7 @@ function MilestoneStop({
       <Strong numberOfLines={1} className="max-w-full">
         {milestoneLabel(audit.milestone, t) || audit.title}
       </Strong>
-      <OutcomeBadge grade={audit.grade} percent={audit.percent} provisional={audit.state !== 'Completed'} />
+      <OutcomeBadge outcome={audit} provisional={audit.state !== 'Completed'} />
       <Caption>{joinFilled([formatDay(audit.date, language), coverageLabel(audit, t)], '\n')}</Caption>
     </Touch>
   );

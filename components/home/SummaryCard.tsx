@@ -58,7 +58,7 @@ export function SummaryCard({ audit }: { audit: AuditSummary }): ReactNode {
         <View className="flex-row flex-wrap items-center gap-2">
           <Badge label={t(`audits.kind.${audit.kind}`)} />
           {audit.milestone !== '' && <Badge icon="flag" label={milestoneLabel(audit.milestone, t)} />}
-          <OutcomeBadge grade={grade} percent={audit.percent} provisional={state !== 'Completed'} />
+          <OutcomeBadge outcome={audit} provisional={state !== 'Completed'} />
           {grade !== band && <Badge icon="corner-right-down" label={t('audits.loweredFrom', { grade: band })} />}
           {coverage !== '' && <Caption>{coverage}</Caption>}
         </View>

@@ -18,15 +18,16 @@ export function RunningResult(): ReactNode {
   const overall = useWorkbook(({ result }) => result.overall);
   const completed = useIsCompleted();
   const isPhone = useLayout() === 'phone';
-  const { grade, band, percent, evaluated, total } = overall;
-  const result = resultLabel(grade, percent, t, language);
+  const { grade, band, evaluated, total } = overall;
+  const result = resultLabel({ ...overall, incomplete: completed && overall.incomplete }, t, language);
   const provisional = grade !== null && !completed && t('scoring.provisional');
   const coverage = coverageLabel(overall, t);
   const basis = joinFilled([provisional, coverage && isPhone ? `${evaluated}/${total}` : coverage], ' · ');
+  const title = t(completed ? 'audits.result' : 'question.runningResult');
   return (
     <>
       <Touch
-        aria-label={`${t('question.runningResult')}: ${joinFilled([result, provisional, coverage], ', ')}`}
+        aria-label={`${title}: ${joinFilled([result, provisional, coverage], ', ')}`}
         onPress={() => setOpen(true)}
         className="my-1 shrink items-center justify-center rounded-control bg-card px-3"
       >
@@ -34,7 +35,7 @@ export function RunningResult(): ReactNode {
         {basis !== '' && <Text className="text-center text-xs text-body">{basis}</Text>}
       </Touch>
       {open && (
-        <Dialog title={t('question.runningResult')} onClose={() => setOpen(false)}>
+        <Dialog title={title} onClose={() => setOpen(false)}>
           <ResultSummary />
           <ScopeResults />
         </Dialog>

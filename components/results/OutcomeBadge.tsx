@@ -2,19 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { gradeTones } from '@/config/tokens';
-import { resultLabel } from '@/domain/scoring/describe';
-import type { Grade } from '@/domain/scoring/ratings';
+import { resultLabel, type Graded } from '@/domain/scoring/describe';
 import { useTexts } from '@/hooks/useTexts';
 import { joinFilled } from '@/utils/text';
 
-interface OutcomeBadgeProps {
-  grade: Grade | null;
-  percent: number | null;
-  provisional?: boolean;
-}
-
-export function OutcomeBadge({ grade, percent, provisional }: OutcomeBadgeProps): ReactNode {
+export function OutcomeBadge({ outcome, provisional }: { outcome: Graded; provisional?: boolean }): ReactNode {
   const { t, language } = useTexts();
-  const parts = [resultLabel(grade, percent, t, language), grade && provisional && t('scoring.provisional')];
+  const { grade } = outcome;
+  const parts = [resultLabel(outcome, t, language), grade && provisional && t('scoring.provisional')];
   return <Badge label={joinFilled(parts, ' · ')} tone={grade ? gradeTones[grade] : 'neutral'} />;
 }

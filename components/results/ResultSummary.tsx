@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
+import { Notice } from '@/components/ui/Notice';
 import { Body, Caption, Strong } from '@/components/ui/Type';
 import { gradeTones, toneColors } from '@/config/tokens';
-import { coverageLabel, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
+import { coverageLabel, describeIncomplete, gradeLabel, percentLabel, ratingLabel } from '@/domain/scoring/describe';
 import { LIGHTS } from '@/domain/scoring/ratings';
 import { useTextScale } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
-import { formatPercent } from '@/utils/numbers';
 import { joinFilled } from '@/utils/text';
 
 import { VerdictNote } from './VerdictNote';
@@ -18,9 +18,10 @@ export function ResultSummary(): ReactNode {
   const { t, language } = useTexts();
   const overall = useWorkbook(({ result }) => result.overall);
   const completed = useIsCompleted();
-  const { grade, percent, lights } = overall;
+  const { grade, percent, lights, ruleSet } = overall;
   const { fill, border, text } = toneColors[grade ? gradeTones[grade] : 'neutral'];
   const isLight = grade !== null && percent === null;
+  const incomplete = useWorkbook(({ audit, result }) => describeIncomplete(result.overall, audit, t));
   const basis = joinFilled([!completed && t('scoring.provisional'), coverageLabel(overall, t)], ', ');
   return (
     <>
@@ -35,7 +36,7 @@ export function ResultSummary(): ReactNode {
         </View>
         <View className="max-w-full grow" style={{ flexBasis: 160 * useTextScale() }}>
           {percent !== null && (
-            <Text className="text-3xl font-bold text-title">{formatPercent(percent, language)}</Text>
+            <Text className="text-3xl font-bold text-title">{percentLabel(percent, ruleSet, language)}</Text>
           )}
           <Strong>{grade ? t(`scoring.gradeMeaning.${grade}`) : gradeLabel(null, t)}</Strong>
           {isLight && <Body>{LIGHTS.map((light) => `${lights[light]}\u00a0${ratingLabel(light, t)}`).join(', ')}</Body>}
@@ -43,7 +44,9 @@ export function ResultSummary(): ReactNode {
           {grade === null && !completed && <Caption>{t('audits.nothingRated')}</Caption>}
         </View>
       </View>
+      <Caption>{t(`scoring.ruleSet.${ruleSet}`)}</Caption>
       <VerdictNote verdict={overall} />
+      {incomplete !== '' && <Notice tone={completed ? 'warning' : 'neutral'} icon="pie-chart" message={incomplete} />}
     </>
   );
 }

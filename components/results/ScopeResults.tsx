@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Body, Caption, Strong } from '@/components/ui/Type';
 import { scopeLabel } from '@/domain/audits/labels';
-import { coverageLabel } from '@/domain/scoring/describe';
+import { hasGroupMean } from '@/domain/audits/scope';
+import { coverageLabel, percentLabel } from '@/domain/scoring/describe';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
-import { formatPercent } from '@/utils/numbers';
 
 import { OutcomeBadge } from './OutcomeBadge';
 import { VerdictNote } from './VerdictNote';
@@ -21,10 +21,10 @@ export function ScopeResults(): ReactNode {
   const { scopes, scopeMean } = useWorkbook(({ result }) => result);
   return (
     <>
-      {audit.kind === 'processStep' && scopeMean !== null && (
+      {hasGroupMean(audit) && scopeMean !== null && (
         <View className={ROW}>
           <Strong className="shrink">{t('scoring.groupMean')}</Strong>
-          <Badge tone="active" label={formatPercent(scopeMean, language)} />
+          <Badge tone="active" label={percentLabel(scopeMean, audit.ruleSet, language)} />
         </View>
       )}
       {[...scopes].map(([scope, verdict]) => (
@@ -34,7 +34,7 @@ export function ScopeResults(): ReactNode {
               <Body>{scopeLabel(audit, scope, t)}</Body>
               {coverageLabel(verdict, t) !== '' && <Caption>{coverageLabel(verdict, t)}</Caption>}
             </View>
-            <OutcomeBadge grade={verdict.grade} percent={verdict.percent} />
+            <OutcomeBadge outcome={verdict} />
           </View>
           <VerdictNote verdict={verdict} />
         </View>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { explainVerdict } from '@/domain/scoring/describe';
-import type { Verdict } from '@/domain/scoring/evaluate';
+import { explainVerdict, explanationText } from '@/domain/scoring/describe';
+import type { Verdict } from '@/domain/scoring/verdict';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 
@@ -12,12 +12,11 @@ export function VerdictNote({ verdict }: { verdict: Verdict }): ReactNode {
   const audit = useWorkbook((workbook) => workbook.audit);
   const explanation = explainVerdict(verdict, audit, t, language);
   if (!explanation) return null;
-  const { headline, reasons } = explanation;
   return (
     <Notice
       tone="warning"
       icon="corner-right-down"
-      message={[headline, ...reasons].join(reasons.length > 1 ? '\n' : ' ')}
+      message={explanationText(explanation, explanation.reasons.length > 1 ? '\n' : ' ')}
     />
   );
 }

@@ -24,7 +24,7 @@ function StepRow({ name, result }: { name: string; result: StepResult | undefine
         <Strong>{name}</Strong>
         <Caption>{source ?? t('steps.notAudited')}</Caption>
       </View>
-      {result && <OutcomeBadge grade={result.grade} percent={result.percent} />}
+      {result && <OutcomeBadge outcome={result} />}
     </View>
   );
 }

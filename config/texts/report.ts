@@ -72,9 +72,11 @@ export const report = defineTexts({
       scopePercent: 'Step or track result',
       scopeGrade: 'Step or track grade',
       auditPercent: 'Audit result',
+      ruleSet: 'Rule set',
+      loweredBecause: 'Reason for a lowered grade',
       auditGrade: 'Audit grade',
     },
-    bothTracks: 'Whole project',
+    bothTracks: 'Whole element',
     allSteps: 'All steps together. “All scores” has the figures of each step.',
     keyMark: '* key question',
     worstFirst: 'The most serious come first.',
@@ -97,21 +99,37 @@ export const report = defineTexts({
     yes: 'yes',
     rule: {
       ratings: 'Each question is rated: {{ratings}}.',
-      percent:
-        'A result is the points given as a share of the points possible, rounded half up to one decimal. Questions that are not evaluated do not count.',
       grades: 'Grade A from {{a}}\u00a0%, B from {{b}}\u00a0%, C below {{b}}\u00a0%.',
-      downgrade:
-        'Any element below {{oneGrade}}\u00a0% lowers the grade by one. An element below {{gradeC}}\u00a0%, or a key question scored 0, gives C.',
       noDowngrade: 'This catalogue has downgrading switched off: the percentage alone gives the grade.',
-      lights:
-        'The result is Red if any question is red, Yellow if more than {{share}}\u00a0% of the evaluated questions are yellow, and otherwise Green. Questions that are not evaluated do not count.',
-      group: 'The pooled figure of {{code}} is only shown; its parts count as elements.',
-      tracks:
-        'The audit’s result pools all answers. Each track is graded on its own questions, and an element is judged within each track. P2 belongs to no track.',
-      steps:
-        'The audit’s result pools all answers. Each step is graded on its own questions, and an element is judged within each step. The product group average is the mean of the rated steps.',
-      disclaimer:
-        'These rules are simpler than those of VDA 6.3. This report is not an official or licensed VDA document.',
+      groupMean: 'The product group average is the mean of the rated steps.',
+      disclaimer: 'This report is not an official or licensed VDA document.',
+      workbook: {
+        percent:
+          'A result is the points given as a share of the points possible, rounded half up to one decimal. Questions that are not evaluated do not count.',
+        downgrade:
+          'Any element below {{oneGrade}}\u00a0% lowers the grade by one. An element below {{gradeC}}\u00a0%, or a key question scored 0, gives C.',
+        lights:
+          'The result is Red if any question is red, Yellow if more than {{share}}\u00a0% of the evaluated questions are yellow, and otherwise Green. Questions that are not evaluated do not count.',
+        group: 'The pooled figure of {{code}} is only shown; its parts count as elements.',
+        tracks:
+          'The audit’s result pools all answers. Each track is graded on its own questions, and an element is judged within each track.',
+        steps:
+          'The audit’s result pools all answers. Each step is graded on its own questions, and an element is judged within each step.',
+        origin: 'These rules are simpler than those of VDA 6.3.',
+      },
+      vda: {
+        percent:
+          'A result is the points given as a share of the points possible, rounded half up to a whole percent. A question with several scores counts once, with their mean to two decimals. Questions that are not evaluated do not count; with under two thirds evaluated in an element, a part of one or a step, the result is incomplete.',
+        downgrade:
+          'The grade is at best B if an element, a part of one or a step is below {{oneGrade}}\u00a0%, a key question scored 4, or any question scored 0. An element or step below {{gradeC}}\u00a0%, or a key question scored 0, gives C. One track’s or step’s own score is enough for this.',
+        lights:
+          'The result is Red if any question is red or more than {{yellow}} are yellow, Yellow if more than {{green}} are yellow, and otherwise Green. With more than {{unrated}} not evaluated, it is incomplete.',
+        group: '{{code}}: the parts together count as one element.',
+        tracks: 'A track has a percentage but no grade.',
+        steps: 'Each step is graded on its own questions by the same rules.',
+        origin:
+          'These rules follow the public draft of the 2023 edition of VDA 6.3, and were not checked against the published edition.',
+      },
     },
     signHere: 'Name, date, signature',
     exportPdf: 'Export PDF',
@@ -203,9 +221,11 @@ export const report = defineTexts({
       scopePercent: 'Ergebnis Schritt oder Bereich',
       scopeGrade: 'Einstufung Schritt oder Bereich',
       auditPercent: 'Ergebnis Audit',
+      ruleSet: 'Regelwerk',
+      loweredBecause: 'Grund der Abstufung',
       auditGrade: 'Einstufung Audit',
     },
-    bothTracks: 'Gesamtprojekt',
+    bothTracks: 'Ganzes Element',
     allSteps: 'Alle Schritte zusammen. Die Werte je Schritt stehen in der Bewertungsmatrix.',
     keyMark: '* Sternfrage',
     worstFirst: 'Die schwerwiegendsten stehen zuerst.',
@@ -229,22 +249,38 @@ export const report = defineTexts({
     yes: 'ja',
     rule: {
       ratings: 'Jede Frage wird bewertet: {{ratings}}.',
-      percent:
-        'Der Erfüllungsgrad ist der Anteil der vergebenen an den möglichen Punkten, kaufmännisch auf eine Stelle gerundet. Nicht bewertete Fragen zählen nicht.',
       grades: 'Einstufung A ab {{a}}\u00a0%, B ab {{b}}\u00a0%, C unter {{b}}\u00a0%.',
-      downgrade:
-        'Liegt ein Element unter {{oneGrade}}\u00a0%, wird um eine Stufe abgestuft. Ein Element unter {{gradeC}}\u00a0% oder eine Sternfrage mit 0 Punkten führt zu C.',
       noDowngrade:
         'In diesem Katalog ist die Abstufung ausgeschaltet: Allein der Erfüllungsgrad ergibt die Einstufung.',
-      lights:
-        'Das Ergebnis ist Rot, wenn eine Frage rot ist, Gelb, wenn mehr als {{share}}\u00a0% der bewerteten Fragen gelb sind, und sonst Grün. Nicht bewertete Fragen zählen nicht.',
-      group: 'Der Gesamtwert von {{code}} dient nur zur Information; seine Teile zählen als Elemente.',
-      tracks:
-        'In das Auditergebnis gehen alle Antworten ein. Jeder Bereich wird nach seinen Fragen eingestuft, und ein Element wird je Bereich beurteilt. P2 gehört zu keinem Bereich.',
-      steps:
-        'In das Auditergebnis gehen alle Antworten ein. Jeder Schritt wird nach seinen Fragen eingestuft, und ein Element wird je Schritt beurteilt. Der Wert der Produktgruppe ist der Mittelwert der bewerteten Schritte.',
-      disclaimer:
-        'Diese Regeln sind einfacher als die von VDA 6.3. Dieser Bericht ist kein offizielles oder lizenziertes Dokument des VDA.',
+      groupMean: 'Der Wert der Produktgruppe ist der Mittelwert der bewerteten Schritte.',
+      disclaimer: 'Dieser Bericht ist kein offizielles oder lizenziertes Dokument des VDA.',
+      workbook: {
+        percent:
+          'Der Erfüllungsgrad ist der Anteil der vergebenen an den möglichen Punkten, kaufmännisch auf eine Stelle gerundet. Nicht bewertete Fragen zählen nicht.',
+        downgrade:
+          'Liegt ein Element unter {{oneGrade}}\u00a0%, wird um eine Stufe abgestuft. Ein Element unter {{gradeC}}\u00a0% oder eine Sternfrage mit 0 Punkten führt zu C.',
+        lights:
+          'Das Ergebnis ist Rot, wenn eine Frage rot ist, Gelb, wenn mehr als {{share}}\u00a0% der bewerteten Fragen gelb sind, und sonst Grün. Nicht bewertete Fragen zählen nicht.',
+        group: 'Der Gesamtwert von {{code}} dient nur zur Information; seine Teile zählen als Elemente.',
+        tracks:
+          'In das Auditergebnis gehen alle Antworten ein. Jeder Bereich wird nach seinen Fragen eingestuft, und ein Element wird je Bereich beurteilt.',
+        steps:
+          'In das Auditergebnis gehen alle Antworten ein. Jeder Schritt wird nach seinen Fragen eingestuft, und ein Element wird je Schritt beurteilt.',
+        origin: 'Diese Regeln sind einfacher als die von VDA 6.3.',
+      },
+      vda: {
+        percent:
+          'Der Erfüllungsgrad ist der Anteil der vergebenen an den möglichen Punkten, kaufmännisch auf ganze Prozent gerundet. Eine mehrfach bewertete Frage zählt einmal, mit ihrem Mittelwert auf zwei Stellen. Nicht bewertete Fragen zählen nicht; sind in einem Element, Unterelement oder Schritt weniger als zwei Drittel bewertet, ist das Ergebnis unvollständig.',
+        downgrade:
+          'Höchstens B gibt es, wenn ein Element, Unterelement oder Schritt unter {{oneGrade}}\u00a0% liegt, eine Sternfrage 4 Punkte oder irgendeine Frage 0 Punkte hat. Ein Element oder Schritt unter {{gradeC}}\u00a0% oder eine Sternfrage mit 0 Punkten führt zu C. Dafür genügt die Bewertung in einem Bereich oder Schritt.',
+        lights:
+          'Das Ergebnis ist Rot, wenn eine Frage rot ist oder mehr als {{yellow}} gelb sind, Gelb, wenn mehr als {{green}} gelb sind, und sonst Grün. Sind mehr als {{unrated}} nicht bewertet, ist es unvollständig.',
+        group: '{{code}}: Die Unterelemente zählen zusammen als ein Element.',
+        tracks: 'Ein Bereich hat einen Erfüllungsgrad, aber keine Einstufung.',
+        steps: 'Jeder Schritt wird nach denselben Regeln anhand seiner Fragen eingestuft.',
+        origin:
+          'Diese Regeln folgen dem öffentlichen Entwurf der Ausgabe 2023 von VDA 6.3 und wurden nicht mit der erschienenen Ausgabe abgeglichen.',
+      },
     },
     signHere: 'Name, Datum, Unterschrift',
     exportPdf: 'PDF exportieren',

@@ -13,6 +13,7 @@ import { photos } from './photos';
 import { points } from './points';
 import { question } from './question';
 import { report } from './report';
+import { scope } from './scope';
 import { scoring } from './scoring';
 import { settings } from './settings';
 import { steps } from './steps';
@@ -35,6 +36,7 @@ export const subjects = {
   points,
   question,
   report,
+  scope,
   scoring,
   settings,
   steps,

@@ -1,6 +1,7 @@
 import type { Track } from '@/domain/catalogues/catalogue';
 import { AppError } from '@/domain/errors';
 import type { Grade } from '@/domain/scoring/ratings';
+import type { RuleSetId } from '@/domain/scoring/ruleSets';
 import type { Day, Instant } from '@/types/time';
 
 export const AUDIT_KINDS = ['process', 'potential', 'development', 'processStep', 'generic'] as const;
@@ -33,6 +34,12 @@ export interface AuditHead {
   reason: string;
   participants: string;
   distribution: string;
+  ruleSet: RuleSetId;
+  /** The codes of the elements in scope; null for those that the type starts with. */
+  elements: string[] | null;
+  /** Narrows the scope to the slots with these keys. */
+  onlySlots: string[] | null;
+  /** Without tracks or steps, the elements that could be split by them are asked once. */
   tracks: Track[];
   project: string;
   partNumber: string;
@@ -58,13 +65,14 @@ export interface StoredResult extends Outcome {
   answered: number;
   /** The grade before any downgrade. */
   band: Grade | null;
+  incomplete: boolean;
   /** By track or step. */
   scopeResults: Record<string, Outcome>;
 }
 
 /** An earlier audit of the same project, copied so that the later one needs nothing else. */
 export interface EarlierMilestone
-  extends Outcome, Pick<Audit, 'id' | 'title' | 'date' | 'milestone' | 'scopeResults'> {}
+  extends Outcome, Pick<Audit, 'id' | 'title' | 'date' | 'milestone' | 'ruleSet' | 'scopeResults'> {}
 
 export interface Audit extends AuditHead, StoredResult {
   id: string;

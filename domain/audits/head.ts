@@ -1,10 +1,10 @@
 import { joinFilled, fold } from '@/utils/text';
 import type { Day } from '@/types/time';
 
-import type { AuditHead } from './audit';
+import type { AuditHead, AuditStep } from './audit';
+import { startingScope } from './scope';
 
 const NO_PROJECT = {
-  tracks: [],
   project: '',
   partNumber: '',
   partName: '',
@@ -13,8 +13,6 @@ const NO_PROJECT = {
   productionStart: null,
 } satisfies Partial<AuditHead>;
 
-const NO_STEPS = { productGroupId: null, productGroupName: '', steps: [] } satisfies Partial<AuditHead>;
-
 export function blankHead(date: Day, catalogueId: string): AuditHead {
   return {
     title: '',
@@ -22,7 +20,7 @@ export function blankHead(date: Day, catalogueId: string): AuditHead {
     site: '',
     date,
     auditors: '',
-    kind: 'process',
+    ruleSet: 'workbook',
     catalogueId,
     supplierNumber: '',
     product: '',
@@ -30,9 +28,13 @@ export function blankHead(date: Day, catalogueId: string): AuditHead {
     participants: '',
     distribution: '',
     ...NO_PROJECT,
-    ...NO_STEPS,
+    ...startingScope('process'),
   };
 }
+
+/** A line that was added for a step and left empty is no step. */
+export const namedSteps = (steps: AuditStep[]): AuditStep[] =>
+  steps.map(({ id, name }) => ({ id, name: name.trim() })).filter(({ name }) => name !== '');
 
 /** Only the head's fields, trimmed, and without those of another audit type. */
 export function tidyHead(source: AuditHead): AuditHead {
@@ -43,7 +45,7 @@ export function tidyHead(source: AuditHead): AuditHead {
   return {
     ...(Object.fromEntries(entries) as AuditHead),
     ...(source.kind !== 'development' && NO_PROJECT),
-    ...(source.kind !== 'processStep' && NO_STEPS),
+    steps: namedSteps(source.steps),
   };
 }
 

@@ -1,10 +1,12 @@
 import { array, object, string } from 'yup';
 
 import { limits } from '@/config/limits';
+import { hasRepeats } from '@/domain/catalogues/draftRules';
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { isDay } from '@/utils/dates';
 
 import type { AuditHead } from './audit';
+import { namedSteps } from './head';
 
 const code = (value: ErrorCode): string => value;
 const validDay = (value: string | null | undefined): boolean => !value || isDay(value);
@@ -20,11 +22,18 @@ export const headSchema = object({
     is: 'development',
     then: (tracks) => tracks.min(1, code('audits.errors.trackRequired')),
   }),
-  steps: array().when('kind', {
-    is: 'processStep',
-    then: (steps) =>
-      steps.min(1, code('audits.errors.stepRequired')).max(limits.stepsPerAudit, code('audits.errors.tooManySteps')),
-  }),
+  elements: array().nullable().min(1, code('audits.errors.elementRequired')),
+  steps: array()
+    .defined()
+    .test('some', code('audits.errors.stepRequired'), (steps, { parent }) => {
+      return (parent as AuditHead).kind !== 'processStep' || namedSteps(steps).length > 0;
+    })
+    .test('few', code('audits.errors.tooManySteps'), (steps) => namedSteps(steps).length <= limits.stepsPerAudit)
+    .test(
+      'distinct',
+      code('audits.errors.stepsAlike'),
+      (steps) => !hasRepeats(namedSteps(steps).map(({ name }) => name)),
+    ),
 });
 
 export function assertValidHead(head: AuditHead): void {

@@ -7,7 +7,14 @@ import { buildWorkbook, listGaps, withChanges } from './workbook';
 const [catalogue] = bundledCatalogues({ process: 'process', potential: 'potential' });
 
 function at(lastSlot, answers = {}, inked = []) {
-  const audit = { kind: 'development', tracks: ['product', 'process'], steps: [], history: [], lastSlot };
+  const audit = {
+    kind: 'development',
+    ruleSet: 'workbook',
+    tracks: ['product', 'process'],
+    steps: [],
+    history: [],
+    lastSlot,
+  };
   const blank = buildWorkbook({ audit, catalogue, answers: new Map(), earlier: new Map(), inked: new Set(inked) });
   return withChanges(blank, new Map(Object.entries(answers)));
 }

@@ -52,6 +52,9 @@ const inTrack =
 /** The current question in each track; its only slot where it has one. */
 export const TRACK_FINDERS = TRACKS.map(inTrack);
 
+export const STEP_ORDERS = ['byStep', 'byQuestion'] as const;
+export type StepOrder = (typeof STEP_ORDERS)[number];
+
 export interface Run {
   filter: RunFilter;
   /** Whether both tracks are in view, so that a step leaves the question rather than the track. */

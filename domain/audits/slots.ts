@@ -9,11 +9,9 @@ import {
 } from '@/domain/catalogues/catalogue';
 import type { Language } from '@/types/language';
 
-import type { AuditHead } from './audit';
+import { elementsInScope, type AuditScope } from './scope';
 
 export const NO_SCOPE = '';
-const DEVELOPMENT_ELEMENTS = ['P2', 'P3', 'P4'];
-const PRODUCTION_GROUP = 'P6';
 
 /** Names a slot within an audit. The scope is empty, a track, or a step's id. */
 export interface SlotRef {
@@ -43,6 +41,8 @@ export const slotRef = ({ questionId, scope }: SlotRef): SlotRef => ({ questionI
 
 export const isTrack = (scope: string): scope is Track => (TRACKS as readonly string[]).includes(scope);
 
+export const isStep = (scope: string): boolean => scope !== NO_SCOPE && !isTrack(scope);
+
 function slotsOf(elements: CatalogueElement[], scopesOf: (question: Question) => string[]): Slot[] {
   return elements.flatMap((element) =>
     element.questions.flatMap((question) =>
@@ -54,21 +54,20 @@ function slotsOf(elements: CatalogueElement[], scopesOf: (question: Question) =>
   );
 }
 
-/** Everything that an audit asks, in the order in which it is asked. */
-export function listSlots(audit: Pick<AuditHead, 'kind' | 'tracks' | 'steps'>, { elements }: Catalogue): Slot[] {
-  switch (audit.kind) {
-    case 'development':
-      return slotsOf(
-        elements.filter(({ code }) => DEVELOPMENT_ELEMENTS.includes(code)),
-        ({ tracks }) => (tracks.length === 0 ? [NO_SCOPE] : tracks.filter((track) => audit.tracks.includes(track))),
-      );
-    case 'processStep': {
-      const production = elements.filter(({ group }) => group?.code === PRODUCTION_GROUP);
-      return audit.steps.flatMap((step) => slotsOf(production, () => [step.id]));
-    }
-    default:
-      return slotsOf(elements, () => [NO_SCOPE]);
-  }
+/** Everything that an audit asks, in order: a question's tracks side by side, and one step after the other. */
+export function listSlots(audit: AuditScope, catalogue: Catalogue): Slot[] {
+  const elements = elementsInScope(audit, catalogue);
+  const tracks = TRACKS.filter((track) => audit.tracks.includes(track));
+  const tracksOf = (question: Question): Track[] =>
+    tracks.filter((track) => question.tracks.length === 0 || question.tracks.includes(track));
+  const perStep = elements.filter(({ askedPer }) => askedPer === 'step' && audit.steps.length > 0);
+  const slots = elements.flatMap((element) => {
+    if (element === perStep[0]) return audit.steps.flatMap((step) => slotsOf(perStep, () => [step.id]));
+    if (perStep.includes(element)) return [];
+    return slotsOf([element], element.askedPer === 'track' && tracks.length > 0 ? tracksOf : () => [NO_SCOPE]);
+  });
+  const only = audit.onlySlots && new Set(audit.onlySlots);
+  return only ? slots.filter(({ key }) => only.has(key)) : slots;
 }
 
 /** The track's own guidance and evidence where it has some, else the question's. */

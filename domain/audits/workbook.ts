@@ -1,6 +1,7 @@
 import type { Catalogue } from '@/domain/catalogues/catalogue';
 import { evaluate, type AuditResult } from '@/domain/scoring/evaluate';
 import { isLow } from '@/domain/scoring/ratings';
+import type { ScoredItem } from '@/domain/scoring/tally';
 import { isBlank } from '@/utils/text';
 
 import { BLANK_ANSWER, isAnswered, type Answer, type AnswerChange, type EarlierAnswer } from './answer';
@@ -30,30 +31,34 @@ export type AnswerChanges = ReadonlyMap<string, AnswerChange>;
 export const answerOf = ({ answers }: Pick<Workbook, 'answers'>, key: string): Answer =>
   answers.get(key) ?? BLANK_ANSWER;
 
-function score(slots: Slot[], parts: WorkbookParts): AuditResult {
-  const items = slots.map(({ key, scope, element, question }) => {
-    const { rating, notEvaluated } = answerOf(parts, key);
-    const group = element.group?.code ?? null;
+/** The result of the workbook's answers under its own rule set, or under another. */
+export function score(workbook: Omit<Workbook, 'result'>, ruleSet = workbook.audit.ruleSet): AuditResult {
+  const items = workbook.slots.map(({ key, scope, element, question, questionId }): ScoredItem => {
+    const { rating, notEvaluated, notYetDue } = answerOf(workbook, key);
     return {
       element: element.code,
-      group,
+      group: element.group?.code ?? null,
       scope,
+      questionId,
       question: question.number,
       isStar: question.isStar,
       rating,
       notEvaluated,
+      notYetDue,
     };
   });
-  return evaluate(items, parts.catalogue);
+  const { scheme, downgrade } = workbook.catalogue;
+  return evaluate(items, { ruleSet, scheme, downgrade });
 }
 
 export function buildWorkbook(parts: WorkbookParts): Workbook {
   const slots = listSlots(parts.audit, parts.catalogue);
-  return { ...parts, slots, slotByKey: new Map(slots.map((slot) => [slot.key, slot])), result: score(slots, parts) };
+  const unscored = { ...parts, slots, slotByKey: new Map(slots.map((slot) => [slot.key, slot])) };
+  return { ...unscored, result: score(unscored) };
 }
 
 export const changesResult = (changes: AnswerChanges): boolean =>
-  [...changes.values()].some((change) => 'rating' in change || 'notEvaluated' in change);
+  [...changes.values()].some((change) => 'rating' in change || 'notEvaluated' in change || 'notYetDue' in change);
 
 /** The workbook after the changes. The first one starts a draft. What they leave alone keeps its identity. */
 export function withChanges(workbook: Workbook, changes: AnswerChanges): Workbook {
@@ -62,7 +67,7 @@ export function withChanges(workbook: Workbook, changes: AnswerChanges): Workboo
   for (const [key, change] of changes) answers.set(key, { ...answerOf(workbook, key), ...change });
   const audit: Audit = workbook.audit.state === 'Draft' ? { ...workbook.audit, state: 'InProgress' } : workbook.audit;
   const next = { ...workbook, audit, answers };
-  return changesResult(changes) ? { ...next, result: score(next.slots, next) } : next;
+  return changesResult(changes) ? { ...next, result: score(next) } : next;
 }
 
 export function hasFinding(workbook: Workbook, key: string): boolean {
@@ -98,6 +103,7 @@ export function storedResult({ overall, scopes }: AuditResult): StoredResult {
     ...outcomeOf(overall),
     answered: overall.answered,
     band: overall.band,
+    incomplete: overall.incomplete,
     scopeResults: Object.fromEntries([...scopes].map(([scope, verdict]) => [scope, outcomeOf(verdict)])),
   };
 }

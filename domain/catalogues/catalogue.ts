@@ -1,9 +1,13 @@
 import type { Scheme } from '@/domain/scoring/ratings';
 import type { Language } from '@/types/language';
 import type { Instant } from '@/types/time';
+import { groupBy } from '@/utils/collections';
 
 export const TRACKS = ['product', 'process'] as const;
 export type Track = (typeof TRACKS)[number];
+
+export const SPLITS = ['track', 'step'] as const;
+export type Split = (typeof SPLITS)[number];
 
 /** Built-in catalogues have both languages; a custom one has its own only. */
 export interface Worded<Wording> {
@@ -28,7 +32,7 @@ export interface Question extends Worded<QuestionWording> {
   id: string;
   number: string;
   isStar: boolean;
-  /** The tracks in which a development audit asks it; empty where it is asked once. */
+  /** The tracks that ask it, where its element is asked per track; empty for both. */
   tracks: Track[];
 }
 
@@ -40,6 +44,8 @@ export interface CatalogueElement extends Heading {
   id: string;
   /** The heading above it, as P6 is above P6.1. */
   group: Heading | null;
+  /** What an audit can ask it once for each of; null where it is always asked once. */
+  askedPer: Split | null;
   questions: Question[];
 }
 
@@ -61,6 +67,18 @@ export interface CatalogueHead extends Worded<{ name: string }> {
 
 export interface Catalogue extends CatalogueHead {
   elements: CatalogueElement[];
+}
+
+const stemOf = ({ code }: CatalogueElement): string => code.split('.')[0] || code;
+
+/** Elements whose codes share the part before a dot, such as P6.1 and P6.2, get that part as their heading. */
+export function withHeadings(elements: CatalogueElement[], language: Language): CatalogueElement[] {
+  const byStem = groupBy(elements, stemOf);
+  return elements.map((element) => {
+    const code = stemOf(element);
+    const isPart = element.group === null && (byStem.get(code)?.length ?? 0) > 1;
+    return isPart ? { ...element, group: { code, wording: { [language]: { title: '' } } } } : element;
+  });
 }
 
 export function worded<Wording>({ wording }: Worded<Wording>, language: Language): Wording {

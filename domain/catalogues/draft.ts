@@ -2,7 +2,7 @@ import type { Translate } from '@/config/texts';
 import type { Language } from '@/types/language';
 import { fold, joinFilled } from '@/utils/text';
 
-import { worded, type Catalogue, type CatalogueElement, type CatalogueHead } from './catalogue';
+import { worded, type Catalogue, type CatalogueElement, type CatalogueHead, type Split } from './catalogue';
 
 /** What an author writes, in one language: the same in a CSV file and in the editor. */
 export interface QuestionContent {
@@ -25,6 +25,7 @@ export interface DraftQuestion extends QuestionContent {
 
 export interface DraftElement extends ElementContent {
   id: string;
+  askedPer: Split | null;
   questions: DraftQuestion[];
 }
 
@@ -72,6 +73,7 @@ export function draftOf(catalogue: Catalogue, shownIn: Language, t: Translate): 
     elements: catalogue.elements.map((element) => ({
       id: element.id,
       code: element.code,
+      askedPer: element.askedPer,
       title: worded(element, language).title,
       questions: element.questions.map((question) => {
         const { text, info, evidence, keywords } = worded(question, language);
@@ -84,9 +86,10 @@ export function draftOf(catalogue: Catalogue, shownIn: Language, t: Translate): 
 }
 
 export function elementsOf({ elements, language }: CatalogueDraft): CatalogueElement[] {
-  return elements.map(({ id, code, title, questions }) => ({
+  return elements.map(({ id, code, askedPer, title, questions }) => ({
     id,
     code,
+    askedPer,
     group: null,
     wording: { [language]: { title } },
     questions: questions.map(({ id: questionId, number, isStar, text, info, keywords }) => ({

@@ -56,7 +56,7 @@ export function assertFits(rules: { validateSync: (value: unknown) => unknown },
   }
 }
 
-const hasRepeats = (texts: readonly string[]): boolean => new Set(texts.map(identity)).size < texts.length;
+export const hasRepeats = (texts: readonly string[]): boolean => new Set(texts.map(identity)).size < texts.length;
 
 export function assertValidDraft(draft: CatalogueDraft, takenNames: readonly string[]): void {
   assertFits(settingsRules(takenNames), draft);

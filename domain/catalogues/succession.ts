@@ -44,6 +44,7 @@ export function withIds(content: ElementContent[], earlier: DraftElement[], newI
   return content.map((element) => ({
     ...element,
     id: newId(),
+    askedPer: earlier.find(({ code }) => identity(code) === identity(element.code))?.askedPer ?? null,
     questions: element.questions.map((question) => ({ ...question, id: inherited.get(question) ?? newId() })),
   }));
 }

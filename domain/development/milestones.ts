@@ -22,6 +22,14 @@ export function nextHead(earlier: AuditHead, date: Day, t: Translate): AuditHead
 }
 
 export function asEarlierMilestone({ audit, result }: Workbook): EarlierMilestone {
-  const { id, title, date, milestone } = audit;
-  return { id, title, date, milestone, ...outcomeOf(result.overall), scopeResults: storedResult(result).scopeResults };
+  const { id, title, date, milestone, ruleSet } = audit;
+  return {
+    id,
+    title,
+    date,
+    milestone,
+    ruleSet,
+    ...outcomeOf(result.overall),
+    scopeResults: storedResult(result).scopeResults,
+  };
 }

@@ -1,15 +1,17 @@
 import type { TextKey } from '@/config/texts';
 import { missingEvidence } from '@/domain/audits/answer';
 import { skipReason } from '@/domain/audits/labels';
+import { hasGroupMean } from '@/domain/audits/scope';
 import { headingLabel, worded } from '@/domain/catalogues/catalogue';
 import { writeCsv, type CsvCell } from '@/domain/csv/writeCsv';
-import { coverageLabel, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
+import { coverageLabel, explainVerdict, explanationText, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
+import { RULE_SETS } from '@/domain/scoring/ruleSets';
 import type { Tally } from '@/domain/scoring/tally';
 import { withDecimals } from '@/utils/numbers';
 import { joinFilled } from '@/utils/text';
 
 import type { Report } from './report';
-import { isProvisional } from './sections/cover';
+import { abridged, isProvisional } from './sections/cover';
 import type { Entry, Source } from './source';
 
 type CsvColumn = [header: TextKey, cellOf: (entry: Entry) => CsvCell];
@@ -38,12 +40,24 @@ function answerColumns({ t, language, workbook }: Source): CsvColumn[] {
 function resultColumns(source: Source): CsvColumn[] {
   const { t, language, workbook } = source;
   const { audit, result } = workbook;
-  const percent = (value: number | null = null): string => (value === null ? '' : withDecimals(value, 1, language));
+  const { decimals } = RULE_SETS[audit.ruleSet];
+  const percent = (value: number | null = null): string =>
+    value === null ? '' : withDecimals(value, decimals, language);
   const figure = (tally?: Tally): string => percent(tally?.percent) || (tally?.band ? gradeLabel(tally.band, t) : '');
-  const scopeGrades = new Map([...result.scopes].map(([scope, { grade }]) => [scope, gradeLabel(grade, t)]));
+  const scopeGrades = new Map(
+    [...result.scopes].map(([scope, { grade, evaluated }]) => [
+      scope,
+      grade || evaluated === 0 ? gradeLabel(grade, t) : '',
+    ]),
+  );
   const auditGrade = gradeLabel(result.overall.grade, t);
   const stage = t(isProvisional(source) ? 'report.provisional' : 'report.final');
-  const state = joinFilled([stage, coverageLabel(result.overall, t)], ', ');
+  const state = joinFilled(
+    [stage, coverageLabel(result.overall, t), result.overall.incomplete && t('scoring.incomplete')],
+    ', ',
+  );
+  const lowered = result.overall.reasons.length > 0 ? explainVerdict(result.overall, audit, t, language) : null;
+  const loweredBecause = explanationText(lowered && abridged(lowered, t));
   return [
     [
       'report.column.elementResult',
@@ -51,12 +65,14 @@ function resultColumns(source: Source): CsvColumn[] {
     ],
     ['report.column.scopePercent', ({ slot }) => percent(result.scopes.get(slot.scope)?.percent)],
     ['report.column.scopeGrade', ({ slot }) => scopeGrades.get(slot.scope) ?? ''],
-    ['scoring.groupMean', () => (audit.kind === 'processStep' ? percent(result.scopeMean) : '')],
+    ['scoring.groupMean', () => (hasGroupMean(audit) ? percent(result.scopeMean) : '')],
     ['report.column.auditPercent', () => percent(result.overall.percent)],
     ['report.column.auditGrade', () => auditGrade],
     ['report.column.state', () => state],
     ['audits.field.organisation', () => audit.organisation],
     ['audits.field.date', () => audit.date],
+    ['report.column.ruleSet', () => t(`scoring.ruleSet.${audit.ruleSet}`)],
+    ['report.column.loweredBecause', () => loweredBecause],
   ];
 }
 

@@ -61,7 +61,7 @@ export function reportMail({ name, source }: Report): { subject: string; body: s
   const { title, organisation, date } = workbook.audit;
   const { overall } = workbook.result;
   const result = [
-    resultLabel(overall.grade, overall.percent, t, language),
+    resultLabel(overall, t, language),
     coverageLabel(overall, t),
     isProvisional(source) && t('scoring.provisional'),
   ];

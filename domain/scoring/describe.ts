@@ -5,9 +5,13 @@ import type { Language } from '@/types/language';
 import { formatPercent } from '@/utils/numbers';
 import { joinFilled } from '@/utils/text';
 
-import type { DowngradeReason, Verdict } from './evaluate';
 import type { Grade, Rating } from './ratings';
-import type { Tally } from './tally';
+import { RULE_SETS, type RuleSetId } from './ruleSets';
+import { yellowLimit, type Tally } from './tally';
+import type { DowngradeReason, Place, Verdict } from './verdict';
+
+/** More places than this are counted, not named. */
+const PLACES_NAMED = 12;
 
 /** "8" or "Yellow". */
 export const ratingLabel = (rating: Rating, t: Translate): string =>
@@ -16,14 +20,25 @@ export const ratingLabel = (rating: Rating, t: Translate): string =>
 /** "B" or "Yellow", and "Not rated" where nothing is evaluated. */
 export const gradeLabel = (grade: Grade | null, t: Translate): string => t(`scoring.grade.${grade ?? 'none'}`);
 
-/** "B · 85.2 %". */
-export function resultLabel(grade: Grade | null, percent: number | null, t: Translate, language: Language): string {
-  return joinFilled([gradeLabel(grade, t), percent !== null && formatPercent(percent, language)], ' · ');
+/** With the decimals of its rule set. */
+export const percentLabel = (percent: number, ruleSet: RuleSetId, language: Language): string =>
+  formatPercent(percent, language, RULE_SETS[ruleSet].decimals);
+
+export type Graded = Pick<Verdict, 'grade' | 'percent' | 'ruleSet'> & Partial<Pick<Verdict, 'incomplete'>>;
+
+/** "B · 85.2 %", or the percentage alone where the rule set gives no grade. */
+export function resultLabel({ grade, percent, ruleSet, incomplete }: Graded, t: Translate, language: Language): string {
+  const parts = [
+    (grade !== null || percent === null) && gradeLabel(grade, t),
+    percent !== null && percentLabel(percent, ruleSet, language),
+    incomplete && t('scoring.incomplete'),
+  ];
+  return joinFilled(parts, ' · ');
 }
 
 /** An element's figure: its percentage or its light, and a dash where it has none. */
-export function figureLabel({ percent, band }: Tally, t: Translate, language: Language): string {
-  if (percent !== null) return formatPercent(percent, language);
+export function figureLabel({ percent, band, ruleSet }: Tally, t: Translate, language: Language): string {
+  if (percent !== null) return percentLabel(percent, ruleSet, language);
   return band ? gradeLabel(band, t) : '–';
 }
 
@@ -32,11 +47,27 @@ export function coverageLabel({ evaluated, total }: Pick<Tally, 'evaluated' | 't
   return evaluated > 0 && evaluated < total ? t('scoring.coverage', { evaluated, total }) : '';
 }
 
-function describeReason(reason: DowngradeReason, audit: Audit, t: Translate, language: Language): string {
-  const scope = scopeLabel(audit, reason.scope, t);
-  const where = scope && ` (${scope})`;
-  if (reason.kind === 'keyQuestionAtZero') return t('scoring.keyQuestionAtZero', { ...reason, where });
-  return t('scoring.weakElement', { ...reason, where, percent: formatPercent(reason.percent, language) });
+type Named = Pick<Audit, 'steps'>;
+
+/** "P3 (Product development)", "P5" or "Step Welding". */
+function placeLabel({ element, scope }: Place, audit: Named, t: Translate): string {
+  const name = scopeLabel(audit, scope, t);
+  return element ? joinFilled([element, name && `(${name})`], ' ') : t('scoring.step', { name });
+}
+
+function describeReason(
+  reason: DowngradeReason,
+  ruleSet: RuleSetId,
+  audit: Named,
+  t: Translate,
+  language: Language,
+): string {
+  if (reason.kind === 'weakArea') {
+    const percent = percentLabel(reason.percent, ruleSet, language);
+    return t('scoring.weakArea', { place: placeLabel(reason, audit, t), percent, below: reason.below });
+  }
+  const question = placeLabel({ element: reason.question, scope: reason.scope }, audit, t);
+  return t(reason.isStar ? 'scoring.lowKeyQuestion' : 'scoring.lowQuestion', { question, score: reason.score });
 }
 
 export interface Explanation {
@@ -44,14 +75,40 @@ export interface Explanation {
   reasons: string[];
 }
 
+/** The lights behind a light, with the limit that decided. */
+export function describeLights(verdict: Verdict, t: Translate): string {
+  const { grade, lights, questions, ruleSet } = verdict;
+  if (lights.red > 0) return t('scoring.redBecause', { count: lights.red });
+  const { among, greenUpTo } = RULE_SETS[ruleSet].lights;
+  const limit = yellowLimit(verdict, grade === 'Red' ? 'yellowUpTo' : 'greenUpTo');
+  const values = { grade: gradeLabel(grade, t), yellow: lights.yellow, total: questions[among], limit };
+  if (grade === 'Green') return t('scoring.fewYellows', values);
+  const share = (greenUpTo.count * 100) / greenUpTo.of;
+  return among === 'evaluated' ? t('scoring.yellowBecause', { ...values, share }) : t('scoring.manyYellows', values);
+}
+
 /** Why the grade is what it is, where the percentage alone does not say: a downgrade, or the lights behind it. */
-export function explainVerdict(verdict: Verdict, audit: Audit, t: Translate, language: Language): Explanation | null {
-  const { band, grade, lights, evaluated } = verdict;
-  if (grade === 'Red') return { headline: t('scoring.redBecause', { count: lights.red }), reasons: [] };
-  if (grade === 'Yellow') return { headline: t('scoring.yellowBecause', { ...lights, evaluated }), reasons: [] };
+export function explainVerdict(verdict: Verdict, audit: Named, t: Translate, language: Language): Explanation | null {
+  const { band, grade, ruleSet } = verdict;
+  if (grade === 'Red' || grade === 'Yellow') return { headline: describeLights(verdict, t), reasons: [] };
   if (verdict.reasons.length === 0) return null;
   return {
     headline: t('scoring.lowered', { from: band, to: grade }),
-    reasons: verdict.reasons.map((reason) => describeReason(reason, audit, t, language)),
+    reasons: verdict.reasons.map((reason) => describeReason(reason, ruleSet, audit, t, language)),
   };
+}
+
+export const explanationText = (explanation: Explanation | null, separator = ' '): string =>
+  explanation ? [explanation.headline, ...explanation.reasons].join(separator) : '';
+
+/** Where too few questions were evaluated for the rule set; empty if nowhere. */
+export function describeIncomplete(verdict: Verdict, audit: Named, t: Translate): string {
+  const { incomplete, incompleteIn, questions } = verdict;
+  if (!incomplete) return '';
+  if (incompleteIn.length === 0) {
+    return t('scoring.incompleteLights', { unrated: questions.due - questions.evaluated, total: questions.due });
+  }
+  const named = incompleteIn.slice(0, PLACES_NAMED).map((place) => placeLabel(place, audit, t));
+  const more = incompleteIn.length - named.length;
+  return t('scoring.incompleteIn', { places: joinFilled([...named, more > 0 && t('scoring.more', { more })], ', ') });
 }

@@ -1,24 +1,32 @@
 import fc from 'fast-check';
 
 import cases from '@/tests/fixtures/scoringCases.json';
+import vdaCases from '@/tests/fixtures/scoringCasesVda.json';
 
 import { evaluate } from './evaluate';
 import { LIGHTS, SCORES } from './ratings';
 
-const POINTS = { scheme: 'score0to10', downgrade: true };
-const TRAFFIC = { scheme: 'traffic', downgrade: true };
+const POINTS = { ruleSet: 'workbook', scheme: 'score0to10', downgrade: true };
+const TRAFFIC = { ruleSet: 'workbook', scheme: 'traffic', downgrade: true };
+const VDA_POINTS = { ...POINTS, ruleSet: 'vda' };
+const VDA_TRAFFIC = { ...TRAFFIC, ruleSet: 'vda' };
 const SEEDED = { seed: 63, numRuns: 300 };
 
 const item = (rating, { element = 'E1', scope = '', key = false, question = '1' } = {}) => ({
   element,
-  group: null,
+  group: element.includes('.') ? element.split('.')[0] : null,
   scope,
+  questionId: `${element} ${question}`,
   question,
   isStar: key,
   rating,
   notEvaluated: rating === null,
+  notYetDue: false,
 });
-const itemsOf = (rows) => rows.flatMap((row) => row.scores.map((score) => item(score, row)));
+const itemsOf = (rows) =>
+  rows.flatMap((row) =>
+    row.scores.map((score, index) => item(score, { question: `${row.key ? 'k' : ''}${index}`, ...row })),
+  );
 const mapValues = (map, pick) => Object.fromEntries([...map].map(([key, value]) => [key, pick(value)]));
 
 describe('worked cases', () => {
@@ -42,6 +50,99 @@ describe('worked cases', () => {
   });
 });
 
+describe('the VDA 6.3 rules', () => {
+  const judged = (rows, rules = VDA_POINTS) => evaluate(itemsOf(rows), rules);
+  const lightsOf = ({ green = 0, yellow = 0, red = 0, skipped = 0 }) => {
+    const scores = [
+      ['green', green],
+      ['yellow', yellow],
+      ['red', red],
+      [null, skipped],
+    ];
+    return judged([{ scores: scores.flatMap(([light, count]) => Array(count).fill(light)) }], VDA_TRAFFIC).overall;
+  };
+
+  test.each(vdaCases.score0to10)('$name', ({ answers, expected }) => {
+    const { overall, elements, groups, scopes } = judged(answers);
+    expect({
+      percent: overall.percent,
+      grade: overall.grade,
+      elements: mapValues([...groups, ...elements], ({ percent }) => percent),
+      steps: mapValues(scopes, ({ percent }) => percent),
+    }).toMatchObject(expected);
+  });
+
+  test.each(vdaCases.traffic)('$yellow yellow and $red red are $expected', ({ expected, ...lights }) => {
+    expect(lightsOf(lights).grade).toBe(expected);
+  });
+
+  test('another number of lights has the same shares, and questions not evaluated do not shrink them', () => {
+    const grades = [12, 13, 24, 25].map((yellow) => lightsOf({ green: 70 - yellow, yellow }).grade);
+    expect(grades).toEqual(['Green', 'Yellow', 'Yellow', 'Red']);
+    expect(lightsOf({ green: 26, yellow: 6, skipped: 3 })).toMatchObject({ grade: 'Green', incomplete: false });
+    expect(lightsOf({ green: 31, skipped: 4 })).toMatchObject({ grade: 'Green', incomplete: true });
+  });
+
+  test('a question counts once, with its worst light', () => {
+    const rows = [
+      { scope: 'a', scores: ['green', 'yellow'] },
+      { scope: 'b', scores: ['green', 'green'] },
+    ];
+    expect(judged(rows, VDA_TRAFFIC).overall.lights).toEqual({ green: 1, yellow: 1, red: 0 });
+  });
+
+  test('a mean is rounded to two decimals before it is added', () => {
+    // 9.33 three times and 7 are 34.99 of 40 points. Unrounded they would be 87.5 %, and give 88.
+    const steps = [
+      [10, 10, 10, 8],
+      [10, 10, 10, 6],
+      [8, 8, 8, null],
+    ];
+    expect(judged(steps.map((scores, step) => ({ scope: `s${step}`, scores }))).overall.percent).toBe(87);
+  });
+
+  test('one step’s own score lowers the audit and that step; a track has no grade', () => {
+    const { overall, scopes, scopeMean } = judged([
+      { element: 'P3', scope: 'product', scores: [10, 8] },
+      ...['a', 'b'].map((scope) => ({ element: 'P6.1', scope, scores: Array(9).fill(10) })),
+      { element: 'P6.1', scope: 'a', key: true, scores: [4] },
+      { element: 'P6.1', scope: 'b', key: true, scores: [10] },
+    ]);
+    expect(overall).toMatchObject({ band: 'A', grade: 'B', reasons: [{ kind: 'lowScore', scope: 'a', score: 4 }] });
+    expect(mapValues(scopes, ({ percent, grade }) => [percent, grade])).toEqual({
+      product: [90, null],
+      a: [94, 'B'],
+      b: [100, 'A'],
+    });
+    expect(scopeMean).toBe(97);
+  });
+
+  test('under two thirds evaluated is incomplete and says where, leaving out what is not yet due', () => {
+    const rows = [
+      { element: 'P5', scores: [10, 10, null] },
+      { element: 'P6.1', scope: 'a', scores: [10, 10, 10] },
+      { element: 'P6.1', scope: 'b', scores: [10, null, null] },
+      { element: 'P6.2', scope: 'a', scores: [10, null] },
+    ];
+    expect(judged(rows).overall).toMatchObject({
+      grade: 'A',
+      incomplete: true,
+      incompleteIn: [
+        { element: '', scope: 'b' },
+        { element: 'P6.2', scope: '' },
+      ],
+    });
+    expect(judged(rows, POINTS).overall.incomplete).toBe(false);
+    const notDue = itemsOf(rows).map((one) => ({ ...one, notYetDue: one.notEvaluated }));
+    expect(evaluate(notDue, VDA_POINTS).overall.incomplete).toBe(false);
+  });
+
+  test('a catalogue can switch downgrades off', () => {
+    const rows = [{ scores: Array(19).fill(10) }, { key: true, scores: [0] }];
+    expect(judged(rows, { ...VDA_POINTS, downgrade: false }).overall.grade).toBe('A');
+  });
+});
+
 test('a lowered grade names its reasons, those that force a C first', () => {
   const rows = [
     { element: 'E1', scope: 'product', scores: [8, 8, 8, 6] },
@@ -52,8 +153,8 @@ test('a lowered grade names its reasons, those that force a C first', () => {
     band: 'A',
     grade: 'C',
     reasons: [
-      { kind: 'keyQuestionAtZero', question: '2.7' },
-      { kind: 'weakElement', element: 'E1', scope: 'product', percent: 75, below: 80 },
+      { kind: 'lowScore', score: 0, question: '2.7' },
+      { kind: 'weakArea', element: 'E1', scope: 'product', percent: 75, below: 80 },
     ],
   });
 });
@@ -73,7 +174,7 @@ test('a heading pools its elements and lowers nothing by itself', () => {
   const items = itemsOf([
     { element: 'P6.1', scores: [10, 10] },
     { element: 'P6.2', scores: [8] },
-  ]).map((one) => ({ ...one, group: 'P6' }));
+  ]);
   const { groups, overall } = evaluate(items, POINTS);
   expect([groups.get('P6').percent, overall.grade]).toEqual([93.3, 'A']);
 });
@@ -81,13 +182,16 @@ test('a heading pools its elements and lowers nothing by itself', () => {
 describe.each([
   ['points', POINTS, SCORES, ['C', 'B', 'A']],
   ['traffic lights', TRAFFIC, LIGHTS, ['Red', 'Yellow', 'Green']],
+  ['VDA points', VDA_POINTS, SCORES, ['C', 'B', 'A']],
+  ['VDA traffic lights', VDA_TRAFFIC, LIGHTS, ['Red', 'Yellow', 'Green']],
 ])('properties under %s', (_name, rules, ratings, gradesRising) => {
   const anyItem = fc
     .tuple(
       fc.oneof({ weight: 6, arbitrary: fc.constant(ratings[0]) }, fc.constantFrom(...ratings, null)),
       fc.record({
-        element: fc.constantFrom('E1', 'E2', 'E3'),
-        scope: fc.constantFrom('', 'a', 'b'),
+        element: fc.constantFrom('E1', 'E2.1', 'E2.2'),
+        question: fc.constantFrom('1', '2', '3', '4'),
+        scope: fc.constantFrom('', 'product', 'a', 'b'),
         key: fc.boolean(),
       }),
     )

@@ -23,7 +23,7 @@ export interface GroupDraft extends Pick<ProductGroup, 'id' | 'name' | 'note'> {
 }
 
 /** A step's result in the latest completed audit that covered it. */
-export interface StepResult extends Outcome, Pick<Audit, 'title' | 'date'> {}
+export interface StepResult extends Outcome, Pick<Audit, 'title' | 'date' | 'ruleSet'> {}
 
 export type StepChoice = Pick<AuditHead, 'productGroupId' | 'productGroupName' | 'steps'>;
 

@@ -2,6 +2,7 @@ import type { Audit, AuditKind, AuditState } from '@/domain/audits/audit';
 import type { Grade } from '@/domain/scoring/ratings';
 import { COUNTS_HERE, SHOWN, UNFINISHED } from '@/services/db/pointRows';
 import type { Sql, SqlValue } from '@/services/db/sql';
+import { audits } from '@/services/db/tables';
 import type { Day } from '@/types/time';
 import { searchWords } from '@/utils/text';
 
@@ -28,13 +29,13 @@ export const NO_FILTER: AuditFilter = {
 
 const CARD_COLUMNS = [
   ...['id', 'title', 'organisation', 'site', 'kind', 'date', 'state', 'milestone'],
-  ...['grade', 'band', 'percent', 'answered', 'evaluated', 'total'],
+  ...['grade', 'band', 'percent', 'ruleSet', 'incomplete', 'answered', 'evaluated', 'total'],
 ] as const satisfies (keyof Audit)[];
 
 export type AuditSummary = Pick<Audit, (typeof CARD_COLUMNS)[number]>;
 
 /** Newest first. */
-export function listAudits(sql: Sql, filter: AuditFilter, limit: number): Promise<AuditSummary[]> {
+export async function listAudits(sql: Sql, filter: AuditFilter, limit: number): Promise<AuditSummary[]> {
   const conditions: [string, SqlValue][] = [
     ['kind = ?', filter.kind],
     ['state = ?', filter.state],
@@ -45,12 +46,13 @@ export function listAudits(sql: Sql, filter: AuditFilter, limit: number): Promis
     ...searchWords(filter.search).map((word): [string, string] => ['instr(searchText, ?)', word]),
   ];
   const used = conditions.filter(([, value]) => value !== null);
-  return sql.all(
+  const rows = await sql.all<object>(
     `SELECT ${CARD_COLUMNS.join()} FROM audits WHERE ${['true', ...used.map(([condition]) => condition)].join(' AND ')}
      ORDER BY date DESC, createdAt DESC LIMIT ?`,
     ...used.map(([, value]) => value),
     limit,
   );
+  return rows.map(audits.decode<AuditSummary>);
 }
 
 export type AuditTotals = Record<AuditState | 'all' | 'overduePoints', number>;

@@ -1,7 +1,6 @@
 import { isAnswered } from '@/domain/audits/answer';
 import { assertEditable, type AuditHead } from '@/domain/audits/audit';
 import { searchTextOf, tidyHead } from '@/domain/audits/head';
-import { assertValidHead } from '@/domain/audits/headSchema';
 import { listSlots, WHOLE_AUDIT, type Slot } from '@/domain/audits/slots';
 import { answerOf, type Workbook } from '@/domain/audits/workbook';
 import { flushDrafts } from '@/services/autosave';
@@ -15,7 +14,7 @@ import { nextPosition } from '@/services/photos/arrange';
 import { isBlank } from '@/utils/text';
 
 import { catchUp } from './catchUp';
-import { refreshResult } from './createAudit';
+import { refreshResult, settleHead } from './createAudit';
 import { alignPoints, assertStaysInSeries } from './series';
 
 const AT_SLOTS = `WHERE auditId = ? AND questionId || '@' || scope IN (SELECT value FROM json_each(?))`;
@@ -74,12 +73,11 @@ async function vacate(sql: Sql, auditId: string, slots: Slot[]): Promise<string[
 }
 
 export async function updateHead(auditId: string, given: AuditHead): Promise<void> {
-  const head = tidyHead(given);
-  assertValidHead(head);
   await flushDrafts();
   const files = await write(async (sql) => {
     const workbook = await requireWorkbook(sql, auditId);
     assertEditable(workbook.audit);
+    const { head } = await settleHead(sql, given);
     await assertStaysInSeries(sql, workbook.audit, head);
     const orphaned = await vacate(sql, auditId, droppedSlots(workbook, head));
     await audits.update(sql, auditId, { ...head, searchText: searchTextOf(head) });

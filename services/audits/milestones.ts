@@ -11,10 +11,10 @@ import { today } from '@/utils/dates';
 import { insertAudit } from './createAudit';
 import { alignSeries, isLater, seriesOf } from './series';
 
-const SUMMARY = 'id, title, date, milestone, state, grade, percent, evaluated, total';
+const SUMMARY = 'id, title, date, milestone, state, grade, percent, ruleSet, evaluated, total';
 export type MilestoneSummary = Pick<
   Audit,
-  'id' | 'title' | 'date' | 'milestone' | 'state' | 'grade' | 'percent' | 'evaluated' | 'total'
+  'id' | 'title' | 'date' | 'milestone' | 'state' | 'grade' | 'percent' | 'ruleSet' | 'evaluated' | 'total'
 >;
 
 /** A project's audits, earliest first. */

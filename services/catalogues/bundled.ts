@@ -1,6 +1,6 @@
 import potential from '@/assets/catalogues/potential.json';
 import processAudit from '@/assets/catalogues/process.json';
-import type { Catalogue, CatalogueElement, Track } from '@/domain/catalogues/catalogue';
+import type { Catalogue, CatalogueElement, Split, Track } from '@/domain/catalogues/catalogue';
 
 const COMMON = {
   version: 1,
@@ -11,6 +11,8 @@ const COMMON = {
   createdAt: '2027-01-06T00:00:00.000Z',
 } as const;
 
+const ASKED_PER: Partial<Record<string, Split>> = { P3: 'track', P4: 'track', P6: 'step' };
+
 /** The potential analysis asks a selection of the process audit's questions. */
 export function bundledCatalogues(ids: Record<'process' | 'potential', string>): Catalogue[] {
   const elements = processAudit.elements.map(({ code, group, wording, questions }): CatalogueElement => ({
@@ -18,10 +20,12 @@ export function bundledCatalogues(ids: Record<'process' | 'potential', string>):
     code,
     wording,
     group: processAudit.groups.find((heading) => heading.code === group) ?? null,
+    askedPer: ASKED_PER[group ?? code] ?? null,
     questions: questions.map((question) => ({ ...question, id: question.number, tracks: question.tracks as Track[] })),
   }));
   const selection = elements.map((element) => ({
     ...element,
+    askedPer: null,
     questions: element.questions.filter(({ number }) => potential.questionNumbers.includes(number)),
   }));
   const of = (kind: keyof typeof ids) => ({ ...COMMON, id: ids[kind], familyId: kind, kind });

@@ -1,4 +1,4 @@
-import type { Catalogue } from '@/domain/catalogues/catalogue';
+import { withHeadings, type Catalogue } from '@/domain/catalogues/catalogue';
 import { groupBy } from '@/utils/collections';
 
 import type { Sql } from './sql';
@@ -10,13 +10,11 @@ export async function readCatalogue(sql: Sql, id: string): Promise<Catalogue | n
   const head = await catalogues.find(sql, id);
   if (!head) return null;
   const byElement = groupBy(await questions.select(sql, IN_ORDER, id), (row) => row.elementId);
-  return {
-    ...head,
-    elements: (await elements.select(sql, IN_ORDER, id)).map(({ catalogueId, position, ...element }) => ({
-      ...element,
-      questions: (byElement.get(element.id) ?? []).map(({ catalogueId, elementId, position, ...question }) => question),
-    })),
-  };
+  const content = (await elements.select(sql, IN_ORDER, id)).map(({ catalogueId, position, ...element }) => ({
+    ...element,
+    questions: (byElement.get(element.id) ?? []).map(({ catalogueId, elementId, position, ...question }) => question),
+  }));
+  return { ...head, elements: withHeadings(content, head.language) };
 }
 
 export async function insertCatalogue(sql: Sql, { elements: content, ...head }: Catalogue): Promise<void> {
@@ -24,7 +22,7 @@ export async function insertCatalogue(sql: Sql, { elements: content, ...head }: 
   await catalogues.insert(sql, head);
   await elements.insert(
     sql,
-    content.map(({ id, code, group, wording }, position) => ({ catalogueId, id, position, code, group, wording })),
+    content.map(({ questions: _, ...element }, position) => ({ ...element, catalogueId, position })),
   );
   await questions.insert(
     sql,

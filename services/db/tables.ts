@@ -41,8 +41,8 @@ export const processSteps = table<ProcessStep & { groupId: string; position: num
 });
 
 export const audits = table<Audit>('audits', {
-  json: ['tracks', 'steps', 'history', 'scopeResults'],
-  flags: ['changedAfterSigning'],
+  json: ['elements', 'tracks', 'steps', 'onlySlots', 'history', 'scopeResults'],
+  flags: ['incomplete', 'changedAfterSigning'],
 });
 
 export const answers = table<AnswerRow>('answers', {

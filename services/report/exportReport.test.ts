@@ -43,7 +43,7 @@ describe('the CSV', () => {
     await pointAt(auditId, low, 'Two');
     const question = (number) =>
       `"1.${number} Is workstation ${number} clean, marked and free of parts that do not belong there?"`;
-    const result = '"80,0";;;;"80,0";B;"Vorläufig, 2 von 4 bewertet";Example Tubes;2027-01-06';
+    const result = '"80,0";;;;"80,0";B;"Vorläufig, 2 von 4 bewertet";Example Tubes;2027-01-06;Arbeitsbuch-Regeln;';
     expect((await csvOf(auditId, 'de')).split('\r\n')).toEqual([
       expect.stringMatching(/^\ufeffAudit;Element;Frage;Schritt oder Bereich;Bewertung;Feststellung;Offene Punkte;/),
       `Workplace check;E1 Area 1;${question(1)};;10;;;ja;;;${result}`,

@@ -50,7 +50,7 @@ describe('page one', () => {
     expect(ofKind(cover, 'verdict')).toMatchObject({
       grade: { label: 'C' },
       headline: '98.3 % · Not capable',
-      basis: 'All 60 questions evaluated',
+      basis: 'Workbook rules · All 60 questions evaluated',
       explanation: { headline: 'Lowered from A to C:', reasons: ['Key question 3.2 scored 0.'] },
     });
     expect(ofKind(cover, 'counts').counts.map(({ count }) => count)).toEqual([59, 0, 0, 0, 1, 0]);
@@ -63,7 +63,7 @@ describe('page one', () => {
     await rateAll(auditId, (_, index) => [10, 8, 6][index]);
     expect(ofKind((await blocksOf(auditId, 'de')).cover, 'verdict')).toMatchObject({
       headline: '80,0 % · Bedingt qualitätsfähig',
-      basis: '3 von 60 bewertet · vorläufig',
+      basis: 'Arbeitsbuch-Regeln · 3 von 60 bewertet · vorläufig',
     });
     expect(reportMail(await loadReport(auditId, 'en'))).toEqual({
       subject: 'Audit report - Example Tubes - Brake line series audit - 2027-01-06 (provisional)',

@@ -22,9 +22,9 @@ export async function listGroups(sql: Sql, language: Language): Promise<ProductG
 
 /** By step id. The audit's date decides which is the last, not when it was completed. */
 export async function lastStepResults(sql: Sql): Promise<Map<string, StepResult>> {
-  const rows = await sql.all<{ stepId: string; outcome: string; title: string; date: string }>(
-    `SELECT stepId, outcome, title, date FROM (
-       SELECT step.key AS stepId, step.value AS outcome, title, date,
+  const rows = await sql.all<{ stepId: string; outcome: string; title: string; date: string; ruleSet: string }>(
+    `SELECT stepId, outcome, title, date, ruleSet FROM (
+       SELECT step.key AS stepId, step.value AS outcome, title, date, ruleSet,
          ROW_NUMBER() OVER (PARTITION BY step.key ORDER BY date DESC, completedAt DESC) AS recency
        FROM audits, json_each(scopeResults) AS step
        WHERE productGroupId IS NOT NULL AND state = 'Completed')

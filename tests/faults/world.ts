@@ -35,6 +35,8 @@ function auditOf(rows, audit, documentOf) {
   const inksOf = (noteId) => those(own('inks'), 'noteId', noteId).map((ink) => ({ id: ink.id, slot: slotOf(ink) }));
   return {
     ...{ id, seriesId, kind, state, title, strengths, pointCounter },
+    ruleSet: audit.ruleSet,
+    elements: JSON.parse(audit.elements),
     tracks: JSON.parse(audit.tracks),
     steps: JSON.parse(audit.steps),
     catalogue: catalogueOf(rows, those(rows.catalogues, 'id', audit.catalogueId)[0]),

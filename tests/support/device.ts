@@ -1,5 +1,6 @@
 import { rate } from '@/domain/audits/answer';
 import { blankHead } from '@/domain/audits/head';
+import { startingScope } from '@/domain/audits/scope';
 import { isLow } from '@/domain/scoring/ratings';
 import { changeAnswers } from '@/services/audits/answers';
 import { createAudit } from '@/services/audits/createAudit';
@@ -31,7 +32,7 @@ export function addAudit(head = {}) {
     ...blankHead('2027-01-06', catalogueId),
     title: 'Brake line series audit',
     organisation: 'Example Tubes',
-    tracks: ['product', 'process'],
+    ...startingScope(head.kind ?? 'process'),
     ...head,
   });
 }

@@ -53,7 +53,7 @@ export function ElementList({ elements, selectedId, onSelect, onEdit, onChange }
       <Button
         icon="plus"
         label={t('catalogues.editor.addElement')}
-        onPress={() => onEdit({ id: newId(), code: '', title: '', questions: [] })}
+        onPress={() => onEdit({ id: newId(), code: '', title: '', askedPer: null, questions: [] })}
       />
     </Card>
   );

@@ -1,9 +1,11 @@
 import { colors, printColors } from '@/config/tokens';
-import { isTrack } from '@/domain/audits/slots';
-import { headingLabel, TRACKS, type Heading } from '@/domain/catalogues/catalogue';
+import { elementLines, type ElementLine } from '@/domain/audits/elementLines';
+import { isStep } from '@/domain/audits/slots';
+import { headingLabel, TRACKS, type Track } from '@/domain/catalogues/catalogue';
 import { coverageLabel, figureLabel, ratingLabel } from '@/domain/scoring/describe';
 import { LIGHTS } from '@/domain/scoring/ratings';
-import { GRADE_A_FROM, GRADE_B_FROM, type Tally } from '@/domain/scoring/tally';
+import { GRADE_A_FROM, GRADE_B_FROM, RULE_SETS } from '@/domain/scoring/ruleSets';
+import type { Tally } from '@/domain/scoring/tally';
 import { chunk } from '@/utils/collections';
 
 import type { ChartBlock, ChartLine, ChartRow, Mark, Paint, Section } from '../blocks';
@@ -30,20 +32,16 @@ function lightsLine(tally: Tally, source: Source): ChartLine {
   return { ...percentLine(tally, source), bars: bars.filter(({ value }) => value > 0) };
 }
 
-function headingRow(heading: Heading, lines: ChartLine[], { language }: Source): ChartRow {
-  return { code: heading.code, label: headingLabel(heading, language), lines };
-}
-
-function elementRows(source: Source, linesOf: (code: string) => ChartLine[]): ChartRow[] {
-  const { audit, catalogue, result } = source.workbook;
-  const asked = catalogue.elements.filter(({ code }) => result.elements.has(code));
-  const showsGroups = catalogue.scheme === 'score0to10' && audit.kind !== 'processStep';
-  return asked.flatMap((element, index) => {
-    const row = headingRow(element, linesOf(element.code), source);
-    const { group } = element;
-    const pooled = showsGroups && group?.code !== asked[index - 1]?.group?.code && result.groups.get(group?.code ?? '');
-    return group && pooled ? [headingRow(group, [percentLine(pooled, source, POOLED)], source), row] : [row];
-  });
+function elementRows(source: Source, linesOf: (figures: ElementLine['figures']) => ChartLine[]): ChartRow[] {
+  const { workbook, language } = source;
+  const showsHeadings = workbook.catalogue.scheme === 'score0to10' && workbook.audit.kind !== 'processStep';
+  return elementLines(workbook)
+    .filter(({ level }) => showsHeadings || level !== 'heading')
+    .map(({ heading, level, figures }) => ({
+      code: heading.code,
+      label: headingLabel(heading, language),
+      lines: level === 'heading' ? [percentLine(figures, source, POOLED)] : linesOf(figures),
+    }));
 }
 
 function percentCharts(rows: ChartRow[], legend: Mark[] = []): ChartBlock[] {
@@ -58,15 +56,16 @@ function percentCharts(rows: ChartRow[], legend: Mark[] = []): ChartBlock[] {
   }));
 }
 
-function trackCharts(source: Source): ChartBlock[] {
-  const { t, workbook } = source;
-  const tracks = TRACKS.filter((track) => workbook.audit.tracks.includes(track));
-  const rows = elementRows(source, (code) => {
-    const byScope = workbook.result.elements.get(code)?.byScope;
-    return [...tracks, ''].flatMap((scope, series) => {
-      const tally = byScope?.get(scope);
-      return tally ? [percentLine(tally, source, isTrack(scope) ? TRACK_PAINTS[scope] : POOLED, series)] : [];
+function trackCharts(source: Source, tracks: Track[]): ChartBlock[] {
+  const { t } = source;
+  const rows = elementRows(source, (figures) => {
+    const lines = tracks.flatMap((track, series) => {
+      const own = figures.byScope?.get(track);
+      return own ? [percentLine(own, source, TRACK_PAINTS[track], series)] : [];
     });
+    // Where an element is judged as a whole, that is the figure which a reason quotes.
+    const showsWhole = lines.length === 0 || (lines.length > 1 && RULE_SETS[figures.ruleSet].questionCountsOnce);
+    return showsWhole ? [...lines, percentLine(figures, source, POOLED, tracks.length)] : lines;
   });
   return percentCharts(rows, [
     ...tracks.map((track) => ({ label: t(`audits.track.${track}`), paint: TRACK_PAINTS[track] })),
@@ -76,18 +75,19 @@ function trackCharts(source: Source): ChartBlock[] {
 
 function elementCharts(source: Source): ChartBlock[] {
   const { t, workbook } = source;
-  const { audit, catalogue, result } = workbook;
-  if (audit.kind === 'development') return trackCharts(source);
+  const { catalogue, result } = workbook;
+  const tracks = TRACKS.filter((track) => result.scopes.has(track));
+  if (tracks.length > 0 && catalogue.scheme === 'score0to10') return trackCharts(source, tracks);
   const lineOf = catalogue.scheme === 'traffic' ? lightsLine : percentLine;
-  const rows = elementRows(source, (code) => [lineOf(result.elements.get(code) as Tally, source)]);
+  const rows = elementRows(source, (figures) => [lineOf(figures, source)]);
   if (catalogue.scheme === 'score0to10') return percentCharts(rows);
   const legend = LIGHTS.map((light) => ({ label: ratingLabel(light, t), paint: RATING_PAINTS[light] }));
-  const max = Math.max(...[...result.elements.values()].map(({ total }) => total));
+  const max = Math.max(...[...result.elements.values()].map(({ questions }) => questions.asked));
   return percentCharts(rows, legend).map((chart) => ({ ...chart, scale: 'count', max, thresholds: [] }));
 }
 
 export function elementsSection(source: Source): Section {
   // The cover's reasons quote an element's figure within one step, which is not the one drawn here.
-  const intro = source.workbook.audit.kind === 'processStep' ? source.t('report.allSteps') : '';
+  const intro = [...source.workbook.result.scopes.keys()].some(isStep) ? source.t('report.allSteps') : '';
   return section(source, 'elements', elementCharts(source), intro);
 }

@@ -1,8 +1,17 @@
+import { hasGroupMean } from '@/domain/audits/scope';
+import { isStep, isTrack } from '@/domain/audits/slots';
 import { SIGNER_ROLES } from '@/domain/ink/signature';
 import { ratingLabel } from '@/domain/scoring/describe';
-import { GRADE_C_BELOW, ONE_GRADE_BELOW } from '@/domain/scoring/evaluate';
 import { RATINGS } from '@/domain/scoring/ratings';
-import { GRADE_A_FROM, GRADE_B_FROM, YELLOW_SHARE_LIMIT } from '@/domain/scoring/tally';
+import {
+  GRADE_A_FROM,
+  GRADE_B_FROM,
+  GRADE_C_BELOW,
+  LOWERED_BELOW,
+  mostWithin,
+  RULE_SETS,
+} from '@/domain/scoring/ruleSets';
+import { yellowLimit } from '@/domain/scoring/tally';
 import { formatInstant } from '@/utils/dates';
 import { joinFilled } from '@/utils/text';
 
@@ -11,17 +20,31 @@ import type { Source } from '../source';
 import { paragraphs, section } from './parts';
 
 function pointRules({ t, workbook: { audit, catalogue, result } }: Source): (string | false)[] {
+  const rule = `report.rule.${audit.ruleSet}` as const;
+  const scopes = [...result.scopes.keys()];
+  const code = [...result.groups.keys()].join(', ');
   return [
-    t('report.rule.percent'),
+    t(`${rule}.percent`),
     t('report.rule.grades', { a: GRADE_A_FROM, b: GRADE_B_FROM }),
     catalogue.downgrade
-      ? t('report.rule.downgrade', { oneGrade: ONE_GRADE_BELOW, gradeC: GRADE_C_BELOW })
+      ? t(`${rule}.downgrade`, { oneGrade: LOWERED_BELOW, gradeC: GRADE_C_BELOW })
       : t('report.rule.noDowngrade'),
-    audit.kind === 'development' && t('report.rule.tracks'),
-    ...(audit.kind === 'processStep'
-      ? [t('report.rule.steps')]
-      : [...result.groups.keys()].map((code) => t('report.rule.group', { code }))),
+    scopes.some(isTrack) && t(`${rule}.tracks`),
+    scopes.some(isStep) && t(`${rule}.steps`),
+    hasGroupMean(audit) && t('report.rule.groupMean'),
+    code !== '' && t(`${rule}.group`, { code }),
   ];
+}
+
+function lightRule({ t, workbook: { audit, result } }: Source): string {
+  const { overall } = result;
+  const { lights, unrated } = RULE_SETS[audit.ruleSet];
+  return t(`report.rule.${audit.ruleSet}.lights`, {
+    share: mostWithin(lights.greenUpTo, 100),
+    green: yellowLimit(overall, 'greenUpTo'),
+    yellow: yellowLimit(overall, 'yellowUpTo'),
+    unrated: mostWithin(unrated.lights, overall.questions.due),
+  });
 }
 
 export function rulesSection(source: Source): Section {
@@ -32,10 +55,11 @@ export function rulesSection(source: Source): Section {
   );
   const rules = [
     t('report.rule.ratings', { ratings: ratings.join('; ') }),
-    ...(scheme === 'traffic' ? [t('report.rule.lights', { share: YELLOW_SHARE_LIMIT })] : pointRules(source)),
+    ...(scheme === 'traffic' ? [lightRule(source)] : pointRules(source)),
+    t(`report.rule.${workbook.audit.ruleSet}.origin`),
     t('report.rule.disclaimer'),
   ];
-  return section(source, 'rules', paragraphs(rules));
+  return section(source, 'rules', paragraphs(rules), t(`scoring.ruleSet.${workbook.audit.ruleSet}`));
 }
 
 export function signaturesSection(source: Source): Section {

@@ -1,12 +1,21 @@
+import type { TextKey, Translate } from '@/config/texts';
 import { toneColors } from '@/config/tokens';
-import type { AuditHead } from '@/domain/audits/audit';
+import { describeScope } from '@/domain/audits/describeScope';
 import { milestoneLabel } from '@/domain/audits/labels';
+import { hasGroupMean } from '@/domain/audits/scope';
 import { worded } from '@/domain/catalogues/catalogue';
 import { isUnfinished } from '@/domain/points/point';
-import { coverageLabel, explainVerdict, gradeLabel, ratingLabel } from '@/domain/scoring/describe';
+import {
+  coverageLabel,
+  describeIncomplete,
+  explainVerdict,
+  gradeLabel,
+  percentLabel,
+  ratingLabel,
+  type Explanation,
+} from '@/domain/scoring/describe';
 import { RATINGS } from '@/domain/scoring/ratings';
 import { formatDay } from '@/utils/dates';
-import { formatPercent } from '@/utils/numbers';
 import { isBlank, joinFilled } from '@/utils/text';
 
 import type { Block, Fact, Section, VerdictBlock } from '../blocks';
@@ -22,7 +31,9 @@ export const isProvisional = ({ workbook }: Source): boolean => workbook.audit.s
 
 const filled = (facts: Fact[]): Fact[] => facts.filter(({ value }) => !isBlank(value));
 
-function headFacts({ t }: Source, values: Partial<Record<Exclude<keyof AuditHead, `${string}Id`>, string>>): Fact[] {
+type HeadField<Key = TextKey> = Key extends `audits.field.${infer Name}` ? Name : never;
+
+function headFacts({ t }: Source, values: Partial<Record<HeadField, string>>): Fact[] {
   const fields = Object.keys(values) as (keyof typeof values)[];
   return filled(fields.map((field) => ({ label: t(`audits.field.${field}`), value: values[field] ?? '' })));
 }
@@ -46,14 +57,16 @@ function auditFacts(source: Source): Block {
   const { t, language, workbook } = source;
   const { organisation, site, date, auditors, supplierNumber, product, productGroupName } = workbook.audit;
   const { reason, participants, distribution } = workbook.audit;
-  const { builtIn, version } = workbook.catalogue;
-  const { name } = worded(workbook.catalogue, language);
+  const { audit, catalogue, slots } = workbook;
+  const { builtIn, version } = catalogue;
+  const { name } = worded(catalogue, language);
   const who = { organisation, site, date: formatDay(date, language), auditors, supplierNumber };
   return {
     kind: 'facts',
     facts: [
       ...headFacts(source, { ...who, product, productGroupName, reason, participants, distribution }),
       ...(builtIn ? [] : [{ label: t('report.catalogue'), value: t('report.catalogueVersion', { name, version }) }]),
+      { label: t('scope.name'), value: describeScope(slots, catalogue, audit.onlySlots !== null, t) },
     ],
   };
 }
@@ -75,32 +88,41 @@ function projectFacts(source: Source): Block[] {
 const explanationOf = ({ workbook, t, language }: Source): VerdictBlock['explanation'] =>
   explainVerdict(workbook.result.overall, workbook.audit, t, language);
 
-function coverExplanation(source: Source): VerdictBlock['explanation'] {
-  const explanation = explanationOf(source);
-  if (!explanation || explanation.reasons.length <= REASONS_ON_COVER) return explanation;
+/** The first reasons, and where to find the others. */
+export function abridged(explanation: Explanation, t: Translate): Explanation {
+  if (explanation.reasons.length <= REASONS_ON_COVER) return explanation;
   const first = explanation.reasons.slice(0, REASONS_ON_COVER - 1);
-  const more = source.t('report.moreReasons', { count: explanation.reasons.length - first.length });
+  const more = t('report.moreReasons', { count: explanation.reasons.length - first.length });
   return { ...explanation, reasons: [...first, more] };
 }
 
 function verdict(source: Source): VerdictBlock {
   const { t, language, workbook } = source;
   const { overall, scopeMean } = workbook.result;
-  const { grade, percent, evaluated, total } = overall;
-  const showsMean = workbook.audit.kind === 'processStep' && scopeMean !== null;
+  const { grade, percent, evaluated, total, ruleSet } = overall;
+  const showsMean = hasGroupMean(workbook.audit) && scopeMean !== null;
+  const explanation = explanationOf(source);
   const meaning = grade ? t(`scoring.gradeMeaning.${grade}`) : gradeLabel(grade, t);
   const basis = [
+    t(`scoring.ruleSet.${ruleSet}`),
     evaluated === total ? t('report.allEvaluated', { count: total }) : coverageLabel(overall, t),
-    showsMean && `${t('scoring.groupMean')}: ${formatPercent(scopeMean, language)}`,
+    showsMean && `${t('scoring.groupMean')}: ${percentLabel(scopeMean, ruleSet, language)}`,
     isProvisional(source) && t('scoring.provisional'),
   ];
   return {
     kind: 'verdict',
     grade: gradeMark(grade, t),
-    headline: joinFilled([percent !== null && formatPercent(percent, language), meaning], ' · '),
+    headline: joinFilled(
+      [
+        percent !== null && percentLabel(percent, ruleSet, language),
+        meaning,
+        overall.incomplete && t('scoring.incomplete'),
+      ],
+      ' · ',
+    ),
     advice: t(`report.advice.${grade ?? 'none'}`),
     basis: joinFilled(basis, ' · '),
-    explanation: coverExplanation(source),
+    explanation: explanation && abridged(explanation, t),
   };
 }
 
@@ -144,6 +166,7 @@ export function coverSection(source: Source): Section {
     auditFacts(source),
     ...projectFacts(source),
     verdict(source),
+    ...paragraphs([describeIncomplete(workbook.result.overall, workbook.audit, t)], true),
     counts(source),
     ...paragraphs([sinceLastMilestone(source)]),
   ]);

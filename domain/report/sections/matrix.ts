@@ -1,3 +1,4 @@
+import { isStep } from '@/domain/audits/slots';
 import { headingLabel, shortTitle } from '@/domain/catalogues/catalogue';
 import { coverageLabel, figureLabel } from '@/domain/scoring/describe';
 import { chunk, groupBy } from '@/utils/collections';
@@ -29,13 +30,16 @@ function elementRows(entries: Entry[], showsScope: boolean, { t, language, workb
 
 export function matrixSection(source: Source): Section {
   const { t, entries, workbook } = source;
-  const perStep = workbook.audit.kind === 'processStep';
-  const blocks = [...groupBy(entries, ({ slot }) => perStep && slot.scope).values()].map((some): Block => {
-    const elements = groupBy(some, ({ slot }) => `${slot.element.id}@${slot.scope}`);
-    const rows = [...elements.values()].flatMap((own) => elementRows(own, !perStep, source));
-    const width = Math.max(...rows.map(({ scores }) => scores.length));
-    return { kind: 'matrix', caption: (perStep && some[0]?.scope) || '', width, rows };
-  });
+  // What is asked per step has a matrix for each step, after the one for all else.
+  const bySteps = groupBy(entries, ({ slot }) => isStep(slot.scope) && slot.scope);
+  const blocks = [...bySteps]
+    .sort(([a], [b]) => Number(Boolean(a)) - Number(Boolean(b)))
+    .map(([step, some]): Block => {
+      const elements = groupBy(some, ({ slot }) => `${slot.element.id}@${slot.scope}`);
+      const rows = [...elements.values()].flatMap((own) => elementRows(own, !step, source));
+      const width = Math.max(...rows.map(({ scores }) => scores.length));
+      return { kind: 'matrix', caption: (step && some[0]?.scope) || '', width, rows };
+    });
   const { total, answered, evaluated } = workbook.result.overall;
   const legend = [
     entries.some(({ slot }) => slot.question.isStar) && t('report.keyMark'),

@@ -1,7 +1,9 @@
 import { scopeLabel } from '@/domain/audits/labels';
-import { coverageLabel, explainVerdict, figureLabel } from '@/domain/scoring/describe';
-import type { Verdict } from '@/domain/scoring/evaluate';
-import { formatPercent } from '@/utils/numbers';
+import { hasGroupMean } from '@/domain/audits/scope';
+import { isStep, isTrack } from '@/domain/audits/slots';
+import { coverageLabel, explainVerdict, explanationText, figureLabel, percentLabel } from '@/domain/scoring/describe';
+import type { Verdict } from '@/domain/scoring/verdict';
+import { joinFilled } from '@/utils/text';
 
 import type { Cell, Column, Section } from '../blocks';
 import { gradeMark, markCell } from '../marks';
@@ -9,17 +11,20 @@ import type { Source } from '../source';
 import { section, table } from './parts';
 
 function scopeRow(scope: string, verdict: Verdict, { t, language, workbook }: Source): Cell[] {
-  const explanation = explainVerdict(verdict, workbook.audit, t, language);
-  const note = explanation ? [explanation.headline, ...explanation.reasons].join(' ') : '';
+  const note = explanationText(explainVerdict(verdict, workbook.audit, t, language));
+  const basis = joinFilled([coverageLabel(verdict, t), verdict.incomplete && t('scoring.incomplete')], ', ');
+  const hasFigureOnly = verdict.grade === null && verdict.percent !== null;
   return [
     { text: scopeLabel(workbook.audit, scope, t), note, strong: true },
-    { text: figureLabel(verdict, t, language), note: coverageLabel(verdict, t), strong: true },
-    markCell(gradeMark(verdict.grade, t)),
+    { text: figureLabel(verdict, t, language), note: basis, strong: true },
+    hasFigureOnly ? { text: '–' } : markCell(gradeMark(verdict.grade, t)),
   ];
 }
 
-const scopeRows = (source: Source): Cell[][] =>
-  [...source.workbook.result.scopes].map(([scope, verdict]) => scopeRow(scope, verdict, source));
+const scopeRows = (source: Source, belongs: (scope: string) => boolean): Cell[][] =>
+  [...source.workbook.result.scopes]
+    .filter(([scope]) => belongs(scope))
+    .map(([scope, verdict]) => scopeRow(scope, verdict, source));
 
 const scopeColumns = (first: 'track' | 'step', { t }: Source): Column[] => [
   { label: t(`report.column.${first}`), width: 70 },
@@ -28,7 +33,7 @@ const scopeColumns = (first: 'track' | 'step', { t }: Source): Column[] => [
 ];
 
 export function tracksSection(source: Source): Section {
-  const rows = source.workbook.audit.kind === 'development' ? scopeRows(source) : [];
+  const rows = scopeRows(source, isTrack);
   return section(source, 'tracks', table(scopeColumns('track', source), rows));
 }
 
@@ -37,9 +42,10 @@ export function stepsSection(source: Source): Section {
   const { scopeMean } = workbook.result;
   const mean = [
     { text: t('scoring.groupMean'), note: workbook.audit.productGroupName, strong: true },
-    { text: scopeMean === null ? '–' : formatPercent(scopeMean, language), strong: true },
+    { text: scopeMean === null ? '–' : percentLabel(scopeMean, workbook.audit.ruleSet, language), strong: true },
     { text: '' },
   ];
-  const rows = workbook.audit.kind === 'processStep' ? [...scopeRows(source), mean] : [];
+  const steps = scopeRows(source, isStep);
+  const rows = steps.length > 0 && hasGroupMean(workbook.audit) ? [...steps, mean] : steps;
   return section(source, 'steps', table(scopeColumns('step', source), rows));
 }

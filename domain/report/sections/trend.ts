@@ -31,6 +31,10 @@ function listChanges({ entries, workbook }: Source): Change[] {
   return changes.sort((a, b) => Math.sign(b.steps) - Math.sign(a.steps) || Math.abs(b.steps) - Math.abs(a.steps));
 }
 
+/** Names a milestone's rule set where it is not this audit's. */
+const otherRules = ({ ruleSet }: EarlierMilestone, { t, workbook }: Source): string =>
+  ruleSet === workbook.audit.ruleSet ? '' : t(`scoring.ruleSet.${ruleSet}`);
+
 export function sinceLastMilestone(source: Source): string {
   const { t, language, workbook } = source;
   const last = workbook.audit.history.at(-1);
@@ -39,7 +43,7 @@ export function sinceLastMilestone(source: Source): string {
   const worse = changes.filter(({ steps }) => steps > 0).length;
   return t('report.since', {
     milestone: milestoneName(last, source),
-    result: joinFilled([resultLabel(last.grade, last.percent, t, language), coverageLabel(last, t)], ', '),
+    result: joinFilled([resultLabel(last, t, language), coverageLabel(last, t), otherRules(last, source)], ', '),
     better: changes.length - worse,
     worse,
   });
@@ -50,9 +54,9 @@ function milestonesSection(source: Source): Section {
   const current: EarlierMilestone = { ...workbook.audit, ...storedResult(workbook.result) };
   const milestones = [...workbook.audit.history, current];
   const tracks = TRACKS.filter((track) => milestones.some(({ scopeResults }) => scopeResults[track]));
-  const outcomeCell = (outcome?: Outcome): Cell =>
+  const outcomeCell = ({ ruleSet }: EarlierMilestone, outcome?: Outcome): Cell =>
     outcome
-      ? { text: resultLabel(outcome.grade, outcome.percent, t, language), note: coverageLabel(outcome, t) }
+      ? { text: resultLabel({ ...outcome, ruleSet }, t, language), note: coverageLabel(outcome, t) }
       : { text: '–' };
   const columns = [
     { label: t('audits.field.milestone'), width: 67 - 19 * tracks.length },
@@ -61,10 +65,14 @@ function milestonesSection(source: Source): Section {
     { label: t('audits.result'), width: 19 },
   ];
   const rows = milestones.map((milestone) => [
-    { text: milestoneName(milestone, source), note: milestone === current ? t('report.thisAudit') : '', strong: true },
+    {
+      text: milestoneName(milestone, source),
+      note: milestone === current ? t('report.thisAudit') : otherRules(milestone, source),
+      strong: true,
+    },
     { text: formatDay(milestone.date, language) },
-    ...tracks.map((track) => outcomeCell(milestone.scopeResults[track])),
-    { ...outcomeCell(milestone), strong: true },
+    ...tracks.map((track) => outcomeCell(milestone, milestone.scopeResults[track])),
+    { ...outcomeCell(milestone, milestone), strong: true },
   ]);
   return section(source, 'trend', table(columns, rows));
 }

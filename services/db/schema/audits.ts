@@ -52,4 +52,12 @@ CREATE INDEX auditsBySeries ON audits (seriesId);
 CREATE INDEX auditsByCatalogue ON audits (catalogueId);
 CREATE INDEX auditsByProductGroup ON audits (productGroupId) WHERE productGroupId IS NOT NULL;
 `,
+  2: `
+ALTER TABLE audits ADD COLUMN ruleSet TEXT NOT NULL DEFAULT 'workbook' CHECK (ruleSet IN ('workbook', 'vda'));
+ALTER TABLE audits ADD COLUMN elements TEXT;
+ALTER TABLE audits ADD COLUMN onlySlots TEXT;
+ALTER TABLE audits ADD COLUMN incomplete INTEGER NOT NULL DEFAULT 0;
+UPDATE audits SET history = (SELECT json_group_array(json_set(value, '$.ruleSet', 'workbook')) FROM json_each(history))
+WHERE history <> '[]';
+`,
 };

@@ -49,4 +49,9 @@ CREATE TABLE tags (
   UNIQUE (familyId, questionId, word)
 );
 `,
+  2: `
+ALTER TABLE elements ADD COLUMN askedPer TEXT CHECK (askedPer IN ('track', 'step'));
+UPDATE elements SET askedPer = CASE WHEN code IN ('P3', 'P4') THEN 'track' WHEN code LIKE 'P6.%' THEN 'step' END
+WHERE catalogueId IN (SELECT id FROM catalogues WHERE kind = 'process');
+`,
 };

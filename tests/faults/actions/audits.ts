@@ -17,9 +17,11 @@ function choose({ dice, world }, kind, own?) {
   const offered = kind === 'generic' ? dice.pick(custom) : byId(world.catalogues, BUILT_IN[kind] ?? BUILT_IN.process);
   if (!own && !offered) return {};
   const { archived, ...catalogue } = own ?? offered;
-  const tracks = kind === 'development' ? dice.some(['product', 'process']) : [];
-  const steps = kind === 'processStep' ? dice.some(STEPS) : [];
-  const chosen = { kind, title: dice.text(), tracks, steps };
+  const isMixed = kind === 'process' && dice.oneIn(2);
+  const tracks = kind === 'development' || isMixed ? dice.some(['product', 'process']) : [];
+  const steps = kind === 'processStep' || isMixed ? dice.some(STEPS) : [];
+  const elements = isMixed ? ['P3', ...dice.some(['P4', 'P5']).sort(), 'P6.2', 'P6.3'] : null;
+  const chosen = { kind, title: dice.text(), ruleSet: dice.pick(['workbook', 'vda']), elements, tracks, steps };
   const head = { ...blankHead('2027-01-06', catalogue.id), organisation: 'Example Tubes', ...chosen };
   return { head, chosen: { ...chosen, catalogue } };
 }
@@ -92,9 +94,10 @@ const nextMilestone = ({ audit }) =>
     run: (app) => app.startNextMilestone(audit.id, translator('en')),
     effect(world, own) {
       if (isOpen(own) || laterThan(own, world).length > 0) return;
-      const { seriesId, kind, title, tracks, steps, catalogue } = own;
+      const { seriesId, kind, title, ruleSet, elements, tracks, steps, catalogue } = own;
+      const scope = { ruleSet, elements, tracks, steps, catalogue };
       const history = [...own.history, asMilestone(own)];
-      world.audits.push({ ...emptyAudit(), seriesId, kind, title, tracks, steps, catalogue, history });
+      world.audits.push({ ...emptyAudit(), seriesId, kind, title, ...scope, history });
       alignSeries(own, world);
     },
   };
