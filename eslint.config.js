@@ -8,7 +8,6 @@ const SHARED = ['config', 'utils', 'types'];
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
 
 const DEVICE_LIBRARIES = [
-  '@pdfmake/svg-to-pdfkit',
   '@react-native-community/datetimepicker',
   '@react-native-ml-kit/*',
   '@sentry/*',

@@ -46,7 +46,10 @@ function phone(platform) {
       ...preset.moduleNameMapper,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(nativewind|image-dimensions|@shopify/flash-list|yoga-layout|'),
+      pattern.replace(
+        '(?!(',
+        '(?!(nativewind|linebreak|unicode-trie|image-dimensions|@shopify/flash-list|yoga-layout|',
+      ),
     ),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/native/libraryMocks.js'],

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
-import { G, Rect, Text as SvgText } from 'react-native-svg';
+import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Caption } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
@@ -13,6 +13,8 @@ const BAR_PITCH = 34;
 const AXIS_HEIGHT = 52;
 const LABELLED_FROM_WIDTH = 640;
 const LETTER_WIDTH = 7;
+/** The unseen series that fills each line up. The chart tells its scale only through its bars, and a line may have none. */
+const REST = 'rest';
 
 const THEME = {
   background: colors.card,
@@ -27,7 +29,7 @@ const inWords = ({ label, lines }: ChartRow): string =>
   `${label}: ${lines.map(({ figure, note }) => joinFilled([figure, note], ', ')).join('; ')}`;
 
 /** Each line of the chart is a row of its own; a row's further lines go without a label. */
-export function ElementChart({ rows, scale, max, legend }: ChartBlock): ReactNode {
+export function ElementChart({ rows, scale, max, legend, thresholds }: ChartBlock): ReactNode {
   const [width, setWidth] = useState(0);
   const roomy = width >= LABELLED_FROM_WIDTH;
   const lines = rows.flatMap((row) =>
@@ -40,6 +42,7 @@ export function ElementChart({ rows, scale, max, legend }: ChartBlock): ReactNod
   const data = lines.map(({ bars }, index): Record<string, string | number> => ({
     line: `line${index}`,
     ...Object.fromEntries(bars.map(({ series, value }) => [keys[series], value])),
+    [REST]: max - bars.reduce((sum, { value }) => sum + value, 0),
   }));
 
   function drawBar({ bar }: BarChartRenderBarProps): ReactNode {
@@ -65,6 +68,28 @@ export function ElementChart({ rows, scale, max, legend }: ChartBlock): ReactNod
     );
   }
 
+  /** Each line's last bar, which ends at `max`, brings that line's piece of them. */
+  function drawThresholds({ bar }: BarChartRenderBarProps): ReactNode {
+    const endsLine = bar.seriesIndex === keys.length || data[bar.dataIndex]?.[REST] === 0;
+    if (!endsLine || bar.value <= 0) return null;
+    const top = bar.y + (bar.height - BAR_PITCH) / 2;
+    return thresholds.map(({ value, label }) => {
+      const x = bar.x + bar.width - ((max - value) * bar.width) / bar.value;
+      const ends = { x1: x, x2: x, y1: top, y2: top + BAR_PITCH };
+      return (
+        <G key={value}>
+          <Line {...ends} stroke={colors.card} strokeWidth={2} />
+          <Line {...ends} stroke={colors.title} strokeWidth={1.5} strokeDasharray="5 3.5" />
+          {bar.dataIndex === 0 && (
+            <SvgText x={x} y={top - 3} textAnchor="middle" fontFamily={FONT} fontSize={12} fill={colors.title}>
+              {roomy ? label : String(value)}
+            </SvgText>
+          )}
+        </G>
+      );
+    });
+  }
+
   const height = lines.length * BAR_PITCH + AXIS_HEIGHT;
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -74,7 +99,7 @@ export function ElementChart({ rows, scale, max, legend }: ChartBlock): ReactNod
             accessibilityLabel={rows.map(inWords).join('. ')}
             data={data}
             xKey="line"
-            yKeys={keys}
+            yKeys={[...keys, REST]}
             mode="stacked"
             orientation="horizontal"
             width={width}
@@ -87,7 +112,12 @@ export function ElementChart({ rows, scale, max, legend }: ChartBlock): ReactNod
             theme={THEME}
             formatXLabel={(_, index) => lines[index]?.label ?? ''}
             formatYLabel={String}
-            renderBar={drawBar}
+            renderBar={(drawn) => (
+              <G>
+                {drawBar(drawn)}
+                {drawThresholds(drawn)}
+              </G>
+            )}
           />
         )}
       </View>

@@ -1,28 +1,24 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StoredPicture } from '@/components/ui/StoredPicture';
 import { Body, Caption, Label, Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
 import type { FindingBlock, Picture } from '@/domain/report/blocks';
-import { joinFilled } from '@/utils/text';
 
 import { Painted } from './Painted';
+import { PreviewPicture } from './PreviewPicture';
 
 export function Photos({ photos }: { photos: Picture[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-3">
-      {photos.map(({ file, label, caption }) => (
-        <View key={label} className="w-80 max-w-full gap-1">
-          <StoredPicture
-            file={file}
-            alt={joinFilled([label, caption], ': ')}
-            contentFit="contain"
-            style={{ width: '100%', aspectRatio: 4 / 3, backgroundColor: colors.inset }}
-          />
+      {photos.map((photo) => (
+        <View key={photo.label} className="w-80 max-w-full gap-1">
+          <View className="bg-inset">
+            <PreviewPicture picture={photo} aspectRatio={4 / 3} />
+          </View>
           <Caption>
-            <Label>{label}</Label>
-            {caption && `: ${caption}`}
+            <Label>{photo.label}</Label>
+            {photo.caption && `: ${photo.caption}`}
           </Caption>
         </View>
       ))}
@@ -54,15 +50,10 @@ export function Finding({
         </View>
       </View>
       {text ? <Body color={colors.title}>{text}</Body> : null}
-      {inks.map(({ file, label, width, height }) => (
+      {inks.map((ink) => (
         // Yoga would take the picture's height from its width before the limit.
-        <View key={file} style={{ maxWidth: Math.min(640, width / 2) }}>
-          <StoredPicture
-            file={file}
-            alt={label}
-            contentFit="contain"
-            style={{ width: '100%', aspectRatio: width / height }}
-          />
+        <View key={ink.file} style={{ maxWidth: Math.min(640, ink.width / 2) }}>
+          <PreviewPicture picture={ink} aspectRatio={ink.width / ink.height} />
         </View>
       ))}
       {references.map(({ label, value }) => (

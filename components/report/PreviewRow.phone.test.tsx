@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Line, Rect } from 'react-native-svg';
 
 import { BLANK_ANSWER } from '@/domain/audits/answer';
 import { blankHead } from '@/domain/audits/head';
@@ -10,7 +11,7 @@ import { bundledCatalogues } from '@/services/catalogues/bundled';
 import { PreviewRow } from './PreviewRow';
 
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
-jest.mock('@/components/ui/StoredPicture', () => ({ StoredPicture: () => null }));
+jest.mock('./PreviewPicture', () => ({ PreviewPicture: () => null }));
 
 function itemsOfAudit() {
   const [catalogue] = bundledCatalogues({ process: 'process', potential: 'potential' });
@@ -37,6 +38,11 @@ test('every part of a report draws with native components, the chart too', () =>
   expect(screen.getByLabelText(/^P2 Project management: 40\.0\s%, 1 of 7 evaluated/)).toBeTruthy();
   expect(screen.getAllByText('No project manager')).toHaveLength(2);
   expect(screen.getByText('Photo 1')).toBeTruthy();
+  const dashed = screen.UNSAFE_root.findAll(({ type, props }) => type === Line && props.strokeDasharray === '5 3.5');
+  const [at80, at90, ...others] = new Set(dashed.map(({ props }) => Math.round(props.x1)));
+  const bar = screen.UNSAFE_root.findAll(({ type, props }) => type === Rect && props.rx === 3)[0].props;
+  // That bar is the 40 % of P2.
+  expect([at80, at90, others]).toEqual([Math.round(bar.x + bar.width * 2), Math.round(bar.x + bar.width * 2.25), []]);
   // On a phone, text outside a Text is a crash.
   const holdsText = ({ type, children }) => type === 'View' && children.some((child) => typeof child === 'string');
   expect(screen.UNSAFE_root.findAll(holdsText)).toHaveLength(0);

@@ -38,6 +38,8 @@ function BlockView({ block, continues }: Pick<PreviewItem, 'block' | 'continues'
     case 'summary':
     case 'signatures':
       return null;
+    default:
+      return block satisfies never;
   }
 }
 

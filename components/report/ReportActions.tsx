@@ -1,28 +1,34 @@
 import type { ReactNode } from 'react';
 
 import { useSendFiles } from '@/components/documents/useSendFiles';
+import { useJobDialog } from '@/components/transfer/useJobDialog';
 import { Button } from '@/components/ui/Button';
-import { notify } from '@/components/ui/toasts';
 import { reportMail } from '@/domain/report/report';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId } from '@/hooks/useWorkbook';
-import { csvFile, loadReport, pdfOrDialog, reportFiles } from '@/services/report/exportReport';
+import { csvFile, loadReport, reportFiles } from '@/services/report/exportReport';
+import { pdfFile } from '@/services/report/pdfFile';
 import type { Language } from '@/types/language';
 
 export function ExportPdfButton({ language }: { language: Language }): ReactNode {
   const { t } = useTexts();
   const auditId = useAuditId();
   const send = useSendFiles();
+  const [runJob, progress] = useJobDialog();
+  const label = t('report.exportPdf');
 
   async function exportPdf(): Promise<unknown> {
     const report = await loadReport(auditId, language);
-    const pdf = await pdfOrDialog(report);
-    if (typeof pdf !== 'function') return send(pdf, { mail: reportMail(report) });
-    notify(t('report.printDialog'));
-    return pdf();
+    const pdf = await runJob({ title: label, label: t('report.making') }, (job) => pdfFile(report, job));
+    return pdf && send(pdf, { mail: reportMail(report) });
   }
 
-  return <Button once variant="primary" icon="file-text" label={t('report.exportPdf')} onPress={exportPdf} />;
+  return (
+    <>
+      <Button once variant="primary" icon="file-text" label={label} onPress={exportPdf} />
+      {progress}
+    </>
+  );
 }
 
 /** The other ways in which the report leaves the app. */
@@ -30,6 +36,7 @@ export function ReportActions({ language, onHandOver }: { language: Language; on
   const { t } = useTexts();
   const auditId = useAuditId();
   const send = useSendFiles();
+  const [runJob, progress] = useJobDialog();
 
   async function exportCsv(): Promise<unknown> {
     const report = await loadReport(auditId, language);
@@ -38,7 +45,9 @@ export function ReportActions({ language, onHandOver }: { language: Language; on
 
   async function sendBoth(via: 'mail' | 'share'): Promise<unknown> {
     const report = await loadReport(auditId, language);
-    return send(await reportFiles(report), { via, mail: reportMail(report) });
+    const title = t(via === 'mail' ? 'report.sendByMail' : 'common.share');
+    const files = await runJob({ title, label: t('report.making') }, (job) => reportFiles(report, job));
+    return files && send(files, { via, mail: reportMail(report) });
   }
 
   return (
@@ -47,6 +56,7 @@ export function ReportActions({ language, onHandOver }: { language: Language; on
       <Button once icon="mail" label={t('report.sendByMail')} onPress={() => sendBoth('mail')} />
       <Button once icon="share-2" label={t('common.share')} onPress={() => sendBoth('share')} />
       <Button once icon="grid" label={t('report.exportCsv')} onPress={exportCsv} />
+      {progress}
     </>
   );
 }

@@ -10,7 +10,6 @@ import { useLive } from '@/hooks/useLive';
 import { useToday } from '@/hooks/useToday';
 import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import { readAttachments } from '@/services/report/attachments';
-import { preparePdf } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
 import { afterPaint } from '@/utils/afterPaint';
 
@@ -36,7 +35,6 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
     () => attachments && buildReport(workbook, attachments, language, today),
     [workbook, attachments, language, today],
   );
-  useEffect(() => report && preparePdf(report), [report]);
   const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
   // The cover fills the screen, so it does not wait for what is below it.

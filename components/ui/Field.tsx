@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { limits } from '@/config/limits';
 import { colors } from '@/config/tokens';
 import { useTexts } from '@/hooks/useTexts';
+import { withWordSigns } from '@/utils/wordSigns';
 
 import { Labelled, type LabelledProps } from './Labelled';
 
@@ -21,7 +22,7 @@ export function Field({ label, error, hint, className, onChangeText, ...input }:
   function change(text: string): void {
     const tooLong = text.length > limits.textLength;
     setRefusedAt(tooLong ? input.value : null);
-    if (!tooLong) onChangeText(text);
+    if (!tooLong) onChangeText(withWordSigns(text));
   }
 
   return (

@@ -12,7 +12,8 @@ export const report = defineTexts({
     catalogueVersion: '{{name}}, version {{version}}',
     provisionalNote: 'Provisional: the audit is not completed, so the result can still change.',
     changedAfterSigning: 'Open points or documents were changed after this report was signed.',
-    lossyNote: 'This PDF shows characters that its font lacks as [?]. The HTML file of the same name has them all.',
+    lostPicture: '{{name}}: the picture is no longer on this device.',
+    making: 'Making the PDF',
     moreReasons: '{{count}} more reasons are listed under “Why the grade was lowered”.',
     allEvaluated_one: 'One question evaluated',
     allEvaluated_other: 'All {{count}} questions evaluated',
@@ -140,7 +141,6 @@ export const report = defineTexts({
     languageName: { de: 'Deutsch', en: 'English' },
     summaryHint: 'Printed on page one. Saved as you type.',
     summarySigned: 'The report is signed, so the summary can no longer be changed.',
-    printDialog: 'This report has characters that need the browser’s own fonts. Choose “Save as PDF” to keep it.',
     mailBody: 'Attached is the report on the audit “{{title}}” at {{organisation}} on {{day}}.\n\nResult: {{result}}',
     errors: {
       printerSilent: 'The PDF was not ready after two minutes. Close other apps, then try again.',
@@ -160,8 +160,8 @@ export const report = defineTexts({
     catalogueVersion: '{{name}}, Version {{version}}',
     provisionalNote: 'Vorläufig: Das Audit ist nicht abgeschlossen, das Ergebnis kann sich noch ändern.',
     changedAfterSigning: 'Offene Punkte oder Dokumente wurden nach der Unterschrift geändert.',
-    lossyNote:
-      'Zeichen, die der Schrift dieses PDFs fehlen, erscheinen als [?]. Die gleichnamige HTML-Datei enthält sie alle.',
+    lostPicture: '{{name}}: Das Bild ist nicht mehr auf diesem Gerät.',
+    making: 'PDF wird erstellt',
     moreReasons: '{{count}} weitere Gründe stehen unter „Gründe der Abstufung“.',
     allEvaluated_one: 'Eine Frage bewertet',
     allEvaluated_other: 'Alle {{count}} Fragen bewertet',
@@ -291,8 +291,6 @@ export const report = defineTexts({
     languageName: { de: 'Deutsch', en: 'English' },
     summaryHint: 'Steht auf Seite eins. Wird beim Tippen gespeichert.',
     summarySigned: 'Der Bericht ist unterschrieben, die Zusammenfassung lässt sich nicht mehr ändern.',
-    printDialog:
-      'Dieser Bericht enthält Zeichen, die die Schriften des Browsers brauchen. Wählen Sie „Als PDF speichern“.',
     mailBody: 'Anbei der Bericht zum Audit „{{title}}“ bei {{organisation}} am {{day}}.\n\nErgebnis: {{result}}',
     errors: {
       printerSilent:

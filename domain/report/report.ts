@@ -5,7 +5,7 @@ import type { Day } from '@/types/time';
 import { formatDay } from '@/utils/dates';
 import { joinFilled, shorten } from '@/utils/text';
 
-import type { Section } from './blocks';
+import type { Printable } from './paper/paper';
 import { elementsSection } from './sections/charts';
 import { rulesSection, signaturesSection } from './sections/closing';
 import { coverSection, isProvisional, reasonsSection, summarySection } from './sections/cover';
@@ -19,11 +19,10 @@ import { gatherSource, type Attachments, type Source } from './source';
 const NAME_PART_LENGTH = 40;
 
 /** An audit's report in one language: what the preview, the PDF and the CSV all show. */
-export interface Report {
+export interface Report extends Printable {
   source: Source;
   /** One line that tells this report from others: for its files, its page footer and a mail's subject. */
   name: string;
-  sections: Section[];
 }
 
 function nameOf(source: Source): string {
@@ -53,7 +52,7 @@ export function buildReport(workbook: Workbook, attachments: Attachments, langua
     rulesSection(source),
     signaturesSection(source),
   ];
-  return { source, name: nameOf(source), sections: sections.filter(({ blocks }) => blocks.length > 0) };
+  return { source, language, name: nameOf(source), sections: sections.filter(({ blocks }) => blocks.length > 0) };
 }
 
 export function reportMail({ name, source }: Report): { subject: string; body: string } {

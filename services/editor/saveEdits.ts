@@ -10,12 +10,10 @@ import { photos } from '@/services/db/tables';
 import { fileStore } from '@/services/device/fileStore';
 import { rasteriser } from '@/services/device/rasteriser';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
-import { addReducedCopies, keepJpeg, type AddFile } from '@/services/photos/reducedCopies';
+import { addReducedCopies, FLATTENED_QUALITY, keepJpeg, type AddFile } from '@/services/photos/reducedCopies';
 import { reportProblem } from '@/services/problems';
 import { keptFiles, readRestoreUndo } from '@/services/transfer/restoreUndo';
 
-/** The flattened copy is always made from the base, so its loss never adds up. */
-const FLATTENED_QUALITY = 0.9;
 /** A black-out replaces the base, which later edits start from. */
 const BASE_QUALITY = 1;
 

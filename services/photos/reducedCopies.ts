@@ -19,6 +19,9 @@ const REPORT_COPY_STEPS = [
   [480, 0.3],
 ] as const;
 
+/** The flattened copy is always made from the base, so its loss never adds up. */
+export const FLATTENED_QUALITY = 0.9;
+
 const THUMBNAIL = [360, 0.7] as const;
 
 /** What `withNewFiles` hands to its work. */
@@ -47,10 +50,13 @@ export async function keepJpeg({ uri }: Jpeg, add: AddFile): Promise<string> {
   }
 }
 
+export const reportCopyOf = (picture: OpenPicture): Promise<Jpeg> =>
+  jpegWithin(picture, REPORT_COPY_STEPS, REPORT_COPY_BYTES);
+
 export async function addCopiesOf(picture: OpenPicture, add: AddFile): Promise<ReducedCopies> {
   const keep = (jpeg: Jpeg): Promise<string> => keepJpeg(jpeg, add);
   const [reportFile, thumbFile] = await bothFinished(
-    jpegWithin(picture, REPORT_COPY_STEPS, REPORT_COPY_BYTES).then(keep),
+    reportCopyOf(picture).then(keep),
     picture.jpeg(...THUMBNAIL).then(keep),
   );
   return { reportFile, thumbFile };

@@ -3,10 +3,10 @@ import { fileURLToPath } from 'node:url';
 import { parse } from 'papaparse';
 
 import { NOT_EVALUATED, NOT_YET_DUE, rate } from '@/domain/audits/answer';
+import { layOutPages } from '@/domain/report/pages/pages';
 import { paperOf } from '@/domain/report/paper/paper';
 import { changeAnswer } from '@/services/audits/answers';
 import { completeAudit, saveSummary } from '@/services/audits/lifecycle';
-import { fitsPdfFont } from '@/services/device/printer/web/pdfFont';
 import { deletePhotos, setCaption } from '@/services/photos/arrange';
 import { disk } from '@/tests/standIns/disk';
 import { printer } from '@/tests/standIns/printer';
@@ -19,11 +19,13 @@ import {
   documentAt,
   inkAt,
   pointAt,
+  printedText,
   sign,
   slotAt,
 } from '@/tests/support/reports';
 
-import { csvFile, loadReport, pdfOrDialog, reportFiles } from './exportReport';
+import { csvFile, loadReport, reportFiles } from './exportReport';
+import { pdfFile } from './pdfFile';
 
 beforeEach(freshDevice);
 afterEach(() => jest.restoreAllMocks());
@@ -31,7 +33,7 @@ afterEach(() => jest.restoreAllMocks());
 const textOf = ({ uri }) => readFileSync(fileURLToPath(uri), 'utf8');
 const csvOf = async (auditId, language = 'en') => textOf(await csvFile(await loadReport(auditId, language)));
 const rowsOf = async (auditId) => parse(await csvOf(auditId), { header: true, skipEmptyLines: true }).data;
-const htmlOf = async (auditId, language = 'en') => textOf(await pdfOrDialog(await loadReport(auditId, language)));
+const htmlOf = async (auditId, language = 'en') => textOf(await pdfFile(await loadReport(auditId, language)));
 
 describe('the CSV', () => {
   test('has one row per slot, in the spec’s columns', async () => {
@@ -87,8 +89,6 @@ describe('the CSV', () => {
 
 describe.each(['generic', 'development', 'processStep'])('in a %s audit, text in every field', (kind) => {
   const TEXT = '=1+1 </style></title><script>x("a;b")</script><img src="x.jpg"> $& {{page}} $t(common.save) & 😀';
-  const ESCAPED =
-    '&lt;script&gt;x(&quot;a;b&quot;)&lt;/script&gt;&lt;img src=&quot;x.jpg&quot;&gt; $&amp; {{page}} $t(common.save) &amp; 😀';
   const FIELDS = [
     'title',
     'organisation',
@@ -138,11 +138,12 @@ describe.each(['generic', 'development', 'processStep'])('in a %s audit, text in
 
   test('stays text in the HTML', async () => {
     const html = await htmlOf(await fill());
-    for (const field of [...fields, ...OTHERS]) expect(html).toContain(`${ESCAPED} ${field}`);
-    expect(html).toContain('finding<br>Second line');
+    const squeezed = printedText(html).replace(/\s/g, '');
+    for (const field of [...fields, ...OTHERS]) expect(squeezed).toContain(said(field).replace(/\s/g, ''));
+    expect(printedText(html)).toContain('finding Second line');
     expect(html).not.toContain('<script');
     expect(html.match(/<\/style>|<\/title>/g)).toEqual(['</title>', '</style>']);
-    expect(html.match(/<img src=".{16}/g)).toEqual(['<img src="data:image/jpeg;', '<img src="data:image/png;b']);
+    expect(html.match(/ href=".{16}|<img/g)).toEqual([' href="data:image/jpeg;', ' href="data:image/png;b']);
   });
 
   test('stays text in the CSV and in the file’s name', async () => {
@@ -154,32 +155,43 @@ describe.each(['generic', 'development', 'processStep'])('in a %s audit, text in
   });
 });
 
-describe('where the PDF’s font lacks characters', () => {
-  beforeEach(() => jest.spyOn(printer, 'canDraw').mockImplementation(fitsPdfFont));
+test.each(['de', 'en'])('the app’s own %s text needs no font of the device', async (language) => {
+  for (const auditId of [await addAudit(), await addAudit({ kind: 'development' }), await addStepAudit(1)]) {
+    const { slots } = (await loadReport(auditId, language)).source.workbook;
+    const evidence = Object.fromEntries(Array.from({ length: 12 }, (_, position) => [position, 'missing']));
+    for (const { key } of slots) changeAnswer(auditId, key, { ...rate(4), evidence });
+    const { pages } = layOutPages(paperOf(await loadReport(auditId, language)));
+    expect(pages.flat().filter(({ face }) => face && face !== 'roboto')).toEqual([]);
+  }
+});
 
-  test.each(['de', 'en'])('none of the app’s own %s text is among them', async (language) => {
-    for (const auditId of [await addAudit(), await addAudit({ kind: 'development' }), await addStepAudit(1)]) {
-      const { slots } = (await loadReport(auditId, language)).source.workbook;
-      const evidence = Object.fromEntries(Array.from({ length: 12 }, (_, position) => [position, 'missing']));
-      for (const { key } of slots) changeAnswer(auditId, key, { ...rate(4), evidence });
-      expect((await reportFiles(await loadReport(auditId, language))).map(({ mime }) => mime)).toEqual([
-        'application/pdf',
-        'text/csv',
-      ]);
-    }
+test('other scripts leave in one PDF, with the CSV', async () => {
+  const files = await reportFiles(await loadReport(await addAudit({ organisation: '示例塑料' }), 'en'));
+  expect(files.map(({ mime }) => mime)).toEqual(['application/pdf', 'text/csv']);
+  expect(printedText(textOf(files[0]))).toContain('示例塑料');
+});
+
+describe('a long report', () => {
+  async function longReport() {
+    const auditId = await addStepAudit(4);
+    await rateAll(auditId, () => 6);
+    return loadReport(auditId, 'en');
+  }
+
+  test('tells its progress', async () => {
+    const told = [];
+    await pdfFile(await longReport(), { onProgress: (done) => told.push(done) });
+    expect(told.length).toBeGreaterThan(100);
+    expect(told).toEqual([...told].sort((a, b) => a - b));
   });
 
-  test('Export PDF opens the print dialog, and the files to send include the whole report as HTML', async () => {
-    const openDialog = jest.spyOn(printer, 'openDialog');
-    const report = await loadReport(await addAudit({ organisation: '示例塑料' }), 'en');
-    await (
-      await pdfOrDialog(report)
-    )();
-    expect(openDialog.mock.calls[0][0].text).toContain('示例塑料');
-    const [pdf, , html] = await reportFiles(report);
-    expect(textOf(pdf)).toContain('characters that its font lacks');
-    expect(html.name).toBe(pdf.name.replace(/pdf$/, 'html'));
-    expect(textOf(html)).toMatch(/^<!doctype html>(?!.*font lacks).*示例塑料/s);
+  test('lets a tap on Cancel through while it is laid out, and prints nothing', async () => {
+    const [report, toPdf, stop] = [await longReport(), jest.spyOn(printer, 'toPdf'), new AbortController()];
+    let clock = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => (clock += 5));
+    const onProgress = () => void setTimeout(() => stop.abort());
+    await expect(pdfFile(report, { signal: stop.signal, onProgress })).rejects.toThrow('transfer.errors.cancelled');
+    expect(toPdf).not.toHaveBeenCalled();
   });
 });
 
@@ -191,7 +203,7 @@ test('a photo deleted during printing is still printed', async () => {
     await (await deletePhotos(auditId, [photo.id])).settle();
     return toPdf(paper);
   });
-  expect(await htmlOf(auditId)).toContain('<img src="data:image/jpeg;base64,/9j/');
+  expect(await htmlOf(auditId)).toContain('href="data:image/jpeg;base64,/9j/');
 });
 
 test('a full disk fails the export rather than leaving out what is not stored', async () => {
@@ -206,6 +218,5 @@ test('photos that may open a page name their question and its step', async () =>
   const auditId = await addStepAudit(2);
   const slot = await answerAt(auditId, '6.1.2', { ...rate(4), finding: 'Late' }, 's2');
   for (let count = 0; count < 3; count += 1) await addTestPhoto(auditId, slot);
-  const { text } = paperOf(await loadReport(auditId, 'en'));
-  expect(text).toMatch(/Photo 2\n6\.1\.2 Material supply to the line · Step 2\n+Photo 3/);
+  expect(printedText(await htmlOf(auditId))).toMatch(/Photo 2 .*6\.1\.2 Material supply to the line · Step 2 Photo 3/);
 });

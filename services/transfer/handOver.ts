@@ -1,10 +1,13 @@
-import { translator } from '@/config/texts';
+import { translator, type Translate } from '@/config/texts';
+import type { Photo } from '@/domain/photos/photo';
 import { photoName, zipNameOf } from '@/domain/transfer/names';
 import { read } from '@/services/db/database';
-import type { Job } from '@/services/device/archive/types';
+import type { ArchiveSource, Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
+import { partOf } from '@/services/jobs';
 import { holdFiles } from '@/services/media/mediaFiles';
+import { findLostPictures } from '@/services/photos/lostPictures';
 import { reportProblem } from '@/services/problems';
 import type { Language } from '@/types/language';
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';
@@ -12,16 +15,38 @@ import { safeFileName, uniqueNamer } from '@/utils/fileNames';
 import { handOverDocuments } from './handOverDocuments';
 import { zipFiles } from './zipFiles';
 
+const SHARE_OF_REPORT = 0.5;
+
 export interface HandOverOrder {
   auditId: string;
   language: Language;
   documentIds: string[];
 }
 
+/** A lost photo goes as its report copy or, failing that, as a note of the same name, whose URI joins `notes`. */
+async function photoEntries(
+  shown: { path: string; photo: Photo }[],
+  t: Translate,
+  notes: string[],
+): Promise<ArchiveSource[]> {
+  const lost = await findLostPictures(shown.flatMap(({ photo }) => [photo.file, photo.reportFile]));
+  const entries: ArchiveSource[] = [];
+  for (const { path, photo } of shown) {
+    const mediaFile = [photo.file, photo.reportFile].find((file) => !lost.has(file));
+    if (mediaFile) entries.push({ path, mediaFile });
+    else {
+      const uri = await fileStore.scratch('lost.txt', t('report.lostPicture', { name: path }), 'text/plain');
+      notes.push(uri);
+      entries.push({ path: `${path}.txt`, uri });
+    }
+  }
+  return entries;
+}
+
 /** The report, the photos that it releases in their flattened form, and the chosen documents. */
 export async function makeHandOver(
   { auditId, language, documentIds }: HandOverOrder,
-  job?: Job,
+  job: Job = {},
 ): Promise<LabelledFile> {
   const t = translator(language);
   const { loadReport, releasedPhotos, reportFiles } = await import('@/services/report/exportReport');
@@ -30,23 +55,29 @@ export async function makeHandOver(
   const chosen = (await read((sql) => handOverDocuments(sql, auditId))).filter(({ id }) => documentIds.includes(id));
 
   const freePath = uniqueNamer();
-  const media = [
-    ...releasedPhotos(report).map((released) => ({
-      path: freePath(`${t('common.places.photos')}/${photoName(audit, released, t)}`),
-      mediaFile: released.photo.file,
-    })),
-    ...chosen.map(({ name, file }) => ({
-      path: freePath(`${t('common.places.documents')}/${safeFileName(name)}`),
-      mediaFile: file,
-    })),
-  ];
-  const release = holdFiles(media.map(({ mediaFile }) => mediaFile));
+  const shown = releasedPhotos(report).map((released) => ({
+    path: freePath(`${t('common.places.photos')}/${photoName(audit, released, t)}`),
+    photo: released.photo,
+  }));
+  const documents = chosen.map(({ name, file }) => ({
+    path: freePath(`${t('common.places.documents')}/${safeFileName(name)}`),
+    mediaFile: file,
+  }));
+  const release = holdFiles([
+    ...shown.flatMap(({ photo }) => [photo.file, photo.reportFile]),
+    ...chosen.map(({ file }) => file),
+  ]);
+  const notes: string[] = [];
   let papers: LabelledFile[] = [];
   try {
-    papers = await reportFiles(report);
-    const entries = [...papers.map(({ name, uri }) => ({ path: name, uri })), ...media];
-    return await zipFiles(zipNameOf(t('transfer.names.handOver'), audit), entries, job);
+    papers = await reportFiles(report, partOf(job, 0, SHARE_OF_REPORT));
+    const pictures = await photoEntries(shown, t, notes);
+    const entries = [...papers.map(({ name, uri }) => ({ path: name, uri })), ...pictures, ...documents];
+    return await zipFiles(zipNameOf(t('transfer.names.handOver'), audit), entries, partOf(job, SHARE_OF_REPORT, 1));
   } finally {
-    await Promise.all([release(), ...papers.map(({ uri }) => fileStore.release(uri))]).catch(reportProblem);
+    await Promise.all([
+      release(),
+      ...[...papers.map(({ uri }) => uri), ...notes].map((uri) => fileStore.release(uri)),
+    ]).catch(reportProblem);
   }
 }

@@ -56,7 +56,7 @@ test(
 
     const pdf = await shared('Export PDF');
     expect(pdf.name).toMatch(/Example Tubes.*\.pdf$/);
-    for (const part of ['99.3\u00a0%', 'Maß zu groß &lt;b&gt; 🔧', 'data:image/jpeg;base64,']) {
+    for (const part of ['99.3\u00a0%', '>Maß zu groß &lt;b&gt;<', '>🔧<', 'data:image/jpeg;base64,']) {
       expect(pdf.text).toContain(part);
     }
     expect((await shared('Export CSV')).text).toContain(FINDING);

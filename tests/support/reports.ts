@@ -110,3 +110,11 @@ export function addStepAudit(count, head = {}) {
   const steps = Array.from({ length: count }, (_, index) => ({ id: `s${index + 1}`, name: `Step ${index + 1}` }));
   return addAudit({ kind: 'processStep', productGroupId: 'group', productGroupName: 'Brake lines', steps, ...head });
 }
+
+const ENTITIES = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&amp;': '&' };
+
+/** The text of the HTML that a phone prints, with a blank between its lines and cells. */
+export const printedText = (html) =>
+  [...html.matchAll(/<text [^>]*>([^<]*)</g)]
+    .map(([, text]) => text.replace(/&\w+;/g, (name) => ENTITIES[name]))
+    .join(' ');

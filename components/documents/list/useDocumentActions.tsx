@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { afterDialogCloses, confirmAction, showMenu, type MenuAction } from '@/components/ui/questions';
+import { useJobDialog } from '@/components/transfer/useJobDialog';
+import { confirmAction, showMenu, type MenuAction } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
 import type { ListedDocument, Place } from '@/domain/documents/listing';
 import { useTexts } from '@/hooks/useTexts';
@@ -8,15 +9,12 @@ import { documentFile } from '@/services/documents/documentFile';
 import { deleteDocuments, moveDocuments, setDocumentInReport } from '@/services/documents/manageDocuments';
 import { zipDocuments } from '@/services/documents/zipDocuments';
 import { reportProblem } from '@/services/problems';
-import { jobRunner } from '@/services/transfer/jobRunner';
 import { today } from '@/utils/dates';
-import { bothFinished } from '@/utils/promises';
 import { joinFilled } from '@/utils/text';
 
 import { PlaceDialog } from '../PlaceDialog';
 import { useSendFiles } from '../useSendFiles';
 import { RenameDialog } from './RenameDialog';
-import { ZipDialog } from './ZipDialog';
 
 export interface DocumentActions {
   /** To be drawn by the caller. */
@@ -36,17 +34,14 @@ export function useDocumentActions(): DocumentActions {
   const { t } = useTexts();
   const sendFiles = useSendFiles();
   const [dialog, setDialog] = useState<ReactNode>(null);
+  const [runJob, progress] = useJobDialog();
   const close = (): void => setDialog(null);
 
   async function send(chosen: ListedDocument[]): Promise<unknown> {
     if (chosen.length < 2) return sendFiles(await Promise.all(chosen.map(documentFile)));
-    const runner = jobRunner();
-    setDialog(<ZipDialog runner={runner} />);
     const title = `${t('common.places.documents')} ${today()}`;
-    const zipping = runner.run((job) => zipDocuments(chosen, title, job));
-    // iOS cannot close a dialog that is still opening.
-    const [zip] = await bothFinished(zipping, afterDialogCloses()).finally(close);
-    await afterDialogCloses();
+    const wording = { title: t('documents.exportZip'), label: t('documents.zipping') };
+    const zip = await runJob(wording, (job) => zipDocuments(chosen, title, job));
     return zip && sendFiles(zip);
   }
 
@@ -91,5 +86,5 @@ export function useDocumentActions(): DocumentActions {
       { label: t('common.delete'), icon: 'trash-2', destructive: true, run: () => remove([document]) },
     ]);
 
-  return { dialog, openMenu, send, move, remove };
+  return { dialog: progress ?? dialog, openMenu, send, move, remove };
 }

@@ -1,33 +1,22 @@
-import { td, type Box, type Grid, type GridCell } from '../paper/boxes';
+import { colors } from '@/config/tokens';
+
+import { boxes, line, td, type Box, type Grid, type GridCell, type PictureBox } from '../paper/boxes';
 import { TABLE_LOOKS, type TableLook } from '../paper/sheet';
 import { paragraphStrips } from './paragraph';
-import {
-  gap,
-  heightOf,
-  held,
-  PAGE_ROOM,
-  restyled,
-  stacked,
-  totalWidth,
-  type Column,
-  type Shape,
-  type Strip,
-} from './strips';
+import { area } from './shapes';
+import { gap, heightOf, held, PAGE_ROOM, restyled, stacked, totalWidth, type Column, type Strip } from './strips';
 
 /** A taller head is not repeated, and a taller row may run over the end of a page. */
 const TALLEST_HEAD = PAGE_ROOM / 4;
 const TALLEST_ROW = PAGE_ROOM - TALLEST_HEAD;
 /** Viewers show a hairline between fills that only touch. */
 const OVERLAP = 0.5;
+const PLACEHOLDER = { leastWidth: 120, padding: 6 };
 
 interface PlacedCell extends GridCell {
   x: number;
   width: number;
   strips: Strip[];
-}
-
-function area(kind: 'fill' | 'rule', x: number, y: number, width: number, height: number, color?: string): Shape[] {
-  return color && width > 0 && height > 0 ? [{ kind, x, y, width, height, color }] : [];
 }
 
 /** The cells side by side, with the padding and the line that this part of their row has. */
@@ -54,7 +43,7 @@ function rowStrips(row: GridCell[], widths: number[], look: TableLook, column: C
     const width = (free.splice(0, span).reduce((sum, share) => sum + share) * column.width) / 100;
     next += width;
     const inside = {
-      typeface: column.typeface,
+      placeholderFor: column.placeholderFor,
       left: x + look.padX,
       width: width - 2 * look.padX,
       look: restyled(column.look, { ...cell.look, color: paint?.text ?? color }),
@@ -83,6 +72,21 @@ function gridStrips({ look: name, widths, top, right, title, head, rows }: Grid,
   return [...gap(top), ...opening.map(held), ...body.map((strip) => ({ ...strip, head: repeated }))];
 }
 
+function pictureStrip(picture: PictureBox, column: Column): Strip {
+  const { file, top, width, height } = picture;
+  const placeholder = column.placeholderFor(picture);
+  if (placeholder === null) {
+    return { height: top + height, shapes: [{ kind: 'picture', file, x: column.left, y: top, width, height }] };
+  }
+  const { leastWidth, padding } = PLACEHOLDER;
+  const frame = { ...column, width: Math.min(column.width, Math.max(width, leastWidth)) };
+  const look = { size: 8, color: colors.body, align: 'center', left: padding, right: padding } as const;
+  const words = flow(boxes(line(placeholder, look)), frame);
+  const tall = Math.max(height, heightOf(words) + 2 * padding);
+  const fill = area('fill', column.left, top, frame.width, tall, colors.page);
+  return { height: top + tall, shapes: [...fill, ...stacked(words, top + (tall - heightOf(words)) / 2)] };
+}
+
 function boxStrips(box: Box, column: Column): Strip[] {
   switch (box.kind) {
     case 'paragraph':
@@ -90,9 +94,9 @@ function boxStrips(box: Box, column: Column): Strip[] {
     case 'grid':
       return gridStrips(box, column);
     case 'picture':
-      return [{ height: box.top + box.height, shapes: [{ ...box, x: column.left, y: box.top }] }];
+      return [pictureStrip(box, column)];
     case 'drawing':
-      return [{ height: box.height, shapes: [{ ...box, x: column.left, y: 0 }] }];
+      return [{ height: box.height, shapes: box.shapes.map((shape) => ({ ...shape, x: column.left + shape.x })) }];
     case 'keep': {
       const strips = flow(box.content, column);
       const fits = heightOf(strips) <= PAGE_ROOM;

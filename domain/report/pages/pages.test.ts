@@ -1,15 +1,24 @@
 import fc from 'fast-check';
+import { execFileSync } from 'node:child_process';
 
 import { grid, keep, lead, line, picture, strong, td } from '../paper/boxes';
+import { paperOf } from '../paper/paper';
 import { CONTENT_WIDTH, PAGE } from '../paper/sheet';
 import { layOutPages } from './pages';
+import { widthOf } from './widths';
 
-/** At size 10 a letter is 5 points wide and a line 13 high: 101 letters to a line, 57 lines to a page. */
-const typeface = { drawable: (text) => text, widthOf: (text, { size }) => (text.length * size) / 2 };
+/** At size 10 a figure is 5.62 points wide and a line 13 high: 90 figures to a line, 57 lines to a page. */
 const SIZE = { size: 10 };
 const BOTTOM = PAGE.height - PAGE.margins.bottom;
 
-const layOut = (...content) => layOutPages(content.flat(), { name: '', pageLabel: '' }, typeface);
+const layOut = (...content) => layOutPages(paperWith(content.flat())).pages;
+const paperWith = (content) => ({
+  name: '',
+  content,
+  pictures: [],
+  pageLabel: () => '',
+  lostLabel: (name) => `No ${name}`,
+});
 const textsOf = (pages) => pages.map((shapes) => shapes.flatMap(({ text }) => text ?? []));
 const pagesOf = (...content) => textsOf(layOut(...content));
 const names = (name, count) => Array.from({ length: count }, (_, index) => `${name}${index + 1}`);
@@ -18,16 +27,58 @@ const cell = (text, look = {}) => td({ ...SIZE, ...look }, line(text));
 const table = (rows, frame = {}) => grid({ look: 'bare', widths: [50, 50], ...frame }, rows);
 
 describe('a paragraph', () => {
-  const [a, b] = ['a'.repeat(50), 'b'.repeat(50)];
+  const [a, b] = ['1'.repeat(45), '2'.repeat(44)];
 
   test.each([
-    ['fills its line', `${a} ${b} c`, [`${a} ${b}`, 'c']],
-    ['breaks before a word that does not fit', `${a} ${b}b`, [a, `${b}b`]],
-    ['breaks after a hyphen', `${a}-${b}b`, [`${a}-`, `${b}b`]],
-    ['keeps a figure with its unit', `${a}${a.slice(3)} 80\u00a0%`, [`${a}${a.slice(3)}`, '80\u00a0%']],
-    ['breaks a word that is wider than a line', `${a}${b}cd`, [`${a}${b}c`, 'd']],
-    ['keeps indents', 'a\r\n  - b\n\tc', ['a', '  - b', '    c']],
+    ['fills its line', `${a} ${b} 3`, [`${a} ${b}`, '3']],
+    ['breaks before a word that does not fit', `${a} ${b}2`, [a, `${b}2`]],
+    ['breaks after a hyphen', `${a}a-b${b}`, [`${a}a-`, `b${b}`]],
+    ['keeps a figure with its unit', `${a}${b.slice(2)} 80\u00a0%`, [`${a}${b.slice(2)}`, '80\u00a0%']],
+    ['breaks a word that is wider than a line', `${a}${b}34`, [`${a}${b}3`, '4']],
+    ['breaks Chinese between letters, but not before a full stop', `${'检'.repeat(50)}。`, ['检'.repeat(49), '检。']],
+    ['never breaks inside a letter', `x${'กี่'.repeat(90)}`, [`x`, 'กี่'.repeat(83), 'กี่'.repeat(7)]],
+    ['never breaks inside an emoji', '👩🏽‍🔧🇩🇪'.repeat(21), ['👩🏽‍🔧🇩🇪'.repeat(20), '👩🏽‍🔧🇩🇪']],
   ])('%s', (_, text, expected) => expect(pagesOf(line(text, SIZE))).toEqual([expected]));
+
+  test('keeps indents', () => {
+    const [shapes] = layOut(line('a\r\n  - b\n\tc', SIZE));
+    const indents = shapes.map(({ text, x }) => [text, Math.round((x - 48) / (widthOf(' ', false) * 10))]);
+    expect(indents).toEqual([
+      ['a', 0],
+      ['- b', 2],
+      ['c', 4],
+    ]);
+  });
+
+  test.each([
+    [
+      'Label ✓, gauge ✗',
+      [
+        ['Label', 'roboto'],
+        ['✓', 'device'],
+        [', gauge', 'roboto'],
+        ['✗', 'device'],
+      ],
+    ],
+    ['Győr, Тольятти ± 5 µm', [['Győr, Тольятти ± 5 µm', 'roboto']]],
+    [
+      'at مصنع 7 النور 12 (A)',
+      [
+        ['at', 'roboto'],
+        ['مصنع 7 النور 12', 'device'],
+        ['(A)', 'roboto'],
+      ],
+    ],
+    [
+      '1. مصنع ABC!\nABC',
+      [
+        ['1. مصنع ABC!', 'deviceRtl'],
+        ['ABC', 'roboto'],
+      ],
+    ],
+  ])('%s leaves to the device’s fonts what Roboto lacks, and direction in one piece', (text, expected) => {
+    expect(layOut(line(text))[0].map(({ text, face }) => [text, face])).toEqual(expected);
+  });
 
   test('keeps its empty lines', () => {
     const [[first, second]] = layOut(line('a\n\n\nb', SIZE));
@@ -36,10 +87,13 @@ describe('a paragraph', () => {
 
   test('is aligned as a whole, with its bold part', () => {
     const [shapes] = layOut(line([strong('ab'), 'cde '], { ...SIZE, align: 'right', right: 10 }));
+    const [first, second] = shapes;
     expect(shapes).toMatchObject([
-      { text: 'ab', bold: true, x: 520 },
-      { text: 'cde', bold: false, x: 530 },
+      { text: 'ab', bold: true },
+      { text: 'cde', bold: false },
     ]);
+    expect(first.x + first.width).toBeCloseTo(second.x);
+    expect(second.x + second.width).toBeCloseTo(545);
   });
 
   test('leaves neither its first nor its last line alone on a page', () => {
@@ -78,17 +132,43 @@ test('a cell has its padding, its paint and its row’s height', () => {
     table([[cell('x', { paint, middle: true, align: 'center' }), cell('a\nb\nc')]], { look: 'panel' }),
   );
   expect(fill).toMatchObject({ x: 48, y: 40, width: CONTENT_WIDTH / 2, height: 3 * 13 + 18, color: paint.fill });
-  expect(mark).toMatchObject({ x: 48 + CONTENT_WIDTH / 4 - 2.5, color: paint.text });
+  expect(mark.color).toBe(paint.text);
+  expect(mark.x + mark.width / 2).toBeCloseTo(48 + CONTENT_WIDTH / 4);
   expect(first.x).toBe(48 + CONTENT_WIDTH / 2 + 12);
   expect(mark.y - first.y).toBeCloseTo(13);
 });
 
 test('each page has the name and its number', () => {
-  const pages = layOutPages([lines('a', 60)], { name: 'Report {page}', pageLabel: '{page} of {pages}' }, typeface);
+  const { pages } = layOutPages({
+    ...paperOf({ name: 'Plan {{page}}', language: 'de', sections: [] }),
+    content: [lines('a', 60)],
+  });
   expect(textsOf(pages).map((texts) => texts.slice(-2))).toEqual([
-    ['Report {page}', '1 of 2'],
-    ['Report {page}', '2 of 2'],
+    ['Plan {{page}}', 'Seite 1 von 2'],
+    ['Plan {{page}}', 'Seite 2 von 2'],
   ]);
+});
+
+test('a chart of many rows goes on over pages, each with the scale', () => {
+  const bars = [{ value: 85, series: 0, paint: { fill: '#111111', text: '#ffffff' } }];
+  const rows = names('Area ', 60).map((label) => ({ label, lines: [{ bars, figure: '85 %', note: '' }] }));
+  const chart = {
+    kind: 'chart',
+    scale: 'percent',
+    max: 100,
+    legend: [],
+    thresholds: [{ value: 80, label: '80 %' }],
+    rows,
+  };
+  const sections = [{ id: 'chart', title: 'Result', intro: '', blocks: [chart] }];
+  const pages = textsOf(layOutPages(paperOf({ name: '', language: 'en', sections })).pages);
+  expect(pages.map((texts) => texts.slice(0, 2))).toEqual(Array(2).fill(['Result', '80 %']));
+  expect(pages.flat().filter((text) => text.startsWith('Area'))).toEqual(names('Area ', 60));
+});
+
+test('the table of widths is that of the font which the browser embeds', () => {
+  const measured = execFileSync(process.execPath, [require.resolve('@/scripts/measureFont'), '--print']);
+  expect(require('./robotoWidths.json')).toEqual(JSON.parse(measured));
 });
 
 test('whatever the text, every letter and picture is printed once, in order and inside the margins', () => {
@@ -96,7 +176,7 @@ test('whatever the text, every letter and picture is printed once, in order and 
     fc
       .array(fc.tuple(fc.constantFrom(...letters, ' ', '\n', 'word ', '\t'), fc.integer({ min: 1, max: 150 })))
       .map((parts) => parts.map(([part, count]) => part.repeat(count)).join(''));
-  const part = fc.record({ text: textOf('xy'), note: textOf('12'), title: textOf('T'), form: fc.nat(3) });
+  const part = fc.record({ text: textOf('xy检✓م'), note: textOf('12'), title: textOf('T'), form: fc.nat(3) });
   const boxOf = ({ text, note, title, form }, index) => {
     const photo = picture({ file: `${index}`, width: 4, height: 3 }, '', { width: 222, height: 167 });
     const words = line(text, { top: 5, left: 40 });
@@ -113,11 +193,12 @@ test('whatever the text, every letter and picture is printed once, in order and 
       const shapes = layOut(parts.map(boxOf)).flat();
       const printed = shapes.map(({ text }) => text ?? '').join('');
       const given = parts.map(({ text, note }) => text + note).join('');
-      for (const others of [/[^xy]/g, /[^12]/g]) expect(printed.replace(others, '')).toBe(given.replace(others, ''));
+      for (const others of [/[^xy检✓م]/g, /[^12]/g])
+        expect(printed.replace(others, '')).toBe(given.replace(others, ''));
       expect(printed.replace(/[\sT]/g, '')).toHaveLength(given.replace(/\s/g, '').length);
       expect(shapes.flatMap(({ file }) => file ?? [])).toEqual(parts.map((_, index) => `${index}`));
-      const outside = shapes.filter(({ x, y, height = 0, width, text, size }) => {
-        const right = x + (width ?? typeface.widthOf(text.trimEnd(), { size }));
+      const outside = shapes.filter(({ x, y, height = 0, width }) => {
+        const right = x + width;
         return x < PAGE.margins.left || right > PAGE.width - PAGE.margins.right + 0.01 || y + height > BOTTOM + 0.01;
       });
       expect(outside).toEqual([]);

@@ -1,29 +1,8 @@
-import type { Size } from '@/domain/drawing/geometry';
-
-import type { TextLook } from '../paper/boxes';
+import type { PictureBox, TextLook } from '../paper/boxes';
 import { PAGE } from '../paper/sheet';
+import type { Shape } from './shapes';
 
 export const PAGE_ROOM = PAGE.height - PAGE.margins.top - PAGE.margins.bottom;
-
-export interface Font {
-  size: number;
-  bold: boolean;
-}
-
-/** What the layout needs to know of the PDF's font. */
-export interface Typeface {
-  /** The text in characters that the font has. */
-  drawable(text: string): string;
-  widthOf(text: string, font: Font): number;
-}
-
-/** A text's `y` is its baseline. */
-export type Shape = { x: number; y: number } & (
-  | ({ kind: 'text'; text: string; color: string } & Font)
-  | ({ kind: 'fill' | 'rule'; color: string } & Size)
-  | ({ kind: 'picture'; file: string } & Size)
-  | ({ kind: 'drawing'; svg: string } & Size)
-);
 
 /** A slice across the page that is never split: a line of text, a picture, a table's row. */
 export interface Strip {
@@ -41,7 +20,8 @@ export interface Column {
   left: number;
   width: number;
   look: Required<TextLook>;
-  typeface: Typeface;
+  /** What to write in place of a picture whose file is lost. */
+  placeholderFor: (picture: PictureBox) => string | null;
 }
 
 export const heightOf = (strips: Strip[]): number => strips.reduce((sum, { height }) => sum + height, 0);
@@ -50,12 +30,13 @@ export const totalWidth = (parts: { width: number }[]): number => parts.reduce((
 
 /** The strips' shapes, one strip below the other from `top` down. */
 export function stacked(strips: Strip[], top: number): Shape[] {
-  let bottom = top;
-  return strips.flatMap(({ height, shapes }) => {
-    const start = bottom;
-    bottom += height;
-    return shapes.map((shape) => ({ ...shape, y: start + shape.y }));
-  });
+  const moved: Shape[] = [];
+  let start = top;
+  for (const { height, shapes } of strips) {
+    for (const shape of shapes) moved.push({ ...shape, y: start + shape.y });
+    start += height;
+  }
+  return moved;
 }
 
 export const gap = (height = 0): Strip[] => (height > 0 ? [{ height, shapes: [], holdsNext: true }] : []);

@@ -4,10 +4,11 @@ import { containedSize } from '@/domain/photos/sizes';
 import type { StoredImage } from '@/types/storedImage';
 
 import type { Paint } from '../blocks';
-import { printable } from '../html/markup';
+import type { Shape } from '../pages/shapes';
+import { printable } from './printable';
 import type { TABLE_LOOKS } from './sheet';
 
-/** The few things that a printed report is built from, as plain data. Lengths are in points. */
+/** The few things that a printed document is built from, as plain data. Lengths are in points. */
 
 /** A cell hands these on to its paragraphs. */
 export interface TextLook {
@@ -33,7 +34,6 @@ export interface Paragraph {
   kind: 'paragraph';
   spans: Span[];
   look: Look;
-  tag: 'div' | 'h1' | 'h2';
 }
 
 export interface CellLook extends TextLook {
@@ -60,11 +60,14 @@ export interface Grid {
   rows: GridCell[][];
 }
 
+/** `alt` names it in the placeholder, should its file be lost. */
+export type PictureBox = { kind: 'picture'; file: string; alt: string; top: number } & Size;
+
 export type Box =
   | Paragraph
   | Grid
-  | ({ kind: 'picture'; file: string; alt: string; top: number } & Size)
-  | ({ kind: 'drawing'; svg: string } & Size)
+  | PictureBox
+  | { kind: 'drawing'; height: number; shapes: Shape[] }
   | { kind: 'keep'; content: Box[]; withNext: boolean };
 
 type Some<Item> = Item | '' | false | null | undefined | Some<Item>[];
@@ -83,11 +86,11 @@ export const SMALL: Look = { size: 7.5, color: colors.body };
 export const strong = (text: string): Span => ({ text: printable(text), bold: true });
 
 /** A paragraph; nothing where there is no text. */
-export function line(text: Some<string | Span>, look: Look = {}, tag: Paragraph['tag'] = 'div'): Child {
+export function line(text: Some<string | Span>, look: Look = {}): Child {
   const spans = listed<string | Span>(text).map((part) =>
     typeof part === 'string' ? { text: printable(part) } : part,
   );
-  return spans.length > 0 && { kind: 'paragraph', spans, look, tag };
+  return spans.length > 0 && { kind: 'paragraph', spans, look };
 }
 
 /** Stays on one page, if it fits on one. */

@@ -17,7 +17,7 @@ export function bannerBoxes({ kicker, title, subtitle, state, stateNote }: Block
       td(
         { paint },
         line(kicker, { size: 9.5, top: 3 }),
-        line(title, { size: 19, bold: true, top: 3 }, 'h1'),
+        line(title, { size: 19, bold: true, top: 3 }),
         line(subtitle, { size: 11.5, top: 1 }),
       ),
       td({ paint, align: 'right' }, line(state, { size: 11.5, bold: true, top: 2 }), line(stateNote, { size: 7.5 })),

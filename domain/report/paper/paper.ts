@@ -1,31 +1,38 @@
+import { translator } from '@/config/texts';
 import { colors, toneColors } from '@/config/tokens';
 import type { Language } from '@/types/language';
+import { shorten } from '@/utils/text';
 
 import type { Block, Section } from '../blocks';
-import type { Report } from '../report';
 import { boxes, grid, keep, lead, leavesOf, line, td, type Box, type Child } from './boxes';
-import { chartSvg } from './chartSvg';
+import { chartBoxes } from './chart';
 import { bannerBoxes, countsBoxes, factsBoxes, summaryBoxes, verdictBoxes } from './cover';
 import { findingBoxes, photosBoxes, signaturesBoxes } from './findings';
+import { printable } from './printable';
 import { TABLE_LOOKS } from './sheet';
 import { indexBoxes, matrixBoxes, tableBoxes } from './tables';
 
-/** A report ready for either print engine. */
-export interface Paper {
-  /** The document's title and the footer of every page. */
+/** Any document that can be printed: a report, or whatever else is made of sections. */
+export interface Printable {
+  /** One line, for its title and the foot of every page. */
   name: string;
   language: Language;
-  /** "Page 2 of 7", from whatever stands for the two numbers. */
-  pageLabel: (page: string | number, pages: string | number) => string;
-  content: Box[];
-  /** Every character that is printed, for a check against a font. */
-  text: string;
-  /** The names of their files in the media folder. */
-  pictures: string[];
+  sections: Section[];
 }
 
-/** The rules and the signatures share a page, so that nobody signs an empty one. */
-const CLOSING_SECTIONS = 2;
+/** A document as boxes, which are not yet broken into lines and pages. */
+export interface Paper extends Omit<Printable, 'sections'> {
+  content: Box[];
+  /** The names of their files in the media folder. */
+  pictures: string[];
+  /** "Page 2 of 7". */
+  pageLabel: (page: number, pages: number) => string;
+  /** What stands in for the picture of this name if its file is lost. */
+  lostLabel: (name: string) => string;
+}
+
+/** The foot of a page has room for this many of the widest letters. */
+const NAME_LENGTH = 130;
 
 /** `outdent` undoes the padding of the table whose head it is in. */
 function heading({ title, intro }: Section, outdent = 0): Child {
@@ -33,7 +40,7 @@ function heading({ title, intro }: Section, outdent = 0): Child {
   return (
     title &&
     lead(
-      line(title, { size: 12.5, bold: true, color: colors.brand, top: 14, ...look, bottom: intro ? 0 : 2 }, 'h2'),
+      line(title, { size: 12.5, bold: true, color: colors.brand, top: 14, ...look, bottom: intro ? 0 : 2 }),
       line(intro, { size: 8, color: colors.body, ...look }),
     )
   );
@@ -49,23 +56,23 @@ function blockBoxes(block: Block, opens: Section | null): Child {
   const title = (outdent?: number): Child => opens && heading(opens, outdent);
   switch (block.kind) {
     case 'banner':
-      return bannerBoxes(block);
+      return [title(), bannerBoxes(block)];
     case 'facts':
-      return factsBoxes(block);
+      return [title(), factsBoxes(block)];
     case 'verdict':
-      return verdictBoxes(block);
+      return [title(), verdictBoxes(block)];
     case 'counts':
-      return countsBoxes(block);
+      return [title(), countsBoxes(block)];
     case 'summary':
       return summaryBoxes(block, title());
     case 'text':
-      return block.warning ? warningBoxes(block.text) : keep(title(), line(block.text, { size: 8.5, top: 4 }));
+      return keep(title(), block.warning ? warningBoxes(block.text) : line(block.text, { size: 8.5, top: 4 }));
     case 'index':
       return indexBoxes(block, title());
     case 'table':
       return tableBoxes(block, title(TABLE_LOOKS.ruled.padX));
     case 'chart':
-      return keep(title(), chartSvg(block));
+      return chartBoxes(block, title());
     case 'matrix':
       return matrixBoxes(block, title(TABLE_LOOKS.tiles.padX));
     case 'finding':
@@ -74,31 +81,31 @@ function blockBoxes(block: Block, opens: Section | null): Child {
       return photosBoxes(block, title());
     case 'signatures':
       return signaturesBoxes(block, title());
+    default:
+      return block satisfies never;
   }
 }
 
-function textOf(leaf: Box): string {
-  if (leaf.kind === 'paragraph') return leaf.spans.map(({ text }) => text).join('');
-  return leaf.kind === 'drawing' ? leaf.svg : '';
-}
+const sectionBoxes = (section: Section): Child =>
+  section.blocks.map((block, index) => blockBoxes(block, index === 0 ? section : null));
 
-/** `notice` goes above everything else. */
-export function paperOf({ name, source, sections }: Report, notice = ''): Paper {
-  const blocks = sections.map((section) =>
-    section.blocks.map((block, index) => blockBoxes(block, index === 0 ? section : null)),
-  );
+const isSigned = (section?: Section): boolean => section?.blocks[0]?.kind === 'signatures';
+
+export function paperOf({ name, language, sections }: Printable): Paper {
+  const t = translator(language);
+  // Signatures share a page with the section before them, so that nobody signs an empty one.
   const content = boxes(
-    notice && warningBoxes(notice),
-    blocks.slice(0, -CLOSING_SECTIONS),
-    keep(blocks.slice(-CLOSING_SECTIONS)),
+    sections.map((section, index) => {
+      if (!isSigned(section)) return !isSigned(sections[index + 1]) && sectionBoxes(section);
+      return keep(sections.slice(Math.max(0, index - 1), index + 1).map(sectionBoxes));
+    }),
   );
-  const leaves = leavesOf(content);
   return {
-    name,
-    language: source.language,
-    pageLabel: (page, pages) => source.t('report.page', { page, pages }),
+    name: shorten(printable(name), NAME_LENGTH),
+    language,
     content,
-    text: leaves.map(textOf).join('\n'),
-    pictures: [...new Set(leaves.flatMap((leaf) => (leaf.kind === 'picture' ? [leaf.file] : [])))],
+    pictures: [...new Set(leavesOf(content).flatMap((leaf) => (leaf.kind === 'picture' ? [leaf.file] : [])))],
+    pageLabel: (page, pages) => t('report.page', { page, pages }),
+    lostLabel: (picture) => t('report.lostPicture', { name: picture }),
   };
 }

@@ -1,6 +1,6 @@
 import { colors } from '@/config/tokens';
 
-/** The measures that both print engines share, in points. */
+/** In points. */
 export const PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 50, left: 48 } } as const;
 export const CONTENT_WIDTH = PAGE.width - PAGE.margins.left - PAGE.margins.right;
 export const FONT_SIZE = 9;

@@ -1,7 +1,9 @@
 import { AppError } from '@/domain/errors';
 import { fileStore } from '@/services/device/fileStore';
 import { imaging } from '@/services/device/imaging';
+import { stopIfCancelled } from '@/services/jobs';
 
+import type { Job } from '../archive/types';
 import { jpegWithin, type JpegSteps } from '../imaging/jpegWithin';
 
 const SMALLER: JpegSteps = [640, 480, 360, 240, 160].map((longSide) => [longSide, 0.3]);
@@ -17,7 +19,11 @@ async function smallerBase64(uri: string, mostBytes: number): Promise<string> {
 }
 
 /** A data URI for each media file. If together they pass `mostBytes`, the photos share what the ink leaves. */
-export async function inlinePictures(files: string[], mostBytes = Infinity): Promise<Map<string, string>> {
+export async function inlinePictures(
+  files: string[],
+  mostBytes = Infinity,
+  job: Job = {},
+): Promise<Map<string, string>> {
   const pictures = await Promise.all(
     files.map(async (file) => {
       const uri = await fileStore.uri(file);
@@ -32,6 +38,8 @@ export async function inlinePictures(files: string[], mostBytes = Infinity): Pro
   const inlined = new Map<string, string>();
   // One after the other, so that only one is decoded at a time.
   for (const { file, uri, bytes } of pictures) {
+    stopIfCancelled(job);
+    job.onProgress?.(inlined.size / pictures.length);
     const base64 = await (isPhoto(file) && bytes > share ? smallerBase64(uri, share) : fileStore.readBase64(uri));
     inlined.set(file, `data:image/${isPhoto(file) ? 'jpeg' : 'png'};base64,${base64}`);
   }

@@ -1,22 +1,22 @@
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { picture } from '@/domain/report/paper/boxes';
 import { phoneDisk } from '@/tests/native/expoFileSystem';
 
+import { fileStore } from '../fileStore';
 import { imaging } from '../imaging';
 import { PRINT_TIME_LIMIT_MS, printer } from './index';
 
 jest.mock('../imaging', () => ({ imaging: { open: jest.fn() } }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
-const paper = {
+const pagesWith = (pictures) => ({
   name: 'Audit report',
   language: 'en',
-  pageLabel: (page, pages) => `Page ${page} of ${pages}`,
-  content: ['photo.jpg', 'ink.png'].map((file) => picture({ file, width: 4, height: 3 }, '', { width: 8, height: 8 })),
-  pictures: ['photo.jpg', 'ink.png'],
-};
+  pages: pictures.map((file) => [{ kind: 'picture', file, x: 48, y: 40, width: 8, height: 6 }]),
+  pictures,
+});
+const paper = pagesWith(['photo.jpg', 'ink.png']);
 
 beforeEach(() => {
   phoneDisk.write('Documents/data/media/photo.jpg', 'photo');
@@ -32,20 +32,31 @@ async function printedOptions(printed = paper) {
   return printToFileAsync.mock.calls[0][0];
 }
 
-test('prints A4, with the margins given once and in the way that the platform takes them', async () => {
+test('prints the laid-out pages on A4, with no margins of the platform’s own', async () => {
   const { html, ...options } = await printedOptions();
-  const isIos = Platform.OS === 'ios';
-  const own = isIos ? { margins: { top: 40, right: 40, bottom: 50, left: 48 } } : { textZoom: 100 };
-  expect(options).toEqual({ width: 595, height: 842, ...own });
-  expect(html.includes('@page{size:A4;margin:40pt 40pt 50pt 48pt')).toBe(!isIos);
+  expect(options).toEqual({ width: 595, height: 842, textZoom: 100 });
+  expect(html).toContain('@page{margin:0}');
+  expect(html.match(/<svg /g)).toHaveLength(2);
+});
+
+test('Cancel does not wait for the web view, and its late PDF is dropped', async () => {
+  const stop = new AbortController();
+  const uri = phoneDisk.write('Caches/Print/late.pdf', '%PDF');
+  const release = jest.spyOn(fileStore, 'release');
+  let finish;
+  printToFileAsync.mockImplementation(() => {
+    setImmediate(() => stop.abort());
+    return new Promise((resolve) => (finish = resolve));
+  });
+  await expect(printer.toPdf(paper, { signal: stop.signal })).rejects.toThrow('transfer.errors.cancelled');
+  finish({ uri });
+  await new Promise(setImmediate);
+  expect(release).toHaveBeenCalledWith(uri);
 });
 
 test('hands over the pictures themselves, in a page that can fetch nothing', async () => {
   const { html } = await printedOptions();
-  expect(html.match(/(?<=<img src=")[^"]*/g)).toEqual([
-    'data:image/jpeg;base64,cGhvdG8=',
-    'data:image/png;base64,aW5r',
-  ]);
+  expect(html.match(/(?<= href=")[^"]*/g)).toEqual(['data:image/jpeg;base64,cGhvdG8=', 'data:image/png;base64,aW5r']);
   expect(html).toContain(`content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"`);
 });
 
@@ -56,7 +67,9 @@ test('passes a failure on', async () => {
 
 test('gives up on a web view that never answers', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-  printToFileAsync.mockImplementation(() => new Promise(() => jest.advanceTimersByTime(PRINT_TIME_LIMIT_MS)));
+  printToFileAsync.mockImplementation(
+    () => new Promise(() => setImmediate(() => jest.advanceTimersByTime(PRINT_TIME_LIMIT_MS))),
+  );
   await expect(printer.toPdf(paper)).rejects.toThrow('report.errors.printerSilent');
 });
 
@@ -68,9 +81,8 @@ test('only Android makes the photos smaller, so that its web view takes the page
     uri: phoneDisk.write('Caches/small.jpg', Buffer.alloc(side * 80)),
   });
   imaging.open.mockResolvedValue({ jpeg, close() {} });
-  const content = pictures.map((file) => picture({ file, width: 4, height: 3 }, '', { width: 8, height: 8 }));
 
-  const { html } = await printedOptions({ ...paper, content, pictures });
+  const { html } = await printedOptions(pagesWith(pictures));
   const sizes = [...html.matchAll(/base64,([^"]+)/g)].map(([, base64]) => (base64.length * 3) / 4);
   expect(sizes).toEqual(Array(250).fill(Platform.OS === 'ios' ? 54_000 : 480 * 80));
 });

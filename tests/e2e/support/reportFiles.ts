@@ -34,3 +34,20 @@ export const pdfPictures = (pdf: Buffer) =>
       height: Number(cells[4]),
       ppi: [Number(cells[12]), Number(cells[13])],
     }));
+
+/** Each page's words with their frames, in points. */
+export const pdfWords = (pdf: Buffer) =>
+  poppler('pdftotext', ['-bbox', '-', '-'], pdf)
+    .split('<page ')
+    .slice(1)
+    .map((page) =>
+      [...page.matchAll(/xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)</g)].map(([, ...found]) => {
+        const [left, top, right, bottom] = found.slice(0, 4).map(Number);
+        return { left, top, right, bottom, text: found[4] };
+      }),
+    );
+
+/** All of the text as a reader searches it: in reading order, without blanks and marks of direction. */
+export const pdfSearchText = (pdf: Buffer) => searchForm(poppler('pdftotext', ['-', '-'], pdf));
+
+export const searchForm = (text: string) => text.normalize('NFKC').replace(/[\s\u202a-\u202e]/g, '');

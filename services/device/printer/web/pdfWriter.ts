@@ -1,73 +1,72 @@
-import drawSvg from '@pdfmake/svg-to-pdfkit';
-import type { Font as FontFile } from 'fontkit';
+import type { Font } from 'fontkit';
 import PdfDocument from 'pdfkit';
 import { toBlob } from 'pdfkit/output';
 
-import { layOutPages, type Footer } from '@/domain/report/pages/pages';
-import type { Font, Shape } from '@/domain/report/pages/strips';
-import type { Box } from '@/domain/report/paper/boxes';
+import type { Pages, Shape, TextShape } from '@/domain/report/pages/shapes';
+import { PAGE } from '@/domain/report/paper/sheet';
+import { runInSteps } from '@/services/jobs';
 
-import { inPdfFont } from './pdfFont';
-
-export interface PdfContent {
-  language: string;
-  footer: Footer;
-  content: Box[];
-}
+import type { JobControls } from '../../worker/web/protocol';
+import { invisibleText } from './invisibleText';
+import { textPictures } from './textPictures';
 
 export interface PdfFiles {
-  regular: FontFile;
-  bold: FontFile;
+  regular: Font;
+  bold: Font;
   pictures: Map<string, ArrayBuffer>;
 }
 
-const fontName = (bold: boolean): string => (bold ? 'bold' : 'regular');
-
-const inFont = (pdf: PDFKit.PDFDocument, { size, bold }: Font): PDFKit.PDFDocument => pdf.font(fontName(bold), size);
-
-function draw(pdf: PDFKit.PDFDocument, shape: Shape, { pictures }: PdfFiles): unknown {
-  const { x, y } = shape;
-  switch (shape.kind) {
-    case 'text':
-      return inFont(pdf, shape)
-        .fillColor(shape.color)
-        .text(shape.text, x, y, { lineBreak: false, baseline: 'alphabetic' });
-    case 'fill':
-    case 'rule':
-      return pdf.rect(x, y, shape.width, shape.height).fill(shape.color);
-    case 'picture':
-      return pdf.image(pictures.get(shape.file) as ArrayBuffer, x, y, { width: shape.width, height: shape.height });
-    case 'drawing':
-      return drawSvg(pdf, inPdfFont(shape.svg), x, y, {
-        width: shape.width,
-        height: shape.height,
-        assumePt: true,
-        fontCallback: (_family, bold) => fontName(bold),
-      });
-  }
+function drawInRoboto(pdf: PDFKit.PDFDocument, { text, x, y, width, size, bold, color }: TextShape): void {
+  pdf.font(bold ? 'bold' : 'regular', size).fillColor(color);
+  // The layout knows nothing of kerning.
+  const horizontalScaling = Math.round((width / pdf.widthOfString(text)) * 10_000) / 100;
+  const options = { lineBreak: false, baseline: 'alphabetic', horizontalScaling } as const;
+  pdf.text(text, x, y, options);
 }
 
-export function writePdf({ language, footer, content }: PdfContent, files: PdfFiles): Promise<Blob> {
+function* paint({ name, language, pages }: Pages, files: PdfFiles): Generator<number, Promise<Blob>> {
+  // With no font named, PDFKit does not load Helvetica.
   const pdf = new PdfDocument({
-    size: 'A4',
     autoFirstPage: false,
-    // PDFKit would otherwise load Helvetica.
     font: '',
     lang: language,
-    info: { Title: footer.name },
+    info: { Title: name },
     displayTitle: true,
   });
   // PDFKit takes a font that is already open, though its types do not say so.
   for (const weight of ['regular', 'bold'] as const) pdf.registerFont(weight, files[weight] as unknown as Buffer);
-  const pages = layOutPages(content, footer, {
-    drawable: inPdfFont,
-    widthOf: (text, font) => inFont(pdf, font).widthOfString(text),
-  });
-  for (const shapes of pages) {
-    pdf.addPage();
-    for (const shape of shapes) draw(pdf, shape, files);
+  const drawAsPicture = textPictures(pdf);
+  const invisible = invisibleText(pdf);
+
+  function draw(shape: Shape): unknown {
+    switch (shape.kind) {
+      case 'text':
+        if (shape.face === 'roboto') return drawInRoboto(pdf, shape);
+        drawAsPicture(shape);
+        return invisible.write(shape);
+      case 'fill':
+      case 'rule':
+        return pdf.rect(shape.x, shape.y, shape.width, shape.height).fill(shape.color);
+      case 'picture': {
+        const { file, x, y, width, height } = shape;
+        return pdf.image(files.pictures.get(file) as ArrayBuffer, x, y, { width, height });
+      }
+      default:
+        return shape satisfies never;
+    }
   }
+
+  for (const [index, shapes] of pages.entries()) {
+    pdf.addPage({ size: [PAGE.width, PAGE.height] });
+    shapes.forEach(draw);
+    yield (index + 1) / pages.length;
+  }
+  invisible.finish();
   const blob = toBlob(pdf);
   pdf.end();
   return blob;
 }
+
+/** The browser's painter. */
+export const writePdf = async (pages: Pages, files: PdfFiles, controls: JobControls): Promise<Blob> =>
+  runInSteps(paint(pages, files), controls);
