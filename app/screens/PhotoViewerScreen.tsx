@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/types/routes';
 
 function Viewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { t } = useTexts();
-  useToastsAbove();
+  useToastsAbove('top');
   const { auditId, photoId } = route.params;
   const completed = useIsCompleted();
   const { width, height } = useWindowDimensions();

@@ -10,7 +10,7 @@ import { useToastsAbove } from './useToastsAbove';
 export function PinnedFooter({ className = '', children }: { className?: string; children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
-  useToastsAbove(height);
+  useToastsAbove(height, { floating: false });
   return (
     <View
       className="border-t border-line bg-card"

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
+import { ToastRoom } from '@/components/ui/ToastStack';
 import { colors } from '@/config/tokens';
 import { useLayout } from '@/hooks/useLayout';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -93,6 +94,7 @@ export function Screen({ title, actions, side, body = 'content', footer, childre
           ) : (
             <FormScroll contentContainerClassName={BODIES[body]}>{children}</FormScroll>
           )}
+          <ToastRoom />
           {footer && <PinnedFooter className={body === 'form' ? 'max-w-form' : ''}>{footer}</PinnedFooter>}
         </View>
       </View>

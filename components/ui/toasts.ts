@@ -3,7 +3,7 @@ import { latestProblem, reportProblem } from '@/services/problems';
 import { observable } from '@/utils/observable';
 
 const SHOWN_MS = { plain: 4000, undo: 10_000, error: 12_000 };
-const MOST_SHOWN = 3;
+const MOST_ERRORS = 2;
 
 export interface Toast {
   id: number;
@@ -12,41 +12,78 @@ export interface Toast {
   error?: unknown;
   undoable?: Undoable;
   retry?: () => void;
+  /** It speaks of the question in view, and ends with it. */
+  local?: boolean;
 }
 
+export interface ToastPlace {
+  /** How much of the screen's bottom they leave free, or that they show at its top. */
+  above: number | 'top';
+  /** Over a picture, which must not change its size. Elsewhere the screen makes room for those that last. */
+  floating?: boolean;
+}
+
+export const USUAL_PLACE: ToastPlace = { above: 0 };
+
 export const toasts = observable<Toast[]>([]);
-/** How much of the screen's bottom they leave free. */
-export const toastClearance = observable(0);
+export const toastPlace = observable(USUAL_PLACE);
+/** The height that the screen leaves free for them. */
+export const toastRoom = observable(0);
+const timers = new Map<Toast, ReturnType<typeof setTimeout>>();
 let lastId = 0;
+
+export const isConfirmation = ({ message, undoable }: Toast): boolean => Boolean(message) && !undoable;
+
+function startTime(toast: Toast): void {
+  const shownMs = toast.undoable ? SHOWN_MS.undo : toast.message ? SHOWN_MS.plain : SHOWN_MS.error;
+  clearTimeout(timers.get(toast));
+  timers.set(
+    toast,
+    setTimeout(() => endToast(toast), shownMs),
+  );
+}
+
+/** For when the user turns to the Undos that waited behind the latest. */
+export function renewUndos(): void {
+  for (const toast of toasts.get()) if (toast.undoable) startTime(toast);
+}
 
 /** Takes a toast away, and either undoes or settles what it offered to undo. */
 export function endToast(toast: Toast, { undo = false } = {}): void {
   if (!toasts.get().includes(toast)) return;
+  clearTimeout(timers.get(toast));
+  timers.delete(toast);
   toasts.set(toasts.get().filter((other) => other !== toast));
+  if (undo) renewUndos();
   (undo ? toast.undoable?.undo() : toast.undoable?.settle?.())?.catch(reportProblem);
 }
 
-function show(content: Omit<Toast, 'id'>, shownMs: number): void {
+function endAll(matches: (toast: Toast) => unknown): void {
+  for (const toast of toasts.get().filter(matches)) endToast(toast);
+}
+
+function show(content: Omit<Toast, 'id'>): void {
   const toast = { ...content, id: (lastId += 1) };
-  for (const old of toasts.get().slice(0, 1 - MOST_SHOWN)) endToast(old);
   toasts.set([...toasts.get(), toast]);
-  setTimeout(() => endToast(toast), shownMs);
+  startTime(toast);
 }
 
 /** Takes away those that offer nothing and report no failure. */
-export function endConfirmations(): void {
-  for (const toast of toasts.get()) if (toast.message && !toast.undoable) endToast(toast);
-}
+export const endConfirmations = (): void => endAll(isConfirmation);
+
+export const endLocalToasts = (): void => endAll(({ local }) => local);
 
 /** For when what was offered can no longer be undone. */
-export function withdrawUndo(): void {
-  for (const toast of toasts.get()) if (toast.undoable) endToast(toast);
-}
+export const withdrawUndo = (): void => endAll(({ undoable }) => undoable);
 
-/** Confirms something, with Undo where it can be taken back. Only the latest plain one stays. */
-export function notify(message: string, undoable?: Undoable): void {
+/** Confirms something, with Undo where it can be taken back. No toast ends another's Undo. */
+export function notify(message: string, undoable?: Undoable, { local = false } = {}): void {
   endConfirmations();
-  show({ message, undoable }, undoable ? SHOWN_MS.undo : SHOWN_MS.plain);
+  show({ message, undoable, local });
 }
 
-latestProblem.subscribe(() => show({ ...latestProblem.get() }, SHOWN_MS.error));
+latestProblem.subscribe(() => {
+  const errors = toasts.get().filter(({ message }) => !message);
+  for (const old of errors.slice(0, 1 - MOST_ERRORS)) endToast(old);
+  show({ ...latestProblem.get() });
+});
