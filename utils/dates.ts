@@ -18,6 +18,13 @@ export const fromDay = (day: Day): Date => parseISO(day);
 
 export const isDay = (text: string): boolean => /^[12]\d{3}-\d\d-\d\d$/.test(text) && !isNaN(fromDay(text).getTime());
 
+/** A year outside these is a slip of the finger. */
+export const PLAUSIBLE_DAYS = { first: '1990-01-01', last: '2099-12-31' };
+
+/** For what users enter. Stored days need only pass `isDay`. */
+export const isPlausibleDay = (text: string): boolean =>
+  isDay(text) && text >= PLAUSIBLE_DAYS.first && text <= PLAUSIBLE_DAYS.last;
+
 /** A day, or the local day of an instant. */
 export function formatDay(day: Day | Instant, language: Language): string {
   return format(parseISO(day), dayPatterns[language], { locale: locales[language] });

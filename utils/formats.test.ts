@@ -1,4 +1,4 @@
-import { formatDay, isDay } from './dates';
+import { formatDay, isDay, isPlausibleDay } from './dates';
 import { formatBytes, formatPercent } from './numbers';
 import { compareText, matchesSearch } from './text';
 
@@ -19,4 +19,9 @@ test('only real days are days', () => {
 test('search and sorting follow the language, not the code points', () => {
   expect(matchesSearch('Prüfung der Maße', 'MASSE prufung')).toBe(true);
   expect(['Zug', 'Öl', 'auge', 'Ofen'].sort(compareText('de'))).toEqual(['auge', 'Ofen', 'Öl', 'Zug']);
+});
+
+test('an entered day is one that exists, in a plausible year', () => {
+  const days = ['1990-01-01', '2099-12-31', '1026-01-06', '2206-01-06', '20270-01-06', '2027-04-31', ''];
+  expect(days.filter(isPlausibleDay)).toEqual(['1990-01-01', '2099-12-31']);
 });

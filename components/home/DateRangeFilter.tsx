@@ -7,7 +7,7 @@ import { DayField } from '@/components/ui/DayField';
 import { Dialog } from '@/components/ui/Dialog';
 import { useTexts } from '@/hooks/useTexts';
 import type { AuditFilter } from '@/services/audits/auditList';
-import { formatDay, isDay, toDay, today } from '@/utils/dates';
+import { formatDay, isPlausibleDay, toDay, today } from '@/utils/dates';
 
 type DayRange = Pick<AuditFilter, 'from' | 'to'>;
 
@@ -31,13 +31,14 @@ export function DateRangeFilter({
 }: DayRange & { onChange: (range: Partial<DayRange>) => void; className: string }): ReactNode {
   const { t, language } = useTexts();
   const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
+  const usable = (day: DayRange['from']) => (day !== null && isPlausibleDay(day) ? day : null);
+  const isValid = usable(from) === from && usable(to) === to;
   const title = t('home.filter.date');
-  const ends = [from, to].map((day) => (day && isDay(day) ? formatDay(day, language) : '…'));
+  const ends = [from, to].map((day) => (day && usable(day) ? formatDay(day, language) : '…'));
 
   function pick(range: DayRange): void {
     onChange(range);
-    close();
+    setOpen(false);
   }
 
   return (
@@ -52,8 +53,8 @@ export function DateRangeFilter({
       {open && (
         <Dialog
           title={title}
-          onClose={close}
-          footer={<Button variant="primary" label={t('common.done')} onPress={close} />}
+          onClose={() => pick({ from: usable(from), to: usable(to) })}
+          footer={<Button variant="primary" label={t('common.done')} onPress={() => isValid && setOpen(false)} />}
         >
           <View className="flex-row flex-wrap gap-2">
             {PRESETS.map(({ label, range }) => (
@@ -65,7 +66,7 @@ export function DateRangeFilter({
             optional
             label={t('home.to')}
             value={to}
-            error={from && to && to < from ? t('home.rangeReversed') : undefined}
+            error={from && to && usable(to) && to < from ? t('home.rangeReversed') : undefined}
             onChange={(day) => onChange({ to: day })}
           />
         </Dialog>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTexts } from '@/hooks/useTexts';
 import { DayPicker } from '@/services/device/dayPicker';
 import type { Day } from '@/types/time';
+import { isPlausibleDay } from '@/utils/dates';
 
 import { Button } from './Button';
 import { Labelled, type LabelledProps } from './Labelled';
@@ -17,9 +18,11 @@ interface DayFieldProps extends LabelledProps {
 
 export function DayField({ value, onChange, optional, ...labelled }: DayFieldProps): ReactNode {
   const { t, language } = useTexts();
-  const { label, error } = labelled;
+  const [typing, setTyping] = useState(false);
+  const isWrong = !typing && value !== null && !isPlausibleDay(value);
+  const { label, error = isWrong ? t('common.errors.dateInvalid') : undefined } = labelled;
   return (
-    <Labelled {...labelled}>
+    <Labelled {...labelled} error={error}>
       <View
         className={`flex-row items-center rounded-control border bg-card ${error ? 'border-bad-text' : 'border-edge'}`}
       >
@@ -29,6 +32,7 @@ export function DayField({ value, onChange, optional, ...labelled }: DayFieldPro
           language={language}
           value={value}
           onChange={onChange}
+ onTyping={setTyping}
         />
         {optional && value !== null && (
           <Button iconOnly variant="quiet" icon="x" label={t('common.clear')} onPress={() => onChange(null)} />

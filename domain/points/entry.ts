@@ -1,7 +1,7 @@
 import { mixed, object, string, type ObjectSchema } from 'yup';
 
 import { AppError, type ErrorCode } from '@/domain/errors';
-import { isDay } from '@/utils/dates';
+import { isPlausibleDay } from '@/utils/dates';
 
 import { POINT_STATUSES, type OpenPoint, type PointStatus } from './point';
 
@@ -17,7 +17,7 @@ export const entrySchema: ObjectSchema<PointEntry> = object({
   dueDate: string()
     .nullable()
     .defined()
-    .test('day', 'common.errors.dateInvalid' satisfies ErrorCode, (day) => day === null || isDay(day)),
+    .test('day', 'common.errors.dateInvalid' satisfies ErrorCode, (day) => day === null || isPlausibleDay(day)),
   status: mixed<PointStatus>().oneOf(POINT_STATUSES).required(),
 });
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, Text, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/config/tokens';
-import { formatDay, fromDay, toDay, today } from '@/utils/dates';
+import { formatDay, fromDay, PLAUSIBLE_DAYS, toDay, today } from '@/utils/dates';
 
 import type { DayPickerProps } from './types';
 
@@ -14,7 +14,9 @@ export function DayPicker({ label, placeholder, language, value, onChange }: Day
   const shown = value ? formatDay(value, language) : placeholder;
   const picker = {
     mode: 'date',
-    value: fromDay(value ?? today()),
+    value: fromDay(value || today()),
+    minimumDate: fromDay(PLAUSIBLE_DAYS.first),
+    maximumDate: fromDay(PLAUSIBLE_DAYS.last),
     onValueChange: (_event: unknown, date: Date) => onChange(toDay(date)),
   } as const;
 

@@ -1,7 +1,7 @@
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 
 import { colors } from '@/config/tokens';
-import { formatDay, isDay } from '@/utils/dates';
+import { formatDay, isDay, PLAUSIBLE_DAYS } from '@/utils/dates';
 
 import type { DayPickerProps } from './types';
 
@@ -33,19 +33,43 @@ const COVER: CSSProperties = {
 };
 
 /** A browser writes dates in its own language's order, so at rest the field is covered with the app's. */
-export function DayPicker({ label, placeholder, language, value, onChange }: DayPickerProps): ReactNode {
+export function DayPicker({ label, placeholder, language, value, onChange, onTyping }: DayPickerProps): ReactNode {
   const [editing, setEditing] = useState(false);
+  const input = useRef<HTMLInputElement>(null);
+
+  // Half a date counts as the empty value too, so React would leave it standing.
+  useLayoutEffect(() => {
+    if (value === null && input.current) input.current.value = '';
+  }, [value]);
+
+  function report({ value: text, validity }: HTMLInputElement): void {
+    const entered = text || (validity.badInput ? '' : null);
+    if (entered !== value) onChange(entered);
+  }
+
+  function edit(typing: boolean): void {
+    setEditing(typing);
+    onTyping?.(typing);
+  }
+
   return (
     <div style={FRAME}>
       <input
+        ref={input}
         type="date"
         lang={language}
         aria-label={label}
-        max="2999-12-31"
+        min={PLAUSIBLE_DAYS.first}
+ max={PLAUSIBLE_DAYS.last}
         value={value ?? ''}
-        onChange={(event) => onChange(event.target.value || null)}
-        onFocus={() => setEditing(true)}
-        onBlur={() => setEditing(false)}
+        onChange={({ target }) => report(target)}
+ // No change is told while the entry is no day.
+ onKeyUp={({ currentTarget }) => report(currentTarget)}
+        onFocus={() => edit(true)}
+        onBlur={({ target }) => {
+ report(target);
+ edit(false);
+}}
         style={INPUT}
       />
       {!editing && (value === null || isDay(value)) && (

@@ -6,5 +6,8 @@ export interface DayPickerProps {
   placeholder: string;
   language: Language;
   value: Day | null;
+  /** An empty text stands for an entry that is no day, such as 31 April or one without its year. */
   onChange: (day: Day | null) => void;
+  /** Whether the day is being typed, which only a browser allows. */
+  onTyping?: (typing: boolean) => void;
 }
