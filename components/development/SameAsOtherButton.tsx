@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { notify } from '@/components/ui/toasts';
-import { isAnswered } from '@/domain/audits/answer';
+import { isAnswered, sameAs } from '@/domain/audits/answer';
 import { scopeLabel } from '@/domain/audits/labels';
 import { otherTrack, type SlotFinder } from '@/domain/audits/run';
 import { answerOf } from '@/domain/audits/workbook';
@@ -24,9 +24,9 @@ export function SameAsOtherButton({ find }: { find: SlotFinder }): ReactNode {
     const slot = find(workbook);
     const other = otherTrack(workbook, slot);
     if (!other) return;
-    const { flagged: _flagged, evidence: _evidence, ...judgement } = answerOf(workbook, other.key);
+    const judgement = sameAs(answerOf(workbook, other.key), answerOf(workbook, slot.key));
     const undoable = changeAnswersUndoably(workbook, new Map([[slot.key, judgement]]));
-    notify(t('development.copied', { track: scopeLabel(workbook.audit, other.scope, t) }), undoable);
+    notify(t('development.copied', { track: scopeLabel(workbook.audit, other.scope, t) }), undoable, { local: true });
   };
 
   return <Button once label={t('development.sameAsOther')} disabled={!otherAnswered} className="grow" onPress={copy} />;

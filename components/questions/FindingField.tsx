@@ -17,6 +17,9 @@ interface FindingFieldProps {
   onFocus: () => void;
 }
 
+/** A field that turning brings back into view must not take the cursor again, and the current track with it. */
+const granted = new WeakSet<FindingRequest>();
+
 /**
  * A field that has held the cursor or a text would carry its undo history and half-typed word along, so the next slot
  * gets a new one. An untouched field is kept, which is quicker.
@@ -42,7 +45,9 @@ export function FindingField({ find, request, onFocus }: FindingFieldProps): Rea
   const ownRequest = request?.slotKey === slot.key ? request : null;
 
   useEffect(() => {
-    if (ownRequest) input.current?.focus();
+    if (!ownRequest || granted.has(ownRequest)) return;
+    granted.add(ownRequest);
+    input.current?.focus();
   }, [ownRequest]);
 
   function type(text: string): void {

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TrackTabs } from '@/components/development/TrackTabs';
 import { FormScroll, useScrollToTopOn } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { endLocalToasts } from '@/components/ui/toasts';
 import { Strong } from '@/components/ui/Type';
 import { scopeLabel } from '@/domain/audits/labels';
 import { currentSlot, otherTrack, pageOf, TRACK_FINDERS } from '@/domain/audits/run';
@@ -13,6 +14,7 @@ import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 
 import { QuestionHead } from './QuestionHead';
 import { SlotPanel } from './SlotPanel';
+import { usePanelKeys } from './usePanelKeys';
 import type { FindingRequest, RunControls } from './useRun';
 
 interface QuestionPageProps {
@@ -41,9 +43,11 @@ function StepBar(): ReactNode {
 }
 
 /** Apart from the scroll view, which then need not be drawn again for each question. */
-function EachPageFromTop({ sideBySide }: { sideBySide: boolean }): ReactNode {
+function EachPageAfresh({ sideBySide }: { sideBySide: boolean }): ReactNode {
   const page = useWorkbook((workbook) => (sideBySide ? pageOf(currentSlot(workbook)) : currentSlot(workbook).key));
   useScrollToTopOn(page);
+  const question = useWorkbook((workbook) => pageOf(currentSlot(workbook)));
+  useEffect(() => endLocalToasts, [question]);
   return null;
 }
 
@@ -52,12 +56,13 @@ export function QuestionPage({ sideBySide, run, request, onOpenDocument, childre
   const { t } = useTexts();
   const completed = useIsCompleted();
   const paired = useWorkbook((workbook) => otherTrack(workbook, currentSlot(workbook)) !== undefined);
+  const keyAt = usePanelKeys(sideBySide);
   const panels = sideBySide ? TRACK_FINDERS.slice(0, paired ? 2 : 1) : [currentSlot];
   return (
     <View className="flex-1">
       <StepBar />
       <FormScroll contentContainerClassName="w-full max-w-content gap-3 self-center p-3">
-        <EachPageFromTop sideBySide={sideBySide} />
+        <EachPageAfresh sideBySide={sideBySide} />
         {children}
         {completed && <Notice icon="lock" message={t('question.readOnly')} />}
         <QuestionHead />
@@ -65,7 +70,7 @@ export function QuestionPage({ sideBySide, run, request, onOpenDocument, childre
         <View className="flex-row items-start gap-3">
           {panels.map((find, position) => (
             <SlotPanel
-              key={position}
+              key={keyAt(position)}
               find={find}
               sideBySide={sideBySide}
               request={request}

@@ -18,13 +18,14 @@ export function ShortcutHelp(): ReactNode {
   if (!useShortcutsOn()) return null;
   const rows = [
     [scheme === 'traffic' ? '1, 2, 3' : '1, 8, 6, 4, 0', t(`question.key.${scheme}`)],
-    ['N', t('scoring.notEvaluated')],
-    ['M', t('question.flag')],
-    ['F', t('question.key.finding')],
+    ['A–Z', t('question.key.finding')],
     [KEYS_ALWAYS_HEARD ? 'Esc' : 'Tab', t('question.key.leave')],
-    [KEYS_ALWAYS_HEARD ? '←, →' : 'P, Enter', t('question.key.move')],
+    KEYS_ALWAYS_HEARD ? ['←, →', t('question.key.move')] : ['Enter', t('question.next')],
     KEYS_ALWAYS_HEARD && ['Ctrl + Enter', t('question.key.nextFromField')],
-    hasTwoTracks && ['T', t('question.key.track')],
+    KEYS_ALWAYS_HEARD && ['Alt + F', t('question.key.toFinding')],
+    KEYS_ALWAYS_HEARD && ['Alt + N', t('scoring.notEvaluated')],
+    KEYS_ALWAYS_HEARD && ['Alt + M', t('question.flag')],
+    KEYS_ALWAYS_HEARD && hasTwoTracks && ['Alt + T', t('question.key.track')],
   ].filter((row) => row !== false);
   return (
     <>

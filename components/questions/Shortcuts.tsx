@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 
+import { limits } from '@/config/limits';
 import { NOT_EVALUATED, rate, type AnswerChange } from '@/domain/audits/answer';
+import { characterOf, ratingFor, startedWith, type KeyPress } from '@/domain/audits/keys';
 import { currentSlot, otherTrack } from '@/domain/audits/run';
 import { answerOf, lacksFinding } from '@/domain/audits/workbook';
-import type { Rating, Scheme } from '@/domain/scoring/ratings';
 import { useLive } from '@/hooks/useLive';
 import { useWorkbookSource } from '@/hooks/useWorkbook';
 import { changeAnswer } from '@/services/audits/answers';
@@ -13,47 +14,68 @@ import { readPreferences } from '@/services/settings';
 
 import type { RunControls } from './useRun';
 
-const RATING_KEYS: Record<Scheme, Record<string, Rating>> = {
-  score0to10: { 1: 10, 8: 8, 6: 6, 4: 4, 0: 0 },
-  traffic: { 1: 'green', 2: 'yellow', 3: 'red' },
-};
-
 export function useShortcutsOn(): boolean {
   return useLive(readPreferences)?.keyboardShortcuts || KEYS_ALWAYS_HEARD;
 }
 
-/** Lets a whole audit be scored from a keyboard. */
+/** Lets a whole audit be scored from a keyboard. Digits score, and other characters start the finding. */
 export function Shortcuts({ run }: { run: RunControls }): ReactNode {
   const source = useWorkbookSource();
-  const previousKey = useRef('');
+  const before = useRef<KeyPress>(undefined);
+  // A phone moves the cursor later than a quick typist's next keys, which are text even if they are digits.
+  const cursorOnWayTo = useRef('');
   const listening = [useIsFocused(), useShortcutsOn()].every(Boolean);
+  const here = () => currentSlot(source.get());
+  const isEditable = (): boolean => source.get().audit.state !== 'Completed';
 
-  function onKey(pressed: string): boolean {
-    const key = pressed.toLowerCase();
+  function change(answer: AnswerChange): void {
+    if (isEditable()) changeAnswer(source.get().audit.id, here().key, answer);
+  }
+
+  function goToFinding(): void {
+    if (!isEditable()) return;
+    cursorOnWayTo.current = here().key;
+    run.requestFinding(here());
+  }
+
+  function write(finding: string): void {
+    if (finding.length <= limits.textLength) change({ finding });
+    goToFinding();
+  }
+
+  function onKey(key: string): boolean {
     const workbook = source.get();
-    const slot = currentSlot(workbook);
-    const other = otherTrack(workbook, slot);
-    // Whoever types "10" means 10, not 10 and then 0.
-    const completesTen = key === '0' && previousKey.current === `1${slot.key}`;
-    previousKey.current = key + slot.key;
-    const rating = RATING_KEYS[workbook.catalogue.scheme][completesTen ? '1' : key];
+    const press = { key, slotKey: here().key, at: Date.now() };
+    const rating = ratingFor(workbook.catalogue.scheme, press, before.current);
+    const { finding } = answerOf(workbook, press.slotKey);
+    const character = characterOf(key);
+    before.current = press;
 
-    function change(answer: AnswerChange): void {
-      if (workbook.audit.state === 'Completed') return;
-      changeAnswer(workbook.audit.id, slot.key, answer);
-      if ('rating' in answer && lacksFinding(source.get(), slot.key)) run.requestFinding(slot);
+    if (character && cursorOnWayTo.current === press.slotKey) write(finding + character);
+    else if (rating !== undefined) {
+      change(rate(rating));
+      if (lacksFinding(source.get(), press.slotKey)) goToFinding();
+    } else if (character.trim()) write(startedWith(finding, character));
+    else if (key === 'ArrowRight' || key === 'Enter') run.step(1);
+    else if (key === 'ArrowLeft') run.step(-1);
+    else {
+      // An accent or an input method makes its character in the field.
+      if (key === 'Dead' || key === 'Process') goToFinding();
+      return false;
     }
+    return true;
+  }
 
-    if (rating !== undefined) change(rate(rating));
-    else if (key === 'n') change(NOT_EVALUATED);
-    else if (key === 'm') change({ flagged: !answerOf(workbook, slot.key).flagged });
-    else if (key === 'f') run.requestFinding(slot);
-    else if (key === 't' && other) run.turnTo(other);
-    else if (key === 'arrowright' || key === 'enter') run.step(1);
-    else if (key === 'arrowleft' || key === 'p') run.step(-1);
+  function onCommand(letter: string): boolean {
+    const other = otherTrack(source.get(), here());
+    if (letter === 'n') change(NOT_EVALUATED);
+    else if (letter === 'm') change({ flagged: !answerOf(source.get(), here().key).flagged });
+    else if (letter === 'f') goToFinding();
+    else if (letter === 't' && other) run.turnTo(other);
     else return false;
     return true;
   }
 
-  return listening && <KeyListener onKey={onKey} onSubmit={() => run.step(1)} />;
+  const onFieldFocus = (): void => void (cursorOnWayTo.current = '');
+  return listening && <KeyListener {...{ onKey, onCommand, onFieldFocus }} onSubmit={() => run.step(1)} />;
 }

@@ -1,5 +1,6 @@
 import type { Rating } from '@/domain/scoring/ratings';
 import type { Language } from '@/types/language';
+import { appendLine } from '@/utils/text';
 
 import { guidanceOf, type Slot } from './slots';
 
@@ -40,6 +41,18 @@ export const rate = (rating: Rating | null): AnswerChange => ({ rating, notEvalu
 
 export const NOT_EVALUATED: AnswerChange = { rating: null, notEvaluated: true, notYetDue: false };
 export const NOT_YET_DUE: AnswerChange = { ...NOT_EVALUATED, notYetDue: true };
+
+function bothTexts(own: string, other: string): string {
+  if (own.includes(other.trim())) return own;
+  return other.includes(own.trim()) ? other : appendLine(own, other);
+}
+
+/** Takes over the other track's judgement. Its texts are added to those typed here, never put over them. */
+export function sameAs(other: Answer, own: Answer): AnswerChange {
+  const { rating, notEvaluated, notYetDue } = other;
+  const reason = notEvaluated ? bothTexts(own.reason, other.reason) : own.reason;
+  return { rating, notEvaluated, notYetDue, reason, finding: bothTexts(own.finding, other.finding) };
+}
 
 export function missingEvidence(slot: Slot, answer: Answer, language: Language): string[] {
   return guidanceOf(slot, language).evidence.filter((_, position) => answer.evidence[position] === 'missing');

@@ -49,7 +49,7 @@ test('a question that is being typed survives turning, and then a kill', async (
 
 test('a black-out that a kill interrupted is offered, and can be saved', async ({ profile }) => {
   let page = await profile.open();
-  await openEditor(page, greyPicture(SMALL));
+  await openEditor(page, greyPicture(SMALL.width, SMALL.height));
   await pick(page, 'Black out');
   const at = await placeOf(page, SMALL);
   await drag(page, at(100, 100), at(400, 300));

@@ -8,7 +8,7 @@ export const KEYS_ALWAYS_HEARD: boolean = false;
 const REFOCUS_EVERY_MS = 250;
 
 /** React Native tells only text fields of key presses, so an unseen one takes the focus whenever no other has it. */
-export function KeyListener({ onKey, onSubmit }: KeyListenerProps): ReactNode {
+export function KeyListener({ onKey, onFieldFocus, onSubmit }: KeyListenerProps): ReactNode {
   const input = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -29,7 +29,8 @@ export function KeyListener({ onKey, onSubmit }: KeyListenerProps): ReactNode {
       autoCapitalize="none"
       autoCorrect={false}
       submitBehavior="submit"
-      onChangeText={(typed) => void onKey(typed.slice(-1))}
+      onChangeText={(typed) => void onKey([...typed].at(-1) ?? '')}
+      onBlur={() => onFieldFocus()}
       onSubmitEditing={() => onSubmit()}
       style={{ position: 'absolute', width: 1, height: 1, opacity: 0 }}
     />
