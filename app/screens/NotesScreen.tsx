@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AuditFrame } from '@/components/frame/AuditFrame';
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { ReopenedPad } from '@/components/ink/ReopenedPad';
 import { NoteList } from '@/components/notes/NoteList';
 import type { ScreenProps } from '@/types/routes';
 
@@ -11,6 +12,7 @@ export default function NotesScreen({ route }: ScreenProps<'Notes'>): ReactNode 
       <AuditFrame body="fill">
         <NoteList />
       </AuditFrame>
+      <ReopenedPad />
     </WorkbookGate>
   );
 }

@@ -3,11 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { PageHead } from '@/components/frame/PageHead';
 import { Screen } from '@/components/frame/Screen';
 import { GroupCard } from '@/components/steps/GroupCard';
-import { GroupDialog, newGroup } from '@/components/steps/GroupDialog';
+import { GroupDialog, newGroup, ReopenedGroup } from '@/components/steps/GroupDialog';
 import { Button } from '@/components/ui/Button';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { LongList } from '@/components/ui/LongList';
-import { Reopen } from '@/components/unsaved/Reopen';
 import type { ProductGroup } from '@/domain/steps/productGroup';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
@@ -33,9 +32,7 @@ export default function ProductGroupsScreen(_props: ScreenProps<'ProductGroups'>
         empty={<EmptyCard icon="layers" title={t('steps.emptyTitle')} message={t('steps.empty')} />}
       />
       {edited && <GroupDialog group={edited} groups={groups} onClose={() => setEdited(null)} />}
-      <Reopen<ProductGroup> prefix="group:">
-        {(group, close) => <GroupDialog group={group} groups={groups} onClose={close} />}
-      </Reopen>
+      <ReopenedGroup groups={groups} />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
+import { ReopenedPad } from '@/components/ink/ReopenedPad';
 import { ReopenedTag } from '@/components/keywords/QuestionTags';
+import { ReopenedPoint } from '@/components/points/ReopenedPoint';
 import { QuestionRun } from '@/components/questions/QuestionRun';
 import { isRunFilter } from '@/domain/audits/run';
 import { rememberPlace } from '@/services/audits/answers';
@@ -24,6 +26,8 @@ export default function QuestionScreen(props: ScreenProps<'Question'>): ReactNod
     <WorkbookGate auditId={auditId}>
       <Arrival {...props} />
       <QuestionRun filter={isRunFilter(filter) ? filter : 'all'} />
+      <ReopenedPad />
+      <ReopenedPoint />
       <ReopenedTag />
     </WorkbookGate>
   );

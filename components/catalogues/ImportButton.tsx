@@ -1,12 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { notify } from '@/components/ui/toasts';
 import { Body } from '@/components/ui/Type';
+import { Reopen } from '@/components/unsaved/Reopen';
+import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import { toneColors } from '@/config/tokens';
 import { worded, type CatalogueHead } from '@/domain/catalogues/catalogue';
 import { countQuestions, type CatalogueSettings, type ElementContent } from '@/domain/catalogues/draft';
@@ -15,6 +16,7 @@ import { describeProblem, type CsvProblem, type CsvReading } from '@/domain/cata
 import { useTexts } from '@/hooks/useTexts';
 import { proposeSettings, readCatalogueFile } from '@/services/catalogues/catalogueFiles';
 import { pickFiles } from '@/services/device/picker';
+import type { Work } from '@/services/unsaved/unsavedWork';
 import { splitEnding } from '@/utils/fileNames';
 
 import { SettingsFields } from './SettingsFields';
@@ -53,14 +55,19 @@ interface ImportDialogProps extends ImportProps {
 function ImportDialog(props: ImportDialogProps): ReactNode {
   const { elements, proposed, onClose, onImported } = props;
   const { t, language } = useTexts();
-  const form = useForm<CatalogueSettings>({
+  const work: Work = {
+    id: `catalogueImport:${proposed.name}`,
+    label: 'catalogues.importCsv',
+    target: { elements, proposed },
+  };
+  const form = useKeptForm<CatalogueSettings>(work, {
     resolver: yupResolver(settingsRules([])),
     defaultValues: proposed,
   });
 
-  async function submit(settings: CatalogueSettings): Promise<void> {
+  async function submit(settings: CatalogueSettings): Promise<false | void> {
     const catalogue = await storeImport(elements, { settings, proposed }, t);
-    if (!catalogue) return;
+    if (!catalogue) return false;
     onClose();
     notify(t('catalogues.import.done', worded(catalogue, language)));
     onImported?.(catalogue);
@@ -97,6 +104,9 @@ export function ImportButton({ onImported }: ImportProps): ReactNode {
       <Button icon="upload" label={t('catalogues.importCsv')} onPress={pick} />
       {picked && 'problems' in picked && <ProblemsDialog {...picked} onClose={close} />}
       {picked && 'elements' in picked && <ImportDialog {...picked} onClose={close} onImported={onImported} />}
+      <Reopen<Pick<ImportDialogProps, 'elements' | 'proposed'>> prefix="catalogueImport:">
+        {(found, onClose) => <ImportDialog {...found} onClose={onClose} onImported={onImported} />}
+      </Reopen>
     </>
   );
 }

@@ -8,7 +8,11 @@ import { HandwritingDialog } from './HandwritingDialog';
 
 jest.mock('@/services/ink/inks', () => ({ saveInk: jest.fn(), transcribeInk: jest.fn() }));
 jest.mock('@/services/ink/recognitionConsent', () => ({ mayRecognise: async () => true }));
-jest.mock('@react-navigation/native', () => ({ usePreventRemove: () => {}, useNavigation: () => ({}) }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  usePreventRemove: () => {},
+  useNavigation: () => ({}),
+}));
 
 const TARGET = { auditId: 'audit', slot: { questionId: '3.2', scope: 'process' } };
 const INK = { id: 'ink' };

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { DayField } from '@/components/ui/DayField';
@@ -9,6 +9,7 @@ import { RadioGroup } from '@/components/ui/RadioGroup';
 import { notify } from '@/components/ui/toasts';
 import { Caption } from '@/components/ui/Type';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import type { Placement } from '@/domain/audits/slots';
 import type { ErrorCode } from '@/domain/errors';
 import { entrySchema, type PointEntry } from '@/domain/points/entry';
@@ -16,7 +17,9 @@ import { statusLabel } from '@/domain/points/labels';
 import { POINT_STATUSES, type ListedPoint } from '@/domain/points/point';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId } from '@/hooks/useWorkbook';
+import { openPoints } from '@/services/db/tables';
 import { addPoint, changePoint } from '@/services/points/points';
+import type { Work } from '@/services/unsaved/unsavedWork';
 
 import { usePlaceLabel } from './usePlaceLabel';
 
@@ -25,12 +28,22 @@ export type PointTarget = ListedPoint | (Placement & { description: string });
 
 const BLANK_ENTRY: PointEntry = { description: '', owner: '', dueDate: null, status: 'Open' };
 
+const workOn = (auditId: string, target: PointTarget): Work =>
+  'id' in target
+    ? {
+        id: `point:${target.id}`,
+        label: 'common.places.openPoints',
+        row: { table: openPoints.name, id: target.id },
+        target,
+      }
+    : { id: `point:${auditId}:${target.questionId}:${target.scope}`, label: 'points.add', target };
+
 export function PointDialog({ target, onClose }: { target: PointTarget; onClose: () => void }): ReactNode {
   const { t } = useTexts();
   const auditId = useAuditId();
   const place = usePlaceLabel(target);
   const stored = 'id' in target ? target : null;
-  const form = useForm<PointEntry>({
+  const form = useKeptForm<PointEntry>(workOn(auditId, target), {
     resolver: yupResolver(entrySchema),
     defaultValues: entrySchema.cast({ ...BLANK_ENTRY, ...target }, { stripUnknown: true, assert: false }),
   });
@@ -38,8 +51,8 @@ export function PointDialog({ target, onClose }: { target: PointTarget; onClose:
   const { field: dueDate, fieldState } = useController({ control, name: 'dueDate' });
   const { field: status } = useController({ control, name: 'status' });
   // A browser would put the caret before the prefilled text.
-  const [caret, setCaret] = useState<{ start: number } | undefined>({ start: target.description.length });
-  useDiscardGuard(useFormState({ control }).isDirty);
+  const [caret, setCaret] = useState<{ start: number } | undefined>({ start: form.getValues('description').length });
+  useDiscardGuard(form.hasChanges, form);
 
   async function store(entry: PointEntry): Promise<void> {
     if (stored) {

@@ -8,7 +8,9 @@ import { useWorkbook } from '@/hooks/useWorkbook';
  * keeps its key, and with it its open dialog and its cursor.
  */
 export function usePanelKeys(sideBySide: boolean): (position: number) => number {
-  const current = useWorkbook((workbook) => TRACK_FINDERS.findIndex((find) => find(workbook) === currentSlot(workbook)));
+  const current = useWorkbook((workbook) =>
+    TRACK_FINDERS.findIndex((find) => find(workbook) === currentSlot(workbook)),
+  );
   const [keys, setKeys] = useState({ sideBySide, offset: 0 });
   if (keys.sideBySide !== sideBySide) setKeys({ sideBySide, offset: keys.offset + current });
   return (position) => (position + keys.offset) % TRACK_FINDERS.length;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { BoundField, FormDialog } from '@/components/ui/FormDialog';
+import { Reopen } from '@/components/unsaved/Reopen';
 import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import { activeSteps, groupRules, type GroupDraft, type ProductGroup } from '@/domain/steps/productGroup';
 import { useTexts } from '@/hooks/useTexts';
@@ -99,5 +100,15 @@ export function GroupDialog({ group, groups, onClose, onSaved }: GroupDialogProp
       })}
       <Button once icon="plus" label={t('steps.addStep')} onPress={addStep} />
     </FormDialog>
+  );
+}
+
+export function ReopenedGroup(props: Pick<GroupDialogProps, 'groups' | 'onSaved'>): ReactNode {
+  return (
+    <Reopen<ProductGroup> prefix="group:">
+      {(group, close) => (
+        <GroupDialog {...props} group={props.groups.find(({ id }) => id === group.id) ?? group} onClose={close} />
+      )}
+    </Reopen>
   );
 }

@@ -11,7 +11,7 @@ import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { listGroups } from '@/services/steps/productGroups';
 
-import { GroupDialog, newGroup } from './GroupDialog';
+import { GroupDialog, newGroup, ReopenedGroup } from './GroupDialog';
 
 export type { StepChoice };
 
@@ -83,6 +83,7 @@ export function StepPicker({ value, error, onChange }: StepPickerProps): ReactNo
         {group && <Button icon="edit-2" label={t('steps.editGroup')} onPress={() => setEdited(group)} />}
       </ButtonRow>
       {edited && <GroupDialog group={edited} groups={groups} onClose={() => setEdited(null)} onSaved={takeSaved} />}
+      <ReopenedGroup groups={groups} onSaved={takeSaved} />
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function DayField({ value, onChange, optional, ...labelled }: DayFieldPro
           language={language}
           value={value}
           onChange={onChange}
- onTyping={setTyping}
+          onTyping={setTyping}
         />
         {optional && value !== null && (
           <Button iconOnly variant="quiet" icon="x" label={t('common.clear')} onPress={() => onChange(null)} />

@@ -1,12 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  useController,
-  useFormState,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import type { KeptForm } from '@/components/unsaved/useKeptForm';
 import type { ErrorCode } from '@/domain/errors';
@@ -20,7 +13,7 @@ interface FormDialogProps<Values extends FieldValues> {
   title: string;
   /** The main button's label; "Save" by default. */
   action?: string;
-  form: KeptForm<Values> | UseFormReturn<Values>;
+  form: KeptForm<Values>;
   /** Gets valid values only. It closes the dialog, or answers `false` if nothing was saved. */
   onSubmit: (values: Values) => unknown;
   onClose: () => void;
@@ -37,16 +30,15 @@ export const submitting = <Values extends FieldValues>(
 export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Values>): ReactNode {
   const { title, action, form, onSubmit, onClose, children } = props;
   const { t } = useTexts();
-  const { isDirty } = useFormState({ control: form.control });
-  const kept = 'end' in form ? form : undefined;
-  const submit = (): Promise<unknown> => (kept ? submitting(kept, onSubmit) : form.handleSubmit(onSubmit)());
   return (
     <GuardedDialog
       title={title}
-      hasChanges={kept?.hasChanges ?? isDirty}
-      kept={kept}
+      hasChanges={form.hasChanges}
+      kept={form}
       onClose={onClose}
-      footer={<Button variant="primary" label={action ?? t('common.save')} onPress={submit} />}
+      footer={
+        <Button variant="primary" label={action ?? t('common.save')} onPress={() => submitting(form, onSubmit)} />
+      }
     >
       {children}
     </GuardedDialog>

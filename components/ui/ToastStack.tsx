@@ -85,7 +85,11 @@ function Lasting({ shown, wantsRoom }: { shown: Toast[]; wantsRoom: boolean }): 
     return () => toastRoom.set(0);
   }, [height, wantsRoom]);
   return (
-    <View pointerEvents="box-none" className="gap-2" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View
+      pointerEvents="box-none"
+      className="gap-2"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {shown.map((toast) => !toast.undoable && <ToastRow key={toast.id} toast={toast} />)}
       {latest && <Undos latest={latest} earlier={undos.slice(0, -1)} />}
     </View>

@@ -2,6 +2,7 @@ import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormProps, type UseFormReturn } from 'react-hook-form';
 
 import type { Work } from '@/services/unsaved/unsavedWork';
+import { isSameData } from '@/utils/sameData';
 
 import { useKeptWork, type Kept } from './useKeptWork';
 
@@ -17,9 +18,7 @@ export function useKeptForm<Values extends FieldValues>(work: Work, options: Use
   const { subscribe } = form;
 
   const keepChanges = useEffectEvent((values: Values) => {
-    const changed = Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initial[name]),
-    );
+    const changed = Object.entries(values).filter(([name, value]) => !isSameData(value, initial[name]));
     setHasChanges(changed.length > 0);
     // The form changes its arrays in place.
     keep(changed.length > 0 ? (JSON.parse(JSON.stringify(Object.fromEntries(changed))) as FieldValues) : undefined);

@@ -6,6 +6,7 @@ import { notify } from '@/components/ui/toasts';
 import { useTexts } from '@/hooks/useTexts';
 import { endWork, forgetWork, keepWork, unsavedWork, type Work } from '@/services/unsaved/unsavedWork';
 import { observable } from '@/utils/observable';
+import { isSameData } from '@/utils/sameData';
 
 /** The ids of the forms that are open, whose work need not be offered. */
 export const openWork = observable<readonly string[]>([]);
@@ -66,11 +67,11 @@ export function useKeptWork<Value>(work: Work): KeptWork<Value> {
   };
 }
 
-/** Like `useState`. Whatever is not `initial` itself is kept. */
+/** Like `useState`. Whatever differs from `initial` is kept. */
 export function useKeptState<Value>(work: Work, initial: Value): [Value, Dispatch<SetStateAction<Value>>, Kept] {
   const kept = useKeptWork<Value>(work);
   const [value, setValue] = useState(kept.found ?? initial);
-  const keep = useEffectEvent((latest: Value) => kept.keep(latest === initial ? undefined : latest));
+  const keep = useEffectEvent((latest: Value) => kept.keep(isSameData(latest, initial) ? undefined : latest));
   useEffect(() => keep(value), [value]);
   return [value, setValue, kept];
 }

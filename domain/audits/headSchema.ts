@@ -3,13 +3,13 @@ import { array, object, string } from 'yup';
 import { limits } from '@/config/limits';
 import { hasRepeats } from '@/domain/catalogues/draftRules';
 import { AppError, type ErrorCode } from '@/domain/errors';
-import { isDay } from '@/utils/dates';
+import { isPlausibleDay } from '@/utils/dates';
 
 import type { AuditHead } from './audit';
 import { namedSteps } from './head';
 
 const code = (value: ErrorCode): string => value;
-const validDay = (value: string | null | undefined): boolean => !value || isDay(value);
+const validDay = (value: string | null | undefined): boolean => value == null || isPlausibleDay(value);
 
 /** The rules of the head data, for the form and the service alike. Messages are error codes. */
 export const headSchema = object({

@@ -4,7 +4,9 @@ const press = (key, at, slotKey = 'a') => ({ key, at, slotKey });
 
 test('0 completes a 10 only right after the 1, on the same slot', () => {
   const after = (before) => ratingFor('score0to10', press('0', 5000), before);
-  expect([press('1', 4800), press('1', 4000), press('1', 4800, 'b'), press('8', 4800)].map(after)).toEqual([10, 0, 0, 0]);
+  expect([press('1', 4800), press('1', 4000), press('1', 4800, 'b'), press('8', 4800)].map(after)).toEqual([
+    10, 0, 0, 0,
+  ]);
   expect(ratingFor('traffic', press('3', 0))).toBe('red');
 });
 

@@ -10,6 +10,7 @@ import {
   type MarkKind,
   type PhotoEdits,
 } from '@/domain/photos/edits';
+import { isSameData } from '@/utils/sameData';
 
 import { cropToRatio, turnRatio, type CropRatio } from './crop';
 import { tidyLabel } from './label';
@@ -53,8 +54,6 @@ export interface Session {
   lens: Lens;
 }
 
-const isSame = (a: object, b: object): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
-
 export function openSession(base: Size, edits: PhotoEdits): Session {
   return {
     base,
@@ -74,7 +73,7 @@ export function openSession(base: Size, edits: PhotoEdits): Session {
 
 export const hasChanges = ({ edits, past }: Pick<Session, 'edits' | 'past'>): boolean => {
   const opened = past[0] ?? edits;
-  return opened.marks.length !== edits.marks.length || !isSame(opened, edits);
+  return opened.marks.length !== edits.marks.length || !isSameData(opened, edits);
 };
 
 export const selectedMark = ({ edits, selected }: Session): Mark | undefined => edits.marks[selected ?? -1];
@@ -83,7 +82,7 @@ export const selectedMark = ({ edits, selected }: Session): Mark | undefined => 
 function settled(session: Session): Session {
   const { tool, edits, base, lens } = session;
   const subject = (tool === 'crop' ? pictureRect : keptRect)(edits, base);
-  return { ...session, drag: null, lens: isSame(subject, lens.subject) ? lens : fitLens(lens.frame, subject) };
+  return { ...session, drag: null, lens: isSameData(subject, lens.subject) ? lens : fitLens(lens.frame, subject) };
 }
 
 /** One step that can be undone. */
@@ -126,8 +125,8 @@ export function rotate(session: Session): Session {
 
 export function setCrop(session: Session, crop: Rect): Session {
   const { edits, base } = session;
-  if (isSame(crop, keptRect(edits, base))) return settled(session);
-  return commit(session, { crop: isSame(wholeOf(crop), pictureRect(edits, base)) ? null : crop });
+  if (isSameData(crop, keptRect(edits, base))) return settled(session);
+  return commit(session, { crop: isSameData(wholeOf(crop), pictureRect(edits, base)) ? null : crop });
 }
 
 export function chooseRatio(session: Session, ratio: CropRatio): Session {
@@ -153,7 +152,7 @@ export const addMark = (session: Session, mark: Mark): Session =>
 
 export function replaceMark(session: Session, index: number, mark: Mark): Session {
   const { marks } = session.edits;
-  if (isSame(marks[index]!, mark)) return settled(session);
+  if (isSameData(marks[index]!, mark)) return settled(session);
   return commit(session, { marks: marks.map((other, place) => (place === index ? mark : other)) });
 }
 

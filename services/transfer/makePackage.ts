@@ -1,11 +1,11 @@
 import type { Translate } from '@/config/texts';
 import { zipNameOf } from '@/domain/transfer/names';
+import { catchUp } from '@/services/audits/catchUp';
 import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { readColumns } from '@/services/db/structure';
 import { audits } from '@/services/db/tables';
 import type { Job } from '@/services/device/archive/types';
-import { finishShots } from '@/services/photos/shots';
 
 import { auditTables } from './auditRecords';
 import { packArchive, type MadeArchive } from './outgoing';
@@ -31,7 +31,7 @@ async function keepOnly(copy: Sql, auditId: string): Promise<void> {
 
 /** One audit complete, for the auditor's other device. Global documents that it cites travel as its own. */
 export async function makePackage(auditId: string, t: Translate, job?: Job): Promise<MadeArchive> {
-  await finishShots(auditId);
+  await catchUp(auditId);
   const name = zipNameOf(t('transfer.names.package'), await read((sql) => audits.get(sql, auditId)));
   return packArchive({ kind: 'package', name, narrow: (copy) => keepOnly(copy, auditId) }, job);
 }

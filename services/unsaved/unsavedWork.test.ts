@@ -99,6 +99,7 @@ test('an unsaved black-out stops its audit from being completed or shared, but n
   const refusal = { code: 'unsaved.errors.blackout' };
   await expect(completeAudit(auditId)).rejects.toMatchObject(refusal);
   await expect(photoFiles(auditId, [photo.id], t)).rejects.toMatchObject(refusal);
+  await expect(makePackage(auditId, t)).rejects.toMatchObject(refusal);
   await backupBytes();
   expect(await photoFiles(other.auditId, [other.photo.id], t)).toHaveLength(1);
   endWork(work.id);

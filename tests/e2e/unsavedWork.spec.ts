@@ -1,7 +1,8 @@
 import { greyPicture } from '../support/pixels';
 import { expect, test } from './support/app';
 import { drag, expectMarks, openEditor, pick, placeOf, save, SMALL } from './support/editor';
-import { button, field, shown } from './support/flows';
+import { button, createAudit, field, shown } from './support/flows';
+import { drawStrokes, pad } from './support/pen';
 import { keepPicture } from './support/user';
 
 /** Whether the database file holds the text, and no transaction is under way. */
@@ -64,4 +65,45 @@ test('a black-out that a kill interrupted is offered, and can be saved', async (
   await save(page, { burns: true });
   await expect(button(page, 'New audit')).toBeVisible();
   await expect(shown(page, 'Not saved yet')).toBeHidden();
+});
+
+test('turning keeps the right panel’s pad, point and track, and so does a kill', async ({ profile }) => {
+  const [SIDEWAYS, UPRIGHT] = [
+    { width: 1180, height: 820 },
+    { width: 820, height: 1180 },
+  ];
+  let page = await profile.open();
+  const process = () => page.getByRole('group', { name: 'Process development' });
+  await page.setViewportSize(SIDEWAYS);
+  await createAudit(page, { kind: 'Development audit' });
+  await button(page, 'Start').click();
+  await button(page, 'P3').click();
+  await button(page, 'Question 3.1').first().click();
+
+  await button(process(), 'Add open point').click();
+  await field(page, 'Description').fill('Plan the second shift');
+  for (const size of [UPRIGHT, SIDEWAYS, UPRIGHT]) {
+    await page.setViewportSize(size);
+    await expect(page.locator('[role=tablist]')).toHaveCount(size === UPRIGHT ? 1 : 0);
+    await field(page, 'Description').click();
+  }
+  await button(page.getByRole('dialog'), 'Save').click();
+  await expect(process()).toContainText('Plan the second shift');
+
+  await button(process(), 'Write by hand').click();
+  await drawStrokes(page, [
+    [
+      { x: 40, y: 40 },
+      { x: 200, y: 120 },
+    ],
+  ]);
+  await page.setViewportSize(SIDEWAYS);
+  await expect(button(page, 'Keep as image')).toBeEnabled();
+  page = await killOnceKept(profile, page, 'ink.write');
+  await button(page, 'Keep editing').click();
+  await expect(pad(page)).toBeVisible();
+  await keepPicture(page, 'pad');
+  await button(page, 'Keep as image').click();
+  await expect(process().getByRole('img', { name: /^Handwrit/ })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -60,16 +60,16 @@ export function DayPicker({ label, placeholder, language, value, onChange, onTyp
         lang={language}
         aria-label={label}
         min={PLAUSIBLE_DAYS.first}
- max={PLAUSIBLE_DAYS.last}
+        max={PLAUSIBLE_DAYS.last}
         value={value ?? ''}
         onChange={({ target }) => report(target)}
- // No change is told while the entry is no day.
- onKeyUp={({ currentTarget }) => report(currentTarget)}
+        // No change is told while the entry is no day.
+        onKeyUp={({ currentTarget }) => report(currentTarget)}
         onFocus={() => edit(true)}
         onBlur={({ target }) => {
- report(target);
- edit(false);
-}}
+          report(target);
+          edit(false);
+        }}
         style={INPUT}
       />
       {!editing && (value === null || isDay(value)) && (

@@ -5,7 +5,8 @@ import type { KeyListenerProps } from './types';
 export const KEYS_ALWAYS_HEARD: boolean = true;
 
 /** A Mac turns a letter with Option into another sign, so the key's place has to tell. */
-const letterOf = ({ key, code }: KeyboardEvent): string => (/^[a-z]$/i.test(key) ? key : code.replace(/^Key/, '')).toLowerCase();
+const letterOf = ({ key, code }: KeyboardEvent): string =>
+  (/^[a-z]$/i.test(key) ? key : code.replace(/^Key/, '')).toLowerCase();
 
 export function KeyListener({ onKey, onCommand, onFieldFocus, onSubmit }: KeyListenerProps): ReactNode {
   const handle = useEffectEvent((event: KeyboardEvent): boolean => {
