@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore, type ContextType } from 'react';
+import { useCallback, useContext, useMemo, useSyncExternalStore, type ContextType } from 'react';
 
 import { liveQuery, type LiveQuery, type Query } from '@/services/db/liveQuery';
 
@@ -58,5 +58,7 @@ function useLiveValue<Value>(live: LiveQuery<Value>): Value | undefined {
 
 /** The query's result, kept up to date; undefined until it is first read. */
 export function useLive<Args extends unknown[], Value>(query: Query<Args, Value>, ...args: Args): Value | undefined {
-  return useLiveValue(liveQuery(query, ...args));
+  const live = liveQuery(query, ...args);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the query and its arguments
+  return useLiveValue(useMemo(() => live, [live.key]));
 }

@@ -19,7 +19,7 @@ function lastKnown(live: LiveQuery<Workbook | null>): () => Workbook {
 /** Shows its children once the audit is read, and gives them `useWorkbook`. */
 export function WorkbookGate({ auditId, children }: { auditId: string; children: ReactNode }): ReactNode {
   const { t } = useTexts();
-  const live = liveWorkbook(auditId);
+  const live = useMemo(() => liveWorkbook(auditId), [auditId]);
   const subscribe = useLiveSubscription(live);
   const source = useMemo(() => ({ subscribe, get: lastKnown(live) }), [subscribe, live]);
   const error = useSyncExternalStore(subscribe, () => live.get().error);

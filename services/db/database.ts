@@ -7,12 +7,12 @@ import { ignoreFailure } from '@/utils/promises';
 
 import { migrate } from './migrations';
 import { connect, inTransaction, type Connection, type Sql } from './sql';
-import { ALL_TABLES, tablesWritten, watching, type Tables } from './touchedTables';
+import { ANY_STATEMENT, recording, type Statements } from './touchedTables';
 
 export const DATABASE_NAME = 'audits.db';
 
 export interface Commit {
-  tables: Tables;
+  statements: Statements;
   /** Set by a writer that has shown its change already, so that it need not read it back. */
   origin?: string;
 }
@@ -43,9 +43,9 @@ export const read = <Result>(work: (sql: Sql) => Promise<Result>): Promise<Resul
 /** One transaction. Whatever shows the tables that it changed is read again. */
 export function write<Result>(work: (sql: Sql) => Promise<Result>, origin?: string): Promise<Result> {
   return enqueue(async (connection) => {
-    const tables = new Set<string>();
-    const result = await inTransaction(connection, () => work(watching(connection, tablesWritten, tables)));
-    announce({ tables, origin });
+    const statements: Statements = new Map();
+    const result = await inTransaction(connection, () => work(recording(connection, statements)));
+    announce({ statements, origin });
     return result;
   });
 }
@@ -57,7 +57,7 @@ export function withConnection<Result>(
 ): Promise<Result> {
   return enqueue(async (connection) => {
     const result = await work(connection);
-    if (replacesData) announce({ tables: new Set([ALL_TABLES]) });
+    if (replacesData) announce({ statements: new Map([[ANY_STATEMENT, 0]]) });
     return result;
   });
 }

@@ -1,8 +1,8 @@
 import { observable, type Observable } from '@/utils/observable';
 
-import { onCommit, read } from './database';
-import type { Sql } from './sql';
-import { overlap, tablesRead, watching } from './touchedTables';
+import { onCommit, withConnection } from './database';
+import type { Connection, Sql } from './sql';
+import { affects, recording, type Statements } from './touchedTables';
 
 /** A module-level function that only reads, with arguments that survive JSON. */
 export interface Query<Args extends unknown[], Value> {
@@ -18,94 +18,113 @@ export interface QueryState<Value> {
 
 /** A query's latest result, shared by all who show it and read again when its tables change. */
 export interface LiveQuery<Value> extends Observable<QueryState<Value>> {
-  /** Keeps the result in memory until the returned function is called. */
+  /** The same for the same query and arguments. */
+  key: string;
+  /** Keeps the result in memory, without reading it again, until the returned function is called. */
   retain: () => () => void;
 }
 
-function createLiveQuery<Value>(
-  run: (sql: Sql) => Promise<Value>,
-  key: string,
-  present = (stored: Value): Value => stored,
-): LiveQuery<Value> {
-  const state = observable<QueryState<Value>>({});
-  let tables = new Set<string>();
-  let stale = true;
-  let queued = false;
-  let viewers = 0;
-  let holders = 0;
-  let stopListening: (() => void) | undefined;
-
-  /** An outcome that arrives after the last holder has left would be out of date by the time of the next. */
-  function publish(outcome: QueryState<Value>): void {
-    if (holders > 0) state.set(outcome);
-    else stale = true;
-  }
-
-  function refresh(): void {
-    if (!stale || queued || viewers === 0) return;
-    queued = true;
-    read(async (sql) => {
-      stale = queued = false;
-      tables = new Set();
-      publish({ value: present(await run(watching(sql, tablesRead, tables))) });
-    }).catch((error: unknown) => {
-      stale = true;
-      queued = false;
-      publish({ error });
-    });
-  }
-
-  function retain(): () => void {
-    holders += 1;
-    stopListening ??= onCommit((commit) => {
-      if (commit.origin === key || !overlap(commit.tables, tables)) return;
-      stale = true;
-      refresh();
-    });
-    return () => {
-      holders -= 1;
-      // A screen that only loses focus lets go and takes hold again at once.
-      queueMicrotask(() => {
-        if (holders > 0) return;
-        stopListening?.();
-        stopListening = undefined;
-        stale = true;
-        state.set({});
-      });
-    };
-  }
-
-  return {
-    ...state,
-    retain,
-    subscribe(listener) {
-      const release = retain();
-      const unsubscribe = state.subscribe(listener);
-      viewers += 1;
-      refresh();
-      return () => {
-        viewers -= 1;
-        unsubscribe();
-        release();
-      };
-    },
-  };
+interface Entry {
+  state: Observable<QueryState<unknown>>;
+  /** Subscribers. Without any, the result is not read again. */
+  viewers: number;
+  /** Subscribers, and those who retain it. Without any, the entry is dropped. */
+  holders: number;
+  refresh(): void;
+  stopListening(): void;
 }
 
-const instances = new Map<string, LiveQuery<unknown>>();
-const queryIds = new Map<unknown, number>();
+const UNREAD = {};
+
+const entries = new Map<string, Entry>();
+
+function createEntry(key: string, run: (sql: Sql) => Promise<unknown>, present = (stored: unknown) => stored): Entry {
+  /** What gave the current result, if there is one. */
+  let reads: Statements | undefined;
+  /** What was committed since. */
+  let writes: Statements = new Map();
+  let queued = false;
+
+  async function update(sql: Connection): Promise<void> {
+    const [lastReads, newWrites] = [reads, writes];
+    queued = false;
+    writes = new Map();
+    if (lastReads && !(await affects(sql, newWrites, lastReads))) return;
+    reads = new Map();
+    entry.state.set({ value: present(await run(recording(sql, reads))) });
+  }
+
+  const entry: Entry = {
+    state: observable<QueryState<unknown>>(UNREAD),
+    viewers: 0,
+    holders: 0,
+    refresh() {
+      if (queued || entry.viewers === 0 || (reads && writes.size === 0)) return;
+      queued = true;
+      withConnection(update).catch((error: unknown) => {
+        queued = false;
+        reads = undefined;
+        entry.state.set({ error });
+      });
+    },
+    stopListening: onCommit(({ origin, statements }) => {
+      if (origin === key) return;
+      for (const [text, parameters] of statements) writes.set(text, parameters);
+      entry.refresh();
+    }),
+  };
+  return entry;
+}
+
+function release(key: string, entry: Entry): void {
+  entry.holders -= 1;
+  // React ends a subscription and starts its successor in one go, and the result should outlast that.
+  queueMicrotask(() => {
+    if (entry.holders > 0 || entries.get(key) !== entry) return;
+    entry.stopListening();
+    entries.delete(key);
+  });
+}
+
+const queryIds = new WeakMap<object, number>();
+let lastQueryId = 0;
 
 /** Also the `origin` of a write whose change this query shows already. */
 export function queryKey<Args extends unknown[]>(query: Query<Args, unknown>, ...args: Args): string {
-  if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
+  if (!queryIds.has(query)) queryIds.set(query, (lastQueryId += 1));
   return `${queryIds.get(query)}:${JSON.stringify(args)}`;
 }
 
+/** Nothing is read or kept until someone subscribes or retains. */
 export function liveQuery<Args extends unknown[], Value>(query: Query<Args, Value>, ...args: Args): LiveQuery<Value> {
   const key = queryKey(query, ...args);
-  const instance =
-    instances.get(key) ??
-    createLiveQuery<unknown>((sql) => query(sql, ...args), key, query.present as (stored: unknown) => unknown);
-  instances.set(key, instance);
-  return instance as LiveQuery<Value>;
+
+  function hold(): Entry {
+    const present = query.present as ((stored: unknown) => unknown) | undefined;
+    const entry = entries.get(key) ?? createEntry(key, (sql) => query(sql, ...args), present);
+    entries.set(key, entry);
+    entry.holders += 1;
+    return entry;
+  }
+
+  return {
+    key,
+    get: () => (entries.get(key)?.state.get() ?? UNREAD) as QueryState<Value>,
+    set: (state) => entries.get(key)?.state.set(state),
+    retain() {
+      const entry = hold();
+      return () => release(key, entry);
+    },
+    subscribe(listener) {
+      const entry = hold();
+      const unsubscribe = entry.state.subscribe(listener);
+      entry.viewers += 1;
+      entry.refresh();
+      return () => {
+        entry.viewers -= 1;
+        unsubscribe();
+        release(key, entry);
+      };
+    },
+  };
 }

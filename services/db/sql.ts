@@ -14,8 +14,16 @@ export interface Sql {
   script(statements: string): Promise<void>;
 }
 
+/** A step of the program that SQLite compiles for a statement. See https://sqlite.org/opcode.html. */
+export interface Instruction {
+  opcode: string;
+  p1: number;
+  p2: number;
+}
+
 export interface Connection extends Sql {
   readonly database: SQLiteDatabase;
+  explain(statement: string, parameters: number): Promise<Instruction[]>;
   close(): Promise<void>;
 }
 
@@ -51,6 +59,15 @@ export function connect(database: SQLiteDatabase): Connection {
     first: async <Row>(text: string, ...values: SqlValue[]) => (await all<Row>(text, ...values))[0] ?? null,
     run: (text, ...values) => execute(text, values, (result) => result.changes),
     script: (statements) => database.execAsync(statements).catch((error) => Promise.reject(toAppError(error))),
+    async explain(text, parameters) {
+      const statement = await database.prepareAsync(`EXPLAIN ${text}`);
+      try {
+        return await (await statement.executeAsync<Instruction>(Array<null>(parameters).fill(null))).getAllAsync();
+      } finally {
+        // An explained write counts as running until it is finalised, and would block every commit.
+        await discard(statement);
+      }
+    },
     async close() {
       for (const statement of prepared.values()) await discard(statement);
       prepared.clear();

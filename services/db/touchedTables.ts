@@ -1,35 +1,59 @@
-import type { Sql } from './sql';
+import type { Connection, Sql } from './sql';
 
-export type Tables = ReadonlySet<string>;
+/** The text of each statement, with its number of parameters. */
+export type Statements = Map<string, number>;
 
-export const ALL_TABLES = '*';
+/** Stands for what SQLite cannot explain, such as a script or a restore. It may have touched any table. */
+export const ANY_STATEMENT = '';
 
-const named = (statement: string, pattern: RegExp): string[] =>
-  [...statement.matchAll(pattern)].map((match) => match[1] as string);
-
-/** A view stands for tables that its name does not tell. */
-export const tablesRead = (statement: string): string[] =>
-  named(statement, /\b(?:FROM|JOIN)\s+(\w+)/g).map((name) => (name === 'mediaFiles' ? ALL_TABLES : name));
-
-/** A delete can cascade to tables that it does not name. */
-export const tablesWritten = (statement: string): string[] =>
-  /^\s*DELETE\b/.test(statement) ? [ALL_TABLES] : named(statement, /\b(?:INTO|UPDATE)\s+(\w+)/g);
-
-export function overlap(a: Tables, b: Tables): boolean {
-  if (a.size === 0 || b.size === 0) return false;
-  return a.has(ALL_TABLES) || b.has(ALL_TABLES) || [...a].some((table) => b.has(table));
+/** The same `sql`, noting its statements in `into`. */
+export function recording(sql: Sql, into: Statements): Sql {
+  function noted(text: string, values: unknown[] = []): string {
+    into.set(text, values.length);
+    return text;
+  }
+  return {
+    all: (text, ...values) => sql.all(noted(text, values), ...values),
+    first: (text, ...values) => sql.first(noted(text, values), ...values),
+    run: (text, ...values) => sql.run(noted(text, values), ...values),
+    script(statements) {
+      noted(ANY_STATEMENT);
+      return sql.script(statements);
+    },
+  };
 }
 
-/** The same `sql`, noting in `into` the tables that its statements name. Keywords must be in capitals. */
-export function watching(sql: Sql, tablesOf: (statement: string) => string[], into: Set<string>): Sql {
-  const noted = (statement: string): string => {
-    for (const table of tablesOf(statement)) into.add(table);
-    return statement;
-  };
-  return {
-    all: (statement, ...values) => sql.all(noted(statement), ...values),
-    first: (statement, ...values) => sql.first(noted(statement), ...values),
-    run: (statement, ...values) => sql.run(noted(statement), ...values),
-    script: (statements) => sql.script(noted(statements)),
-  };
+type Access = Record<'read' | 'written', string[]>;
+
+/** The schema does not change while the app runs, so each statement is explained once. */
+const explained = new Map<string, Access>();
+
+/** A statement's program includes its views, triggers and cascades, and names a table or index by its first page. */
+async function explain(sql: Connection, text: string, parameters: number): Promise<Access> {
+  const trees = await sql.all<{ page: number; owner: string }>(
+    'SELECT rootpage AS page, tbl_name AS owner FROM sqlite_master WHERE rootpage > 0',
+  );
+  const program = await sql.explain(text, parameters);
+  function tablesOf(...opcodes: string[]): string[] {
+    const steps = program.filter(({ opcode }) => opcodes.includes(opcode));
+    const pages = new Set(steps.map(({ opcode, p1, p2 }) => (opcode === 'Clear' ? p1 : p2)));
+    return trees.filter(({ page }) => pages.has(page)).map(({ owner }) => owner);
+  }
+  return { read: tablesOf('OpenRead', 'ReopenIdx'), written: tablesOf('OpenWrite', 'Clear') };
+}
+
+async function tables(sql: Connection, statements: Statements, access: keyof Access): Promise<string[]> {
+  const found: string[] = [];
+  for (const [text, parameters] of statements) {
+    if (!explained.has(text)) explained.set(text, await explain(sql, text, parameters));
+    found.push(...explained.get(text)![access]);
+  }
+  return found;
+}
+
+/** Whether `writes` can change a table that `reads` look at. */
+export async function affects(sql: Connection, writes: Statements, reads: Statements): Promise<boolean> {
+  if (writes.has(ANY_STATEMENT) || reads.has(ANY_STATEMENT)) return true;
+  const written = new Set(await tables(sql, writes, 'written'));
+  return (await tables(sql, reads, 'read')).some((table) => written.has(table));
 }
