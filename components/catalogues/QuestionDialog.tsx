@@ -8,6 +8,8 @@ import { Body, Label, Strong } from '@/components/ui/Type';
 import { TRACKS, worded, type Catalogue, type Guidance, type Question } from '@/domain/catalogues/catalogue';
 import { useTexts } from '@/hooks/useTexts';
 
+import { TypicalScores } from './TypicalScores';
+
 function GuidanceText({ title, guidance }: { title: string; guidance: Guidance | undefined }): ReactNode {
   const { t } = useTexts();
   if (!guidance?.info) return null;
@@ -46,6 +48,8 @@ export function QuestionDialog({ catalogue, question, onClose }: QuestionDialogP
           ))}
       </View>
       <GuidanceText title={t('catalogues.field.info')} guidance={wording} />
+      {wording.typical && <Label>{t('scoring.typical')}</Label>}
+      <TypicalScores typical={wording.typical} />
       {tracks.map((track) => (
         <GuidanceText key={track} title={t(`audits.track.${track}`)} guidance={wording.byTrack?.[track]} />
       ))}

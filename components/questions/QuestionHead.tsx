@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TypicalScores } from '@/components/catalogues/TypicalScores';
 import { QuestionTags } from '@/components/keywords/QuestionTags';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -33,7 +34,8 @@ export function QuestionHead(): ReactNode {
   const layout = useLayout();
   const [guidanceOpen, setGuidanceOpen] = useState(layout === 'tablet' || (layout === 'wide' && !hasTwoTracks));
   const [tagsOpen, setTagsOpen] = useState(false);
-  const { text, info } = worded(question, language);
+  const [typicalOpen, setTypicalOpen] = useState(false);
+  const { text, info, typical } = worded(question, language);
   return (
     <View className="gap-2 rounded-card border border-l-4 border-line border-l-brand bg-card px-3 pb-3 pt-1">
       <View className="flex-row items-center">
@@ -44,6 +46,16 @@ export function QuestionHead(): ReactNode {
             {headingLabel(element, language)}
           </Caption>
         </View>
+        {typical && (
+          <Button
+            iconOnly
+            icon="sliders"
+            variant={typicalOpen ? 'selected' : 'quiet'}
+            aria-expanded={typicalOpen}
+            label={t('scoring.typical')}
+            onPress={() => setTypicalOpen(!typicalOpen)}
+          />
+        )}
         <Button
           iconOnly
           icon="hash"
@@ -56,6 +68,7 @@ export function QuestionHead(): ReactNode {
       <Subtitle aria-live="polite" className="-mt-2">
         {text}
       </Subtitle>
+      {typicalOpen && <TypicalScores typical={typical} />}
       {tagsOpen && (
         <QuestionTags familyId={familyId} question={question}>
           <KeywordIndexButton />

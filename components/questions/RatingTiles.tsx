@@ -1,30 +1,34 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { Touch } from '@/components/ui/Touch';
 import { colors, ratingColors } from '@/config/tokens';
 import { ratingLabel } from '@/domain/scoring/describe';
 import { RATINGS, type Rating } from '@/domain/scoring/ratings';
-import { useTextScale } from '@/hooks/useLayout';
+import { useLayout, useTextScale } from '@/hooks/useLayout';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 
 /** What a tile's longest word takes at the usual text size. */
 const TEXT_WIDTHS = { score0to10: 40, traffic: 76 };
+/** What five tiles take with their captions spelt out. */
+const FULL_ROW_WIDTH = 480;
 
 interface TileProps {
   rating: Rating;
   checked: boolean;
   minWidth: number;
+  isNarrow: boolean;
   onRate: (rating: Rating) => void;
 }
 
-const RatingTile = memo(function RatingTile({ rating, checked, minWidth, onRate }: TileProps): ReactNode {
+const RatingTile = memo(function RatingTile({ rating, checked, minWidth, isNarrow, onRate }: TileProps): ReactNode {
   const { t } = useTexts();
   const completed = useIsCompleted();
   const { fill, border, text } = ratingColors[rating];
-  const caption = t(`scoring.caption.${rating}`);
+  const isShortened = isNarrow && (rating === 8 || rating === 6 || rating === 4);
+  const caption = t(isShortened ? `scoring.shortCaption.${rating}` : `scoring.caption.${rating}`);
   return (
     <Touch
       role="radio"
@@ -56,11 +60,13 @@ export function RatingTiles({ value, onRate }: { value: Rating | null; onRate: (
   const { t } = useTexts();
   const rate = useStableHandler(onRate);
   const scheme = useWorkbook(({ catalogue }) => catalogue.scheme);
-  const minWidth = Math.max(48, TEXT_WIDTHS[scheme] * useTextScale());
+  const textScale = useTextScale();
+  const minWidth = Math.max(48, TEXT_WIDTHS[scheme] * textScale);
+  const [isNarrow, setNarrow] = useState(useLayout() === 'phone');
   return (
-    <View role="radiogroup" aria-label={t('question.score')} className="flex-row flex-wrap gap-1.5">
+    <View role="radiogroup" aria-label={t('question.score')} className="flex-row flex-wrap gap-1.5" onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < FULL_ROW_WIDTH * textScale)}>
       {RATINGS[scheme].map((rating) => (
-        <RatingTile key={rating} rating={rating} checked={rating === value} minWidth={minWidth} onRate={rate} />
+        <RatingTile key={rating} rating={rating} checked={rating === value} minWidth={minWidth} isNarrow={isNarrow} onRate={rate} />
       ))}
     </View>
   );

@@ -19,11 +19,15 @@ export interface Guidance {
   evidence: string[];
 }
 
+export const TYPICAL_SCORES = [8, 6, 4] as const;
+
 export interface QuestionWording extends Guidance {
   /** A short form for lists; empty where the catalogue has none. */
   title: string;
   text: string;
   keywords: string[];
+  /** A line each on what usually makes that score. */
+  typical?: Record<(typeof TYPICAL_SCORES)[number], string>;
   byTrack?: Partial<Record<Track, Guidance>>;
 }
 

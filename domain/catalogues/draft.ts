@@ -2,7 +2,7 @@ import type { Translate } from '@/config/texts';
 import type { Language } from '@/types/language';
 import { fold, joinFilled } from '@/utils/text';
 
-import { worded, type Catalogue, type CatalogueElement, type CatalogueHead, type Split } from './catalogue';
+import { TYPICAL_SCORES, worded, type Catalogue, type CatalogueElement, type CatalogueHead, type Split } from './catalogue';
 
 /** What an author writes, in one language: the same in a CSV file and in the editor. */
 export interface QuestionContent {
@@ -62,7 +62,7 @@ export function splitKeywords(text: string): string[] {
   return [...new Set(words.filter((word) => fold(word) !== ''))];
 }
 
-/** A custom catalogue has no lists of evidence, so those of a built-in one become part of the information. */
+/** A custom catalogue has no lists of evidence or typical scores, so those of a built-in one become part of the information. */
 export function draftOf(catalogue: Catalogue, shownIn: Language, t: Translate): CatalogueDraft {
   const language = catalogue.builtIn ? shownIn : catalogue.language;
   return {
@@ -76,10 +76,11 @@ export function draftOf(catalogue: Catalogue, shownIn: Language, t: Translate): 
       askedPer: element.askedPer,
       title: worded(element, language).title,
       questions: element.questions.map((question) => {
-        const { text, info, evidence, keywords } = worded(question, language);
+        const { text, info, evidence, keywords, typical } = worded(question, language);
         const listed = evidence.length > 0 && `${t('catalogues.evidence')}: ${evidence.join('; ')}`;
+        const scores = typical ? TYPICAL_SCORES.map((score) => `${score}: ${typical[score]}`) : [];
         const { id, number, isStar } = question;
-        return { id, number, text, info: joinFilled([info, listed], '\n'), keywords, isStar };
+        return { id, number, text, info: joinFilled([info, listed, ...scores], '\n'), keywords, isStar };
       }),
     })),
   };

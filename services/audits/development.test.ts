@@ -148,7 +148,7 @@ test('removing a track says what is lost, keeps its photos and points, and score
 
 test('changing to another scheme keeps no answer of the old one', async () => {
   await rateAll(first, () => 10);
-  await updateHead(first, { ...(await workbookOf(first)).audit, kind: 'potential', catalogueId: 'potential-1' });
+  await updateHead(first, { ...(await workbookOf(first)).audit, kind: 'potential', catalogueId: 'potential-2' });
   expect((await workbookOf(first)).audit).toMatchObject({
     total: 35,
     answered: 0,

@@ -17,16 +17,23 @@ test('the process audit has 60 questions in P2 to P7, 19 of them key questions',
 test('the potential analysis asks 35 of them by traffic light, and has no empty element', () => {
   expect(potential.scheme).toBe('traffic');
   expect(questionsOf(potential)).toHaveLength(35);
-  expect(all).toEqual(expect.arrayContaining(questionsOf(potential)));
+  for (const { id, isStar, wording } of questionsOf(potential)) {
+    const twin = all.find((question) => question.id === id);
+    expect([isStar, wording.de.title]).toEqual([twin.isStar, twin.wording.de.title]);
+    expect([wording.de.text, wording.en.text]).toEqual([expect.stringMatching(/\?$/), expect.stringMatching(/\?$/)]);
+    expect(wording.en.text).not.toBe(twin.wording.en.text);
+    expect([wording.de.evidence.length, wording.en.evidence.length]).toEqual([3, 3]);
+  }
   expect(potential.elements.filter(({ questions }) => questions.length === 0)).toEqual([]);
 });
 
 // Ticked evidence is stored by its position, so the lists must agree between the languages.
 test.each(all.map((question) => [question.number, question]))('%s is complete in both languages', (_, question) => {
   const { de, en } = question.wording;
-  for (const { title, text, keywords, byTrack = {} } of [de, en]) {
+  for (const { title, text, keywords, typical, byTrack = {} } of [de, en]) {
     expect(title).toMatch(/\S/);
     expect(text).toMatch(/\?$/);
+    expect(Object.keys(typical)).toEqual(['4', '6', '8']);
     expect(keywords.length).toBeGreaterThan(0);
     expect(Object.keys(byTrack)).toEqual(question.tracks);
   }
@@ -48,4 +55,21 @@ test('only P3 and P4 are asked by track: 12 questions for the product and 14 for
 
 test.each(['de', 'en'])('no two questions share their %s guidance', (language) => {
   expect(new Set(all.map(({ wording }) => wording[language].info)).size).toBe(60);
+});
+
+const figuresIn = (text) => text.replace(/(\d),(\d)/g, '$1.$2').match(/\d[\d.]*\d|\d/g) ?? [];
+const sentencesIn = (text) => text.match(/[.?](?= |$)/g).length;
+
+test('both languages give the same figures in their guidance, sentence for sentence', () => {
+  for (const { number, wording, tracks } of [...all, ...questionsOf(potential)]) {
+    const [de, en] = [wording.de, wording.en].map((own) =>
+      [own, ...tracks.map((track) => own.byTrack[track])].map(({ info }) => ({
+        number,
+        // German has one word for a 100 per cent inspection.
+        figures: figuresIn(info.replace('100 per cent', '')),
+        sentences: sentencesIn(info),
+      })),
+    );
+    expect(en).toEqual(de);
+  }
 });

@@ -1,9 +1,10 @@
 import potential from '@/assets/catalogues/potential.json';
 import processAudit from '@/assets/catalogues/process.json';
-import type { Catalogue, CatalogueElement, Split, Track } from '@/domain/catalogues/catalogue';
+import type { Catalogue, CatalogueElement, Question, QuestionWording, Split, Track } from '@/domain/catalogues/catalogue';
+import type { Language } from '@/types/language';
 
 const COMMON = {
-  version: 1,
+  version: 2,
   builtIn: true,
   language: 'de',
   downgrade: true,
@@ -13,7 +14,19 @@ const COMMON = {
 
 const ASKED_PER: Partial<Record<string, Split>> = { P3: 'track', P4: 'track', P6: 'step' };
 
-/** The potential analysis asks a selection of the process audit's questions. */
+type OwnWording = Record<Language, Pick<QuestionWording, 'text' | 'info' | 'evidence'>>;
+
+/** The potential analysis asks a selection of the questions, worded for a supplier who has no project or part yet. */
+function asPotentialQuestion(question: Question): Question[] {
+  const own = (potential.questions as Partial<Record<string, OwnWording>>)[question.number];
+  if (!own) return [];
+  const wordingIn = (language: Language): QuestionWording => {
+    const { title, keywords } = question.wording[language] as QuestionWording;
+    return { title, keywords, ...own[language] };
+  };
+  return [{ ...question, tracks: [], wording: { de: wordingIn('de'), en: wordingIn('en') } }];
+}
+
 export function bundledCatalogues(ids: Record<'process' | 'potential', string>): Catalogue[] {
   const elements = processAudit.elements.map(({ code, group, wording, questions }): CatalogueElement => ({
     id: code,
@@ -26,7 +39,7 @@ export function bundledCatalogues(ids: Record<'process' | 'potential', string>):
   const selection = elements.map((element) => ({
     ...element,
     askedPer: null,
-    questions: element.questions.filter(({ number }) => potential.questionNumbers.includes(number)),
+    questions: element.questions.flatMap(asPotentialQuestion),
   }));
   const of = (kind: keyof typeof ids) => ({ ...COMMON, id: ids[kind], familyId: kind, kind });
   return [

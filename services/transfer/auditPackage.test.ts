@@ -66,7 +66,7 @@ test('a package is labelled private, and holds one audit with its catalogue and 
     'elements',
     'questions',
   ]);
-  expect(rows.catalogues.map(({ id }) => id)).toEqual(['process-1']);
+  expect(rows.catalogues.map(({ id }) => id)).toEqual(['process-2']);
   expect(rows.documents.map(({ name }) => name)).toEqual(['Prüfplan.txt', 'Customer requirements.txt']);
   expect(Object.keys(files)).toHaveLength(2 + 10 + 3 + 2);
   expect(['Bending', 'Workplace check', 'Travel plan', 'Tidiness'].filter((word) => bytes.includes(word))).toEqual([]);

@@ -9,7 +9,7 @@ import { byId, isOpen, takeOut, WHOLE_AUDIT } from '../world';
 const MOST_AUDITS = 4;
 const KINDS = ['process', 'potential', 'development', 'development', 'processStep', 'generic'];
 const STEPS = ['Bending', 'Flaring', 'Testing'].map((name) => ({ id: name, name }));
-const BUILT_IN = { process: 'process-1', potential: 'potential-1' };
+const BUILT_IN = { process: 'process-2', potential: 'potential-2' };
 
 /** A head as the form hands it over, and the same as the world has it. */
 function choose({ dice, world }, kind, own?) {
