@@ -1,19 +1,27 @@
 import type { Language } from '@/types/language';
 
-/** The form in which text is searched: no case, no accents. */
+/** Letters that Unicode does not take apart into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+};
+const UNUSUAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Without case, accents and soft hyphens. */
 export function fold(text: string): string {
   return text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ß/g, 'ss');
-}
-
-export const searchWords = (query: string): string[] => fold(query).split(/\s+/).filter(Boolean);
-
-export function matchesSearch(text: string, query: string): boolean {
-  const folded = fold(text);
-  return searchWords(query).every((word) => folded.includes(word));
+    .replace(/[\u0300-\u036f\u00ad]/g, '')
+    .replace(UNUSUAL_LETTER, (letter) => PLAIN_LETTERS[letter] as string);
 }
 
 export const compareText = (language: Language): ((a: string, b: string) => number) =>

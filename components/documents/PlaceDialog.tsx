@@ -11,7 +11,7 @@ import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { listAuditChoices } from '@/services/documents/documentRows';
 import { formatDay } from '@/utils/dates';
-import { matchesSearch } from '@/utils/text';
+import { matchesSearch } from '@/utils/search';
 
 const SEARCH_FROM = 8;
 

@@ -38,7 +38,13 @@ const workOn = (auditId: string, target: PointTarget): Work =>
       }
     : { id: `point:${auditId}:${target.questionId}:${target.scope}`, label: 'points.add', target };
 
-export function PointDialog({ target, onClose }: { target: PointTarget; onClose: () => void }): ReactNode {
+interface PointDialogProps {
+  target: PointTarget;
+  onSaved?: (entry: PointEntry) => void;
+  onClose: () => void;
+}
+
+export function PointDialog({ target, onSaved, onClose }: PointDialogProps): ReactNode {
   const { t } = useTexts();
   const auditId = useAuditId();
   const place = usePlaceLabel(target);
@@ -63,6 +69,7 @@ export function PointDialog({ target, onClose }: { target: PointTarget; onClose:
       if (target.questionId === null) notify(t('points.added', { seq }));
     }
     onClose();
+    onSaved?.(entry);
   }
 
   return (

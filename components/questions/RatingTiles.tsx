@@ -64,9 +64,21 @@ export function RatingTiles({ value, onRate }: { value: Rating | null; onRate: (
   const minWidth = Math.max(48, TEXT_WIDTHS[scheme] * textScale);
   const [isNarrow, setNarrow] = useState(useLayout() === 'phone');
   return (
-    <View role="radiogroup" aria-label={t('question.score')} className="flex-row flex-wrap gap-1.5" onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < FULL_ROW_WIDTH * textScale)}>
+    <View
+      role="radiogroup"
+      aria-label={t('question.score')}
+      className="flex-row flex-wrap gap-1.5"
+      onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < FULL_ROW_WIDTH * textScale)}
+    >
       {RATINGS[scheme].map((rating) => (
-        <RatingTile key={rating} rating={rating} checked={rating === value} minWidth={minWidth} isNarrow={isNarrow} onRate={rate} />
+        <RatingTile
+          key={rating}
+          rating={rating}
+          checked={rating === value}
+          minWidth={minWidth}
+          isNarrow={isNarrow}
+          onRate={rate}
+        />
       ))}
     </View>
   );

@@ -10,6 +10,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { useWorkbookSource } from '@/hooks/useWorkbook';
 
 import { QuestionList } from './QuestionList';
+import { QuestionSearch } from './QuestionSearch';
 import type { RunControls } from './useRun';
 
 interface NavigatorProps {
@@ -66,7 +67,9 @@ export function DockedNavigator({ filter, run }: NavigatorProps): ReactNode {
           onPress={() => setExpanded(!expanded)}
         />
       </View>
-      <QuestionList filter={filter} expanded={expanded} onJump={run.jump} />
+      <QuestionSearch onJump={run.jump}>
+        <QuestionList filter={filter} expanded={expanded} onJump={run.jump} />
+      </QuestionSearch>
     </View>
   );
 }
@@ -76,9 +79,9 @@ export function CompactNavigator({ filter, run }: NavigatorProps): ReactNode {
   const { t } = useTexts();
   const [open, setOpen] = useState(false);
 
-  function jump(slot: Slot): void {
+  function jump(slot: Slot): boolean {
     setOpen(false);
-    run.jump(slot);
+    return run.jump(slot);
   }
 
   return (
@@ -87,7 +90,9 @@ export function CompactNavigator({ filter, run }: NavigatorProps): ReactNode {
       <FilterButton filter={filter} run={run} />
       {open && (
         <Dialog size="drawer" title={t('question.list')} onClose={() => setOpen(false)}>
-          <QuestionList filter={filter} expanded onJump={jump} />
+          <QuestionSearch onJump={jump}>
+            <QuestionList filter={filter} expanded onJump={jump} />
+          </QuestionSearch>
         </Dialog>
       )}
     </View>

@@ -6,6 +6,7 @@ import { SlotDocumentButton } from '@/components/documents/SlotDocumentButton';
 import { SlotDocuments } from '@/components/documents/SlotDocuments';
 import { SlotInkButton } from '@/components/ink/SlotInkButton';
 import { SlotInks } from '@/components/ink/SlotInks';
+import { SlotNoteButton } from '@/components/notes/SlotNoteButton';
 import { SlotPhotoButtons } from '@/components/photos/SlotPhotoButtons';
 import { SlotPhotos } from '@/components/photos/SlotPhotos';
 import { SlotPoints } from '@/components/points/SlotPoints';
@@ -71,6 +72,7 @@ export function SlotPanel({ find, sideBySide, request, onTouch, onOpenDocument }
         <SlotPhotoButtons find={find} />
         <SlotInkButton find={find} />
         <SlotDocumentButton find={find} />
+        <SlotNoteButton find={find} />
         <FlagButton find={find} />
       </View>
       <SlotPhotos find={find} />

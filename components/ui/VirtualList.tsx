@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactNode, type Ref, type RefObject } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 export type VirtualListRef<Item> = FlashListRef<Item>;
@@ -26,4 +26,11 @@ export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<Virt
       {...props}
     />
   );
+}
+
+/** A ref for a list of search results, which starts at its best match again whenever the query changes. */
+export function useResultList<Item>(query: string): RefObject<VirtualListRef<Item> | null> {
+  const list = useRef<VirtualListRef<Item>>(null);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  return list;
 }

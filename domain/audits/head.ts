@@ -1,4 +1,5 @@
-import { joinFilled, fold } from '@/utils/text';
+import { searchable } from '@/utils/search';
+import { joinFilled } from '@/utils/text';
 import type { Day } from '@/types/time';
 
 import type { AuditHead, AuditStep } from './audit';
@@ -52,5 +53,5 @@ export function tidyHead(source: AuditHead): AuditHead {
 export function searchTextOf(head: AuditHead): string {
   const { title, organisation, site, supplierNumber, product, project, partNumber, partName, customer } = head;
   const fields = [title, organisation, site, supplierNumber, product, project, partNumber, partName, customer];
-  return fold(joinFilled([...fields, head.productGroupName], '\n'));
+  return searchable(joinFilled([...fields, head.auditors, head.productGroupName], '\n'));
 }

@@ -2,7 +2,14 @@ import type { Translate } from '@/config/texts';
 import type { Language } from '@/types/language';
 import { fold, joinFilled } from '@/utils/text';
 
-import { TYPICAL_SCORES, worded, type Catalogue, type CatalogueElement, type CatalogueHead, type Split } from './catalogue';
+import {
+  TYPICAL_SCORES,
+  worded,
+  type Catalogue,
+  type CatalogueElement,
+  type CatalogueHead,
+  type Split,
+} from './catalogue';
 
 /** What an author writes, in one language: the same in a CSV file and in the editor. */
 export interface QuestionContent {

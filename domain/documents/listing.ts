@@ -1,5 +1,6 @@
 import type { Language } from '@/types/language';
-import { compareText, matchesSearch } from '@/utils/text';
+import { matchesSearch } from '@/utils/search';
+import { compareText } from '@/utils/text';
 
 import { kindOf, type DocumentKind } from './fileTypes';
 import type { AuditDocument } from './document';

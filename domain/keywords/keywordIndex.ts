@@ -2,7 +2,8 @@ import { worded, type Catalogue, type Question } from '@/domain/catalogues/catal
 import { identity } from '@/domain/catalogues/draft';
 import type { Language } from '@/types/language';
 import { groupBy } from '@/utils/collections';
-import { compareText, fold, searchWords } from '@/utils/text';
+import { holdsWords, searchable, searchWords } from '@/utils/search';
+import { compareText, fold } from '@/utils/text';
 
 /** The user's own keyword on a question, in every version of its catalogue. */
 export interface Tag {
@@ -22,6 +23,7 @@ export interface KeywordEntry {
   id: string;
   /** All its spellings, since "Maße" and "Masse" share an entry. */
   label: string;
+  searched: string;
   hits: KeywordHit[];
 }
 
@@ -35,7 +37,7 @@ export function buildIndex(catalogues: Catalogue[], tags: Tag[], language: Langu
       for (const word of [...worded(question, language).keywords, ...own.map((tag) => tag.word)]) {
         const id = fold(word);
         const entry = entries.get(id);
-        if (!entry) entries.set(id, { id, label: word, hits: [hit] });
+        if (!entry) entries.set(id, { id, label: word, searched: searchable(word), hits: [hit] });
         else extend(entry, word, hit);
       }
     }
@@ -45,11 +47,14 @@ export function buildIndex(catalogues: Catalogue[], tags: Tag[], language: Langu
 }
 
 function extend(entry: KeywordEntry, word: string, hit: KeywordHit): void {
-  if (!identity(entry.label).includes(identity(word))) entry.label += ` / ${word}`;
+  if (!identity(entry.label).includes(identity(word))) {
+    entry.label += ` / ${word}`;
+    entry.searched = searchable(entry.label);
+  }
   if (entry.hits.at(-1) !== hit) entry.hits.push(hit);
 }
 
 export function searchIndex(entries: KeywordEntry[], query: string): KeywordEntry[] {
   const words = searchWords(query);
-  return words.length === 0 ? entries : entries.filter(({ id }) => words.every((word) => id.includes(word)));
+  return words.length === 0 ? entries : entries.filter(({ searched }) => holdsWords(searched, words));
 }

@@ -50,23 +50,28 @@ onCommit(({ origin }) => {
   if (origin !== lastSaved?.origin) lastSaved = null;
 });
 
-/** Stores the answers, the audit's state and its result together. */
+/** Within a transaction: stores the answers, the audit's state and its result. Returns the workbook as it is then. */
+export async function storeAnswers(sql: Sql, before: Workbook, changes: AnswerChanges): Promise<Workbook> {
+  assertEditable(before.audit);
+  const auditId = before.audit.id;
+  const workbook = withChanges(before, changes);
+  const slots = [...changes.keys()].flatMap((key) => workbook.slotByKey.get(key) ?? []);
+  const updatedAt = now();
+  await answers.upsert(
+    sql,
+    slots.map((slot) => ({ auditId, ...slotRef(slot), ...answerOf(workbook, slot.key), updatedAt })),
+  );
+  const result = changesResult(changes) ? storedResult(workbook.result) : {};
+  await audits.update(sql, auditId, { ...result, state: workbook.audit.state, updatedAt });
+  return workbook;
+}
+
 async function saveAnswers(auditId: string, changes: AnswerChanges): Promise<void> {
   const origin = queryKey(shownWorkbook, auditId);
   try {
     await write(async (sql) => {
       const before = lastSaved?.origin === origin ? lastSaved.workbook : await requireWorkbook(sql, auditId);
-      assertEditable(before.audit);
-      const workbook = withChanges(before, changes);
-      const slots = [...changes.keys()].flatMap((key) => workbook.slotByKey.get(key) ?? []);
-      const updatedAt = now();
-      await answers.upsert(
-        sql,
-        slots.map((slot) => ({ auditId, ...slotRef(slot), ...answerOf(workbook, slot.key), updatedAt })),
-      );
-      const result = changesResult(changes) ? storedResult(workbook.result) : {};
-      await audits.update(sql, auditId, { ...result, state: workbook.audit.state, updatedAt });
-      lastSaved = { origin, workbook };
+      lastSaved = { origin, workbook: await storeAnswers(sql, before, changes) };
     }, origin);
   } catch (error) {
     lastSaved = null;

@@ -4,7 +4,7 @@ import { COUNTS_HERE, SHOWN, UNFINISHED } from '@/services/db/pointRows';
 import type { Sql, SqlValue } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
 import type { Day } from '@/types/time';
-import { searchWords } from '@/utils/text';
+import { searchWords } from '@/utils/search';
 
 export interface AuditFilter {
   search: string;
@@ -43,7 +43,10 @@ export async function listAudits(sql: Sql, filter: AuditFilter, limit: number): 
     ['date <= ?', filter.to],
     [`coalesce(grade, 'none') = ?`, filter.result],
     [`id IN (SELECT auditId FROM ${SHOWN} WHERE dueDate < ? AND ${UNFINISHED} AND ${COUNTS_HERE})`, filter.overdueOn],
-    ...searchWords(filter.search).map((word): [string, string] => ['instr(searchText, ?)', word]),
+    ...searchWords(filter.search).map((word): [string, string] => [
+      'EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value))',
+      JSON.stringify(word),
+    ]),
   ];
   const used = conditions.filter(([, value]) => value !== null);
   const rows = await sql.all<object>(

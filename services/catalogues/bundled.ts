@@ -1,6 +1,13 @@
 import potential from '@/assets/catalogues/potential.json';
 import processAudit from '@/assets/catalogues/process.json';
-import type { Catalogue, CatalogueElement, Question, QuestionWording, Split, Track } from '@/domain/catalogues/catalogue';
+import type {
+  Catalogue,
+  CatalogueElement,
+  Question,
+  QuestionWording,
+  Split,
+  Track,
+} from '@/domain/catalogues/catalogue';
 import type { Language } from '@/types/language';
 
 const COMMON = {

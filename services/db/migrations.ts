@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
 
 import { answerSchema } from './schema/answers';
-import { auditSchema } from './schema/audits';
+import { auditSchema, renewSearchTexts } from './schema/audits';
 import { catalogueSchema } from './schema/catalogues';
 import { documentSchema } from './schema/documents';
 import { inkSchema } from './schema/inks';
@@ -47,6 +47,7 @@ async function takeSteps(sql: Sql, from: number): Promise<void> {
   for (let version = from + 1; version <= SCHEMA_VERSION; version += 1) {
     for (const { [version]: step } of SUBJECTS) await (typeof step === 'string' ? sql.script(step) : step?.(sql));
   }
+  await renewSearchTexts(sql);
   await sql.script(`${mediaFilesView} PRAGMA user_version = ${SCHEMA_VERSION};`);
 }
 

@@ -1,10 +1,11 @@
-import { slotKey } from '@/domain/audits/slots';
+import { slotKey, WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import type { Ink } from '@/domain/ink/ink';
 import type { Signature } from '@/domain/ink/signature';
 import type { InkedNote, Note, NoteRef } from '@/domain/notes/note';
 import { groupBy } from '@/utils/collections';
 import { isBlank } from '@/utils/text';
 
+import { hasPlace } from './auditRows';
 import type { Sql } from './sql';
 import { audits, inks, notes, signatures } from './tables';
 
@@ -24,16 +25,32 @@ export const notesOfAudit = async (sql: Sql, auditId: string, limit: number): Pr
     await notes.select(sql, 'WHERE auditId = ? ORDER BY createdAt DESC, rowid DESC LIMIT ?', auditId, limit),
   );
 
-/** A note that is not stored is an empty one. */
-export async function readNote(sql: Sql, { id, auditId, createdAt }: NoteRef): Promise<InkedNote> {
-  const [note] = await withInks(sql, [(await notes.find(sql, id)) ?? { id, auditId, createdAt, text: '' }]);
-  return note!;
+/** By slot key. */
+export async function countNotesBySlot(sql: Sql, auditId: string): Promise<Map<string, number>> {
+  const rows = await sql.all<Placement & { count: number }>(
+    'SELECT questionId, scope, count(*) AS count FROM notes WHERE auditId = ? GROUP BY questionId, scope',
+    auditId,
+  );
+  return new Map(rows.map((row) => [slotKey(row), row.count]));
 }
 
-/** Makes sure that the note has a row, for its ink to belong to. */
-export async function ensureNote(sql: Sql, { id, auditId, createdAt }: NoteRef): Promise<void> {
-  await audits.get(sql, auditId);
-  if (!(await notes.find(sql, id))) await notes.insert(sql, { id, auditId, createdAt, text: '' });
+function emptyNote(note: NoteRef): Note {
+  const { id, auditId, createdAt, questionId, scope } = { ...WHOLE_AUDIT, ...note };
+  return { id, auditId, createdAt, questionId, scope, text: '' };
+}
+
+/** A note that is not stored is an empty one. */
+export async function readNote(sql: Sql, note: NoteRef): Promise<InkedNote> {
+  const [read] = await withInks(sql, [(await notes.find(sql, note.id)) ?? emptyNote(note)]);
+  return read!;
+}
+
+/** Makes sure that the note has a row, for its text or ink. If its question is no longer asked, it has none. */
+export async function ensureNote(sql: Sql, note: NoteRef): Promise<void> {
+  await audits.get(sql, note.auditId);
+  if (await notes.find(sql, note.id)) return;
+  const empty = emptyNote(note);
+  await notes.insert(sql, (await hasPlace(sql, note.auditId, empty)) ? empty : { ...empty, ...WHOLE_AUDIT });
 }
 
 export async function dropNoteIfEmpty(sql: Sql, note: NoteRef): Promise<void> {

@@ -1,3 +1,7 @@
+import type { Audit } from '@/domain/audits/audit';
+import { searchTextOf } from '@/domain/audits/head';
+
+import type { Sql } from '../sql';
 import type { Schema } from './schema';
 
 export const auditSchema: Schema = {
@@ -61,3 +65,10 @@ UPDATE audits SET history = (SELECT json_group_array(json_set(value, '$.ruleSet'
 WHERE history <> '[]';
 `,
 };
+
+/** After a migration, since today's search may read other fields, and fold them in another way. */
+export async function renewSearchTexts(sql: Sql): Promise<void> {
+  for (const audit of await sql.all<Audit>('SELECT * FROM audits')) {
+    await sql.run('UPDATE audits SET searchText = ? WHERE id = ?', searchTextOf(audit), audit.id);
+  }
+}

@@ -10,4 +10,8 @@ CREATE TABLE notes (
 );
 CREATE INDEX notesByAudit ON notes (auditId, createdAt);
 `,
+  2: `
+ALTER TABLE notes ADD COLUMN questionId TEXT;
+ALTER TABLE notes ADD COLUMN scope TEXT NOT NULL DEFAULT '';
+`,
 };
