@@ -38,7 +38,7 @@ export function useOrientation(): Orientation {
   useAnimatedReaction(
     () => sensor.get().interfaceOrientation,
     (angle, before) => {
-      if (angle !== before) scheduleOnRN(onScreenTurned, angle);
+      if (angle !== (before ?? 0)) scheduleOnRN(onScreenTurned, angle);
     },
   );
 
