@@ -14,7 +14,10 @@ import { AuditApp } from './AuditApp';
 jest.mock('expo-sqlite', () => require('@/tests/standIns/expoSqlite'));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
-jest.mock('@/services/device/dataFolder', () => ({ claimDataFolder: async () => undefined }));
+jest.mock('@/services/device/dataFolder', () => ({
+  claimDataFolder: async () => undefined,
+  reserveSpace: async () => {},
+}));
 jest.mock('@/services/housekeeping', () => ({ keepHouse: jest.fn() }));
 jest.mock('@/services/media/sweep', () => ({ spareExistingFiles: async () => {} }));
 jest.mock('./screenTable', () => ({ screens: { Home: () => require('./screens/HomeScreen').default } }));
