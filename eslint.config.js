@@ -12,7 +12,6 @@ const DEVICE_LIBRARIES = [
   '@react-native-ml-kit/*',
   '@sentry/*',
   '@zip.js/*',
-  'client-zip',
   'expo-camera',
   'expo-crypto',
   'expo-document-picker',

@@ -10,14 +10,14 @@ const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
-  // The zip writer, the line breaker and its tables are ES modules.
+  // The hashes, the line breaker and its tables are ES modules.
   transform: {
-    '\\.tsx?$|/node_modules/(client-zip|linebreak|unicode-trie)/': [
+    '\\.tsx?$|/node_modules/(@noble/hashes|linebreak|unicode-trie)/': [
       '@sucrase/jest-plugin',
       { jsxRuntime: 'automatic', disableESTransforms: true },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!client-zip/|image-dimensions/|linebreak/|unicode-trie/)'],
+  transformIgnorePatterns: ['/node_modules/(?!@noble/hashes/|image-dimensions/|linebreak/|unicode-trie/)'],
   moduleNameMapper: {
     '^expo-sqlite$': '<rootDir>/tests/standIns/expoSqlite.ts',
     '^@/services/device/(.+)$': ['<rootDir>/tests/standIns/$1.ts', '<rootDir>/services/device/$1'],

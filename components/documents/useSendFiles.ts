@@ -16,8 +16,6 @@ export interface SendOptions {
   via?: 'share' | 'mail' | 'folder';
   /** By default the subject is the files' names. */
   mail?: MailText;
-  /** For a backup: after the share sheet, says that the outcome is not known and offers "Save to folder". */
-  mustBeKept?: boolean;
 }
 
 type Route = (files: LabelledFile[], options: SendOptions, t: Translate) => Promise<SendOutcome>;
@@ -52,16 +50,7 @@ async function shareEach(files: LabelledFile[], t: Translate): Promise<boolean> 
 
 const viaShare: Route = async (files, options, t) => {
   if (!sharer.hasShareSheet) return download(files, options, t);
-  if (!(await shareEach(files, t))) return 'cancelled';
-  const toFolderToo =
-    options.mustBeKept &&
-    (await confirmAction({
-      title: t('documents.send.unknownTitle'),
-      message: t('documents.send.unknown', { names: namesOf(files) }),
-      action: t('documents.send.toFolder'),
-      cancelLabel: t('common.close'),
-    }));
-  return toFolderToo && (await toFolder(files, options, t)) === 'saved' ? 'saved' : 'handedOn';
+  return (await shareEach(files, t)) ? 'handedOn' : 'cancelled';
 };
 
 const viaMail: Route = async (files, options, t) => {

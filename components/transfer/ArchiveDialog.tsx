@@ -16,6 +16,7 @@ import type { ImportChoice } from '@/services/transfer/importPackage';
 import type { IncomingArchive } from '@/services/transfer/incoming';
 import { loadTransfers } from '@/services/transfer/loadTransfers';
 
+import { ArchiveCaveats } from './ArchiveCaveats';
 import { BackupSummary } from './BackupSummary';
 import { JobProgress } from './JobProgress';
 import { PackageSummary } from './PackageSummary';
@@ -78,7 +79,6 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
     );
   }
 
-  const lost = archive.manifest.missingFiles.length;
   const choices = isBackup ? (
     <Button variant="danger" label={t('transfer.restore.confirm')} onPress={restore} />
   ) : preview.present ? (
@@ -101,11 +101,11 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
       }
     >
       {isBackup ? (
-        <BackupSummary preview={preview} madeAt={archive.manifest.createdAt} />
+        <BackupSummary preview={preview} manifest={archive.manifest} />
       ) : (
         <PackageSummary preview={preview} />
       )}
-      {lost > 0 && <Notice tone="warning" icon="alert-triangle" message={t('transfer.lostFiles', { count: lost })} />}
+      <ArchiveCaveats manifest={archive.manifest} />
     </Dialog>
   );
 }

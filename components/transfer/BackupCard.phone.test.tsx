@@ -21,6 +21,7 @@ jest.mock('@/hooks/useLive', () => ({ useLive: () => null }));
 jest.mock('@/hooks/useNavigate', () => ({ useNavigate: () => mockNavigation }));
 jest.mock('@/services/device/picker', () => ({ pickFiles: jest.fn() }));
 jest.mock('@/services/settings', () => ({ setPreference: jest.fn() }));
+jest.mock('@/services/transfer/setAside', () => ({ hasSetAsideData: async () => false }));
 jest.mock('@/services/transfer/loadTransfers', () => ({ loadTransfers: async () => mockTransfers }));
 
 const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }, { timeout: 20_000 }));
@@ -43,16 +44,29 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('after a dismissed share sheet nothing is called saved until it is in a folder', async () => {
-  phoneDisk.pickedFolder = phoneDisk.folder('Stick');
+async function share() {
   await tap('Back up');
   await tap('Share');
-  await until(() => expect(screen.getByText('Is the file stored somewhere?')).toBeTruthy());
-  expect([shareAsync.mock.calls.length, toasts.get()]).toEqual([1, []]);
+  await until(() => expect(screen.getByText(/Has “Backup.zip” arrived/)).toBeTruthy());
+  expect([shareAsync.mock.calls.length, toasts.get(), setPreference.mock.calls]).toEqual([1, [], []]);
+}
 
+test('after a share sheet a backup counts once it is in a folder', async () => {
+  phoneDisk.pickedFolder = phoneDisk.folder('Stick');
+  await share();
   await tap('Save to folder');
   await until(() => expect(setPreference).toHaveBeenCalledWith('lastBackupAt', CREATED_AT));
   expect(new Directory(phoneDisk.pickedFolder).list().map(({ name }) => name)).toEqual(['Backup.zip']);
+});
+
+test.each([
+  ['Yes, it is stored', [['lastBackupAt', CREATED_AT]]],
+  ['It is not stored', []],
+])('after a share sheet, “%s” decides whether a backup counts, and removes the app’s copy', async (answer, stored) => {
+  await share();
+  await tap(answer);
+  await until(() => expect(screen.queryByText(/arrived/)).toBeNull());
+  expect([setPreference.mock.calls, new File(file.uri).exists]).toEqual([stored, false]);
 });
 
 test('a backup that never left the app does not count, and is removed', async () => {

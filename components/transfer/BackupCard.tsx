@@ -14,14 +14,18 @@ import type { IncomingFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { pickFiles } from '@/services/device/picker';
 import { reportProblem } from '@/services/problems';
-import { readPreferences, setPreference } from '@/services/settings';
+import { readPreferences } from '@/services/settings';
 import { jobRunner } from '@/services/transfer/jobRunner';
+import { confirmBackup, unconfirmedBackup } from '@/services/transfer/lastBackup';
 import { loadTransfers } from '@/services/transfer/loadTransfers';
 import { formatInstant } from '@/utils/dates';
 
 import { ArchiveDialog } from './ArchiveDialog';
+import { EvictionNotice } from './EvictionNotice';
 import { JobProgress } from './JobProgress';
 import { RestoreUndoNotice } from './RestoreUndoNotice';
+import { SetAsideNotice } from './SetAsideNotice';
+import { UnconfirmedBackupNotice } from './UnconfirmedBackupNotice';
 import { useDeliver } from './useDeliver';
 
 /** Outlives the card, so that the user can go on working during a backup. */
@@ -39,7 +43,9 @@ export function BackupCard(): ReactNode {
     const made = await backingUp.run(async (job) => (await loadTransfers()).makeBackup(t, job));
     if (!made) return;
     await whenNoDialog();
-    if (await deliver(made, { mustBeKept: true })) await setPreference('lastBackupAt', made.manifest.createdAt);
+    const outcome = await deliver(made);
+    if (outcome === 'saved') await confirmBackup(made);
+    if (outcome === 'handedOn') unconfirmedBackup.set(made);
   }
 
   async function pick(): Promise<void> {
@@ -70,7 +76,9 @@ export function BackupCard(): ReactNode {
             <Button variant="primary" icon="download" label={t('transfer.backup.make')} onPress={backUp} />
             <Button icon="upload" label={t('transfer.restore.pick')} onPress={pick} />
           </ButtonRow>
+          <UnconfirmedBackupNotice />
           <RestoreUndoNotice />
+          <SetAsideNotice />
         </>
       ) : (
         <>
@@ -78,6 +86,7 @@ export function BackupCard(): ReactNode {
           <Button className="self-start" label={t('common.cancel')} onPress={backingUp.cancel} />
         </>
       )}
+      <EvictionNotice />
       {picked && <ArchiveDialog file={picked} onClose={() => closeDialog(picked)} />}
     </Card>
   );

@@ -12,7 +12,7 @@ import { JobProgress } from './JobProgress';
 import { useDeliver, type MadeZip } from './useDeliver';
 
 interface ExportDialogProps {
-  subject: 'handOver' | 'package';
+  subject: 'handOver' | 'package' | 'setAside';
   make: (job: Job) => Promise<MadeZip>;
   onClose: () => void;
   children: ReactNode;
@@ -27,7 +27,7 @@ export function ExportDialog({ subject, make, onClose, children }: ExportDialogP
   const percent = useObservable(runner.percent);
   const [start, busy] = useCommand(async () => {
     const made = await runner.run(make);
-    if (made && (await deliver(made))) onClose();
+    if (made && (await deliver(made)) !== 'cancelled') onClose();
   });
 
   return (

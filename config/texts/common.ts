@@ -36,7 +36,7 @@ export const common = defineTexts({
       action: 'Set damaged data aside',
       title: 'Set the damaged data aside?',
       warning:
-        'The app then starts empty, and you can restore a backup. The damaged database and its photos and documents stay on this device, but the app no longer shows them.',
+        'The app then starts empty, and you can restore a backup. The damaged database and its photos and documents stay on this device, and you can export or delete them in Settings.',
       confirm: 'Set aside',
     },
     crashed: 'This screen could not be shown',
@@ -115,7 +115,7 @@ export const common = defineTexts({
       action: 'Beschädigte Daten beiseitelegen',
       title: 'Die beschädigten Daten beiseitelegen?',
       warning:
-        'Die App startet dann leer, und Sie können eine Sicherung wiederherstellen. Die beschädigte Datenbank bleibt mit ihren Fotos und Dokumenten auf diesem Gerät, wird in der App aber nicht mehr angezeigt.',
+        'Die App startet dann leer, und Sie können eine Sicherung wiederherstellen. Die beschädigte Datenbank bleibt mit ihren Fotos und Dokumenten auf diesem Gerät; in den Einstellungen können Sie sie exportieren oder löschen.',
       confirm: 'Beiseitelegen',
     },
     crashed: 'Diese Ansicht lässt sich nicht anzeigen',

@@ -141,8 +141,6 @@ export const documents = defineTexts({
       noAccount: 'No mail account set up',
       shareInstead: 'Use Share to pass the files to another app.',
       downloadInstead: 'A browser cannot attach files to an e-mail. Share downloads them, so that you can attach them.',
-      unknownTitle: 'Is the file stored somewhere?',
-      unknown: 'The app cannot tell what the share sheet did with {{names}}. To be sure, save it to a folder.',
     },
     errors: {
       empty: 'The file is empty. If it lies in a cloud folder, download it first.',
@@ -304,9 +302,6 @@ export const documents = defineTexts({
       shareInstead: 'Mit „Teilen“ geben Sie die Dateien an eine andere App weiter.',
       downloadInstead:
         'Ein Browser kann keine Dateien an eine E-Mail anhängen. „Teilen“ lädt sie herunter, damit Sie sie anhängen können.',
-      unknownTitle: 'Ist die Datei abgelegt?',
-      unknown:
-        'Die App erfährt nicht, was beim Teilen mit {{names}} geschehen ist. Speichern Sie die Datei sicherheitshalber in einem Ordner.',
     },
     errors: {
       empty: 'Die Datei ist leer. Liegt sie in einem Cloud-Ordner, laden Sie sie zuerst herunter.',

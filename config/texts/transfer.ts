@@ -6,6 +6,7 @@ export const transfer = defineTexts({
       backup: 'Audit backup {{time}}',
       package: 'Audit package (private)',
       handOver: 'Hand-over',
+      setAside: 'Damaged audit data (private) {{day}}',
       wholeAudit: 'Audit',
       photo: 'Photo {{number}}',
       furtherPhoto: 'further photo',
@@ -27,8 +28,14 @@ export const transfer = defineTexts({
     unchanged: 'Nothing on this device has been changed.',
     lostFiles_one: '{{count}} photo or document file had been lost from the device, and is not in this file.',
     lostFiles_other: '{{count}} photo or document files had been lost from the device, and are not in this file.',
+    salvaged:
+      'The device’s database was partly damaged. This file holds all that could still be read; audits, answers or photos may be missing.',
+    noChecksums:
+      'This file is from an earlier version of the app and has no checksums. It has been checked as far as its contents allow.',
     backup: {
       title: 'Backup',
+      evictable:
+        'This browser may delete your audits when the device runs low on space. Make a backup after each audit.',
       about:
         'Your audits exist only on this device. A backup is their only second copy, so keep it somewhere else. It is not encrypted.',
       last: 'Last backup made: {{time}}',
@@ -38,12 +45,31 @@ export const transfer = defineTexts({
       reminder: 'Your work since {{day}} is in no backup.',
       goTo: 'Go to backup',
     },
+    confirm: {
+      shared: 'Has “{{name}}” arrived where you sent it? The app cannot tell, so it does not count as a backup yet.',
+      downloaded: 'Has “{{name}}” finished downloading? The app cannot tell, so it does not count as a backup yet.',
+      yes: 'Yes, it is stored',
+      no: 'It is not stored',
+    },
+    setAside: {
+      offer: 'A damaged database was set aside. It is still on this device, with its photos and documents.',
+      title: 'Export damaged data',
+      about:
+        'One zip with the damaged database and its photos and documents, for a specialist to recover. It is private, and the app cannot restore it.',
+      make: 'Make zip',
+      making: 'Making the zip',
+      delete: 'Delete damaged data',
+      deleteTitle: 'Delete the damaged data?',
+      deleteWarning:
+        'The damaged database is deleted for good, with those of its photos and documents that your present data does not use.',
+    },
     restore: {
       pick: 'Restore',
       title: 'Restore this backup?',
       madeAt: 'Made on {{time}}',
       inBackup: 'In the backup',
-      replaces: 'The backup is intact. It replaces everything on this device. You can undo that for a week.',
+      intact: 'The backup is intact.',
+      replaces: 'The restore replaces everything on this device. You can undo that for a week.',
       newerWork_one: 'The backup lacks the latest work on {{count}} audit: {{titles}}',
       newerWork_other: 'The backup lacks the latest work on {{count}} audits: {{titles}}',
       damaged: 'The data on this device is damaged, so it cannot be compared with the backup.',
@@ -103,6 +129,7 @@ export const transfer = defineTexts({
       notAnArchive: 'This file is not a backup or an audit package of this app.',
       cutOff: 'The file is cut off or its end is damaged. Copy or download it again.',
       changed: 'The file is damaged: “{{file}}” in it has changed since it was made. Try another copy.',
+      scoresChanged: 'The file is damaged: the scores of “{{title}}” no longer give its result. Try another copy.',
       fileMissing: 'The file is incomplete: “{{file}}” is missing from it. Try another copy.',
       newer: 'This file was made by a newer version of the app. Update the app, then try again.',
       unsafePath: 'The file names a path outside the app’s folder: “{{path}}”.',
@@ -121,6 +148,7 @@ export const transfer = defineTexts({
       backup: 'Audit-Sicherung {{time}}',
       package: 'Auditpaket (privat)',
       handOver: 'Übergabe',
+      setAside: 'Beschädigte Auditdaten (privat) {{day}}',
       wholeAudit: 'Audit',
       photo: 'Foto {{number}}',
       furtherPhoto: 'weiteres Foto',
@@ -143,8 +171,13 @@ export const transfer = defineTexts({
     lostFiles_one: '{{count}} Foto- oder Dokumentdatei fehlte auf dem Gerät und ist in dieser Datei nicht enthalten.',
     lostFiles_other:
       '{{count}} Foto- oder Dokumentdateien fehlten auf dem Gerät und sind in dieser Datei nicht enthalten.',
+    salvaged:
+      'Die Datenbank des Geräts war teilweise beschädigt. Diese Datei enthält alles, was noch lesbar war; Audits, Antworten oder Fotos können fehlen.',
+    noChecksums:
+      'Diese Datei stammt aus einer früheren Version der App und hat keine Prüfsummen. Sie wurde geprüft, soweit ihr Inhalt das erlaubt.',
     backup: {
       title: 'Sicherung',
+      evictable: 'Dieser Browser kann Ihre Audits löschen, wenn der Speicher knapp wird. Sichern Sie nach jedem Audit.',
       about:
         'Ihre Audits liegen nur auf diesem Gerät. Eine Sicherung ist die einzige zweite Kopie; bewahren Sie sie woanders auf. Sie ist nicht verschlüsselt.',
       last: 'Letzte Sicherung erstellt: {{time}}',
@@ -154,13 +187,35 @@ export const transfer = defineTexts({
       reminder: 'Ihre Arbeit seit dem {{day}} ist in keiner Sicherung enthalten.',
       goTo: 'Zur Sicherung',
     },
+    confirm: {
+      shared:
+        'Ist „{{name}}“ am Ziel angekommen? Die App erfährt das nicht; die Datei zählt daher noch nicht als Sicherung.',
+      downloaded:
+        'Ist „{{name}}“ fertig heruntergeladen? Die App erfährt das nicht; die Datei zählt daher noch nicht als Sicherung.',
+      yes: 'Ja, sie ist abgelegt',
+      no: 'Sie ist nicht abgelegt',
+    },
+    setAside: {
+      offer:
+        'Eine beschädigte Datenbank wurde beiseitegelegt. Sie liegt mit ihren Fotos und Dokumenten noch auf diesem Gerät.',
+      title: 'Beschädigte Daten exportieren',
+      about:
+        'Eine Zip-Datei mit der beschädigten Datenbank und ihren Fotos und Dokumenten, zur Rettung durch Fachleute. Sie ist privat, und die App kann sie nicht wiederherstellen.',
+      make: 'Zip-Datei erstellen',
+      making: 'Die Zip-Datei wird erstellt',
+      delete: 'Beschädigte Daten löschen',
+      deleteTitle: 'Die beschädigten Daten löschen?',
+      deleteWarning:
+        'Die beschädigte Datenbank wird endgültig gelöscht, ebenso ihre Fotos und Dokumente, soweit Ihre jetzigen Daten sie nicht verwenden.',
+    },
     restore: {
       pick: 'Wiederherstellen',
       title: 'Diese Sicherung wiederherstellen?',
       madeAt: 'Erstellt am {{time}}',
       inBackup: 'In der Sicherung',
+      intact: 'Die Sicherung ist unversehrt.',
       replaces:
-        'Die Sicherung ist unversehrt. Sie ersetzt alles auf diesem Gerät. Das lässt sich eine Woche lang rückgängig machen.',
+        'Die Wiederherstellung ersetzt alles auf diesem Gerät. Das lässt sich eine Woche lang rückgängig machen.',
       newerWork_one: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audit: {{titles}}',
       newerWork_other: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audits: {{titles}}',
       damaged: 'Die Daten auf diesem Gerät sind beschädigt und lassen sich nicht mit der Sicherung vergleichen.',
@@ -223,6 +278,8 @@ export const transfer = defineTexts({
       cutOff: 'Die Datei ist abgeschnitten oder am Ende beschädigt. Kopieren oder laden Sie sie erneut.',
       changed:
         'Die Datei ist beschädigt: „{{file}}“ darin wurde nachträglich verändert. Versuchen Sie eine andere Kopie.',
+      scoresChanged:
+        'Die Datei ist beschädigt: Die Bewertungen von „{{title}}“ passen nicht mehr zum Ergebnis. Versuchen Sie eine andere Kopie.',
       fileMissing: 'Die Datei ist unvollständig: „{{file}}“ fehlt darin. Versuchen Sie eine andere Kopie.',
       newer:
         'Diese Datei stammt aus einer neueren Version der App. Aktualisieren Sie die App und versuchen Sie es erneut.',

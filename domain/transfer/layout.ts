@@ -2,6 +2,9 @@ export const MANIFEST_PATH = 'manifest.json';
 export const DATABASE_PATH = 'audits.db';
 export const MEDIA_PATH = 'media/';
 
+/** Some of Windows' zip tools write paths with backslashes. */
+export const withSlashes = (path: string): string => path.replaceAll('\\', '/');
+
 /** Absolute, on a drive, or stepping up: in the notation of any system. */
 export const leavesFolder = (path: string): boolean => /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)|\0/i.test(path);
 

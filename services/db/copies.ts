@@ -1,4 +1,4 @@
-import { backupDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { toAppError } from '@/domain/errors';
 
@@ -13,6 +13,10 @@ export async function openImage(image: Uint8Array): Promise<Connection> {
   image.fill(1, 18, 20);
   return connect(await deserializeDatabaseAsync(image));
 }
+
+/** A new database in memory, to be closed after use. */
+export const openEmpty = async (): Promise<Connection> =>
+  connect(await openDatabaseAsync(':memory:', { useNewConnection: true }));
 
 export async function withImage<Result>(
   image: Uint8Array,

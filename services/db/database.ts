@@ -11,6 +11,9 @@ import { ANY_STATEMENT, recording, type Statements } from './touchedTables';
 
 export const DATABASE_NAME = 'audits.db';
 
+/** The names that `setDatabaseAside` gives. */
+export const SET_ASIDE_NAME = /^damaged-\d+\.db$/;
+
 export interface Commit {
   statements: Statements;
   /** Set by a writer that has shown its change already, so that it need not read it back. */

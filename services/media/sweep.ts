@@ -1,4 +1,5 @@
 import { read, write } from '@/services/db/database';
+import type { Sql } from '@/services/db/sql';
 import { fileStore } from '@/services/device/fileStore';
 import { settingRows } from '@/services/settings';
 
@@ -16,8 +17,14 @@ export async function spareExistingFiles(): Promise<void> {
   if (value.length > 0) await write((sql) => settingRows.upsert(sql, { id: STRANDED, value }));
 }
 
+export const strandedFiles = async (sql: Sql): Promise<string[]> =>
+  ((await settingRows.find(sql, STRANDED))?.value as string[] | undefined) ?? [];
+
+/** Leaves them to the next sweep. */
+export const forgetStrandedFiles = (sql: Sql): Promise<void> => settingRows.remove(sql, STRANDED);
+
 /** Removes the files that no row names. */
 export async function sweepMedia(): Promise<void> {
-  const spared = new Set((await read((sql) => settingRows.find(sql, STRANDED)))?.value as string[] | undefined);
+  const spared = new Set(await read(strandedFiles));
   await discardFiles((await fileStore.list()).filter((file) => !spared.has(file)));
 }

@@ -45,7 +45,9 @@ test('a backup passes unzip -t, and holds the manifest, every row and every file
   expect(JSON.parse(written)).toEqual({
     app: 'vehicle-audit-checklist',
     kind: 'backup',
-    format: 1,
+    format: 2,
+    salvaged: false,
+    entries: expect.any(Object),
     appVersion: '1.0.0',
     createdAt: manifest.createdAt,
     missingFiles: [],

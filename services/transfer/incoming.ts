@@ -5,7 +5,7 @@ import type { Manifest } from '@/domain/transfer/manifest';
 import { openImage } from '@/services/db/copies';
 import type { Connection } from '@/services/db/sql';
 import { archive } from '@/services/device/archive';
-import type { ArchiveEntry, Job, MediaPair, Unpacked } from '@/services/device/archive/types';
+import type { Job, MediaPair, Unpacked } from '@/services/device/archive/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
 import { holdFiles, presentFiles } from '@/services/media/mediaFiles';
@@ -13,7 +13,8 @@ import { reportProblem } from '@/services/problems';
 import { splitEnding } from '@/utils/fileNames';
 
 import { checkDatabase } from './checkDatabase';
-import { readContents, type Contents } from './contents';
+import { checkFormat1 } from './checkFormat1';
+import { entryAt, readContents, type Contents } from './contents';
 
 /** A backup or package that has passed every check, and has changed nothing yet. It can be applied once. */
 export interface IncomingArchive {
@@ -23,12 +24,6 @@ export interface IncomingArchive {
   files: string[];
   unpacked: Unpacked;
   discard(): Promise<void>;
-}
-
-function entryAt({ entries }: Contents, path: string): ArchiveEntry {
-  const entry = entries.get(path);
-  if (!entry) throw new AppError('transfer.errors.fileMissing', { file: path });
-  return entry;
 }
 
 async function checkSizes(contents: Contents): Promise<void> {
@@ -51,15 +46,17 @@ export async function openArchive(uri: string, job?: Job): Promise<IncomingArchi
   const { manifest, root } = contents;
   await checkSizes(contents);
   const copy = await openImage(await archive.read(uri, entryAt(contents, DATABASE_PATH)));
+  let unpacked: Unpacked | undefined;
+  const discard = async (): Promise<void> => void (await Promise.all([unpacked?.discard(), copy.close()]));
   try {
     const lost = new Set(manifest.missingFiles);
     const files = (await checkDatabase(copy)).filter((file) => !lost.has(file));
-    const entries = files.map((file) => entryAt(contents, MEDIA_PATH + file));
-    const unpacked = await archive.unpack(uri, root + MEDIA_PATH, entries, job);
-    const discard = async (): Promise<void> => void (await Promise.all([unpacked.discard(), copy.close()]));
+    const entries = new Map(files.map((file) => [file, entryAt(contents, MEDIA_PATH + file)]));
+    unpacked = await archive.unpack(uri, root + MEDIA_PATH, [...entries.values()], job);
+    if (!manifest.entries) await checkFormat1(copy, entries, unpacked);
     return { manifest, copy, files, unpacked, discard };
   } catch (error) {
-    await copy.close();
+    await discard();
     throw error;
   }
 }

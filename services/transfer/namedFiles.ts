@@ -1,9 +1,15 @@
+import { unlessDamaged } from '@/services/db/damage';
 import type { Sql } from '@/services/db/sql';
 import { isFileColumn, readColumns } from '@/services/db/structure';
+import { fileStore } from '@/services/device/fileStore';
 
 /** Every media file that a row names. */
 export const namedFiles = async (sql: Sql): Promise<string[]> =>
   (await sql.all<{ file: string }>('SELECT DISTINCT file FROM mediaFiles')).map(({ file }) => file);
+
+/** Where damage hides which files are meant, all of them are. */
+export const orAllFiles = async (named: Promise<string[]>): Promise<string[]> =>
+  (await unlessDamaged(named)) ?? fileStore.list();
 
 /** Makes the rows name other files. */
 export async function renameFiles(sql: Sql, renamed: Map<string, string>): Promise<void> {

@@ -4,10 +4,12 @@ import { DATABASE_PATH, MANIFEST_PATH, MEDIA_PATH } from '@/domain/transfer/layo
 import { APP_MARK, ARCHIVE_FORMAT, type ArchiveKind, type Manifest } from '@/domain/transfer/manifest';
 import { flushDrafts } from '@/services/autosave';
 import { imageOf, withImage } from '@/services/db/copies';
+import { unlessDamaged } from '@/services/db/damage';
 import { withConnection } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { appVersion } from '@/services/device/appInfo';
-import type { Job } from '@/services/device/archive/types';
+import { archive } from '@/services/device/archive';
+import type { ArchiveSource, Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { holdFiles } from '@/services/media/mediaFiles';
@@ -15,7 +17,8 @@ import { reportProblem } from '@/services/problems';
 import { removeUnsavedWork } from '@/services/unsaved/unsavedWork';
 import { now } from '@/utils/dates';
 
-import { namedFiles } from './namedFiles';
+import { namedFiles, orAllFiles } from './namedFiles';
+import { soundImage } from './soundImage';
 import { zipFiles } from './zipFiles';
 
 export interface MadeArchive {
@@ -35,7 +38,7 @@ const takeSnapshot = (): Promise<{ image: Uint8Array; createdAt: string; release
   withConnection(async (live) => ({
     image: await imageOf(live),
     createdAt: now(),
-    release: holdFiles(await namedFiles(live)),
+    release: holdFiles(await orAllFiles(namedFiles(live))),
   }));
 
 const narrowed = (image: Uint8Array, narrow: Order['narrow']): Promise<{ image: Uint8Array; files: string[] }> =>
@@ -48,17 +51,41 @@ const narrowed = (image: Uint8Array, narrow: Order['narrow']): Promise<{ image: 
     return { image: await imageOf(copy), files: await namedFiles(copy) };
   });
 
+/** The part of a job's progress from `start` to `end`. */
+const partOf = (job: Job | undefined, start: number, end: number): Job => ({
+  signal: job?.signal,
+  onProgress: (done) => job?.onProgress?.(start + done * (end - start)),
+});
+
+const CHECKSUMS_SHARE = 0.4;
+
 /** Zips a manifest, the database and the files that it names. */
 export async function packArchive({ kind, name, narrow }: Order, job?: Job): Promise<MadeArchive> {
-  await flushDrafts();
+  await unlessDamaged(flushDrafts());
   const snapshot = await takeSnapshot();
-  const temporary: { path: string; uri: string }[] = [];
-  async function addTemporary(path: string, content: Uint8Array | string): Promise<void> {
-    temporary.push({ path, uri: await fileStore.scratch(path, content, 'application/octet-stream') });
+  const temporary: string[] = [];
+  async function addTemporary(path: string, content: Uint8Array | string): Promise<ArchiveSource> {
+    const uri = await fileStore.scratch(path, content, 'application/octet-stream');
+    temporary.push(uri);
+    return { path, uri };
   }
   try {
-    const { image, files } = await narrowed(snapshot.image, narrow);
+    const sound = await soundImage(snapshot.image);
+    const { image, files } = await narrowed(sound.image, narrow);
+    // An archive that no restore takes must not pass for a second copy.
+    if (files.length + 2 > limits.archiveEntries || image.length > limits.archiveDatabaseBytes) {
+      throw new AppError('transfer.errors.tooMuchToPack');
+    }
     const present = new Set(await fileStore.list());
+    const found = [
+      await addTemporary(DATABASE_PATH, image),
+      ...files.filter((file) => present.has(file)).map((file) => ({ path: MEDIA_PATH + file, mediaFile: file })),
+    ];
+    const fingerprints = await archive.fingerprints(found, partOf(job, 0, CHECKSUMS_SHARE));
+    // The app stores no empty file, so one has lost its content.
+    const entries = Object.fromEntries(
+      found.flatMap(({ path }, index) => (fingerprints[index]?.size ? [[path, fingerprints[index]]] : [])),
+    );
     const manifest: Manifest = {
       app: APP_MARK,
       kind,
@@ -66,19 +93,16 @@ export async function packArchive({ kind, name, narrow }: Order, job?: Job): Pro
       appVersion: appVersion(),
       createdAt: snapshot.createdAt,
       // One lost file must not stand between the user and a copy of all the others.
-      missingFiles: files.filter((file) => !present.has(file)),
+      missingFiles: files.filter((file) => !entries[MEDIA_PATH + file]),
+      salvaged: sound.salvaged,
+      entries,
     };
-    await addTemporary(MANIFEST_PATH, JSON.stringify(manifest, null, 2));
-    await addTemporary(DATABASE_PATH, image);
-    const media = files
-      .filter((file) => present.has(file))
-      .map((file) => ({ path: MEDIA_PATH + file, mediaFile: file }));
-    // An archive that no restore takes must not pass for a second copy.
-    if (temporary.length + media.length > limits.archiveEntries || image.length > limits.archiveDatabaseBytes) {
-      throw new AppError('transfer.errors.tooMuchToPack');
-    }
-    return { manifest, file: await zipFiles(name, [...temporary, ...media], job) };
+    const sources = [
+      await addTemporary(MANIFEST_PATH, JSON.stringify(manifest, null, 2)),
+      ...found.filter(({ path }) => entries[path]),
+    ];
+    return { manifest, file: await zipFiles(name, sources, partOf(job, CHECKSUMS_SHARE, 1)) };
   } finally {
-    await Promise.all([snapshot.release(), ...temporary.map(({ uri }) => fileStore.release(uri))]).catch(reportProblem);
+    await Promise.all([snapshot.release(), ...temporary.map((uri) => fileStore.release(uri))]).catch(reportProblem);
   }
 }

@@ -1,5 +1,7 @@
 import { AppError, hasCode } from '@/domain/errors';
+import { startsAsArchive, ZIP_START_BYTES } from '@/domain/transfer/zipEnds';
 import type { IncomingFile } from '@/services/device/files/types';
+import { fileStore } from '@/services/device/fileStore';
 
 import { readContents } from './contents';
 
@@ -14,7 +16,9 @@ export async function recogniseArchive(file: IncomingFile): Promise<boolean> {
   } catch (error) {
     if (!(error instanceof AppError) || !error.code.startsWith('transfer.')) throw error;
     if (hasCode(error, 'transfer.errors.notAnArchive')) return false;
-    // Where the manifest cannot be read, only the name tells ours from anyone's damaged zip.
-    return hasCode(error, 'transfer.errors.newer', 'transfer.errors.invalidData') || OUR_NAMES.test(file.name);
+    if (hasCode(error, 'transfer.errors.newer', 'transfer.errors.invalidData', 'transfer.errors.encrypted'))
+      return true;
+    // Where the manifest cannot be read, only its name and its start tell ours from anyone's damaged zip.
+    return OUR_NAMES.test(file.name) || startsAsArchive(await fileStore.readBytes(file.uri, ZIP_START_BYTES));
   }
 }

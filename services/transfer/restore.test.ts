@@ -13,7 +13,7 @@ import { backupBytes, restoreFrom, storedState, withArchive } from '@/tests/supp
 import { addAudit, freshDevice, rateAll, restartApp } from '@/tests/support/device';
 import { fillDevice } from '@/tests/support/fullDevice';
 import { addTestPhoto, photosOf } from '@/tests/support/photos';
-import { rezipped, withSql, workOf } from '@/tests/support/zips';
+import { resealed, withSql, workOf } from '@/tests/support/zips';
 
 import { previewArchive } from './preview';
 import { undoRestore } from './restore';
@@ -136,7 +136,7 @@ test('a backup that was unzipped and zipped again restores fully', async () => {
 });
 
 test('a database that a tool has switched to WAL mode restores', async () => {
-  await restoreFrom(await rezipped(backup, (files) => files['audits.db'].fill(2, 18, 20)));
+  await restoreFrom(await resealed(backup, (files) => files['audits.db'].fill(2, 18, 20)));
   expect(work()).toEqual(backedUp);
 });
 

@@ -2,7 +2,6 @@ import { AppError } from '@/domain/errors';
 import { flushDrafts } from '@/services/autosave';
 import { seedCatalogues } from '@/services/catalogues/builtIn';
 import { copyOver, imageOf, withImage } from '@/services/db/copies';
-import { unlessDamaged } from '@/services/db/damage';
 import { withConnection } from '@/services/db/database';
 import { migrate } from '@/services/db/migrations';
 import type { Connection } from '@/services/db/sql';
@@ -15,25 +14,23 @@ import { now } from '@/utils/dates';
 
 import { adoptDeviceState } from './backup';
 import { withArchiveFiles, type IncomingArchive } from './incoming';
-import { namedFiles, renameFiles } from './namedFiles';
+import { dropUnconfirmedBackup } from './lastBackup';
+import { namedFiles, orAllFiles, renameFiles } from './namedFiles';
 import { keptFiles, readRestoreUndo, undoEnds, writeRestoreUndo } from './restoreUndo';
-
-/** Where damage hides which files are meant, all of them are. */
-const filesOr = async (named: Promise<string[]>): Promise<string[]> => (await unlessDamaged(named)) ?? fileStore.list();
 
 /** No other write can fall between what `replace` reads and its switch. The rest is repeated at every start. */
 async function switchData(replace: (live: Connection, liveFiles: string[]) => Promise<void>): Promise<void> {
   await flushDrafts();
   const earlierFiles = await withConnection(
     async (live) => {
-      const liveFiles = await filesOr(namedFiles(live));
-      const files = [...liveFiles, ...(await filesOr(keptFiles(live)))];
+      const liveFiles = await orAllFiles(namedFiles(live));
+      const files = [...liveFiles, ...(await orAllFiles(keptFiles(live)))];
       await replace(live, liveFiles);
       return files;
     },
     { replacesData: true },
   );
-  await Promise.all([seedCatalogues(), discardFiles(earlierFiles)]).catch(reportProblem);
+  await Promise.all([seedCatalogues(), discardFiles(earlierFiles), dropUnconfirmedBackup()]).catch(reportProblem);
   resumeShots().catch(reportProblem);
 }
 

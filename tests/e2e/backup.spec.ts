@@ -1,7 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 
-import { insidePhoto, rezipped, withByteChanged, withManifest, withSql, workIn } from '../support/zips';
+import {
+  insidePhoto,
+  resealed,
+  rezipped,
+  unzipped,
+  withByteChanged,
+  withManifest,
+  withSql,
+  workIn,
+} from '../support/zips';
+import { zip4jShaped } from '../support/zipShapes';
 import { expect, test } from './support/app';
 import { offerBackup, pickWith, restore, sampleBytes, storedWork, zipFile, zipFrom } from './support/archives';
 import { button, createAudit, saved, score, shown } from './support/flows';
@@ -25,13 +35,23 @@ async function largeBackup(count) {
   const rows = names.map((file) => `('${file}', '${file}', '', '${file}', ${MEGABYTE}, '2027-01-06T09:00:00.000Z')`);
   const insert = `INSERT INTO documents (id, name, mime, file, sizeBytes, addedAt) VALUES ${rows}`;
   const bytes = await withSql(sampleBytes('backup'), `DELETE FROM shots; ${insert}`);
-  const buffer = await rezipped(bytes, (files) =>
+  const buffer = await resealed(bytes, (files) =>
     names.forEach((name) => (files[`media/${name}`] = randomBytes(MEGABYTE))),
   );
   // As a file, since Playwright is slow to pass a large buffer.
   const path = test.info().outputPath('Audit backup.zip');
   writeFileSync(path, buffer);
   return { path, buffer };
+}
+
+/** Returns a function that lowers the site's quota until only so many bytes are free. */
+async function storageLimiter(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { origin } = new URL(page.url());
+  return async (bytes) => {
+    const { usage } = await devTools.send('Storage.getUsageAndQuota', { origin });
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + bytes });
+  };
 }
 
 test('a backup carries every row and file to an empty profile', async ({ profile, secondProfile }) => {
@@ -42,6 +62,7 @@ test('a backup carries every row and file to an empty profile', async ({ profile
   await first.goto('/settings');
   const backup = await zipFrom(first, 'Back up');
   expect(backup.name).toMatch(/^Audit backup .*\.zip$/);
+  await button(first, 'Yes, it is stored').click();
   await expect(shown(first, 'Last backup made')).toBeVisible();
 
   let second = await secondProfile.open();
@@ -105,11 +126,12 @@ test('each refusal says its cause and changes nothing', async ({ page }) => {
     [Buffer.from('Not a zip'), 'is not a backup'],
     [good.subarray(0, good.length - 500), 'is cut off'],
     [withByteChanged(good, insidePhoto(good)), 'has changed since it was made'],
-    [await withManifest(good, { format: 2 }), 'newer version of the app'],
+    [await withSql(good, 'UPDATE answers SET rating = 10', rezipped), '“audits.db” in it has changed'],
+    [await withManifest(good, { format: 3 }), 'newer version of the app'],
     [await rezipped(good, (files) => (files['../note.txt'] = 'x')), 'outside the app’s folder: “../note.txt”'],
     [await withSql(good, `UPDATE inks SET file = '../note.txt'`), 'outside the app’s folder: “../note.txt”'],
     [await withSql(good, 'UPDATE answers SET rating = 7'), 'was changed outside the app'],
-    [await rezipped(good, (files) => (files['audits.db'] = 'x'.repeat(5000))), 'was changed outside the app'],
+    [await resealed(good, (files) => (files['audits.db'] = 'x'.repeat(5000))), 'was changed outside the app'],
   ]) {
     await offerBackup(page, zipFile(bytes));
     await expect(page.getByRole('alert')).toContainText(cause);
@@ -134,6 +156,11 @@ test('a backup that was zipped again is recognised by "Import files" and restore
   await pickWith(page, 'Import files', zipFile(again, 'Archive.zip'));
   await button(page, 'Restore and replace').click();
   await expect(shown(page, 'Bending cell')).toBeVisible();
+  expect((await storedWork(page)).rows.photos).toHaveLength(5);
+});
+
+test('a backup as Android writes it restores', async ({ page }) => {
+  await restore(page, zipFile(zip4jShaped(await unzipped(sampleBytes('backup')))));
   expect((await storedWork(page)).rows.photos).toHaveLength(5);
 });
 
@@ -171,15 +198,11 @@ test('a kill during the check or the switch leaves the old data or the new', asy
   }
 });
 
-test('a full disk stops a restore or a backup with its cause, and loses nothing', async ({ profile, baseURL }) => {
+test('a full disk stops a restore or a backup with its cause, and loses nothing', async ({ profile }) => {
   const backup = await largeBackup(20);
   const page = await profile.open();
   const own = await addOwnWork(page);
-  const devTools = await page.context().newCDPSession(page);
-  async function leaveFree(bytes) {
-    const { usage } = await devTools.send('Storage.getUsageAndQuota', { origin: baseURL });
-    await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: usage + bytes });
-  }
+  const leaveFree = await storageLimiter(page);
 
   await leaveFree(MEGABYTE);
   await offerBackup(page, backup.path);
@@ -198,17 +221,43 @@ test('a full disk stops a restore or a backup with its cause, and loses nothing'
   expect(await storedWork(page)).toEqual(own);
 });
 
+test('with room for one backup a second is made, and with none an audit can be deleted', async ({ profile }) => {
+  const page = await profile.open();
+  await restore(page, (await largeBackup(6)).path);
+  await page.goto('/settings');
+  const reserved = async () =>
+    (await (await (await navigator.storage.getDirectory()).getFileHandle('reserve')).getFile()).size;
+  await expect.poll(() => page.evaluate(reserved).catch(() => 0)).toBeGreaterThan(0);
+  const leaveFree = await storageLimiter(page);
+  await leaveFree(12 * MEGABYTE);
+  await zipFrom(page, 'Back up');
+  await zipFrom(page, 'Back up');
+
+  await leaveFree(1);
+  await button(page, 'Audits').click();
+  await button(page, 'Delete audit: Bending cell').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(shown(page, 'Bending cell')).toHaveCount(0);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('Home reminds after a week without a backup, until one is made', async ({ page }) => {
   await createAudit(page);
   await page.goto('/');
   await expect(shown(page, 'Brake line series audit')).toBeVisible();
   await expect(shown(page, 'is in no backup')).toHaveCount(0);
+  // Chromium grants a new site no lasting storage.
+  await expect(shown(page, 'This browser may delete your audits')).toBeVisible();
 
   await page.clock.setFixedTime(Date.now() + 8 * 24 * 3_600_000);
   await page.goto('/');
   await expect(shown(page, 'is in no backup')).toBeVisible();
   await button(page, 'Go to backup').click();
   await zipFrom(page, 'Back up');
+  await button(page, 'It is not stored').click();
+  await expect(shown(page, 'No backup made yet')).toBeVisible();
+  await zipFrom(page, 'Back up');
+  await button(page, 'Yes, it is stored').click();
   await expect(shown(page, 'Last backup made')).toBeVisible();
   await button(page, 'Audits').click();
   await expect(shown(page, 'Brake line series audit')).toBeVisible();

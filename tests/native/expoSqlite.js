@@ -32,7 +32,7 @@ class NativeDatabase {
   running = new Set();
 
   constructor(path, _options, image) {
-    this.sqlite = new Database(image ? Buffer.from(image) : fileOf(path));
+    this.sqlite = new Database(image ? Buffer.from(image) : path === ':memory:' ? path : fileOf(path));
     this.sqlite.pragma('foreign_keys = OFF');
   }
   async initAsync() {}

@@ -14,6 +14,8 @@ const android = Platform.OS === 'android';
 const failure = (code, message) => Object.assign(new Error(message), { code });
 const noSpace = (code, onIos) => failure(code, android ? 'write failed: ENOSPC (No space left on device)' : onIos);
 
+const withSlashes = (name) => name.replaceAll('\\', '/');
+
 /** One flag for all operations; each new one clears it. */
 let cancelled = false;
 
@@ -62,7 +64,8 @@ const nativeModule = {
     })),
 
   async unzip(source, target, _charset, selection) {
-    const isWanted = ({ name }) => selection.some((wanted) => `${name}/`.startsWith(wanted.replace(/\/?$/, '/')));
+    const isWanted = ({ name }) =>
+      selection.some((wanted) => `${withSlashes(name)}/`.startsWith(withSlashes(wanted).replace(/\/?$/, '/')));
     const entries = (await entriesOf(source)).filter((entry) => !entry.dir && isWanted(entry));
     if (entries.length === 0)
       throw failure('ERR_INVALID_ARGS', 'None of the requested entries were found in the archive');
@@ -70,8 +73,9 @@ const nativeModule = {
       await nextEntry();
       if (phoneDisk.full) throw noSpace('ERR_UNZIP', 'failed to write extracted file');
       const [expected, bytes] = [entry._data.crc32 >>> 0, await entry.async('nodebuffer')];
-      fs.mkdirSync(path.dirname(path.join(target, entry.name)), { recursive: true });
-      fs.writeFileSync(path.join(target, entry.name), nativeZip.losesLastWrite ? bytes.subarray(1) : bytes);
+      const place = path.join(target, android ? withSlashes(entry.name) : entry.name);
+      fs.mkdirSync(path.dirname(place), { recursive: true });
+      fs.writeFileSync(place, nativeZip.losesLastWrite ? bytes.subarray(1) : bytes);
       if (crc32(bytes) !== expected) {
         throw android
           ? failure('ERR_UNZIP', `Reached end of entry, but crc verification failed for ${entry.name}`)

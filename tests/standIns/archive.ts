@@ -3,20 +3,14 @@ import * as fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { listZip, readZip, readZipEntry, writeZip } from '@/services/device/archive/web/zipStreams';
+import { fingerprintOf, listZip, readZip, readZipEntry, writeZip } from '@/services/device/archive/web/zipStreams';
 
 import { disk } from './disk';
 
 const mediaPath = (name) => path.join(disk.folder('data/media'), name);
 
-function sourceOf(file) {
-  const bytes = fs.readFileSync(file);
-  return {
-    size: bytes.length,
-    read: (target, position) => target.set(new Uint8Array(bytes.buffer, bytes.byteOffset + position, target.length)),
-    close() {},
-  };
-}
+const sourceOf = (file) => new Blob([fs.readFileSync(file)]);
+const blobOf = ({ uri, mediaFile }) => sourceOf(uri ? fileURLToPath(uri) : mediaPath(mediaFile));
 
 function sinkOf(file, step) {
   disk.beforeStep(step);
@@ -43,12 +37,10 @@ async function inWorkFolder(work) {
 
 /** The browser's zip code, on this machine's files. */
 export const archive = {
+  fingerprints: (sources, job) => Promise.all(sources.map((source) => fingerprintOf(blobOf(source), job?.signal))),
   pack: (name, sources, job) =>
     inWorkFolder(async (place) => {
-      const inputs = sources.map(({ path: entryPath, uri, mediaFile }) => ({
-        path: entryPath,
-        open: async () => sourceOf(uri ? fileURLToPath(uri) : mediaPath(mediaFile)),
-      }));
+      const inputs = sources.map((source) => ({ path: source.path, open: async () => blobOf(source) }));
       await writeZip(inputs, sinkOf(place(name), 'pack'), job);
       return pathToFileURL(place(name)).href;
     }),
@@ -59,6 +51,7 @@ export const archive = {
       const open = async (entry) => sinkOf(place(entry.path.slice(folder.length)), 'unpack');
       await readZip(sourceOf(fileURLToPath(uri)), entries, open, job);
       return {
+        readStart: async (name, length) => fs.readFileSync(place(name)).subarray(0, length),
         differing: async (names) =>
           names.filter((name) => !fs.readFileSync(place(name)).equals(fs.readFileSync(mediaPath(name)))),
         async keep(pairs) {

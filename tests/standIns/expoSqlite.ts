@@ -43,7 +43,7 @@ function wrap(native, databasePath) {
 }
 
 export async function openDatabaseAsync(name, _options, directory) {
-  const file = path.join(directory ?? disk.folder('data'), name);
+  const file = name === ':memory:' ? name : path.join(directory ?? disk.folder('data'), name);
   const native = new Database(file);
   // Nothing here outlives the process, so waiting for the hardware would only slow the tests.
   try {

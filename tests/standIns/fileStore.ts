@@ -27,7 +27,8 @@ export const fileStore = {
     fs.rmSync(mediaPath(name), { force: true });
   },
   sizeOf: async (uri) => fs.statSync(fileURLToPath(uri)).size,
-  readBytes: async (uri, length) => Uint8Array.from(fs.readFileSync(fileURLToPath(uri)).subarray(0, length)),
+  readBytes: async (uri, length, start = 0) =>
+    new Uint8Array(fs.readFileSync(fileURLToPath(uri)).subarray(start).subarray(0, length)),
   readBase64: async (uri) => fs.readFileSync(fileURLToPath(uri), 'base64'),
   async scratch(name, content) {
     writing('scratch');

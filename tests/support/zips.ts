@@ -52,8 +52,22 @@ export const withManifest = (bytes, change) =>
     files['manifest.json'] = JSON.stringify({ ...JSON.parse(files['manifest.json']), ...change });
   });
 
-export const withSql = (bytes, statements) =>
+/** The same with a manifest that vouches for the changed files, as if the app had written them. */
+export const resealed = (bytes, change) =>
   rezipped(bytes, (files) => {
+    change(files);
+    const { 'manifest.json': text, ...others } = files;
+    const manifest = JSON.parse(text);
+    const sealed = Object.entries(others).map(([path, content]) => [
+      path,
+      { size: content.length, sha256: sha256(content) },
+    ]);
+    if (manifest.entries) files['manifest.json'] = JSON.stringify({ ...manifest, entries: Object.fromEntries(sealed) });
+  });
+
+/** `zip` is `rezipped` for a change that the manifest does not know of. */
+export const withSql = (bytes, statements, zip = resealed) =>
+  zip(bytes, (files) => {
     const database = new Database(files['audits.db']);
     database.exec(`PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON; ${statements}`);
     files['audits.db'] = database.serialize();

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { limits } from '@/config/limits';
 import { phoneDisk } from '@/tests/native/expoFileSystem';
 import { nativeZip } from '@/tests/native/zipArchive';
-import { rezipped, unzipped, withByteChanged } from '@/tests/support/zips';
+import { rezipped, sha256, unzipped, withByteChanged } from '@/tests/support/zips';
 
 import { archive } from './index';
 
@@ -80,6 +80,23 @@ test('unpacks a folder below any root, compares with the media folder and moves 
     [],
     1,
   ]);
+});
+
+test('gives sizes and checksums, and refuses an entry that has another', async () => {
+  const [, photo] = await archive.fingerprints(sources());
+  expect(photo).toEqual({ size: 11, sha256: sha256('first photo') });
+  const uri = picked(await packed());
+  const entry = { path: 'media/a.jpg', ...photo };
+  const unpacked = await archive.unpack(uri, 'media/', [entry]);
+  expect(String(Buffer.from(await unpacked.readStart('a.jpg', 5)))).toBe('first');
+  await failsAs(archive.read(uri, { ...entry, sha256: sha256('FIRST PHOTO') }), 'transfer.errors.changed');
+});
+
+test('unpacks paths with backslashes, of which Android makes folders and iOS does not', async () => {
+  const uri = picked(await rezipped(await packed(), (files) => (files['Backup\\media\\c.jpg'] = 'third photo')));
+  const unpacked = await archive.unpack(uri, 'Backup/media/', [{ path: 'Backup\\media\\c.jpg', size: 11 }]);
+  await unpacked.keep([['c.jpg', 'c.jpg']]);
+  expect(String(phoneDisk.read(mediaUri('c.jpg')))).toBe('third photo');
 });
 
 test('a backup without files unpacks, although the library refuses an empty selection', async () => {

@@ -1,14 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import { limits } from '@/config/limits';
 import { AppError, toAppError, type ErrorCode } from '@/domain/errors';
+import { withSlashes } from '@/domain/transfer/layout';
+import type { Fingerprint } from '@/domain/transfer/manifest';
 import { jobQueue } from '@/utils/jobQueue';
 import { ignoreFailure } from '@/utils/promises';
 
 import type { Archive, ArchiveEntry, ArchiveSource, Job } from './types';
-import { scratchFile } from '../fileStore';
+import { fileStore, scratchFile } from '../fileStore';
 import { mediaDirectory, plainPath } from '../files/folders';
 
 const PROGRESS_EVERY_MS = 200;
@@ -41,6 +44,22 @@ const fileBelow = (folder: Directory, path: string): File =>
 
 const fileOf = (source: ArchiveSource): File =>
   'uri' in source ? new File(source.uri) : new File(mediaDirectory(), source.mediaFile);
+
+/** Android unpacks a backslash as a folder, and iOS as part of the name. */
+const unpackedFile = (folder: Directory, path: string): File =>
+  fileBelow(folder, Platform.OS === 'android' ? withSlashes(path) : path);
+
+const hashOf = (file: File): Promise<string> => ReactNativeBlobUtil.fs.hash(plainPath(file.uri), 'sha256');
+
+async function fingerprints(sources: ArchiveSource[], { onProgress, signal }: Job = {}): Promise<Fingerprint[]> {
+  const found: Fingerprint[] = [];
+  for (const file of sources.map(fileOf)) {
+    if (signal?.aborted) throw new AppError('transfer.errors.cancelled');
+    found.push({ sha256: await hashOf(file), size: file.size });
+    onProgress?.(found.length / sources.length);
+  }
+  return found;
+}
 
 /** The library takes entries' names from a folder, so the files are first copied into one. */
 async function stage(sources: ArchiveSource[], folder: Directory, { onProgress, signal }: Job): Promise<void> {
@@ -102,9 +121,11 @@ async function extract(uri: string, selection: string, entries: ArchiveEntry[], 
       const options = { entries: [selection], signal: job.signal };
       return unzip(plainPath(uri), plainPath(folder.uri), options).finally(() => progress.remove());
     });
-    for (const { path, size } of entries) {
-      const file = fileBelow(folder, path);
-      if (!file.exists || file.size !== size) throw new AppError('transfer.errors.changed', { file: path });
+    for (const { path, size, sha256 } of entries) {
+      if (job.signal?.aborted) throw new AppError('transfer.errors.cancelled');
+      const file = unpackedFile(folder, path);
+      const isWhole = file.exists && file.size === size && (!sha256 || sha256 === (await hashOf(file)));
+      if (!isWhole) throw new AppError('transfer.errors.changed', { file: path });
     }
     return folder;
   } catch (cause) {
@@ -113,15 +134,14 @@ async function extract(uri: string, selection: string, entries: ArchiveEntry[], 
   }
 }
 
-const hashOf = (file: File): Promise<string> => ReactNativeBlobUtil.fs.hash(plainPath(file.uri), 'sha256');
-
 export const archive: Archive = {
+  fingerprints,
   pack,
   list,
   async read(uri, entry) {
     const folder = await extract(uri, entry.path, [entry]);
     try {
-      return await fileBelow(folder, entry.path).bytes();
+      return await unpackedFile(folder, entry.path).bytes();
     } finally {
       await remove(folder);
     }
@@ -129,8 +149,10 @@ export const archive: Archive = {
   async unpack(uri, path, entries, job) {
     // The library compares every entry with every selected name, so the folder is selected and not its files.
     const folder = await extract(uri, path, entries, job);
-    const unpacked = (name: string): File => fileBelow(folder, path + name);
+    const paths = new Map(entries.map((entry) => [entry.path.slice(path.length), entry.path]));
+    const unpacked = (name: string): File => unpackedFile(folder, paths.get(name) as string);
     return {
+      readStart: (name, length) => fileStore.readBytes(unpacked(name).uri, length),
       async differing(names) {
         const differing: string[] = [];
         for (const name of names) {

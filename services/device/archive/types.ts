@@ -1,3 +1,5 @@
+import type { Fingerprint } from '@/domain/transfer/manifest';
+
 /** A file to pack under `path`: any file by its URI, or one of the media folder by its name. */
 export type ArchiveSource = { path: string; uri: string } | { path: string; mediaFile: string };
 
@@ -6,6 +8,8 @@ export interface ArchiveEntry {
   path: string;
   size: number;
   encrypted: boolean;
+  /** Not from the zip: a caller sets it to have the content checked against it. */
+  sha256?: string;
 }
 
 export interface Job {
@@ -20,6 +24,7 @@ export type MediaPair = [unpacked: string, mediaFile: string];
 
 /** A folder of a zip, checked and waiting in a temporary place. */
 export interface Unpacked {
+  readStart(name: string, length: number): Promise<Uint8Array>;
   /** Those of the files that differ from the media file of the same name, which must exist. */
   differing(names: string[]): Promise<string[]>;
   /** Moves files into the media folder, each whole or not at all. */
@@ -27,9 +32,11 @@ export interface Unpacked {
   discard(): Promise<void>;
 }
 
-/** Zip files of any size. Whatever is read has passed its checksum and has the size that it declares. */
+/** Zip files of any size. Whatever is read has passed its checksums and has the size that it declares. */
 export interface Archive {
-  /** Returns the URI of a temporary zip. Entries are stored, since photos do not shrink. */
+  /** In the order of the sources. */
+  fingerprints(sources: ArchiveSource[], job?: Job): Promise<Fingerprint[]>;
+  /** Returns the URI of a temporary zip, for `fileStore.release`. Entries are stored, since photos do not shrink. */
   pack(name: string, sources: ArchiveSource[], job?: Job): Promise<string>;
   /** Refuses a zip of more than `limits.archiveEntries`. */
   list(uri: string): Promise<ArchiveEntry[]>;

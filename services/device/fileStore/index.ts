@@ -49,12 +49,13 @@ export const fileStore: FileStore = {
     if (!file.exists) throw new AppError('documents.errors.fileMissing');
     return file.size;
   },
-  async readBytes(uri, length) {
+  async readBytes(uri, length, start = 0) {
     const file = new File(uri);
-    if (length === undefined || length >= file.size) return file.bytes();
+    if (length === undefined || (start === 0 && length >= file.size)) return file.bytes();
     const handle = file.open(FileMode.ReadOnly);
     try {
-      return handle.readBytes(length);
+      handle.offset = start;
+      return handle.readBytes(Math.min(length, file.size - start));
     } finally {
       handle.close();
     }

@@ -2,12 +2,12 @@ import { ignoreFailure } from '@/utils/promises';
 
 import { blobOf, releaseUrl, urlFor } from '../files/web/blobUrls';
 import type { FileStore } from './types';
-import { countFileGarbage } from '../archive/web/garbage';
 
 type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterableIterator<string> };
 
 const mediaUrls = new Map<string, Promise<string>>();
 const openedUrls = new Set<string>();
+const workFolders = new Map<string, string>();
 
 export async function opfsFolder(name: 'media' | 'scratch'): Promise<Folder> {
   return (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true })) as Folder;
@@ -19,6 +19,17 @@ async function removeIfPresent(folder: FileSystemDirectoryHandle, name: string):
   } catch (error) {
     if ((error as DOMException).name !== 'NotFoundError') throw error;
   }
+}
+
+/** Removes a folder of the scratch folder. What cannot be removed now is dropped after the next start. */
+export const removeWorkFolder = (name: string): Promise<void> =>
+  ignoreFailure(opfsFolder('scratch').then((folder) => removeIfPresent(folder, name)));
+
+/** For a file in such a folder. Releasing the URL removes the folder. */
+export function temporaryUrl(file: File, workFolder: string): string {
+  const url = urlFor(file);
+  workFolders.set(url, workFolder);
+  return url;
 }
 
 async function openUrl(name: string): Promise<string> {
@@ -56,10 +67,7 @@ export const fileStore: FileStore = {
   },
   async list() {
     const names: string[] = [];
-    for await (const name of (await opfsFolder('media')).keys()) {
-      names.push(name);
-      countFileGarbage();
-    }
+    for await (const name of (await opfsFolder('media')).keys()) names.push(name);
     return names;
   },
   async remove(name) {
@@ -68,7 +76,8 @@ export const fileStore: FileStore = {
     await removeIfPresent(await opfsFolder('media'), name);
   },
   sizeOf: async (uri) => blobOf(uri).size,
-  readBytes: async (uri, length) => new Uint8Array(await blobOf(uri).slice(0, length).arrayBuffer()),
+  readBytes: async (uri, length, start = 0) =>
+    new Uint8Array(await blobOf(uri).slice(start).slice(0, length).arrayBuffer()),
   async readBase64(uri) {
     const reader = new FileReader();
     reader.readAsDataURL(blobOf(uri));
@@ -82,6 +91,9 @@ export const fileStore: FileStore = {
   scratch: async (_name, content, mime) => urlFor(new Blob([content as BlobPart], { type: mime })),
   async release(uri) {
     if (!openedUrls.has(uri)) releaseUrl(uri);
+    const folder = workFolders.get(uri);
+    workFolders.delete(uri);
+    if (folder) await removeWorkFolder(folder);
   },
   async findLeftovers() {
     const folder = await opfsFolder('scratch');

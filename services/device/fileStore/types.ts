@@ -12,8 +12,8 @@ export interface FileStore {
   /** A missing file is no error. */
   remove(name: string): Promise<void>;
   sizeOf(uri: string): Promise<number>;
-  /** The whole of a small file, or its first `length` bytes. */
-  readBytes(uri: string, length?: number): Promise<Uint8Array>;
+  /** The whole of a small file, or `length` bytes from `start`. */
+  readBytes(uri: string, length?: number, start?: number): Promise<Uint8Array>;
   readBase64(uri: string): Promise<string>;
   /** Writes a temporary file under a readable name, and returns its URI. */
   scratch(name: string, content: Uint8Array | string, mime: string): Promise<string>;

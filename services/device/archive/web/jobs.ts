@@ -1,47 +1,29 @@
 import { AppError } from '@/domain/errors';
+import type { Fingerprint } from '@/domain/transfer/manifest';
 
 import type { ArchiveEntry, Job, MediaPair } from '../types';
-import { blobSource } from './blobSource';
-import { chunksOf, forEachAtOnce, readChunk, recycle, type ByteSink, type ByteSource } from './byteStreams';
 import { opfsFolder } from '../../fileStore/index.web';
-import { countFileGarbage, holding } from './garbage';
-import { listZip, readZip, readZipEntry, writeZip } from './zipStreams';
+import { holding } from './holding';
+import { fingerprintOf, listZip, readZip, readZipEntry, writeZip, type ByteSink } from './zipStreams';
 
 export type GivenSource = { path: string } & ({ blob: Blob } | { mediaFile: string });
 
 /** What a worker can do with a file, and the DOM's types leave out. */
 interface WorkerFileHandle extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-  createSyncAccessHandle(options?: { mode: 'read-only' }): Promise<{
-    getSize(): number;
-    read(into: Uint8Array, options: { at: number }): number;
-    write(chunk: Uint8Array): number;
-    close(): void;
-  }>;
+  createSyncAccessHandle(): Promise<{ write(chunk: Uint8Array): number; close(): void }>;
 }
 
-async function fileIn(folder: FileSystemDirectoryHandle, name: string, create = false): Promise<WorkerFileHandle> {
-  countFileGarbage();
-  return (await folder.getFileHandle(name, { create })) as WorkerFileHandle;
-}
+const fileIn = (folder: FileSystemDirectoryHandle, name: string, create = false): Promise<WorkerFileHandle> =>
+  folder.getFileHandle(name, { create }) as Promise<WorkerFileHandle>;
+
+const contentOf = (file: WorkerFileHandle): Promise<File> => holding(file, file.getFile());
 
 const workFolder = async (name: string): Promise<FileSystemDirectoryHandle> =>
   (await opfsFolder('scratch')).getDirectoryHandle(name, { create: true });
 
-function reading<Result>(zip: Blob, work: (source: ByteSource) => Promise<Result>): Promise<Result> {
-  const source = blobSource(zip);
-  return work(source).finally(source.close);
-}
-
-/** Reads straight from the disk, where a blob's bytes would pass through the browser's main process. */
-async function fileSource(folder: FileSystemDirectoryHandle, name: string): Promise<ByteSource> {
-  const file = await fileIn(folder, name);
-  const access = await holding(file, file.createSyncAccessHandle({ mode: 'read-only' }));
-  function read(target: Uint8Array, at: number): void {
-    if (access.read(target, { at }) !== target.length) throw new Error(`${name} ends early`);
-  }
-  return { size: access.getSize(), read, close: () => access.close() };
-}
+const blobOf = async (source: GivenSource, media: FileSystemDirectoryHandle): Promise<Blob> =>
+  'blob' in source ? source.blob : contentOf(await fileIn(media, source.mediaFile));
 
 async function fileSink(file: WorkerFileHandle): Promise<ByteSink> {
   const access = await holding(file, file.createSyncAccessHandle());
@@ -51,65 +33,52 @@ async function fileSink(file: WorkerFileHandle): Promise<ByteSink> {
   return { write, close: () => access.close() };
 }
 
-async function haveSameBytes(a: ByteSource, b: ByteSource): Promise<boolean> {
-  if (a.size !== b.size) return false;
-  let position = 0;
-  for await (const ofA of chunksOf(a)) {
-    const ofB = await readChunk(b, position);
-    // IndexedDB's key order is the one native comparison of bytes that a browser offers.
-    if (indexedDB.cmp(ofA, ofB) !== 0) return false;
-    position += ofA.length;
-    [ofA, ofB].forEach(recycle);
-  }
-  return true;
-}
-
 /** The browser's archive work, which runs in a worker. `work` names a folder of the scratch folder. */
 export const archiveJobs = {
+  async fingerprints({ sources }: { sources: GivenSource[] }, { onProgress, signal }: Job): Promise<Fingerprint[]> {
+    const media = await opfsFolder('media');
+    const found: Fingerprint[] = [];
+    for (const source of sources) {
+      found.push(await fingerprintOf(await blobOf(source, media), signal));
+      onProgress?.(found.length / sources.length);
+    }
+    return found;
+  },
+
   async pack({ work, sources }: { work: string; sources: GivenSource[] }, job: Job): Promise<File> {
     const media = await opfsFolder('media');
     const target = await fileIn(await workFolder(work), 'archive.zip', true);
-    const inputs = sources.map((source) => ({
-      path: source.path,
-      open: async () => ('blob' in source ? blobSource(source.blob) : fileSource(media, source.mediaFile)),
-    }));
+    const inputs = sources.map((source) => ({ path: source.path, open: () => blobOf(source, media) }));
     await writeZip(inputs, await fileSink(target), job);
-    return holding(target, target.getFile());
+    return contentOf(target);
   },
 
-  list: ({ zip }: { zip: Blob }): Promise<ArchiveEntry[]> => reading(zip, listZip),
+  list: ({ zip }: { zip: Blob }): Promise<ArchiveEntry[]> => listZip(zip),
 
-  read: ({ zip, entry }: { zip: Blob; entry: ArchiveEntry }): Promise<Uint8Array> =>
-    reading(zip, (source) => readZipEntry(source, entry)),
+  read: ({ zip, entry }: { zip: Blob; entry: ArchiveEntry }): Promise<Uint8Array> => readZipEntry(zip, entry),
 
   async unpack(order: { work: string; zip: Blob; folder: string; entries: ArchiveEntry[] }, job: Job): Promise<void> {
     const target = await workFolder(order.work);
     const open = async ({ path }: ArchiveEntry): Promise<ByteSink> =>
       fileSink(await fileIn(target, path.slice(order.folder.length), true));
-    await reading(order.zip, (source) => readZip(source, order.entries, open, job));
+    await readZip(order.zip, order.entries, open, job);
   },
 
   async differing({ work, names }: { work: string; names: string[] }): Promise<string[]> {
-    const folders = await Promise.all([workFolder(work), opfsFolder('media')]);
+    const [unpacked, media] = await Promise.all([workFolder(work), opfsFolder('media')]);
+    const hashIn = async (folder: FileSystemDirectoryHandle, name: string): Promise<string> =>
+      (await fingerprintOf(await contentOf(await fileIn(folder, name)))).sha256;
     const differing: string[] = [];
-    await forEachAtOnce(names, async (name) => {
-      const sources: ByteSource[] = [];
-      try {
-        for (const folder of folders) sources.push(await fileSource(folder, name));
-        if (!(await haveSameBytes(...(sources as [ByteSource, ByteSource])))) differing.push(name);
-      } finally {
-        for (const source of sources) source.close();
-      }
-    });
+    for (const name of names) if ((await hashIn(unpacked, name)) !== (await hashIn(media, name))) differing.push(name);
     return differing;
   },
 
   async keep({ work, pairs }: { work: string; pairs: MediaPair[] }): Promise<void> {
     const [unpacked, media] = await Promise.all([workFolder(work), opfsFolder('media')]);
-    await forEachAtOnce(pairs, async ([name, mediaFile]) => {
+    for (const [name, mediaFile] of pairs) {
       const file = await fileIn(unpacked, name);
       await holding(file, file.move(media, mediaFile));
-    });
+    }
   },
 };
 

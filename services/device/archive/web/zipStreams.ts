@@ -1,100 +1,82 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import * as zip from '@zip.js/zip.js/index-native.cjs';
-import { makeZip } from 'client-zip';
 
 import { limits, MEGABYTE } from '@/config/limits';
 import { AppError, toAppError } from '@/domain/errors';
+import type { Fingerprint } from '@/domain/transfer/manifest';
 
 import type { ArchiveEntry, Job } from '../types';
-import { chunksOf, openedAhead, recycle, type ByteSink, type ByteSource } from './byteStreams';
-import { free } from './garbage';
+
+const CHUNK_BYTES = MEGABYTE;
 
 // This module runs in a worker already; handing each chunk to a further one would only copy it.
-zip.configure({ useWebWorkers: false, chunkSize: MEGABYTE });
+zip.configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 
 export interface ZipInput {
   path: string;
-  open(): Promise<ByteSource>;
+  open(): Promise<Blob>;
 }
 
-class SourceReader extends zip.Reader<ByteSource> {
-  constructor(private readonly source: ByteSource) {
-    super(source);
-    this.size = source.size;
+export interface ByteSink {
+  write(chunk: Uint8Array): void;
+  close(): void;
+}
+
+const bytesAt = async (blob: Blob, start: number, length: number): Promise<Uint8Array> =>
+  new Uint8Array(await blob.slice(start, start + length).arrayBuffer());
+
+/** The library's own reader streams a blob, and Chromium can collect such a stream while a read is still awaited. */
+class SliceReader extends zip.Reader<Blob> {
+  constructor(private readonly blob: Blob) {
+    super(blob);
+    this.size = blob.size;
   }
 
-  async readUint8Array(position: number, length: number): Promise<Uint8Array> {
-    const bytes = new Uint8Array(Math.max(0, Math.min(length, this.size - position)));
-    await this.source.read(bytes, position);
-    return bytes;
+  readUint8Array(start: number, length: number): Promise<Uint8Array> {
+    return bytesAt(this.blob, start, length);
   }
 }
 
-const cancelled = (): AppError => new AppError('transfer.errors.cancelled');
+function stopIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('transfer.errors.cancelled');
+}
 
-type Packer = (files: AsyncIterable<[ZipInput, ByteSource]>, target: WritableStream<Uint8Array>) => Promise<unknown>;
-
-export const packers = {
-  /** client-zip passes each chunk on as it is, where zip.js copies it twice on its way through ten streams. */
-  quick(files, target) {
-    async function* entries(): AsyncGenerator<{ name: string; input: AsyncIterable<Uint8Array> }> {
-      for await (const [{ path }, source] of files) yield { name: path, input: chunksOf(source) };
-    }
-    return makeZip(entries()).pipeTo(target);
-  },
-  async manyEntries(files, target) {
-    const writer = new zip.ZipWriter(target, { level: 0 });
-    for await (const [{ path }, source] of files) await writer.add(path, new SourceReader(source));
-    return writer.close();
-  },
-} satisfies Record<string, Packer>;
-
-/** This many entries need Zip64, which client-zip writes only for large sizes. Its zip would hide the rest. */
-const ZIP64_ENTRIES = 0xffff;
-
-export const packerFor = (entries: number): Packer => (entries < ZIP64_ENTRIES ? packers.quick : packers.manyEntries);
-
-export async function writeZip(
-  inputs: ZipInput[],
-  sink: ByteSink,
-  { onProgress, signal }: Job = {},
-  pack = packerFor(inputs.length),
-): Promise<void> {
-  async function* opened(): AsyncGenerator<[ZipInput, ByteSource], void> {
-    let packed = 0;
-    for await (const file of openedAhead(inputs, (input) => input.open())) {
-      yield file;
-      onProgress?.(++packed / inputs.length);
-    }
+/** The browser's own digest needs the whole file in memory. */
+export async function fingerprintOf(blob: Blob, signal?: AbortSignal): Promise<Fingerprint> {
+  const hash = sha256.create();
+  for (let start = 0; start < blob.size; start += CHUNK_BYTES) {
+    stopIfCancelled(signal);
+    hash.update(await bytesAt(blob, start, CHUNK_BYTES));
   }
+  return { size: blob.size, sha256: bytesToHex(hash.digest()) };
+}
+
+export async function writeZip(inputs: ZipInput[], sink: ByteSink, { onProgress, signal }: Job = {}): Promise<void> {
   function write(chunk: Uint8Array): void {
-    if (signal?.aborted) throw cancelled();
+    stopIfCancelled(signal);
     sink.write(chunk);
-    recycle(chunk);
   }
-  const files = opened();
   try {
-    await pack(files, new WritableStream({ write }));
+    const writer = new zip.ZipWriter(new WritableStream({ write }), { level: 0 });
+    for (const [index, { path, open }] of inputs.entries()) {
+      await writer.add(path, new SliceReader(await open()));
+      onProgress?.((index + 1) / inputs.length);
+    }
+    await writer.close();
   } catch (error) {
     throw toAppError(error);
   } finally {
-    await files.return();
     sink.close();
   }
 }
 
 /** The library's entries take some kilobytes each, so they are never collected in a list. */
-async function* entriesOf(source: ByteSource): AsyncGenerator<zip.Entry> {
+async function* entriesOf(archive: Blob): AsyncGenerator<zip.Entry> {
   // Names are judged by the caller, in the same way on every platform.
-  const reader = new zip.ZipReader(new SourceReader(source), { checkCrc32: true, filenameValidation: 'tolerant' });
+  const reader = new zip.ZipReader(new SliceReader(archive), { checkCrc32: true, filenameValidation: 'tolerant' });
   let declared = 0;
-  // The first report of progress tells how many entries there are, and further ones only cost time.
-  const options: zip.ZipReaderGetEntriesOptions = {
-    onprogress(_done, total) {
-      declared = total;
-      delete options.onprogress;
-    },
-  };
-  const entries = reader.getEntriesGenerator(options);
+  const entries = reader.getEntriesGenerator({ onprogress: (_done, total) => void (declared = total) });
   for (let count = 1; ; count++) {
     const next = await entries
       .next()
@@ -105,9 +87,9 @@ async function* entriesOf(source: ByteSource): AsyncGenerator<zip.Entry> {
   }
 }
 
-export async function listZip(source: ByteSource): Promise<ArchiveEntry[]> {
+export async function listZip(archive: Blob): Promise<ArchiveEntry[]> {
   const listed: ArchiveEntry[] = [];
-  for await (const { filename: path, uncompressedSize: size, encrypted } of entriesOf(source)) {
+  for await (const { filename: path, uncompressedSize: size, encrypted } of entriesOf(archive)) {
     listed.push({ path, size, encrypted });
   }
   return listed;
@@ -116,58 +98,60 @@ export async function listZip(source: ByteSource): Promise<ArchiveEntry[]> {
 const changed = ({ path }: ArchiveEntry, cause?: unknown): AppError =>
   new AppError('transfer.errors.changed', { file: path }, cause);
 
-async function* matching(source: ByteSource, wanted: ArchiveEntry[]): AsyncGenerator<[ArchiveEntry, zip.FileEntry]> {
-  if (wanted.length === 0) return;
-  const unread = new Map(wanted.map((entry) => [entry.path, entry]));
-  for await (const found of entriesOf(source)) {
-    const entry = unread.get(found.filename);
-    if (!entry || found.directory) continue;
-    yield [entry, found];
-    unread.delete(entry.path);
-    if (unread.size === 0) return;
+/** Whatever the library fails on is the zip's fault, and whatever `take` fails on is not. */
+async function readEntry(found: zip.FileEntry, entry: ArchiveEntry, take: (chunk: Uint8Array) => void): Promise<void> {
+  const hash = sha256.create();
+  let size = 0;
+  let ownFailure: AppError | undefined;
+  function write(chunk: Uint8Array): void {
+    if ((size += chunk.length) > entry.size) throw changed(entry);
+    if (entry.sha256) hash.update(chunk);
+    try {
+      take(chunk);
+    } catch (error) {
+      throw (ownFailure = toAppError(error));
+    }
   }
-  throw changed(unread.values().next().value as ArchiveEntry);
+  await found
+    .getData(new WritableStream({ write }))
+    .catch((cause) => Promise.reject(ownFailure ?? changed(entry, cause)));
+  if (size !== entry.size || (entry.sha256 && entry.sha256 !== bytesToHex(hash.digest()))) throw changed(entry);
 }
 
 /** Writes each of the wanted entries to the sink that `open` gives for it. */
 export async function readZip(
-  source: ByteSource,
+  archive: Blob,
   wanted: ArchiveEntry[],
   open: (entry: ArchiveEntry) => Promise<ByteSink>,
   { onProgress, signal }: Job = {},
 ): Promise<void> {
+  const unread = new Map(wanted.map((entry) => [entry.path, entry]));
   const total = wanted.reduce((sum, { size }) => sum + size, 0);
   let done = 0;
-  for await (const [[entry, found], sink] of openedAhead(matching(source, wanted), ([next]) => open(next))) {
-    let written = 0;
-    let writeFailure: AppError | undefined;
-    const write = (chunk: Uint8Array): void => {
-      written += chunk.length;
-      if (written > entry.size) throw changed(entry);
-      try {
-        if (signal?.aborted) throw cancelled();
-        sink.write(chunk);
-      } catch (error) {
-        throw (writeFailure = toAppError(error));
-      }
+  for await (const found of entriesOf(archive)) {
+    if (unread.size === 0) break;
+    const entry = unread.get(found.filename);
+    if (!entry || found.directory) continue;
+    unread.delete(entry.path);
+    const sink = await open(entry);
+    await readEntry(found, entry, (chunk) => {
+      stopIfCancelled(signal);
+      sink.write(chunk);
       onProgress?.((done += chunk.length) / total);
-      free(chunk);
-    };
-    await found
-      .getData(new WritableStream({ write }))
-      .catch((cause) => Promise.reject(writeFailure ?? changed(entry, cause)));
-    if (signal?.aborted) throw cancelled();
-    if (written !== entry.size) throw changed(entry);
+    }).finally(sink.close);
   }
+  stopIfCancelled(signal);
+  const [absent] = unread.values();
+  if (absent) throw changed(absent);
 }
 
-export async function readZipEntry(source: ByteSource, entry: ArchiveEntry): Promise<Uint8Array> {
+export async function readZipEntry(archive: Blob, entry: ArchiveEntry): Promise<Uint8Array> {
   const bytes = new Uint8Array(entry.size);
   let filled = 0;
   function write(chunk: Uint8Array): void {
     bytes.set(chunk, filled);
     filled += chunk.length;
   }
-  await readZip(source, [entry], async () => ({ write, close() {} }));
+  await readZip(archive, [entry], async () => ({ write, close() {} }));
   return bytes;
 }
