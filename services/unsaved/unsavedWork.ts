@@ -56,6 +56,8 @@ const withDrafts = (stored: WorkById): WorkById =>
 
 const shownWork = Object.assign((sql: Sql) => readStored(sql), { present: withDrafts });
 const live = liveQuery(shownWork);
+// Ending work goes by what is known here, also while no screen shows it.
+live.retain();
 
 export const readUnsavedWork = async (sql: Sql): Promise<WorkById> => withDrafts(await readStored(sql));
 

@@ -5,6 +5,7 @@ import { documentActions } from './actions/documents';
 import { photoActions } from './actions/photos';
 import { pointActions } from './actions/points';
 import { transferActions } from './actions/transfers';
+import { unsavedActions } from './actions/unsaved';
 import { checkDisk } from './checks';
 import { diceOf } from './dice';
 import { slotsOf } from './oracle';
@@ -26,7 +27,7 @@ function undo({ toasts, dice }) {
  */
 export const ACTIONS = {
   ...{ ...auditActions, ...answerActions, ...pointActions, ...photoActions },
-  ...{ ...documentActions, ...catalogueActions, ...transferActions, undo },
+  ...{ ...documentActions, ...catalogueActions, ...transferActions, ...unsavedActions, undo },
 };
 
 /** Drawn more often, since the others need what they make. */
