@@ -15,7 +15,7 @@ defaults.resolver.resolveRequest = (context, name, platform) => {
   const isFileLayer = name === './wa-sqlite/AccessHandlePoolVFS';
   return context.resolveRequest(
     context,
-    isFileLayer ? path.join(__dirname, 'services/db/browserVfs.js') : name,
+    isFileLayer ? path.join(__dirname, 'services/db/web/fileLayer.js') : name,
     platform,
   );
 };

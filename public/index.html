@@ -5,15 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="only light" />
     <title>%WEB_TITLE%</title>
-    <script>
-      // The first try of services/device/dataFolder/index.web.ts, made while the app's script is still loading.
-      window.earlyClaim = new Promise((resolve) =>
-        navigator.locks?.request('vehicle-audit-checklist', { ifAvailable: true }, (lock) => {
-          resolve(lock !== null);
-          return lock && new Promise(() => {});
-        }),
-      );
-    </script>
     <style>
       html,
       body,

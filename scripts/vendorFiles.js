@@ -2,7 +2,6 @@
  * Files that the browser build serves itself: the path under /vendor/, then the file or folder in node_modules.
  */
 module.exports = {
-  'Feather.ttf': '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf',
   'pdfjs/pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'Roboto-Regular.ttf': '@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf',

@@ -4,6 +4,8 @@ import { keepReserve } from '@/services/db/reserve';
 import { fileStore } from '@/services/device/fileStore';
 import { spareExistingFiles } from '@/services/media/sweep';
 
+import { keepHouse } from './housekeeping';
+
 /** All that must happen before the first screen. Returns the housekeeping, which need not. */
 export async function openStorage(): Promise<() => Promise<void>> {
   const opening = openDatabase();
@@ -16,7 +18,7 @@ export async function openStorage(): Promise<() => Promise<void>> {
     await seedCatalogues();
   }
   return async () => {
-    if (!isNew) await (await import('./housekeeping')).keepHouse(async () => (await leftovers)());
+    if (!isNew) await keepHouse(async () => (await leftovers)());
     await keepReserve();
   };
 }

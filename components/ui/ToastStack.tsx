@@ -16,11 +16,6 @@ const TOP_BAR = 60;
 
 const announced = new WeakSet<Toast>();
 
-function retry(toast: Toast): void {
-  endToast(toast);
-  toast.retry?.();
-}
-
 function ToastRow({ toast, children }: { toast: Toast; children?: ReactNode }): ReactNode {
   const { t } = useTexts();
   return (
@@ -35,7 +30,6 @@ function ToastRow({ toast, children }: { toast: Toast; children?: ReactNode }): 
       {toast.undoable && (
         <Button variant="onBrand" label={t('common.undo')} onPress={() => endToast(toast, { undo: true })} />
       )}
-      {toast.retry && <Button variant="onBrand" label={t('common.retry')} onPress={() => retry(toast)} />}
       <Button iconOnly variant="onBrand" icon="x" label={t('common.dismiss')} onPress={() => endToast(toast)} />
     </View>
   );

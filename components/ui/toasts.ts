@@ -11,7 +11,6 @@ export interface Toast {
   /** Put into words when it is drawn. */
   error?: unknown;
   undoable?: Undoable;
-  retry?: () => void;
   /** It speaks of the question in view, and ends with it. */
   local?: boolean;
 }

@@ -1,7 +1,8 @@
 import * as Sentry from '@sentry/react-native';
-import { Platform } from 'react-native';
 
 import { anonymousCrash } from '@/domain/crashes/crash';
+
+import { uncaughtErrors } from './uncaught';
 
 export interface ReporterSettings {
   dsn: string;
@@ -19,14 +20,10 @@ function anonymousEvent({ event_id, timestamp, level, release }: Sentry.ErrorEve
 
 export const capture = (error: unknown): void => void Sentry.captureException(error);
 
-// In a browser the SDK's handlers miss uncaught errors, and report a rejection's event in place of its reason.
-const IN_BROWSER = Platform.OS === 'web';
-const PAGE_EVENTS = ['error', 'unhandledrejection'] as const;
-
-const capturePageEvent = (event: ErrorEvent | PromiseRejectionEvent): void =>
-  capture('reason' in event ? event.reason : event.error);
+let uncaught: ReturnType<typeof uncaughtErrors> | undefined;
 
 export function start({ dsn, release, hasConsent }: ReporterSettings): void {
+  uncaught = uncaughtErrors(capture);
   Sentry.init({
     dsn,
     release,
@@ -35,13 +32,12 @@ export function start({ dsn, release, hasConsent }: ReporterSettings): void {
     enableNativeNagger: false,
     sendClientReports: false,
     defaultIntegrations: false,
-    integrations: IN_BROWSER ? [] : [Sentry.reactNativeErrorHandlersIntegration()],
+    integrations: uncaught.integrations,
     beforeSend: (event, hint) => (hasConsent() ? anonymousEvent(event, hint.originalException) : null),
   });
-  if (IN_BROWSER) for (const type of PAGE_EVENTS) addEventListener(type, capturePageEvent);
 }
 
 export function stop(): Promise<void> {
-  if (IN_BROWSER) for (const type of PAGE_EVENTS) removeEventListener(type, capturePageEvent);
+  uncaught?.stop();
   return Sentry.close();
 }

@@ -11,9 +11,6 @@ const LOCK_WAIT_MS = 2000;
 /** expo-sqlite keeps a database in one of a pool of files, after a header that starts with its path. */
 const POOL = { folder: 'expo-sqlite', headerBytes: 4096 };
 
-/** Whether public/index.html got the lock. */
-declare const earlyClaim: Promise<boolean>;
-
 let claimed = false;
 
 function waitForLock(): Promise<void> {
@@ -29,7 +26,7 @@ function waitForLock(): Promise<void> {
 export async function claimDataFolder(): Promise<string | undefined> {
   if (claimed) return undefined;
   if (!navigator.locks || !navigator.storage?.getDirectory) throw new AppError('common.errors.browserUnsupported');
-  if (!(await earlyClaim)) await waitForLock();
+  await waitForLock();
   claimed = true;
   // Not awaited, since Firefox asks the user.
   void ignoreFailure(navigator.storage.persist());

@@ -1,4 +1,4 @@
-import { AccessHandlePoolVFS as PoolVfs } from '../../node_modules/expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
+import { AccessHandlePoolVFS as PoolVfs } from '../../../node_modules/expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
 
 const SQLITE_IOERR = 10;
 const SQLITE_FULL = 13;
