@@ -32,7 +32,7 @@ function forget(key: string, draft: Draft): void {
 async function storeDraft(key: string, draft: Draft): Promise<AppError | null> {
   try {
     await draft.store();
-    // The screens have read the stored value by the time this read has had its turn.
+    // This read queues behind the live queries, so the screens show the stored value before the draft is dropped.
     await read(async () => undefined);
   } catch (error) {
     if (!hasCode(error, 'common.errors.gone', 'audits.errors.completed', 'audits.errors.signed'))
@@ -64,7 +64,7 @@ function start(unannounced = false): Promise<AppError | null> {
 }
 
 /**
- * Stores a value at once, with no timer that a kill could beat. While a write is under way, only the newest value
+ * Stores a value at once, with no delay in which the app could be killed. While a write is under way, only the newest value
  * of a key waits. A value that cannot be stored stays a draft, and is tried again with the next one.
  * `unannounced` is for what the user has not entered, and shows no "Saving".
  */

@@ -10,7 +10,7 @@ import type { LiveQuery } from '@/services/db/liveQuery';
 
 import { Screen } from './Screen';
 
-/** Children may read once more between the audit's deletion and their own removal. */
+/** Keeps giving the last workbook after the audit is deleted, since children render once more before they unmount. */
 function lastKnown(live: LiveQuery<Workbook | null>): () => Workbook {
   let last: Workbook;
   return () => (last = live.get().value ?? last);

@@ -41,7 +41,7 @@ export function PhotoTile(props: ThumbnailProps): ReactNode {
   );
 }
 
-/** Holds the place of a photo that is still being stored. A stuck one leads to where it can be dealt with. */
+/** Holds the place of a photo that is still being stored. If storing failed, a tap leads to Retry and Discard. */
 export function ShotTile({ shot: { id, auditId } }: { shot: Shot }): ReactNode {
   const { t } = useTexts();
   const navigation = useNavigate();

@@ -26,7 +26,7 @@ export function useDestination(target: PhotoTarget): () => Destination {
   };
 }
 
-/** Ends with the picker, so that a button is free again while the pictures are stored. */
+/** Resolves when the picker closes, so that the button is not busy while the pictures are stored. */
 export async function chooseFromLibrary(destination: Destination): Promise<void> {
   const pictures = await pickPictures(destination);
   takeIn(destination, pictures).catch(reportProblem);

@@ -38,7 +38,7 @@ const RatingTile = memo(function RatingTile({ rating, checked, minWidth, isNarro
       onPress={() => onRate(rating)}
       className="grow items-center justify-center rounded-control py-2"
       style={{
-        // With a least width and no basis, Yoga lays a wrapped tile over the button below.
+        // With `minWidth` and no `flexBasis`, Yoga lays a wrapped tile over the button below.
         flexBasis: minWidth,
         backgroundColor: checked ? fill : colors.card,
         borderColor: checked ? border : colors.edge,

@@ -40,7 +40,7 @@ export function SlotPanel({ find, sideBySide, request, onTouch, onOpenDocument }
     return isTrack(scope) ? t(`audits.track.${scope}`) : undefined;
   });
   const paired = useWorkbook((workbook) => otherTrack(workbook, find(workbook)) !== undefined);
-  // Of two tracks side by side, the one that the keyboard and the top bar's camera mean.
+  // With two tracks side by side, shortcuts and the top bar's camera act on this one.
   const highlighted = useWorkbook((workbook) => find(workbook) === currentSlot(workbook)) && paired && sideBySide;
   // Otherwise a tab names the track.
   const named = track !== undefined && (sideBySide || !paired);

@@ -36,7 +36,7 @@ export interface ButtonProps extends Omit<TouchProps, 'onPress' | 'children'> {
   iconOnly?: boolean;
 }
 
-/** Spins, unless it is the user who is being waited for. */
+/** Shows a spinner, except while the action waits for the user to answer a dialog. */
 function BusyIcon({ name, color }: { name: IconName; color: string }): ReactNode {
   if (useObservable(openEnquiry)) return <Icon name={name} color={color} />;
   return <ActivityIndicator aria-hidden size="small" color={color} />;

@@ -18,7 +18,7 @@ function shutOutAllButTopmost(): void {
 }
 
 /**
- * Is in charge from the commit that shows it. react-native-web's `Modal` takes over only a render later, and until
+ * Takes the focus and the keys as soon as it is mounted. react-native-web's `Modal` takes over only a render later, and until
  * then keys go to what is behind it.
  */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {

@@ -60,7 +60,7 @@ export function buildWorkbook(parts: WorkbookParts): Workbook {
 export const changesResult = (changes: AnswerChanges): boolean =>
   [...changes.values()].some((change) => 'rating' in change || 'notEvaluated' in change || 'notYetDue' in change);
 
-/** The workbook after the changes. The first one starts a draft. What they leave alone keeps its identity. */
+/** The workbook after the changes. The first one moves a Draft to InProgress. Unchanged parts stay the same objects. */
 export function withChanges(workbook: Workbook, changes: AnswerChanges): Workbook {
   if (changes.size === 0) return workbook;
   const answers = new Map(workbook.answers);
@@ -83,7 +83,7 @@ export interface Gap {
   lacks: 'answer' | 'finding';
 }
 
-/** What stands between the audit and Complete. */
+/** What is still missing before the audit can be completed. */
 export function listGaps(workbook: Workbook): Gap[] {
   return workbook.slots.flatMap((slot): Gap[] => {
     if (!isAnswered(answerOf(workbook, slot.key))) return [{ slot, lacks: 'answer' }];

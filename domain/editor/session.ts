@@ -78,7 +78,7 @@ export const hasChanges = ({ edits, past }: Pick<Session, 'edits' | 'past'>): bo
 
 export const selectedMark = ({ edits, selected }: Session): Mark | undefined => edits.marks[selected ?? -1];
 
-/** Ends any drag, and shows the whole subject if that is another one now. Cropping looks at the whole picture. */
+/** Ends any drag, and zooms out if the area on show has changed. The crop tool shows the uncropped picture. */
 function settled(session: Session): Session {
   const { tool, edits, base, lens } = session;
   const subject = (tool === 'crop' ? pictureRect : keptRect)(edits, base);

@@ -33,7 +33,7 @@ export async function requireWorkbook(sql: Sql, auditId: string): Promise<Workbo
   return workbook;
 }
 
-/** Whether the audit has this place. A change of its head can drop one that an Undo or a slow job still names. */
+/** Whether the audit still has this slot. Editing its scope can remove one that an Undo or a slow job refers to. */
 export async function hasPlace(sql: Sql, auditId: string, place: Placement): Promise<boolean> {
   if (place.questionId === null) return true;
   const audit = await audits.get(sql, auditId);

@@ -7,7 +7,7 @@ import { affects, recording, type Statements } from './touchedTables';
 /** A module-level function that only reads, with arguments that survive JSON. */
 export interface Query<Args extends unknown[], Value> {
   (sql: Sql, ...args: Args): Promise<Value>;
-  /** Adds what is not stored yet, in the same step in which the result is shown, so that no change falls between. */
+  /** Lays unsaved changes over the result. It runs just as the result is published, so it misses none of them. */
   present?(stored: Value): Value;
 }
 

@@ -17,7 +17,7 @@ interface Signer {
   name: string;
 }
 
-/** Signing is no change after signing, so neither command here calls `touchAudit`. */
+/** Neither command here calls `touchAudit`, or a second signature would count as a change made after the first. */
 export async function signReport(auditId: string, { role, name }: Signer, strokes: readonly Stroke[]): Promise<void> {
   if (isBlank(name)) throw new AppError('ink.errors.nameRequired');
   await flushDrafts();

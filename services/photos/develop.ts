@@ -14,7 +14,7 @@ import { addCopiesOf, keepJpeg, withPicture } from './reducedCopies';
 
 const PHOTO_QUALITY = 0.85;
 
-/** Makes the photo of a shot. One transaction swaps their rows, so a kill leaves exactly one of the two. */
+/** Turns a raw shot into a photo. One transaction swaps their rows, so a kill leaves exactly one of the two. */
 export async function developShot({ id, file: shotFile, takenAt }: Shot): Promise<void> {
   const uri = await fileStore.uri(shotFile);
   await withNewFiles(async (add) => {

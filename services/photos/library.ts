@@ -12,7 +12,7 @@ const LAST_PICK = 'lastPickDestination';
 
 let watchingReturns = false;
 
-/** Android can end only the app's screen behind the picker, and then no start follows. */
+/** Android can destroy the activity behind the picker and keep the process, and then the app's start-up does not run again. */
 function watchReturns(): void {
   if (watchingReturns) return;
   watchingReturns = true;

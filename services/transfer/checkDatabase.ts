@@ -29,7 +29,7 @@ async function checkStructure(copy: Sql): Promise<void> {
   insist((await copy.first('SELECT 1 FROM pragma_foreign_key_check LIMIT 1')) === null, 'A row lacks its parent');
 }
 
-/** What the screens would stumble over at every start: JSON that does not parse, and dates and settings that are none. */
+/** Values that would crash a screen at every start: JSON that does not parse, and invalid dates and settings. */
 async function checkRows(copy: Sql): Promise<void> {
   for (const table of Object.values(tables)) {
     let offset = 0;

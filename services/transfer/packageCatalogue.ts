@@ -12,7 +12,7 @@ const contentOf = ({ kind, scheme, downgrade, wording, elements }: Catalogue): s
 
 /**
  * The id of this device's catalogue version with exactly that content, which is added if there is none. It joins the
- * catalogue list only where it displaces nothing; otherwise it lives on for its audit alone.
+ * catalogue list only where it displaces nothing; otherwise it stays unlisted, for its audit alone.
  */
 export async function placeCatalogue(live: Sql, catalogue: Catalogue): Promise<string> {
   const heads = await catalogues.select(live);

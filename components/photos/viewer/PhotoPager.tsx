@@ -10,7 +10,7 @@ import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { readPhoto } from '@/services/photos/album';
 
-/** Also where a double tap leads. */
+/** A double tap zooms this far too. */
 const MOST_ZOOM = 4;
 
 interface PhotoPagerProps {
