@@ -44,7 +44,7 @@ function auditOf(rows, audit, documentOf) {
     earlier: Object.fromEntries(own('earlierAnswers').map((row) => [slotOf(row), row.rating])),
     answers: Object.fromEntries(answers),
     inks: inksOf(null),
-    notes: own('notes').map((note) => ({ id: note.id, text: note.text, inks: inksOf(note.id) })),
+    notes: own('notes').map((note) => ({ id: note.id, slot: slotOf(note), text: note.text, inks: inksOf(note.id) })),
     points: own('shownPoints').map((shown) => {
       const { seq, description, status } = byId(rows.openPoints, shown.pointId);
       return { id: shown.pointId, slot: slotOf(shown), seq, description, status };

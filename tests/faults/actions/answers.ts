@@ -60,7 +60,7 @@ function typeNote({ audit, dice }) {
   return {
     run: (app) => app.autosave(app.noteDraftKey(note), text, () => app.saveNoteText(note, text)),
     effect(_world, { notes }) {
-      if (!notes.some((other) => other.id === id)) notes.push({ id, inks: [] });
+      if (!notes.some((other) => other.id === id)) notes.push({ id, slot: '@', inks: [] });
       notes.find((other) => other.id === id).text = text;
     },
   };

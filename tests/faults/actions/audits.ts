@@ -56,7 +56,7 @@ function editHead(scene) {
       for (const slot of Object.keys(own.answers)) if (goes({ slot })) delete own.answers[slot];
       for (const list of [own.inks, own.links]) takeOut(list, goes);
       for (const photo of own.photos.filter(goes)) Object.assign(photo, { slot: WHOLE_AUDIT, inReport: false });
-      for (const point of own.points.filter(goes)) point.slot = WHOLE_AUDIT;
+      for (const kept of [...own.points, ...own.notes].filter(goes)) kept.slot = WHOLE_AUDIT;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { handwritten } from '../../support/handwriting';
 import { hasSlot } from '../oracle';
 import { alignPoints } from '../series';
-import { byId, isOpen, placementOf, takeOut, WHOLE_AUDIT } from '../world';
+import { BLANK, byId, isOpen, placementOf, takeOut, WHOLE_AUDIT } from '../world';
 
 const showing = (world, { id }) => world.audits.filter(({ points }) => byId(points, id));
 
@@ -80,8 +80,43 @@ function deleteNote({ audit, dice }) {
   return {
     run: (app) => app.deleteNote(noteRef(audit, note)),
     effect: (_world, own) => takeOut(own.notes, ({ id }) => id === note.id),
-    undone: (_world, own) => own?.notes.push(note),
+    undone: (_world, own) => own?.notes.push(hasSlot(own, note.slot) ? note : { ...note, slot: WHOLE_AUDIT }),
   };
 }
 
-export const pointActions = { addPoint, setPointStatus, deletePoint, addInk, deleteInk, deleteNote };
+function placeNote({ audit, slot, dice }) {
+  const note = dice.pick(audit?.notes ?? []);
+  if (!note) return null;
+  return {
+    run: (app) => app.placeNote(noteRef(audit, note), placementOf(slot)),
+    effect: (_world, own) => Object.assign(byId(own.notes, note.id) ?? {}, { slot }),
+  };
+}
+
+function noteToFinding({ audit, slot, dice }) {
+  const note = dice.pick(audit?.notes ?? []);
+  if (!note) return null;
+  return {
+    run: async (app) => void (await app.noteToFinding(noteRef(audit, note), placementOf(slot))),
+    effect(_world, own) {
+      if (!isOpen(own)) return;
+      const [{ text, inks }] = takeOut(own.notes, ({ id }) => id === note.id);
+      const answer = { ...BLANK, ...own.answers[slot] };
+      const finding = [answer.finding.trimEnd(), text.trim()].filter(Boolean).join('\n');
+      own.answers[slot] = { ...answer, finding };
+      own.inks.push(...inks.map((ink) => ({ ...ink, slot })));
+      own.state = 'InProgress';
+    },
+  };
+}
+
+export const pointActions = {
+  addPoint,
+  setPointStatus,
+  deletePoint,
+  addInk,
+  deleteInk,
+  deleteNote,
+  placeNote,
+  noteToFinding,
+};
