@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
+import sharp from 'sharp';
 
 import { expect, test } from './support/app';
 import { downloads } from './support/downloads';
 import { button, complete, createAudit, field, radio, saved, score, scoreAll, shown } from './support/flows';
+import { chooseFromLibrary, jpegFile } from './support/photos';
 import { pdfPages, pdfPageSize, pdfRightEdge } from './support/reportFiles';
 
 const exported = async (page, name) => (await downloads(page, 1, () => button(page, name).click()))[0];
@@ -91,6 +93,41 @@ test('a PDF whose font did not load says so, and can be tried again', async ({ p
 
   await context.unrouteAll();
   expect(pdfPages((await exported(page, 'Export PDF')).bytes)[0]).toContain('Example Tubes');
+});
+
+test('a slow PDF shows its progress, and Cancel ends it without a file', async ({ page, context }) => {
+  await createAudit(page);
+  const held = [];
+  await context.route('**/Roboto-*.ttf', (route) => void held.push(route));
+  const names = [];
+  page.on('download', (download) => names.push(download.suggestedFilename()));
+  await button(page, 'Report').click();
+  await button(page, 'Export PDF').click();
+  const dialog = page.getByRole('dialog', { name: 'Export PDF' });
+  await expect(dialog.getByRole('progressbar', { name: 'Making the PDF' })).toBeVisible();
+  await expect.poll(() => held.length).toBe(2);
+  await button(dialog, 'Cancel').click();
+  await expect(dialog).toHaveCount(0);
+
+  await context.unrouteAll();
+  expect(names).toEqual([(await exported(page, 'Export PDF')).name]);
+});
+
+test('a photo whose files are lost has a placeholder in the preview and in the PDF', async ({ page }) => {
+  await createAudit(page);
+  await button(page, 'Start').click();
+  await score(page, 4, 'Burr');
+  const picture = sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } });
+  await chooseFromLibrary(page, [jpegFile('burr.jpg', await picture.jpeg().toBuffer())]);
+  await expect(page.getByRole('button', { name: /^Photo 1/ })).toBeVisible();
+  await openReportFromQuestion(page);
+  await page.evaluate(async () => (await navigator.storage.getDirectory()).removeEntry('media', { recursive: true }));
+
+  const placeholder = 'Photo 1: the picture is no longer on this device.';
+  expect(pdfPages((await exported(page, 'Export PDF')).bytes).join(' ')).toContain(placeholder);
+  await page.setViewportSize({ width: 1280, height: 4000 });
+  await page.reload();
+  await expect(shown(page, placeholder)).toBeVisible();
 });
 
 for (const [timezoneId, moment] of [

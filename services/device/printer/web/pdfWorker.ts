@@ -8,8 +8,8 @@ import type { JobControls } from '../../worker/web/protocol';
 import { serveJobs } from '../../worker/web/serveJobs';
 import { writePdf } from './pdfWriter';
 
-async function fetchFont(weight: string): Promise<Font> {
-  const response = await fetch(`${self.location.origin}/vendor/Roboto-${weight}.ttf`).catch(() => null);
+async function fetchFont(weight: string, { signal }: JobControls): Promise<Font> {
+  const response = await fetch(`${self.location.origin}/vendor/Roboto-${weight}.ttf`, { signal }).catch(() => null);
   if (!response?.ok) throw new AppError('report.errors.engineMissing');
   return create(new Uint8Array(await response.arrayBuffer())) as Font;
 }
@@ -27,7 +27,7 @@ async function readPictures(names: string[]): Promise<Map<string, ArrayBuffer>> 
 let fonts: [regular: Font, bold: Font] | undefined;
 
 async function render(pages: Pages, controls: JobControls): Promise<Blob> {
-  const [regular, bold] = (fonts ??= await Promise.all([fetchFont('Regular'), fetchFont('Medium')]));
+  const [regular, bold] = (fonts ??= await Promise.all([fetchFont('Regular', controls), fetchFont('Medium', controls)]));
   return writePdf(pages, { regular, bold, pictures: await readPictures(pages.pictures) }, controls);
 }
 
