@@ -1,18 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
-import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Caption } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
 import type { ChartBlock, ChartRow } from '@/domain/report/blocks';
 import { joinFilled, shorten } from '@/utils/text';
 
-const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
-const BAR_PITCH = 34;
+import { BAR_PITCH, CHART_FONT, ChartLineView, lengthOf } from './ChartLineView';
+
 const AXIS_HEIGHT = 52;
 const LABELLED_FROM_WIDTH = 640;
-const LETTER_WIDTH = 7;
 /** The unseen series that fills each line up. The chart tells its scale only through its bars, and a line may have none. */
 const REST = 'rest';
 
@@ -22,72 +20,47 @@ const THEME = {
   grid: colors.edge,
   text: colors.title,
   mutedText: colors.body,
-  typography: { fontFamily: FONT, axisLabelSize: 13 },
+  typography: { fontFamily: CHART_FONT, axisLabelSize: 13 },
 };
 
 const inWords = ({ label, lines }: ChartRow): string =>
   `${label}: ${lines.map(({ figure, note }) => joinFilled([figure, note], ', ')).join('; ')}`;
 
 /** Each line of the chart is a row of its own; a row's further lines go without a label. */
-export function ElementChart({ rows, scale, max, legend, thresholds }: ChartBlock): ReactNode {
+export function ElementChart(chart: ChartBlock): ReactNode {
+  const { rows, max, legend } = chart;
   const [width, setWidth] = useState(0);
   const roomy = width >= LABELLED_FROM_WIDTH;
+  const counts = chart.scale === 'count';
   const lines = rows.flatMap((row) =>
     row.lines.map((line, index) => ({
       ...line,
-      label: index > 0 ? '' : shorten(roomy ? row.label : row.code, roomy ? 34 : 8),
+      // Counts leave no room for the figure on their bars.
+      label:
+        index > 0
+          ? ''
+          : joinFilled(
+              [shorten(roomy ? row.label : row.code, roomy ? (counts ? 26 : 34) : 8), counts && line.figure],
+              ' · ',
+            ),
     })),
   );
   const keys = Array.from({ length: Math.max(1, legend.length) }, (_, series) => `series${series}`);
   const data = lines.map(({ bars }, index): Record<string, string | number> => ({
     line: `line${index}`,
     ...Object.fromEntries(bars.map(({ series, value }) => [keys[series], value])),
-    [REST]: max - bars.reduce((sum, { value }) => sum + value, 0),
+    [REST]: max - lengthOf(bars),
   }));
 
-  function drawBar({ bar }: BarChartRenderBarProps): ReactNode {
+  /** A line's last bar ends at `max`, and so tells where the whole line lies. */
+  function drawLine({ bar }: BarChartRenderBarProps): ReactNode {
     const line = lines[bar.dataIndex];
-    const paint = line?.bars.find(({ series }) => series === bar.seriesIndex)?.paint;
-    if (!line || !paint) return null;
-    const text = scale === 'count' ? String(bar.value) : joinFilled([line.figure, roomy && line.note], ' · ');
-    const inside = scale === 'count' || bar.width > text.length * LETTER_WIDTH + 12;
-    return (
-      <G>
-        <Rect x={bar.x} y={bar.y} width={bar.width} height={bar.height} rx={3} fill={paint.fill} />
-        <SvgText
-          x={bar.x + 6 + (inside ? 0 : bar.width)}
-          y={bar.y + bar.height / 2 + 4.5}
-          fontFamily={FONT}
-          fontSize={13}
-          fontWeight="600"
-          fill={inside ? paint.text : colors.title}
-        >
-          {text}
-        </SvgText>
-      </G>
-    );
-  }
-
-  /** Each line's last bar, which ends at `max`, brings that line's piece of them. */
-  function drawThresholds({ bar }: BarChartRenderBarProps): ReactNode {
-    const endsLine = bar.seriesIndex === keys.length || data[bar.dataIndex]?.[REST] === 0;
-    if (!endsLine || bar.value <= 0) return null;
-    const top = bar.y + (bar.height - BAR_PITCH) / 2;
-    return thresholds.map(({ value, label }) => {
-      const x = bar.x + bar.width - ((max - value) * bar.width) / bar.value;
-      const ends = { x1: x, x2: x, y1: top, y2: top + BAR_PITCH };
-      return (
-        <G key={value}>
-          <Line {...ends} stroke={colors.card} strokeWidth={2} />
-          <Line {...ends} stroke={colors.title} strokeWidth={1.5} strokeDasharray="5 3.5" />
-          {bar.dataIndex === 0 && (
-            <SvgText x={x} y={top - 3} textAnchor="middle" fontFamily={FONT} fontSize={12} fill={colors.title}>
-              {roomy ? label : String(value)}
-            </SvgText>
-          )}
-        </G>
-      );
-    });
+    if (!line || bar.value <= 0) return null;
+    const filled = line.bars.filter(({ value }) => value > 0).map(({ series }) => series);
+    if (bar.seriesIndex !== (lengthOf(line.bars) < max ? keys.length : Math.max(...filled))) return null;
+    const length = (bar.width / bar.value) * max;
+    const track = { x: bar.x + bar.width - length, y: bar.y, width: length, height: bar.height };
+    return <ChartLineView chart={chart} line={line} track={track} isFirst={bar.dataIndex === 0} roomy={roomy} />;
   }
 
   const height = lines.length * BAR_PITCH + AXIS_HEIGHT;
@@ -112,12 +85,7 @@ export function ElementChart({ rows, scale, max, legend, thresholds }: ChartBloc
             theme={THEME}
             formatXLabel={(_, index) => lines[index]?.label ?? ''}
             formatYLabel={String}
-            renderBar={(drawn) => (
-              <G>
-                {drawBar(drawn)}
-                {drawThresholds(drawn)}
-              </G>
-            )}
+            renderBar={drawLine}
           />
         )}
       </View>

@@ -27,7 +27,10 @@ async function readPictures(names: string[]): Promise<Map<string, ArrayBuffer>> 
 let fonts: [regular: Font, bold: Font] | undefined;
 
 async function render(pages: Pages, controls: JobControls): Promise<Blob> {
-  const [regular, bold] = (fonts ??= await Promise.all([fetchFont('Regular', controls), fetchFont('Medium', controls)]));
+  const [regular, bold] = (fonts ??= await Promise.all([
+    fetchFont('Regular', controls),
+    fetchFont('Medium', controls),
+  ]));
   return writePdf(pages, { regular, bold, pictures: await readPictures(pages.pictures) }, controls);
 }
 
