@@ -12,9 +12,9 @@ import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 import type { IncomingFile } from '@/services/device/files/types';
 import { archiveVisit } from '@/services/transfer/archiveVisit';
-import type { ImportChoice } from '@/services/transfer/importPackage';
+import { importPackage, type ImportChoice } from '@/services/transfer/importPackage';
 import type { IncomingArchive } from '@/services/transfer/incoming';
-import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { restoreBackup } from '@/services/transfer/restore';
 
 import { ArchiveCaveats } from './ArchiveCaveats';
 import { BackupSummary } from './BackupSummary';
@@ -43,10 +43,9 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
     notify(done);
   }
 
-  const restore = (): Promise<void> =>
-    apply(async (archive) => (await loadTransfers()).restoreBackup(archive), t('transfer.restore.done'));
+  const restore = (): Promise<void> => apply(restoreBackup, t('transfer.restore.done'));
   const importAs = (choice: ImportChoice) => (): Promise<void> =>
-    apply(async (archive) => (await loadTransfers()).importPackage(archive, choice, t), t('transfer.package.done'));
+    apply((archive) => importPackage(archive, choice, t), t('transfer.package.done'));
   const cancel = <Button label={t('common.cancel')} onPress={onClose} />;
 
   if (state.step === 'checking') {

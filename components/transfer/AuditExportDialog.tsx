@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Body } from '@/components/ui/Type';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId } from '@/hooks/useWorkbook';
-import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { makePackage } from '@/services/transfer/makePackage';
 import type { Language } from '@/types/language';
 
 import { ExportDialog } from './ExportDialog';
@@ -23,11 +23,7 @@ export function AuditExportDialog({ kind, language, onClose }: AuditExportDialog
   const auditId = useAuditId();
   if (kind === 'handOver') return <HandOverDialog preset={language} onClose={onClose} />;
   return (
-    <ExportDialog
-      subject="package"
-      make={async (job) => (await loadTransfers()).makePackage(auditId, t, job)}
-      onClose={onClose}
-    >
+    <ExportDialog subject="package" make={(job) => makePackage(auditId, t, job)} onClose={onClose}>
       <Body>{t('transfer.package.about')}</Body>
       <Notice tone="warning" icon="lock" message={t('transfer.package.private')} />
     </ExportDialog>

@@ -11,8 +11,8 @@ import { phoneDisk } from '@/tests/native/expoFileSystem';
 import { BackupCard } from './BackupCard';
 
 const CREATED_AT = '2027-01-06T09:00:00.000Z';
-const mockNavigation = { reset: jest.fn() };
 const mockTransfers = {};
+const mockNavigation = { reset: jest.fn() };
 
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
@@ -22,7 +22,14 @@ jest.mock('@/hooks/useNavigate', () => ({ useNavigate: () => mockNavigation }));
 jest.mock('@/services/device/picker', () => ({ pickFiles: jest.fn() }));
 jest.mock('@/services/settings', () => ({ setPreference: jest.fn() }));
 jest.mock('@/services/transfer/setAside', () => ({ hasSetAsideData: async () => false }));
-jest.mock('@/services/transfer/loadTransfers', () => ({ loadTransfers: async () => mockTransfers }));
+jest.mock('@/services/transfer/backup', () => mockModule('makeBackup'));
+jest.mock('@/services/transfer/incoming', () => mockModule('openArchive'));
+jest.mock('@/services/transfer/preview', () => mockModule('previewArchive'));
+jest.mock('@/services/transfer/restore', () => mockModule('restoreBackup'));
+
+function mockModule(name) {
+  return { [name]: (...args) => mockTransfers[name](...args) };
+}
 
 const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }, { timeout: 20_000 }));
 const until = (check) => waitFor(check, { timeout: 20_000 });

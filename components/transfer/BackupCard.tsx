@@ -17,7 +17,7 @@ import { reportProblem } from '@/services/problems';
 import { readPreferences } from '@/services/settings';
 import { jobRunner } from '@/services/transfer/jobRunner';
 import { confirmBackup, unconfirmedBackup } from '@/services/transfer/lastBackup';
-import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { makeBackup } from '@/services/transfer/backup';
 import { formatInstant } from '@/utils/dates';
 
 import { ArchiveDialog } from './ArchiveDialog';
@@ -40,7 +40,7 @@ export function BackupCard(): ReactNode {
   const [picked, setPicked] = useState<IncomingFile>();
 
   async function backUp(): Promise<void> {
-    const made = await backingUp.run(async (job) => (await loadTransfers()).makeBackup(t, job));
+    const made = await backingUp.run((job) => makeBackup(t, job));
     if (!made) return;
     await whenNoDialog();
     const outcome = await deliver(made);

@@ -7,7 +7,7 @@ import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
 import { handOverDocuments } from '@/services/transfer/handOverDocuments';
-import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { makeHandOver } from '@/services/transfer/handOver';
 import { LANGUAGES, type Language } from '@/types/language';
 
 import { DocumentTicks } from './DocumentTicks';
@@ -28,7 +28,7 @@ export function HandOverDialog({ preset, onClose }: { preset?: Language; onClose
     <ExportDialog
       subject="handOver"
       make={async (job) => ({
-        file: await (await loadTransfers()).makeHandOver({ auditId, language, documentIds }, job),
+        file: await makeHandOver({ auditId, language, documentIds }, job),
       })}
       onClose={onClose}
     >

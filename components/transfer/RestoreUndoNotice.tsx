@@ -7,7 +7,7 @@ import { confirmAction } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
-import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { undoRestore } from '@/services/transfer/restore';
 import { readRestoreUndo, undoEnds } from '@/services/transfer/restoreUndo';
 import { forgetRestoreUndo } from '@/services/transfer/undoExpiry';
 import { formatInstant } from '@/utils/dates';
@@ -25,7 +25,7 @@ export function RestoreUndoNotice(): ReactNode {
     const question = { title: t('transfer.undo.title'), message: t('transfer.undo.warning', times) };
     if (!(await confirmAction({ ...question, action: t('transfer.undo.confirm'), destructive: true }))) return;
     dataSwitch.before();
-    await (await loadTransfers()).undoRestore();
+    await undoRestore();
     dataSwitch.after();
     notify(t('transfer.undo.done'));
   }

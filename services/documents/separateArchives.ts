@@ -1,11 +1,11 @@
 import type { IncomingFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
-import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { recogniseArchive } from '@/services/transfer/recognise';
 
 async function isOurArchive(file: IncomingFile): Promise<boolean> {
   const mayBeZip =
     /\.zip$/i.test(file.name) || String.fromCharCode(...(await fileStore.readBytes(file.uri, 2))) === 'PK';
-  return mayBeZip && (await loadTransfers()).recogniseArchive(file);
+  return mayBeZip && recogniseArchive(file);
 }
 
 /** Backups and audit packages have a flow of their own. Any other zip is an ordinary document. */

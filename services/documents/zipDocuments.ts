@@ -2,12 +2,11 @@ import type { AuditDocument } from '@/domain/documents/document';
 import type { Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
 import { holdFiles } from '@/services/media/mediaFiles';
-import { loadTransfers } from '@/services/transfer/loadTransfers';
+import { zipFiles } from '@/services/transfer/zipFiles';
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';
 
 /** Documents of different places can share a name; in the zip the later ones get a number. */
 export async function zipDocuments(chosen: AuditDocument[], title: string, job?: Job): Promise<LabelledFile> {
-  const { zipFiles } = await loadTransfers();
   const freeName = uniqueNamer();
   const entries = chosen.map(({ name, file }) => ({ path: freeName(safeFileName(name)), mediaFile: file }));
   const release = holdFiles(chosen.map(({ file }) => file));

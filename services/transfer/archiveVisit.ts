@@ -3,7 +3,8 @@ import { observable, type Observable } from '@/utils/observable';
 import { jobQueue } from '@/utils/jobQueue';
 
 import type { IncomingArchive } from './incoming';
-import { loadTransfers } from './loadTransfers';
+import { openArchive } from './incoming';
+import { previewArchive } from './preview';
 import type { BackupPreview, PackagePreview } from './preview';
 
 export type VisitState =
@@ -30,7 +31,6 @@ export function archiveVisit(uri: string): ArchiveVisit {
       if (state.get().step === 'checking') state.set({ step: 'checking', percent: Math.floor(done * 100) });
     };
     try {
-      const { openArchive, previewArchive } = await loadTransfers();
       opened = await openArchive(uri, { signal, onProgress });
       const preview = await previewArchive(opened);
       if (!signal.aborted) state.set({ step: 'asking', archive: opened, preview });

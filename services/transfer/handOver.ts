@@ -9,6 +9,7 @@ import { partOf } from '@/services/jobs';
 import { holdFiles } from '@/services/media/mediaFiles';
 import { findLostPictures } from '@/services/photos/lostPictures';
 import { reportProblem } from '@/services/problems';
+import { loadReport, releasedPhotos, reportFiles } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';
 
@@ -49,7 +50,6 @@ export async function makeHandOver(
   job: Job = {},
 ): Promise<LabelledFile> {
   const t = translator(language);
-  const { loadReport, releasedPhotos, reportFiles } = await import('@/services/report/exportReport');
   const report = await loadReport(auditId, language);
   const { audit } = report.source.workbook;
   const chosen = (await read((sql) => handOverDocuments(sql, auditId))).filter(({ id }) => documentIds.includes(id));

@@ -10,7 +10,7 @@ import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { forgetStrandedFiles, strandedFiles, sweepMedia } from '@/services/media/sweep';
 
-import { loadTransfers } from './loadTransfers';
+import { zipFiles } from './zipFiles';
 
 const setAsideDatabases = async (): Promise<string[]> =>
   (await listDataFolder()).filter((name) => SET_ASIDE_NAME.test(name));
@@ -26,7 +26,7 @@ export async function packSetAsideData(t: Translate, job?: Job): Promise<Labelle
     .filter((file) => present.has(file))
     .map((file) => ({ path: MEDIA_PATH + file, mediaFile: file }));
   const name = `${t('transfer.names.setAside', { day: format(new Date(), 'yyyy-MM-dd') })}.zip`;
-  return (await loadTransfers()).zipFiles(name, [...databases, ...media], job);
+  return zipFiles(name, [...databases, ...media], job);
 }
 
 /** Files that the present data names stay. The databases go last, since the offer to delete rests on them. */
