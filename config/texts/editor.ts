@@ -49,7 +49,7 @@ export const editor = defineTexts({
     burnTitle_one: 'Black out this area for good?',
     burnTitle_other: 'Black out these {{count}} areas for good?',
     burnMessage:
-      'What lies underneath is erased from the photo, and “Revert to original” cannot bring it back. Reports, backups and copies that you made earlier still show it.',
+      'What lies underneath is erased from the photo, and “Revert to original” cannot bring it back. A text or freehand line that is partly covered becomes part of the photo. Reports, backups and copies that you made earlier still show it.',
     burnKept: 'So does the data that is kept for undoing the last restore, until you delete it in Settings.',
     burnAction: 'Black out and save',
     readOnly: 'This photo cannot be edited',
@@ -112,7 +112,7 @@ export const editor = defineTexts({
     burnTitle_one: 'Diesen Bereich endgültig schwärzen?',
     burnTitle_other: 'Diese {{count}} Bereiche endgültig schwärzen?',
     burnMessage:
-      'Was darunter liegt, wird aus dem Foto gelöscht; auch „Original wiederherstellen“ holt es nicht zurück. Früher erstellte Berichte, Sicherungen und Kopien zeigen es weiterhin.',
+      'Was darunter liegt, wird aus dem Foto gelöscht; auch „Original wiederherstellen“ holt es nicht zurück. Teilweise verdeckte Texte und Freihandlinien werden Teil des Fotos. Früher erstellte Berichte, Sicherungen und Kopien zeigen es weiterhin.',
     burnKept:
       'Das gilt auch für die Daten von vor der letzten Wiederherstellung, bis Sie diese in den Einstellungen löschen.',
     burnAction: 'Schwärzen und speichern',

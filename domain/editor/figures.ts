@@ -21,8 +21,6 @@ export function blackoutRect({ points }: Mark): Rect {
   ]);
 }
 
-export const blackFigure = (rect: Rect): Figure => ({ path: rectPath(rect), fill: '#000000' });
-
 /** The line is drawn with a width, so the tip is drawn back by half of it to end where the finger did. */
 function arrowPath({ points, size }: Mark): string {
   const [tail, end] = [points[0]!, points[1]!];
@@ -56,14 +54,8 @@ function labelFigures(mark: Mark): Figure[] {
 
 /** The same mark gives the same figures, so that a layer redraws only what changed. */
 export const figuresOf = remembered((mark: Mark): Figure[] => {
-  if (isBlackout(mark)) return [blackFigure(blackoutRect(mark))];
+  if (isBlackout(mark)) return [{ path: rectPath(blackoutRect(mark)), fill: '#000000' }];
   if (mark.kind === 'label') return labelFigures(mark);
   const line = lineOf(mark);
   return [{ path: line.path, stroke: INKS[mark.color].edge, strokeWidth: mark.size * EDGED_WIDTH }, line];
 });
-
-/** Black-outs come first, since after saving they are part of the picture. */
-export const inPaintOrder = (marks: readonly Mark[]): Mark[] => [
-  ...marks.filter(isBlackout),
-  ...marks.filter((mark) => !isBlackout(mark)),
-];

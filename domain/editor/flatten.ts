@@ -1,8 +1,9 @@
-import { turnRect, wholeOf } from '@/domain/drawing/geometry';
+import { turnSize, wholeOf, type Size } from '@/domain/drawing/geometry';
 import type { Scene, ScenePicture } from '@/domain/drawing/scene';
-import { isBlackout, isUnedited, keptRect, pictureRect, type PhotoEdits } from '@/domain/photos/edits';
+import { isUnedited, keptRect, pictureRect, type PhotoEdits } from '@/domain/photos/edits';
 
-import { blackFigure, blackoutRect, figuresOf, inPaintOrder } from './figures';
+import { figuresOf } from './figures';
+import { burntMarks, inPaintOrder } from './layers';
 import { shownMarks } from './marks';
 
 export type BasePicture = Omit<ScenePicture, 'quarterTurns'>;
@@ -17,18 +18,22 @@ export function flattenedScene(edits: PhotoEdits, base: BasePicture): Scene {
   };
 }
 
-/** The whole base, unturned, with the black-outs on it; null if there are none. */
+/** The whole turned base with the black-outs and the writing under them; null if there is no black-out. */
 export function burntScene(edits: PhotoEdits, base: BasePicture): Scene | null {
-  const turned = pictureRect(edits, base);
-  const rects = edits.marks
-    .filter(isBlackout)
-    .map((mark) => turnRect(blackoutRect(mark), turned, 4 - edits.quarterTurns));
-  if (rects.length === 0) return null;
-  return { area: wholeOf(base), scale: 1, picture: { ...base, quarterTurns: 0 }, figures: rects.map(blackFigure) };
+  const figures = burntMarks(shownMarks(edits, base)).flatMap(figuresOf);
+  return figures.length > 0 ? { ...flattenedScene(edits, base), area: pictureRect(edits, base), figures } : null;
 }
 
-/** What is stored, to be edited again: everything but the black-outs, or null if that is nothing. */
-export function lastingEdits(edits: PhotoEdits): PhotoEdits | null {
-  const lasting = { ...edits, marks: edits.marks.filter((mark) => !isBlackout(mark)) };
+/** Turns a picture of `burntScene` back to how the base lies. Labels are upright, so they cannot be painted that way. */
+export function turnedBackScene(edits: PhotoEdits, base: Size, burntUri: string): Scene {
+  const picture = { ...turnSize(base, edits.quarterTurns), uri: burntUri, quarterTurns: 4 - edits.quarterTurns };
+  return { area: wholeOf(base), scale: 1, picture, figures: [] };
+}
+
+/** What is stored, to be edited again: everything that is not burnt in, or null if that is nothing. */
+export function lastingEdits(edits: PhotoEdits, base: Size): PhotoEdits | null {
+  const shown = shownMarks(edits, base);
+  const burnt = burntMarks(shown);
+  const lasting = { ...edits, marks: edits.marks.filter((_, at) => !burnt.includes(shown[at]!)) };
   return isUnedited(lasting) ? null : lasting;
 }

@@ -6,6 +6,7 @@ import { editsWith, mark } from '@/tests/support/marks';
 import { CROP_RATIOS, cropHandles, cropToRatio, drawCrop, moveCrop, resizeCrop } from './crop';
 import { blackoutRect } from './figures';
 import { layOutLabel } from './label';
+import { inPaintOrder } from './layers';
 import { fitLens, LENS_MARGIN, MOST_ZOOM, toPicture, toScreen, zoomLens } from './lens';
 import { handlesOf, markAt, markBounds, moveMark, resizeMark, shownMark, turnEdits } from './marks';
 
@@ -131,6 +132,14 @@ describe('a mark', () => {
       [1100, 500],
     ].map(([x, y]) => markAt(marks, { x, y }, 20));
     expect(picked).toEqual([0, 1, 2, 3, null]);
+  });
+
+  it('is painted over and picked before the writing that it covers, but not writing that came later', () => {
+    const [label, cover] = [mark('label', [500, 500], { text: 'Miller' }), mark('blackout', [400, 400, 600, 600])];
+    const aside = mark('freehand', [300, 300, 700, 300, 700, 700]);
+    expect(inPaintOrder([aside, label, cover])).toEqual([label, cover, aside]);
+    expect(inPaintOrder([cover, label])).toEqual([cover, label]);
+    expect([[label, cover], [cover, label]].map((marks) => markAt(marks, { x: 500, y: 500 }, 20))).toEqual([1, 1]);
   });
 });
 

@@ -22,6 +22,7 @@ import { distanceToStroke } from '@/domain/drawing/stroke';
 import { isBlackout, keptRect, pictureRect, type Mark, type PhotoEdits } from '@/domain/photos/edits';
 
 import { layOutLabel } from './label';
+import { burntMarks } from './layers';
 
 const ELLIPSE_SIDES = 48;
 const LEAST_FONT_SHARE = 0.012;
@@ -117,7 +118,7 @@ function outlineOf(mark: Mark): readonly Point[] {
 function distanceToMark(point: Point, mark: Mark, reach: number): number {
   const toBounds = distanceToRect(point, markBounds(mark));
   if (mark.kind === 'label') return toBounds;
-  // Black-outs lie under all other marks, which are therefore picked first.
+  // The marks that lie on a black-out are picked before it.
   if (isBlackout(mark)) return toBounds <= reach ? reach : Infinity;
   if (toBounds > reach + mark.size) return Infinity;
   return Math.max(0, distanceToStroke(point, outlineOf(mark)) - mark.size / 2);
@@ -134,7 +135,10 @@ export function markAt(marks: readonly Mark[], point: Point, reach: number): num
     const box = markBounds(mark);
     return mark.kind !== 'arrow' && distanceToRect(point, box) === 0 ? box.width * box.height : Infinity;
   };
-  const distances = marks.map((mark) => distanceToMark(point, mark, reach));
+  const burnt = burntMarks(marks);
+  const cover = burnt.filter((mark) => isBlackout(mark) && distanceToRect(point, markBounds(mark)) === 0).at(-1);
+  const hidden = cover ? burnt.slice(0, burnt.indexOf(cover)) : [];
+  const distances = marks.map((mark) => (hidden.includes(mark) ? Infinity : distanceToMark(point, mark, reach)));
   return indexOfLeast(distances, reach) ?? indexOfLeast(marks.map(areaAround), Number.MAX_VALUE);
 }
 

@@ -92,10 +92,28 @@ describe('a black-out', () => {
 
   it('is burnt in outside the crop too, and other marks stay editable above it', async () => {
     const line = mark('freehand', [50, 50, 390, 50]);
-    const photo = await save({ ...editsWith(line, overSecret), crop: { x: 100, y: 0, width: 300, height: 300 } });
+    const photo = await save({ ...editsWith(overSecret, line), crop: { x: 100, y: 0, width: 300, height: 300 } });
     expect(photo.edits.marks).toEqual([line]);
     expect((await pixelsOf(photo.file)).colorAt(10, 50)).toBe('red');
     await expectNoSecret();
+  });
+
+  it.each([0, 1, 2, 3])('after %i turns hides a label under it, whose text is then stored nowhere', async (quarterTurns) => {
+    const label = mark('label', [150, 150], { size: 20, text: 'Mr Miller' });
+    const arrowAbove = mark('arrow', [20, 250, 280, 250], { color: 'blue' });
+    const marks = [label, arrowAbove, mark('blackout', [80, 120, 220, 180])];
+    const photo = await save({ quarterTurns, crop: null, marks });
+    expect(photo.edits.marks).toEqual([arrowAbove]);
+    for (const file of filesOf(photo)) expect((await pixelsOf(file)).count('red')).toBe(0);
+    expect((await pixelsOf(photo.file)).colorAt(150, 150)).toBe('black');
+  });
+
+  it('leaves what it does not cover of a freehand line in the picture, also through later edits', async () => {
+    const marks = [mark('freehand', [20, 200, 280, 200]), mark('blackout', [100, 150, 200, 250])];
+    const { edits } = await save({ quarterTurns: 1, crop: null, marks });
+    expect(edits.marks).toEqual([]);
+    const flat = await pixelsOf((await save(edits)).file);
+    expect([50, 150, 250].map((x) => flat.colorAt(x, 200))).toEqual(['red', 'black', 'red']);
   });
 
   it('is in every later backup and package, also while the undo of a restore keeps the old files', async () => {

@@ -1,5 +1,5 @@
 import { pixelSize, type Scene } from '@/domain/drawing/scene';
-import { burntScene, flattenedScene, lastingEdits } from '@/domain/editor/flatten';
+import { burntScene, flattenedScene, lastingEdits, turnedBackScene, type BasePicture } from '@/domain/editor/flatten';
 import { AppError } from '@/domain/errors';
 import { areValidEdits, type PhotoEdits } from '@/domain/photos/edits';
 import type { Photo } from '@/domain/photos/photo';
@@ -32,6 +32,14 @@ async function addScene(scene: Scene, quality: number, add: AddFile): Promise<st
   return keepJpeg({ uri, ...pixelSize(scene), bytes: await fileStore.sizeOf(uri) }, add);
 }
 
+/** A new base with the black-outs in it; null if there are none. */
+async function addBurntBase(edits: PhotoEdits, base: BasePicture, add: AddFile): Promise<string | null> {
+  const burnt = burntScene(edits, base);
+  if (!burnt || edits.quarterTurns === 0) return burnt && addScene(burnt, BASE_QUALITY, add);
+  const turned = await rasteriser.render(burnt, { format: 'png' });
+  return addScene(turnedBackScene(edits, base, turned), BASE_QUALITY, add).finally(() => fileStore.release(turned));
+}
+
 async function editablePhoto(sql: Sql, photoId: string): Promise<Photo> {
   const photo = await photos.get(sql, photoId);
   await requireEditable(sql, photo.auditId);
@@ -42,8 +50,8 @@ async function editablePhoto(sql: Sql, photoId: string): Promise<Photo> {
 async function develop(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<Partial<Photo>> {
   const base = { uri: await fileStore.uri(photo.baseFile), width: photo.baseWidth, height: photo.baseHeight };
   if (!areValidEdits(edits, base)) throw new AppError('editor.errors.invalid');
-  const [burnt, flattened, lasting] = [burntScene(edits, base), flattenedScene(edits, base), lastingEdits(edits)];
-  const baseFile = burnt ? await addScene(burnt, BASE_QUALITY, add) : photo.baseFile;
+  const [flattened, lasting] = [flattenedScene(edits, base), lastingEdits(edits, base)];
+  const baseFile = (await addBurntBase(edits, base, add)) ?? photo.baseFile;
   const file = lasting ? await addScene(flattened, FLATTENED_QUALITY, add) : baseFile;
   const copies = await addReducedCopies(await fileStore.uri(file), add);
   return { baseFile, file, edits: lasting, ...pixelSize(flattened), ...copies };

@@ -1,6 +1,8 @@
 import { decode, detailedPicture, greyPicture, likeness } from '../support/pixels';
 import { expect, test } from './support/app';
 import {
+  addLabel,
+  canvas,
   colorsAt,
   drag,
   edit,
@@ -60,4 +62,18 @@ test('one black-out after another does not wear the rest of the photo', async ({
     await save(page, { burns: true });
   }
   expect(likeness(original, await savedPhoto(page), 600)).toBeGreaterThan(45);
+});
+
+test('a black-out dragged over a text hides it, in the editor and in every file', async ({ page }) => {
+  await openEditor(page, greyPicture(750, 1000));
+  await button(page, 'Rotate').click();
+  const at = await placeOf(page, SMALL);
+  await addLabel(page, at(500, 375), 'Mr Miller');
+  const redOnScreen = async () => (await decode(await canvas(page).screenshot())).count('red');
+  expect(await redOnScreen()).toBeGreaterThan(0);
+  await pick(page, 'Black out');
+  await drag(page, at(250, 280), at(750, 470));
+  await expect.poll(redOnScreen).toBe(0);
+  await save(page, { burns: true });
+  await expect.poll(async () => (await storedFiles(page)).map((file) => file.count('red'))).toEqual([0, 0, 0, 0]);
 });
