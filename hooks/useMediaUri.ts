@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { fileStore } from '@/services/device/fileStore';
+import { shownFileUri } from '@/services/media/shownFile';
 import { reportProblem } from '@/services/problems';
 
 /** A URI for a file of the media folder; undefined until it is known. */
@@ -8,8 +8,8 @@ export function useMediaUri(file: string): string | undefined {
   const [known, setKnown] = useState<{ file: string; uri: string }>();
   useEffect(() => {
     let wanted = true;
-    fileStore.uri(file).then(
-      (uri) => wanted && setKnown({ file, uri }),
+    shownFileUri(file).then(
+      (uri) => wanted && uri && setKnown({ file, uri }),
       (error: unknown) => wanted && reportProblem(error),
     );
     return () => {
