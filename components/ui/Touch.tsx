@@ -7,8 +7,8 @@ import { pressOnSpace } from './spaceKey';
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
   className?: string;
-  /** Makes a double tap count once. */
-  once?: boolean;
+  /** Makes a double tap count once; with `ifQuick` only a quick one, for a control that is tapped many times in a row. */
+  once?: boolean | 'ifQuick';
   ref?: Ref<View>;
 }
 
@@ -17,7 +17,8 @@ export function Touch({ role = 'button', className = '', onPress, disabled, once
   const id = useId();
   function press(event: GestureResponderEvent): void {
     const second = secondTap(id, event);
-    if (second === null || (second === 'again' && !once)) onPress();
+    const isDropped = { elsewhere: true, again: Boolean(once), againSlowly: once === true };
+    if (second === null || !isDropped[second]) onPress();
   }
   return (
     <Pressable

@@ -5,7 +5,7 @@ import { dialog, DIE_SHOP, pickCsv } from './support/catalogues';
 import { file, goBack } from './support/documents';
 import { button, createAudit, field, shown } from './support/flows';
 import { drawStrokes, standInRecogniser } from './support/pen';
-import { tiles } from './support/photos';
+import { tapShutter, tiles } from './support/photos';
 
 /** Two taps on one spot, whatever lies there by the time of the second. */
 const twice = (control) => control.dblclick({ delay: 60 });
@@ -79,7 +79,7 @@ test('a double tap makes one audit, point, tag, ink, photo, document and note, a
 
   await twice(button(page, 'Take photo'));
   await expect(button(page, 'Photos go to')).toBeVisible();
-  await twice(button(page, 'Take photo'));
+  await tapShutter(page, 2, 120);
   await expect(tiles(page).first()).toBeVisible();
 
   await page.goto('/');

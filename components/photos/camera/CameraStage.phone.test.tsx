@@ -92,6 +92,20 @@ test('the shutter waits for the camera but not for the processing', async () => 
   expect(takeIn.mock.calls).toEqual(Array(2).fill([DESTINATION, [{ uri: 'file:///cache/shot.jpg', name: '' }]]));
 });
 
+test('five taps give five photos from a camera that is slower, and takes one at a time', async () => {
+  await open(true);
+  layOut();
+  await becomeReady();
+  const exposures = [];
+  mockTakePicture.mockImplementation(() => new Promise((resolve) => exposures.push(resolve)));
+  for (let tap = 0; tap < 5; tap++) await press('Take photo');
+  for (let shot = 0; shot < 5; shot++) {
+    expect(exposures).toHaveLength(shot + 1);
+    await act(async () => exposures[shot]({ uri: `${shot}` }));
+  }
+  expect(takeIn.mock.calls.map(([, [{ uri }]]) => uri)).toEqual(['0', '1', '2', '3', '4']);
+});
+
 test('torch and zoom reach the camera, and turning it resets them', async () => {
   await open(true);
   layOut();

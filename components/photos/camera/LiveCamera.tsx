@@ -27,7 +27,7 @@ function ShutterButton({ ready, busy, onPress }: { ready: boolean; busy: boolean
   const { t } = useTexts();
   return (
     <Touch
-      once
+      once="ifQuick"
       aria-label={t('photos.take')}
       aria-busy={busy}
       disabled={!ready}

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { greyPicture } from '../../support/pixels';
 import { downloadOf } from './downloads';
 import { button, createAudit, field, radio } from './flows';
+import { middleOf } from './layout';
 
 export const jpegFile = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 export const smallJpeg = async (name) => jpegFile(name, await greyPicture(64, 48));
@@ -56,4 +57,21 @@ export function handOver(page: Page, how: 'drop' | 'paste', { name, mimeType, bu
     },
     { how, name, mimeType, bytes: [...buffer] },
   );
+}
+
+/** Clicks that follow each other by their time stamps, however busy the machine is, and that the browser counts up. */
+export async function tapShutter(page: Page, count, pauseMs) {
+  await button(page, 'Take photo').click({ trial: true });
+  const spot = await middleOf(button(page, 'Take photo'));
+  const devTools = await page.context().newCDPSession(page);
+  const start = Date.now() - count * pauseMs;
+  const clicks = Array.from({ length: count }, (_, at) => ({ clickCount: at + 1, timestamp: (start + at * pauseMs) / 1000 }));
+  await Promise.all(
+    clicks.flatMap((click) =>
+      ['mousePressed', 'mouseReleased'].map((type) =>
+        devTools.send('Input.dispatchMouseEvent', { type, button: 'left', ...spot, ...click }),
+      ),
+    ),
+  );
+  await devTools.detach();
 }
