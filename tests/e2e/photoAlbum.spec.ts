@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 import sharp from 'sharp';
 
 import { expect, test } from './support/app';
+import { PHONE, save } from './support/editor';
 import { button, createAudit, field, shown } from './support/flows';
 import { middleOf } from './support/layout';
 import { chooseFromLibrary, jpegFile, mediaFiles, share, tiles } from './support/photos';
@@ -150,4 +151,53 @@ test('the viewer’s arrows work before its gallery has loaded, which then start
   await expect(picture).toHaveJSProperty('naturalWidth', 410);
   await expect(picture).toBeInViewport({ ratio: 0.9 });
   await expect(shown(page, 'Photo 2 of 3')).toBeVisible();
+});
+
+test('turning the tablet after editing the fifth photo reports nothing', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openWithPhotos(page, 5);
+  await tiles(page).nth(4).click();
+  await button(page, 'Edit').click();
+  await button(page, 'Rotate').click();
+  await save(page);
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await button(page, 'Back').click();
+  await expect(tiles(page).nth(4).locator('img')).toHaveJSProperty('naturalHeight', 360);
+  expect(await page.getByRole('alert').allTextContents()).toEqual([]);
+});
+
+test.describe('by finger', () => {
+  test.use({ hasTouch: true });
+
+  test('a swipe scrolls the Order dialog, a hold drags, and the drag can be undone', async ({ page }) => {
+    await openWithPhotos(page, 5);
+    await captionAll(page, 5);
+    await page.setViewportSize({ ...PHONE, height: 560 });
+    await button(page, 'Order').click();
+    const picture = (name) => page.getByRole('dialog').getByRole('img', { name });
+    await untilDraggable(picture('Photo 3, C'));
+    const start = await middleOf(picture('Photo 3, C'));
+    const devTools = await page.context().newCDPSession(page);
+    const finger = (type, ...touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    // Sent at once, so that a busy machine cannot make a hold of it.
+    const moves = [40, 80, 120, 160].map((by) => ['touchMove', { ...start, y: start.y - by }]);
+    await Promise.all([['touchStart', start], ...moves].map((event) => finger(...event)));
+    await expect.poll(async () => (await middleOf(picture('Photo 3, C'))).y).toBeLessThan(start.y - 50);
+    await finger('touchEnd');
+
+    await picture('Photo 3, C').click({ trial: true });
+    const from = await middleOf(picture('Photo 3, C'));
+    const to = await middleOf(picture('Photo 4, D'));
+    const { width } = await picture('Photo 3, C').boundingBox();
+    await finger('touchStart', from);
+    await expect.poll(async () => (await picture('Photo 3, C').boundingBox()).width).toBeGreaterThan(width * 1.05);
+    await expect(async () => {
+      for (const sway of [-20, 20]) await finger('touchMove', { ...to, x: to.x + sway });
+      expect((await middleOf(picture('Photo 4, D'))).x).toBeLessThan(to.x - 100);
+    }).toPass();
+    await finger('touchEnd');
+    await expect(picture('Photo 4, C')).toBeVisible();
+    await button(page, 'Undo').click();
+    await expect(picture('Photo 3, C')).toBeVisible();
+  });
 });

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { dragStart } from '@/components/ui/dragStart';
 import { Icon } from '@/components/ui/Icon';
+import { notify } from '@/components/ui/toasts';
 import { Caption } from '@/components/ui/Type';
 import { limits } from '@/config/limits';
 import { colors } from '@/config/tokens';
@@ -74,6 +76,13 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
   const most = limits.reportPhotosPerSlot;
   const columns = useLayout() === 'phone' ? 2 : most;
   const place = (id: string, index: number): Promise<void> => placePhoto(auditId, id, index);
+
+  async function drop({ key, fromIndex, toIndex }: SortableGridDragEndParams<unknown>): Promise<void> {
+    if (toIndex === fromIndex) return;
+    await place(key, toIndex);
+    notify(t('photos.order.placed', { number: toIndex + 1 }), { undo: () => place(key, fromIndex) });
+  }
+
   const hints = [
     t('photos.order.hint'),
     placement.questionId !== null && t('photos.grid.firstHint', { most }),
@@ -90,9 +99,7 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
       <Animated.ScrollView ref={scroller}>
         <Sortable.Grid
           customHandle
-          dragActivationDelay={0}
-          // Or a drag that starts briskly is taken for scrolling.
-          dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
+          {...dragStart()}
           scrollableRef={scroller}
           columns={columns}
           rowGap={8}
@@ -102,9 +109,7 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
           renderItem={({ item, index }) => (
             <OrderTile photo={item} index={index} isLast={index === photos.length - 1} onPlace={place} />
           )}
-          onDragEnd={({ key, fromIndex, toIndex }) => {
-            if (toIndex !== fromIndex) place(key, toIndex).catch(reportProblem);
-          }}
+          onDragEnd={(drag) => void drop(drag).catch(reportProblem)}
         />
       </Animated.ScrollView>
     </Dialog>

@@ -6,3 +6,5 @@ export function setPageLanguage(_language: Language): void {}
 export function warnBeforeClosing(_hasUnsavedWork: () => boolean): () => void {
   return () => {};
 }
+
+export const hasTouchScreen = (): boolean => true;

@@ -11,3 +11,5 @@ export function warnBeforeClosing(hasUnsavedWork: () => boolean): () => void {
   window.addEventListener('beforeunload', warn);
   return () => window.removeEventListener('beforeunload', warn);
 }
+
+export const hasTouchScreen = (): boolean => navigator.maxTouchPoints > 0;
