@@ -10,9 +10,9 @@ const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
-  // The hashes, the line breaker and its tables are ES modules.
+  // The hashes, the picture measurer, the line breaker and its tables are ES modules.
   transform: {
-    '\\.tsx?$|/node_modules/(@noble/hashes|linebreak|unicode-trie)/': [
+    '\\.tsx?$|/node_modules/(@noble/hashes|image-dimensions|linebreak|unicode-trie)/': [
       '@sucrase/jest-plugin',
       { jsxRuntime: 'automatic', disableESTransforms: true },
     ],

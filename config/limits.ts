@@ -5,6 +5,7 @@ export const limits = {
   catalogueQuestions: 500,
   documentBytes: 250 * MEGABYTE,
   imageBytes: 100 * MEGABYTE,
+  imageMegapixels: 210,
   textLength: 20_000,
   stepsPerAudit: 50,
   archiveEntries: 100_000,

@@ -67,7 +67,8 @@ export const photos = defineTexts({
     },
     order: {
       action: 'Order',
-      hint: 'Drag a photo or use the arrows.',
+      hint: 'Hold a photo and drag it, or use the arrows.',
+      placed: 'Photo moved to place {{number}}',
       cut: 'Only the first {{most}} photos are shown here.',
       earlier: 'Move photo {{number}} earlier',
       later: 'Move photo {{number}} later',
@@ -85,6 +86,10 @@ export const photos = defineTexts({
       empty: 'Not added, because the file is empty: {{names}}',
       tooLarge: 'Not added, because a picture may have at most {{limit}} MB: {{names}}',
       notCopied: 'Not added, because the file could not be copied: {{names}}',
+      noRoom: 'Not added, because the storage is full: {{names}}. Free some space and add them again.',
+      tooManyPixels: 'Not added, because a picture may have at most {{limit}} megapixels: {{names}}',
+      notBackedUp:
+        'Left out of the backup, because it could not be processed and may hold a location: {{names}}. Open the audit’s photos to try again.',
       emptyShot: 'The camera delivered no picture. Take the photo again.',
       unfinished_one: '{{count}} photo could not be processed. Open the audit’s photos to try again or discard it.',
       unfinished_other:
@@ -157,7 +162,8 @@ export const photos = defineTexts({
     },
     order: {
       action: 'Sortieren',
-      hint: 'Ziehen Sie ein Foto oder verwenden Sie die Pfeile.',
+      hint: 'Halten und ziehen Sie ein Foto, oder nutzen Sie die Pfeile.',
+      placed: 'Foto auf Platz {{number}} verschoben',
       cut: 'Hier stehen nur die ersten {{most}} Fotos.',
       earlier: 'Foto {{number}} nach vorn',
       later: 'Foto {{number}} nach hinten',
@@ -175,6 +181,10 @@ export const photos = defineTexts({
       empty: 'Nicht hinzugefügt, weil die Datei leer ist: {{names}}',
       tooLarge: 'Nicht hinzugefügt, weil ein Bild höchstens {{limit}} MB haben darf: {{names}}',
       notCopied: 'Nicht hinzugefügt, weil sich die Datei nicht kopieren ließ: {{names}}',
+      noRoom: 'Nicht hinzugefügt, weil der Speicher voll ist: {{names}}. Schaffen Sie Platz und fügen Sie sie erneut hinzu.',
+      tooManyPixels: 'Nicht hinzugefügt, weil ein Bild höchstens {{limit}} Megapixel haben darf: {{names}}',
+      notBackedUp:
+        'Nicht in der Sicherung, weil es nicht verarbeitet werden konnte und einen Standort enthalten kann: {{names}}. Öffnen Sie die Fotos des Audits, um es erneut zu versuchen.',
       emptyShot: 'Die Kamera hat kein Bild geliefert. Nehmen Sie das Foto erneut auf.',
       unfinished_one:
         '{{count}} Foto ließ sich nicht verarbeiten. Unter den Fotos des Audits können Sie es erneut versuchen oder es verwerfen.',

@@ -40,6 +40,8 @@ export interface Shot extends Destination {
   name: string;
   /** How often the app has taken it up again after a start. */
   resumptions: number;
+  /** Its file's metadata has been removed. Only then may a file of the user's enter an archive. */
+  cleaned: boolean;
   takenAt: Instant;
 }
 

@@ -1,4 +1,12 @@
+import { limits } from '@/config/limits';
 import type { Size } from '@/domain/drawing/geometry';
+
+/** Decoded, a picture with more pixels takes over 100 MB, which is also the most that Android will draw. */
+const MOST_WHOLE_PIXELS = 25_000_000;
+
+export const isHuge = ({ width, height }: Size): boolean => width * height > MOST_WHOLE_PIXELS;
+
+export const exceedsPixelLimit = ({ width, height }: Size): boolean => width * height > limits.imageMegapixels * 1e6;
 
 /** The size in whole pixels once the long side is at most `longSide`. Nothing is enlarged. */
 export function reducedSize({ width, height }: Size, longSide: number): Size {

@@ -58,6 +58,6 @@ export const notes = table<Note>('notes');
 export const inks = table<Ink>('inks');
 export const signatures = table<Signature>('signatures');
 export const photos = table<Photo>('photos', { json: ['edits'], flags: ['inReport'] });
-export const shots = table<Shot>('shots');
+export const shots = table<Shot>('shots', { flags: ['cleaned'] });
 export const documents = table<AuditDocument>('documents', { flags: ['inReport'] });
 export const documentLinks = table<DocumentLink>('documentLinks');

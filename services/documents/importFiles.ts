@@ -10,6 +10,7 @@ import { audits, documents } from '@/services/db/tables';
 import type { IncomingFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
+import { measurePicture } from '@/services/device/imaging/measure';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 import { safeFileName, uniqueName } from '@/utils/fileNames';
@@ -46,9 +47,13 @@ async function acceptedType(file: IncomingFile): Promise<string> {
   if (file.size === 0) throw new AppError('documents.errors.empty');
   const mime = identify(file, await fileStore.readBytes(file.uri, SIGNATURE_BYTES));
   const limit = sizeLimitOf(mime);
-  if (file.size <= limit) return mime;
-  const code = mime.startsWith('image/') ? 'documents.errors.imageTooLarge' : 'documents.errors.tooLarge';
-  throw new AppError(code, { limit: limit / MEGABYTE });
+  const isImage = mime.startsWith('image/');
+  if (file.size > limit) {
+    const code = isImage ? 'documents.errors.imageTooLarge' : 'documents.errors.tooLarge';
+    throw new AppError(code, { limit: limit / MEGABYTE });
+  }
+  if (isImage) await measurePicture(file.uri);
+  return mime;
 }
 
 async function linkIfAsked(sql: Sql, { place, slot }: Destination, documentId: string): Promise<void> {

@@ -32,8 +32,9 @@ export type ReducedCopies = Pick<Photo, 'reportFile' | 'thumbFile'>;
 export async function withPicture<Result>(
   uri: string,
   work: (picture: OpenPicture) => Promise<Result>,
+  longSide: number = limits.photoLongSide,
 ): Promise<Result> {
-  const picture = await imaging.open(uri, limits.photoLongSide);
+  const picture = await imaging.open(uri, longSide);
   try {
     return await work(picture);
   } finally {

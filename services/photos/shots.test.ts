@@ -15,6 +15,7 @@ import { library } from '@/tests/standIns/photoLibrary';
 import { incomingFile } from '@/tests/standIns/picker';
 import { addAudit, freshDevice, rateAll, restartApp, workbookOf } from '@/tests/support/device';
 import { addTestPhoto, photosOf, plainPicture } from '@/tests/support/photos';
+import { pictureStating } from '@/tests/support/pictureHeaders';
 
 import { pickPictures } from './library';
 import { REPORT_COPY_BYTES } from './reducedCopies';
@@ -91,6 +92,37 @@ test('files that cannot be taken are named, and the others arrive in order', asy
   ]);
   expect((await photosOf(auditId)).map(({ width }) => width)).toEqual([410, 420]);
   expect(await fileStore.list()).toHaveLength(6);
+});
+
+test('a picture past the pixel limit is refused by name before it is decoded', async () => {
+  failOn('decode');
+  await takeIn(destination, [await incomingFile('vast.png', await pictureStating('png', 22_000, 22_000))]);
+  expect(messages).toEqual(['Not added, because a picture may have at most 210 megapixels: vast.png']);
+  expect([await waiting(), await fileStore.list()]).toEqual([[], []]);
+});
+
+test('whenever the disk fills during an import, each picture is a photo, a kept shot, or named', async () => {
+  const names = ['a.jpg', 'b.jpg', 'c.jpg'];
+  for (let fullAt = 1, finished = false; !finished; fullAt += 3) {
+    const files = await Promise.all(names.map((name) => picture(name)));
+    const before = (await photosOf(auditId)).length;
+    let steps = 0;
+    disk.beforeStep = () => void (disk.full ||= ++steps >= fullAt);
+    messages.length = 0;
+    await takeIn(destination, files);
+    finished = !disk.full;
+    Object.assign(disk, { full: false, beforeStep() {} });
+    await finishShots();
+
+    const dropped = names.slice((await photosOf(auditId)).length - before).join(', ');
+    const named = messages.flatMap((message) => /^Not added, because the storage is full: (.*)\. Free/.exec(message)?.[1] ?? []);
+    expect(named.join()).toBe(dropped);
+  }
+});
+
+test('a long list of refused files says how many it leaves out, and where it ends', async () => {
+  await takeIn(destination, await Promise.all(Array.from({ length: 30 }, (_, at) => incomingFile(`${at + 1}.jpg`, ''))));
+  expect(messages).toEqual([expect.stringMatching(/: 1\.jpg, .*, 18\.jpg, … \(\+11\) …, 30\.jpg$/)]);
 });
 
 test('thirty shots in a row are all kept in order, and Complete waits for them', async () => {

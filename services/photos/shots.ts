@@ -9,25 +9,18 @@ import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
 import { reportProblem } from '@/services/problems';
-import { groupBy } from '@/utils/collections';
 import { now } from '@/utils/dates';
 import { observable } from '@/utils/observable';
 import { jobQueue } from '@/utils/jobQueue';
-import { shorten } from '@/utils/text';
 
 import { developShot } from './develop';
+import { refusal, reportFailures, type Failure } from './failures';
 
 /** A picture that ended the app this often is left alone, or the app could never start again. */
 const MOST_RESUMPTIONS = 2;
-const MOST_NAMES_LENGTH = 400;
 
 /** A temporary file. The camera's has no name. */
 export type Arrival = Pick<LabelledFile, 'uri' | 'name'>;
-
-interface Failure {
-  name: string;
-  error: AppError;
-}
 
 /** Shots that are kept but could not be processed, until the user tries again or discards them. */
 export const stuckShots = observable<ReadonlySet<string>>(new Set());
@@ -48,6 +41,10 @@ export async function discardShots(unwanted: Shot[]): Promise<void> {
   await discardFiles(unwanted.map(({ file }) => file));
 }
 
+/** The user still has a file that was picked or dropped. Of the camera's shot, ours is the only copy. */
+const isWorthless = ({ name }: Shot, error: unknown): boolean =>
+  name !== '' && hasCode(error, 'photos.errors.unreadable', 'documents.errors.tooManyPixels');
+
 /** Null if the shot has become a photo, or has gone with its audit. */
 async function develop(shot: Shot): Promise<Failure | null> {
   const { id, name, file } = shot;
@@ -56,27 +53,16 @@ async function develop(shot: Shot): Promise<Failure | null> {
     await developShot(shot);
   } catch (error) {
     if (!(await read((sql) => shots.find(sql, id)))) return null;
-    // The user still has a file that was picked or dropped. Of the camera's shot, ours is the only copy.
-    if (name === '' || !hasCode(error, 'photos.errors.unreadable')) {
+    if (!isWorthless(shot, error)) {
       markStuck(id, true);
       return { name, error: toAppError(error) };
     }
-    await discardShots([shot]);
-    return { name, error: new AppError('photos.errors.broken', {}, error) };
+    // On a full disk this can fail too, which must not cost the message about the other files.
+    await discardShots([shot]).catch(() => markStuck(id, true));
+    return refusal(name, error);
   }
-  await discardFiles([file]);
+  await discardFiles([file]).catch(reportProblem);
   return null;
-}
-
-/** One message for each kind of failure, naming its files. Returns how many did not fail. */
-function reportFailures(outcomes: (Failure | null)[]): number {
-  const failures = outcomes.filter((outcome) => outcome !== null);
-  for (const [code, alike] of groupBy(failures, ({ error }) => error.code)) {
-    const { values, cause } = alike[0]!.error;
-    const names = shorten(alike.map(({ name }) => name).join(', '), MOST_NAMES_LENGTH);
-    reportProblem(new AppError(code, { ...values, names }, cause));
-  }
-  return outcomes.length - failures.length;
 }
 
 async function secure({ auditId, questionId, scope }: Destination, { uri, name }: Arrival): Promise<Shot> {
@@ -85,19 +71,13 @@ async function secure({ auditId, questionId, scope }: Destination, { uri, name }
   if (size > limits.imageBytes) throw new AppError('photos.errors.tooLarge', { limit: limits.imageBytes / MEGABYTE });
   return withNewFiles(async (add) => {
     const { file } = await add(uri, 'shot');
-    const shot = { id: newId(), auditId, questionId, scope, file, name, resumptions: 0, takenAt: now() };
+    const shot = { id: newId(), auditId, questionId, scope, file, name, resumptions: 0, cleaned: false, takenAt: now() };
     await write(async (sql) => {
       await requireEditable(sql, auditId);
       await shots.insert(sql, shot);
     });
     return shot;
   });
-}
-
-function refusal({ name }: Arrival, cause: unknown): Failure {
-  const error = toAppError(cause);
-  const namesNoFile = name !== '' && error.code.startsWith('common.') && !hasCode(error, 'common.errors.storageFull');
-  return { name, error: namesNoFile ? new AppError('photos.errors.notCopied', error.values, cause) : error };
 }
 
 /**
@@ -113,7 +93,7 @@ export async function takeIn(destination: Destination, arrivals: Arrival[]): Pro
         const shot = await secure(destination, arrival);
         outcomes.push(developing.run(() => develop(shot)));
       } catch (error) {
-        refusals.push(refusal(arrival, error));
+        refusals.push(refusal(arrival.name, error));
       }
       await fileStore.release(arrival.uri).catch(reportProblem);
     }

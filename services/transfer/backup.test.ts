@@ -121,7 +121,7 @@ test('a lost file is named in the manifest, and everything else is backed up and
   expect(await fileStore.list()).toContain(file);
 });
 
-test('a waiting shot becomes a photo first; a stuck one travels as it is and becomes a photo there', async () => {
+test('a waiting shot becomes a photo first; a stuck one travels and becomes a photo there', async () => {
   const auditId = await addAudit();
   await addWaitingShot(auditId);
   expect(rowsOf((await unzipped(await backupBytes()))['audits.db'])).toMatchObject({ shots: [], photos: [{}] });

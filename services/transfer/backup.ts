@@ -4,7 +4,7 @@ import type { Translate } from '@/config/texts';
 import { unlessDamaged } from '@/services/db/damage';
 import type { Sql } from '@/services/db/sql';
 import type { Job } from '@/services/device/archive/types';
-import { developUnstuck } from '@/services/photos/shots';
+import { prepareShotsForBackup } from '@/services/photos/archivedShots';
 import { settingRows, type Preferences } from '@/services/settings';
 
 import { dropUnconfirmedBackup } from './lastBackup';
@@ -28,8 +28,7 @@ export async function adoptDeviceState(copy: Sql, live: Sql): Promise<void> {
 }
 
 export async function makeBackup(t: Translate, job?: Job): Promise<MadeArchive> {
-  // A shot that cannot become a photo is its only copy, so it is backed up as it is and does not hold up the rest.
-  await unlessDamaged(developUnstuck());
+  await unlessDamaged(prepareShotsForBackup());
   await dropUnconfirmedBackup();
   const name = `${t('transfer.names.backup', { time: format(new Date(), 'yyyy-MM-dd HHmm') })}.zip`;
   return packArchive({ kind: 'backup', name, narrow: removeDeviceState }, job);

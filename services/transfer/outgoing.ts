@@ -13,6 +13,7 @@ import type { ArchiveSource, Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { holdFiles } from '@/services/media/mediaFiles';
+import { dropRawShots } from '@/services/photos/archivedShots';
 import { reportProblem } from '@/services/problems';
 import { removeUnsavedWork } from '@/services/unsaved/unsavedWork';
 import { now } from '@/utils/dates';
@@ -46,6 +47,7 @@ const narrowed = (image: Uint8Array, narrow: Order['narrow']): Promise<{ image: 
     await copy.script('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;');
     await removeUnsavedWork(copy);
     await narrow(copy);
+    await dropRawShots(copy);
     // Rebuilds the file, so that no free page holds a removed row.
     await copy.script('VACUUM');
     return { image: await imageOf(copy), files: await namedFiles(copy) };

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
+import { pictureStating } from '../support/pictureHeaders';
 import { expect, test } from './support/app';
 import { button, createAudit, field, radio, saved, score, shown } from './support/flows';
 import {
@@ -12,6 +13,7 @@ import {
   smallJpeg,
   startAudit,
   storedPicture,
+  tapShutter,
   tiles,
 } from './support/photos';
 
@@ -181,4 +183,25 @@ test('each track has its own photos, and the camera says which one it serves', a
   await button(page, 'Take photo').first().click();
   await expect(button(page, 'Photos go to')).toContainText(/3\.2 .* · Product development/);
   await expect(tiles(page)).toHaveCount(0);
+});
+
+test('five taps 350 ms apart give five photos', async ({ page }) => {
+  await startAudit(page);
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Photos go to')).toBeVisible();
+  await tapShutter(page, 5, 350);
+  await button(page, 'Done').click();
+  await expect(button(page, 'Photos go to')).toBeHidden();
+  await expect(tiles(page)).toHaveCount(5);
+});
+
+test('a huge JPEG arrives upright, and a picture past the limit is refused by name', async ({ page }) => {
+  await startAudit(page);
+  const huge = await quadrants(6400, 4000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const vast = await pictureStating('png', 22_000, 22_000);
+  await chooseFromLibrary(page, [jpegFile('vast.png', vast), jpegFile('huge.jpg', huge)]);
+  await expect(page.getByText('at most 210 megapixels: vast.png')).toBeVisible();
+  const stored = await storedPicture(page, 0);
+  expect(await sharp(stored).metadata()).toMatchObject({ width: 1280, height: 2048 });
+  expect(await quadrantColours(stored)).toEqual([2, 0, 3, 1].map((at) => QUADRANTS[at]));
 });

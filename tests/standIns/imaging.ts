@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 import { AppError } from '@/domain/errors';
 import { reducedSize } from '@/domain/photos/sizes';
+import { measurePicture } from '@/services/device/imaging/measure';
 
 import { disk } from './disk';
 import { fileStore } from './fileStore';
@@ -23,6 +24,7 @@ async function decode(bytes, longSide) {
 
 export const imaging = {
   async open(uri, longSide) {
+    await measurePicture(uri);
     disk.beforeStep('decode');
     const { data, info } = await decode(readFileSync(fileURLToPath(uri)), longSide);
     return {

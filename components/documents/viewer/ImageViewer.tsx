@@ -1,27 +1,50 @@
-import { useState, type ReactNode } from 'react';
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactNode } from 'react';
 
-import { StoredPicture } from '@/components/ui/StoredPicture';
 import { Zoomable } from '@/components/ui/Zoomable';
 import type { Size } from '@/domain/drawing/geometry';
+import { describeError, hasCode } from '@/domain/errors';
+import type { Loaded } from '@/hooks/useLoaded';
 import { useTexts } from '@/hooks/useTexts';
+import { viewableImage } from '@/services/documents/viewableImage';
+import { ignoreFailure } from '@/utils/promises';
 
+import { Waiting } from '../Waiting';
 import { Unshown, type ViewerProps } from './Unshown';
 
-/** A picture with more pixels than this is reduced to its frame, as the phone could not hold it whole. */
-const MOST_PIXELS = 20_000_000;
+function useViewableUri(uri: string): Loaded<string> {
+  const [loaded, setLoaded] = useState<Loaded<string>>({});
+  useEffect(() => {
+    const opening = viewableImage(uri);
+    opening.then(
+      (image) => setLoaded({ value: image.uri }),
+      (error: unknown) => setLoaded({ error }),
+    );
+    return () => void ignoreFailure(opening.then((image) => image.release()));
+  }, [uri]);
+  return loaded;
+}
 
-export function ImageViewer({ document }: ViewerProps): ReactNode {
+export function ImageViewer({ document, uri }: ViewerProps): ReactNode {
   const { t } = useTexts();
+  const { value: shownUri, error } = useViewableUri(uri);
   const [size, setSize] = useState<Size>();
   const [failed, setFailed] = useState(false);
-  if (failed) return <Unshown document={document} icon="alert-triangle" title={t('documents.viewer.imageFailed')} />;
+  if (failed || error) {
+    const isDamaged = failed || hasCode(error, 'photos.errors.unreadable');
+    const title = isDamaged ? t('documents.viewer.imageFailed') : describeError(error, t);
+    return <Unshown document={document} icon="alert-triangle" title={title} />;
+  }
+  if (!shownUri) return <Waiting />;
   return (
     <Zoomable shape={size}>
-      <StoredPicture
-        file={document.file}
-        alt={document.name}
+      <Image
+        source={{ uri: shownUri }}
+        accessibilityLabel={document.name}
+        // A copy on disk would outlive the document.
+        cachePolicy="memory"
         contentFit="contain"
-        allowDownscaling={!size || size.width * size.height > MOST_PIXELS}
+        allowDownscaling={false}
         style={{ flex: 1 }}
         onLoad={({ source: { width, height } }) => setSize(size ?? { width, height })}
         onError={() => setFailed(true)}

@@ -35,4 +35,5 @@ CREATE TABLE shots (
   takenAt TEXT NOT NULL
 );
 `,
+  2: 'ALTER TABLE shots ADD COLUMN cleaned INTEGER NOT NULL DEFAULT 0;',
 };

@@ -1,27 +1,40 @@
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
 import type { Size } from '@/domain/drawing/geometry';
 import { AppError } from '@/domain/errors';
-import { reducedSize, stepsDown } from '@/domain/photos/sizes';
+import { isHuge, reducedSize, stepsDown } from '@/domain/photos/sizes';
+import { ignoreFailure } from '@/utils/promises';
 
 import { fileStore } from '../fileStore';
 import type { Imaging, Jpeg } from './types';
 import { rasteriser } from '../rasteriser';
+import { measurePicture } from './measure';
 import { requireWholePicture } from './wholePicture';
 
 /** How a JPEG and a camera's HEIC begin. */
 const OPAQUE_FORMATS = /^(\xff\xd8|[^]{4}ftypheic)/;
 
 /** The manipulator turns a picture upright as it loads it. */
-async function render(source: string | ImageRef, sizes: Size[] = []): Promise<ImageRef> {
+async function render(source: Parameters<typeof ImageManipulator.manipulate>[0], sizes: Size[] = []): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     for (const size of sizes) context.resize(size);
     return await context.renderAsync();
   } finally {
     context.release();
+  }
+}
+
+/** The manipulator decodes every pixel. expo-image has the system's decoder leave out those that are not needed. */
+async function renderReduced(uri: string, longSide: number): Promise<ImageRef> {
+  const loaded = await Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide });
+  try {
+    return await render(loaded);
+  } finally {
+    loaded.release();
   }
 }
 
@@ -77,11 +90,18 @@ async function onWhite(image: ImageRef): Promise<ImageRef> {
 export const imaging: Imaging = {
   async open(uri, longSide) {
     const paintWhite = await needsWhiteGround(uri);
-    const full = await render(uri).catch((cause: unknown) => {
+    const header = await measurePicture(uri);
+    const isWhole = header !== null && !isHuge(header);
+    const decoded = await (isWhole ? render(uri) : renderReduced(uri, longSide)).catch((cause: unknown) => {
       throw new AppError('photos.errors.unreadable', {}, cause);
     });
-    const reduced = await replace(full, (image) => within(image, longSide));
+    const reduced = await replace(decoded, (image) => within(image, longSide));
     const master = paintWhite ? await replace(reduced, onWhite) : reduced;
-    return { jpeg: (side, quality) => encode(master, side, quality), close: () => master.release() };
+    function close(): void {
+      master.release();
+      // `loadAsync` always caches on disk, where a copy would outlive a deletion or a black-out.
+      if (!isWhole) void ignoreFailure(Image.clearDiskCache());
+    }
+    return { jpeg: (side, quality) => encode(master, side, quality), close };
   },
 };

@@ -14,6 +14,9 @@ export interface OpenPicture {
 }
 
 export interface Imaging {
-  /** Decodes once, reducing to `longSide`. Rejects with `photos.errors.unreadable` if the file is no picture. */
+  /**
+   * Decodes once, reducing to `longSide`. Rejects with `photos.errors.unreadable` if the file is no picture, and with
+   * `documents.errors.tooManyPixels` before it decodes one that is past the limit.
+   */
   open(uri: string, longSide: number): Promise<OpenPicture>;
 }

@@ -1,11 +1,13 @@
 import type { Size } from '@/domain/drawing/geometry';
-import { AppError } from '@/domain/errors';
 import { reducedSize, stepsDown } from '@/domain/photos/sizes';
 import { jobQueue } from '@/utils/jobQueue';
 
 import { serveJobs } from '../../worker/web/serveJobs';
+import type { PictureHeader } from '../measure';
+import { decode } from './decode';
 
 type Encoded = Size & { blob: Blob };
+type Opening = { picture: number; blob: Blob; header: PictureHeader; longSide: number };
 type Picture = ImageBitmap | OffscreenCanvas;
 
 /** By picture, the sizes drawn so far, each smaller than the one before. */
@@ -29,16 +31,10 @@ function draw(source: Picture, size: Size, onWhite = false): OffscreenCanvas {
   return rest.reduce<OffscreenCanvas>((larger, step) => paint(larger, step, false), paint(source, first!, onWhite));
 }
 
-const decode = (blob: Blob): Promise<ImageBitmap> =>
-  createImageBitmap(blob).catch((error: Error) => {
-    throw error.name === 'InvalidStateError' ? new AppError('photos.errors.unreadable', {}, error) : error;
-  });
-
-async function open(blob: Blob, longSide: number): Promise<OffscreenCanvas> {
-  const [start, bitmap] = await Promise.all([blob.slice(0, 1).arrayBuffer(), decode(blob)]);
+async function open({ blob, header, longSide }: Opening): Promise<OffscreenCanvas> {
+  const bitmap = await decode(blob, header, longSide);
   try {
-    // Only a JPEG starts like this, and it has nothing transparent.
-    return draw(bitmap, reducedSize(bitmap, longSide), new Uint8Array(start)[0] !== 0xff);
+    return draw(bitmap, reducedSize(bitmap, longSide), header.type !== 'jpeg');
   } finally {
     bitmap.close();
   }
@@ -56,8 +52,8 @@ async function encode(drawn: OffscreenCanvas[], longSide: number, quality: numbe
 const tasks = jobQueue();
 
 const imagingJobs = {
-  open: ({ picture, blob, longSide }: { picture: number; blob: Blob; longSide: number }): Promise<void> =>
-    tasks.run(async () => void pictures.set(picture, [await open(blob, longSide)])),
+  open: (opening: Opening): Promise<void> =>
+    tasks.run(async () => void pictures.set(opening.picture, [await open(opening)])),
   jpeg: ({ picture, longSide, quality }: { picture: number; longSide: number; quality: number }): Promise<Encoded> =>
     tasks.run(() => encode(pictures.get(picture)!, longSide, quality)),
   close: (picture: number): Promise<void> => tasks.run(async () => void pictures.delete(picture)),
