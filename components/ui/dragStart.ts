@@ -1,10 +1,9 @@
 import { hasTouchScreen } from '@/services/device/page';
 
-/** A finger that moves on at once is scrolling. It has to rest for a moment to pick something up. */
-const BY_FINGER = { dragActivationDelay: 250, dragActivationFailOffset: 10 };
+/** For a sortable list whose items have a small handle: a drag counts however briskly it starts. */
+export const DRAG_AT_ONCE = { dragActivationDelay: 0, dragActivationFailOffset: Number.MAX_SAFE_INTEGER };
 
-/** A mouse scrolls with its wheel, so its drag counts however briskly it starts. */
-const BY_MOUSE = { dragActivationDelay: 0, dragActivationFailOffset: Number.MAX_SAFE_INTEGER };
+const DRAG_AFTER_HOLD = { dragActivationDelay: 250, dragActivationFailOffset: 10 };
 
-/** How a drag begins in every sortable list. */
-export const dragStart = (): typeof BY_FINGER => (hasTouchScreen() ? BY_FINGER : BY_MOUSE);
+/** For one whose items are dragged as a whole. A finger that moves on at once is scrolling; a mouse has its wheel. */
+export const dragUnlessScrolling = (): typeof DRAG_AT_ONCE => (hasTouchScreen() ? DRAG_AFTER_HOLD : DRAG_AT_ONCE);

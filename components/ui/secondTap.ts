@@ -11,7 +11,10 @@ let last = { control: '', x: NaN, y: NaN, time: 0 };
  * opened or closed something, and then hits a control that the user never aimed at. A browser still counts a tap that
  * follows after half a second; on the same control, one past a phone's limit is `againSlowly`.
  */
-export function secondTap(control: string, event?: GestureResponderEvent): 'again' | 'againSlowly' | 'elsewhere' | null {
+export function secondTap(
+  control: string,
+  event?: GestureResponderEvent,
+): 'again' | 'againSlowly' | 'elsewhere' | null {
   const first = last;
   const { pageX, pageY, detail }: { pageX?: number; pageY?: number; detail?: number } = event?.nativeEvent ?? {};
   // A press by keyboard or screen reader has no spot.

@@ -181,7 +181,8 @@ export const photos = defineTexts({
       empty: 'Nicht hinzugefügt, weil die Datei leer ist: {{names}}',
       tooLarge: 'Nicht hinzugefügt, weil ein Bild höchstens {{limit}} MB haben darf: {{names}}',
       notCopied: 'Nicht hinzugefügt, weil sich die Datei nicht kopieren ließ: {{names}}',
-      noRoom: 'Nicht hinzugefügt, weil der Speicher voll ist: {{names}}. Schaffen Sie Platz und fügen Sie sie erneut hinzu.',
+      noRoom:
+        'Nicht hinzugefügt, weil der Speicher voll ist: {{names}}. Schaffen Sie Platz und fügen Sie sie erneut hinzu.',
       tooManyPixels: 'Nicht hinzugefügt, weil ein Bild höchstens {{limit}} Megapixel haben darf: {{names}}',
       notBackedUp:
         'Nicht in der Sicherung, weil es nicht verarbeitet werden konnte und einen Standort enthalten kann: {{names}}. Öffnen Sie die Fotos des Audits, um es erneut zu versuchen.',

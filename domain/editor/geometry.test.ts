@@ -139,7 +139,12 @@ describe('a mark', () => {
     const aside = mark('freehand', [300, 300, 700, 300, 700, 700]);
     expect(inPaintOrder([aside, label, cover])).toEqual([label, cover, aside]);
     expect(inPaintOrder([cover, label])).toEqual([cover, label]);
-    expect([[label, cover], [cover, label]].map((marks) => markAt(marks, { x: 500, y: 500 }, 20))).toEqual([1, 1]);
+    expect(
+      [
+        [label, cover],
+        [cover, label],
+      ].map((marks) => markAt(marks, { x: 500, y: 500 }, 20)),
+    ).toEqual([1, 1]);
   });
 });
 

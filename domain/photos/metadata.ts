@@ -64,7 +64,7 @@ const PNG_PICTURE_CHUNKS = ['IHDR', 'PLTE', 'tRNS', 'gAMA', 'cHRM', 'sRGB', 'iCC
 
 function pngParts(bytes: Uint8Array): Uint8Array[] {
   const parts = [bytes.subarray(0, 8)];
-  for (let at = 8, type = ''; at + 12 <= bytes.length && type !== 'IEND'; ) {
+  for (let at = 8, type = ''; at + 12 <= bytes.length && type !== 'IEND';) {
     const end = at + 12 + viewOf(bytes).getUint32(at);
     type = text(bytes, at + 4, 4);
     if (PNG_PICTURE_CHUNKS.includes(type)) parts.push(bytes.subarray(at, end));

@@ -98,15 +98,18 @@ describe('a black-out', () => {
     await expectNoSecret();
   });
 
-  it.each([0, 1, 2, 3])('after %i turns hides a label under it, whose text is then stored nowhere', async (quarterTurns) => {
-    const label = mark('label', [150, 150], { size: 20, text: 'Mr Miller' });
-    const arrowAbove = mark('arrow', [20, 250, 280, 250], { color: 'blue' });
-    const marks = [label, arrowAbove, mark('blackout', [80, 120, 220, 180])];
-    const photo = await save({ quarterTurns, crop: null, marks });
-    expect(photo.edits.marks).toEqual([arrowAbove]);
-    for (const file of filesOf(photo)) expect((await pixelsOf(file)).count('red')).toBe(0);
-    expect((await pixelsOf(photo.file)).colorAt(150, 150)).toBe('black');
-  });
+  it.each([0, 1, 2, 3])(
+    'after %i turns hides a label under it, whose text is then stored nowhere',
+    async (quarterTurns) => {
+      const label = mark('label', [150, 150], { size: 20, text: 'Mr Miller' });
+      const arrowAbove = mark('arrow', [20, 250, 280, 250], { color: 'blue' });
+      const marks = [label, arrowAbove, mark('blackout', [80, 120, 220, 180])];
+      const photo = await save({ quarterTurns, crop: null, marks });
+      expect(photo.edits.marks).toEqual([arrowAbove]);
+      for (const file of filesOf(photo)) expect((await pixelsOf(file)).count('red')).toBe(0);
+      expect((await pixelsOf(photo.file)).colorAt(150, 150)).toBe('black');
+    },
+  );
 
   it('leaves what it does not cover of a freehand line in the picture, also through later edits', async () => {
     const marks = [mark('freehand', [20, 200, 280, 200]), mark('blackout', [100, 150, 200, 250])];

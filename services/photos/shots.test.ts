@@ -115,13 +115,18 @@ test('whenever the disk fills during an import, each picture is a photo, a kept 
     await finishShots();
 
     const dropped = names.slice((await photosOf(auditId)).length - before).join(', ');
-    const named = messages.flatMap((message) => /^Not added, because the storage is full: (.*)\. Free/.exec(message)?.[1] ?? []);
+    const named = messages.flatMap(
+      (message) => /^Not added, because the storage is full: (.*)\. Free/.exec(message)?.[1] ?? [],
+    );
     expect(named.join()).toBe(dropped);
   }
 });
 
 test('a long list of refused files says how many it leaves out, and where it ends', async () => {
-  await takeIn(destination, await Promise.all(Array.from({ length: 30 }, (_, at) => incomingFile(`${at + 1}.jpg`, ''))));
+  await takeIn(
+    destination,
+    await Promise.all(Array.from({ length: 30 }, (_, at) => incomingFile(`${at + 1}.jpg`, ''))),
+  );
   expect(messages).toEqual([expect.stringMatching(/: 1\.jpg, .*, 18\.jpg, … \(\+11\) …, 30\.jpg$/)]);
 });
 

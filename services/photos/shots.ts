@@ -71,7 +71,17 @@ async function secure({ auditId, questionId, scope }: Destination, { uri, name }
   if (size > limits.imageBytes) throw new AppError('photos.errors.tooLarge', { limit: limits.imageBytes / MEGABYTE });
   return withNewFiles(async (add) => {
     const { file } = await add(uri, 'shot');
-    const shot = { id: newId(), auditId, questionId, scope, file, name, resumptions: 0, cleaned: false, takenAt: now() };
+    const shot = {
+      id: newId(),
+      auditId,
+      questionId,
+      scope,
+      file,
+      name,
+      resumptions: 0,
+      cleaned: false,
+      takenAt: now(),
+    };
     await write(async (sql) => {
       await requireEditable(sql, auditId);
       await shots.insert(sql, shot);

@@ -9,7 +9,10 @@ const short = (number) => String.fromCharCode(number >> 8, number & 0xff);
 /** A header that states the size, and the ending. */
 const FRAMES = {
   jpeg: ({ width, height }) => [`\xff\xd8\xff\xc0\0\x11\x08${short(height)}${short(width)}`, '\xff\xd9'],
-  png: ({ width, height }) => [`\x89PNG\r\n\x1a\n\0\0\0\rIHDR\0\0${short(width)}\0\0${short(height)}`, 'IEND\xaeB`\x82'],
+  png: ({ width, height }) => [
+    `\x89PNG\r\n\x1a\n\0\0\0\rIHDR\0\0${short(width)}\0\0${short(height)}`,
+    'IEND\xaeB`\x82',
+  ],
 };
 
 const mockPictures = {

@@ -7,7 +7,9 @@ export async function pictureStating(format, width, height) {
     for (const [at, value] of [40, width, -height].entries()) header.writeInt32LE(value, 14 + 4 * at);
     return header;
   }
-  const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'blue' } }).toFormat(format).toBuffer();
+  const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'blue' } })
+    .toFormat(format)
+    .toBuffer();
   const [at, length] = format === 'png' ? [16, 4] : [bytes.indexOf('ffc00011', 0, 'hex') + 5, 2];
   const numbers = format === 'png' ? [width, height] : [height, width];
   for (const [index, value] of numbers.entries()) bytes.writeUIntBE(value, at + index * length, length);

@@ -6,7 +6,7 @@ import Sortable from 'react-native-sortables';
 
 import { ActionsButton } from '@/components/catalogues/ActionsButton';
 import { Button } from '@/components/ui/Button';
-import { dragStart } from '@/components/ui/dragStart';
+import { DRAG_AT_ONCE } from '@/components/ui/dragStart';
 import { Icon } from '@/components/ui/Icon';
 import { showMenu, type MenuAction } from '@/components/ui/questions';
 import { Touch } from '@/components/ui/Touch';
@@ -131,7 +131,7 @@ export function SortableRows<Item extends { id: string }>(props: SortableRowsPro
         rowGap={6}
         overDrag="vertical"
         activeItemScale={1}
-        {...dragStart()}
+        {...DRAG_AT_ONCE}
         itemEntering={null}
         itemExiting={null}
         scrollableRef={scroller}

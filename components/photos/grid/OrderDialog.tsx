@@ -5,7 +5,7 @@ import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { dragStart } from '@/components/ui/dragStart';
+import { dragUnlessScrolling } from '@/components/ui/dragStart';
 import { Icon } from '@/components/ui/Icon';
 import { notify } from '@/components/ui/toasts';
 import { Caption } from '@/components/ui/Type';
@@ -99,7 +99,7 @@ export function OrderDialog({ placement, onClose }: { placement: Placement; onCl
       <Animated.ScrollView ref={scroller}>
         <Sortable.Grid
           customHandle
-          {...dragStart()}
+          {...dragUnlessScrolling()}
           scrollableRef={scroller}
           columns={columns}
           rowGap={8}

@@ -18,7 +18,10 @@ import { requireWholePicture } from './wholePicture';
 const OPAQUE_FORMATS = /^(\xff\xd8|[^]{4}ftypheic)/;
 
 /** The manipulator turns a picture upright as it loads it. */
-async function render(source: Parameters<typeof ImageManipulator.manipulate>[0], sizes: Size[] = []): Promise<ImageRef> {
+async function render(
+  source: Parameters<typeof ImageManipulator.manipulate>[0],
+  sizes: Size[] = [],
+): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     for (const size of sizes) context.resize(size);

@@ -19,7 +19,9 @@ test.each(['jpeg', 'png', 'bmp'])('a %s may have 210 megapixels and no more', as
 });
 
 test.each(['gif', 'webp', 'avif'])('a %s is measured', async (type) => {
-  const bytes = await sharp(await plainPicture()).toFormat(type).toBuffer();
+  const bytes = await sharp(await plainPicture())
+    .toFormat(type)
+    .toBuffer();
   expect(await measure(bytes)).toEqual({ type, width: 400, height: 300 });
 });
 
@@ -41,7 +43,9 @@ test('past the limit, an image is no document, and one that is stored already is
 test('the viewer gets a usual picture as it is, and a reduced copy of a huge one', async () => {
   const usual = await fileStore.scratch('usual.jpg', await plainPicture());
   expect((await viewableImage(usual)).uri).toBe(usual);
-  const { uri, release } = await viewableImage(await fileStore.scratch('huge.jpg', await plainPicture('red', 8192, 3200)));
+  const { uri, release } = await viewableImage(
+    await fileStore.scratch('huge.jpg', await plainPicture('red', 8192, 3200)),
+  );
   expect(await measurePicture(uri)).toMatchObject({ width: 4096, height: 1600 });
   await release();
   await expect(fileStore.sizeOf(uri)).rejects.toBeDefined();

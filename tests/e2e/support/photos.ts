@@ -65,7 +65,10 @@ export async function tapShutter(page: Page, count, pauseMs) {
   const spot = await middleOf(button(page, 'Take photo'));
   const devTools = await page.context().newCDPSession(page);
   const start = Date.now() - count * pauseMs;
-  const clicks = Array.from({ length: count }, (_, at) => ({ clickCount: at + 1, timestamp: (start + at * pauseMs) / 1000 }));
+  const clicks = Array.from({ length: count }, (_, at) => ({
+    clickCount: at + 1,
+    timestamp: (start + at * pauseMs) / 1000,
+  }));
   await Promise.all(
     clicks.flatMap((click) =>
       ['mousePressed', 'mouseReleased'].map((type) =>
