@@ -7,8 +7,10 @@ import { WorkbookGate } from '@/components/frame/WorkbookGate';
 import { AuditMenu } from '@/components/overview/AuditMenu';
 import { ElementTree } from '@/components/overview/ElementTree';
 import { FlaggedNotice } from '@/components/overview/FlaggedNotice';
+import { OtherRulesNotice } from '@/components/overview/OtherRulesNotice';
 import { OverviewHead } from '@/components/overview/OverviewHead';
 import { SubjectTiles } from '@/components/overview/SubjectTiles';
+import { useOpenFirst } from '@/components/overview/useOpenFirst';
 import { ResultSummary } from '@/components/results/ResultSummary';
 import { ScopeResults } from '@/components/results/ScopeResults';
 import { Card } from '@/components/ui/Card';
@@ -22,6 +24,7 @@ function Overview(): ReactNode {
   const isWide = layout === 'wide';
   // On a phone, the result would push the way to the final report out of sight.
   const tilesFirst = (useIsCompleted() && layout === 'phone') || isWide;
+  const open = useOpenFirst();
   const kind = useWorkbook(({ audit }) => audit.kind);
   return (
     <AuditFrame actions={<AuditMenu />}>
@@ -32,7 +35,8 @@ function Overview(): ReactNode {
       <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>
         <Card className={isWide ? 'w-[360px]' : ''}>
           <ResultSummary />
-          <ScopeResults />
+          <OtherRulesNotice />
+          <ScopeResults onOpenStep={(stepId) => open(({ scope }) => scope === stepId)} />
         </Card>
         <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
           {!tilesFirst && <SubjectTiles />}

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { confirmAction } from '@/components/ui/questions';
 import type { AuditHead } from '@/domain/audits/audit';
 import { tidyHead } from '@/domain/audits/head';
-import { scopeLabel } from '@/domain/audits/labels';
+import { describeLoss } from '@/domain/audits/loss';
 import { useLive } from '@/hooks/useLive';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { useWorkbook } from '@/hooks/useWorkbook';
+import { useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 import { previewLoss, updateHead } from '@/services/audits/editHead';
 import { isInSeries } from '@/services/audits/series';
 
@@ -16,20 +16,13 @@ import { HeadForm } from './HeadForm';
 export function EditAuditForm(): ReactNode {
   const { t } = useTexts();
   const navigation = useNavigate();
+  const source = useWorkbookSource();
   const audit = useWorkbook((workbook) => workbook.audit);
   const inSeries = useLive(isInSeries, audit.id);
 
   async function acceptsLoss(head: AuditHead): Promise<boolean> {
     const loss = await previewLoss(audit.id, head);
-    if (!loss) return true;
-    const sameType = head.kind === audit.kind && head.catalogueId === audit.catalogueId;
-    const scopes = loss.scopes.map((scope) => scopeLabel(audit, scope, t)).join(', ');
-    return confirmAction({
-      title: sameType ? t('audits.lossTitle', { scopes }) : t('audits.lossOfTypeTitle'),
-      message: t('audits.lossMessage', { ...loss }),
-      action: t('audits.lossConfirm'),
-      destructive: true,
-    });
+    return !loss || confirmAction({ ...describeLoss(loss, source.get(), head, t), destructive: true });
   }
 
   async function update(head: AuditHead, saved: () => void): Promise<void> {

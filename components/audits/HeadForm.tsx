@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/types/routes';
 
 import { FieldGrid, HeadDay, HeadText } from './HeadInputs';
 import { KindFields } from './KindFields';
+import { ScopeFields } from './ScopeFields';
 
 const resolver = yupResolver(headSchema, undefined, { raw: true }) as unknown as Resolver<AuditHead>;
 
@@ -50,6 +51,7 @@ export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadForm
       </Card>
       <FormProvider {...form}>
         <KindFields control={control} initial={initial} kindFixed={kindFixed} />
+        <ScopeFields control={control} />
       </FormProvider>
       <Disclosure label={t('audits.moreDetails')} icon="plus-circle" open={moreOpen} onToggle={setMoreOpen}>
         <FieldGrid>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CataloguePicker } from '@/components/catalogues/CataloguePicker';
 import { ProjectFields } from '@/components/development/ProjectFields';
-import { StepPicker, type StepChoice } from '@/components/steps/StepPicker';
+import { StepPicker } from '@/components/steps/StepPicker';
 import { Card } from '@/components/ui/Card';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { AUDIT_KINDS, type AuditHead, type AuditKind } from '@/domain/audits/audit';
@@ -31,26 +31,6 @@ function catalogueFor(kind: AuditKind, initial: AuditHead): string {
   const family = familyOf(kind);
   if (family === familyOf(initial.kind)) return initial.catalogueId;
   return family === 'generic' ? '' : BUILT_IN_IDS[family];
-}
-
-function StepFields({ control }: { control: HeadControl }): ReactNode {
-  const id = useHeadField(control, 'productGroupId');
-  const name = useHeadField(control, 'productGroupName');
-  const steps = useHeadField(control, 'steps');
-
-  function change(choice: StepChoice): void {
-    id.onChange(choice.productGroupId);
-    name.onChange(choice.productGroupName);
-    steps.onChange(choice.steps);
-  }
-
-  return (
-    <StepPicker
-      value={{ productGroupId: id.value, productGroupName: name.value, steps: steps.value }}
-      error={steps.error}
-      onChange={change}
-    />
-  );
 }
 
 /** The audit's type, and what that type needs. */
@@ -83,7 +63,7 @@ export function KindFields({ control, initial, kindFixed }: KindFieldsProps): Re
         {kind.value === 'generic' && (
           <CataloguePicker value={catalogue.value} error={catalogue.error} onChange={(id) => choose('generic', id)} />
         )}
-        {kind.value === 'processStep' && <StepFields control={control} />}
+        {kind.value === 'processStep' && <StepPicker control={control} />}
       </Card>
       {kind.value === 'development' && <ProjectFields control={control} />}
     </>

@@ -5,28 +5,11 @@ import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { isMilestone, MILESTONES } from '@/domain/audits/audit';
-import { TRACKS } from '@/domain/catalogues/catalogue';
 import { useTexts } from '@/hooks/useTexts';
 
-const OWN_WORDS = 'ownWords';
+import { TrackChoice } from './TrackChoice';
 
-function TrackChoice({ control }: { control: HeadControl }): ReactNode {
-  const { t } = useTexts();
-  const { value, onChange, error } = useHeadField(control, 'tracks');
-  return (
-    <RadioGroup
-      label={t('audits.field.tracks')}
-      options={[
-        { value: TRACKS.join(), label: t('development.bothTracks') },
-        { value: 'product', label: t('development.productOnly') },
-        { value: 'process', label: t('development.processOnly') },
-      ]}
-      value={value.join()}
-      onChange={(tracks) => onChange(tracks.split(','))}
-      error={error}
-    />
-  );
-}
+const OWN_WORDS = 'ownWords';
 
 function MilestoneChoice({ control }: { control: HeadControl }): ReactNode {
   const { t } = useTexts();
@@ -56,9 +39,10 @@ function MilestoneChoice({ control }: { control: HeadControl }): ReactNode {
 }
 
 export function ProjectFields({ control }: { control: HeadControl }): ReactNode {
+  const { t } = useTexts();
   return (
     <Card>
-      <TrackChoice control={control} />
+      <TrackChoice control={control} label={t('audits.field.tracks')} />
       <MilestoneChoice control={control} />
       <FieldGrid>
         <HeadText control={control} name="project" />

@@ -6,18 +6,22 @@ import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { Caption, Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
+import { isAnswered } from '@/domain/audits/answer';
 import { scopeLabel } from '@/domain/audits/labels';
 import type { Section } from '@/domain/audits/outline';
 import { currentSlot } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
 import { headingLabel, shortTitle } from '@/domain/catalogues/catalogue';
+import { severity } from '@/domain/scoring/ratings';
 import { useIsCramped } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 import { joinFilled } from '@/utils/text';
 
 import { useRated } from './useAnswer';
+
+const MARKS_IN_A_ROW = 2;
 
 const useMostLines = (): number => (useIsCramped() ? 6 : 2);
 
@@ -52,6 +56,21 @@ function SlotMark({ slot }: { slot: Slot }): ReactNode {
   return <RatingMark {...useRated(slot)} />;
 }
 
+/** For more steps than have room: how many are answered, and their lowest score. */
+function StepsMark({ slots }: { slots: Slot[] }): ReactNode {
+  const answered = useWorkbook((workbook) => slots.filter(({ key }) => isAnswered(answerOf(workbook, key))).length);
+  const lowest = useWorkbook((workbook) => {
+    const ratings = slots.flatMap(({ key }) => answerOf(workbook, key).rating ?? []);
+    return ratings.sort((a, b) => severity(b) - severity(a))[0] ?? null;
+  });
+  return (
+    <>
+      <Caption className="self-center">{`${answered}/${slots.length}`}</Caption>
+      <RatingMark rating={lowest} notEvaluated={answered === slots.length} />
+    </>
+  );
+}
+
 export function PageRow({ slots, onJump }: { slots: Slot[]; onJump: (slots: Slot[]) => void }): ReactNode {
   const { t, language } = useTexts();
   const lines = useMostLines();
@@ -80,9 +99,11 @@ export function PageRow({ slots, onJump }: { slots: Slot[]; onJump: (slots: Slot
       </Caption>
       {flagged && <Icon name="bookmark" size={16} />}
       <View className="flex-row gap-1">
-        {slots.map((slot, index) => (
-          <SlotMark key={index} slot={slot} />
-        ))}
+        {slots.length > MARKS_IN_A_ROW ? (
+          <StepsMark slots={slots} />
+        ) : (
+          slots.map((slot, index) => <SlotMark key={index} slot={slot} />)
+        )}
       </View>
     </Touch>
   );

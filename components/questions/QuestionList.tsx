@@ -5,6 +5,7 @@ import { outline, sectionOf, type Section } from '@/domain/audits/outline';
 import { currentSlot, passes, type RunFilter } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
 import type { Workbook } from '@/domain/audits/workbook';
+import { useStepOrder } from '@/hooks/useStepOrder';
 import { useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 
 import { PageRow, SectionRow } from './ListRows';
@@ -44,8 +45,12 @@ function linesOf(sections: Section[], listed: string, isOpen: (key: string) => b
 export function QuestionList({ filter, expanded, onJump }: QuestionListProps): ReactNode {
   const source = useWorkbookSource();
   const list = useRef<VirtualListRef<Line>>(null);
-  const sections = outline(useWorkbook(({ slots }) => slots));
-  const here = useWorkbook((workbook) => sectionOf(currentSlot(workbook)));
+  const order = useStepOrder();
+  const sections = outline(
+    useWorkbook(({ slots }) => slots),
+    order,
+  );
+  const here = useWorkbook((workbook) => sectionOf(currentSlot(workbook), order));
   const listed = useWorkbook((workbook) => listedKeys(workbook, filter));
   const [toggled, setToggled] = useState({ at: '', keys: [] as string[] });
   const view = `${here} ${expanded} ${filter}`;

@@ -2,13 +2,13 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TrackTabs } from '@/components/development/TrackTabs';
+import { StepBar } from '@/components/steps/StepBar';
+import { StepTabs } from '@/components/steps/StepTabs';
 import { FormScroll, useScrollToTopOn } from '@/components/ui/FormScroll';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { endLocalToasts } from '@/components/ui/toasts';
-import { Strong } from '@/components/ui/Type';
-import { scopeLabel } from '@/domain/audits/labels';
 import { currentSlot, otherTrack, pageOf, TRACK_FINDERS } from '@/domain/audits/run';
+import { isStep } from '@/domain/audits/slots';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 
@@ -26,27 +26,11 @@ interface QuestionPageProps {
   children: ReactNode;
 }
 
-function StepBar(): ReactNode {
-  const { t } = useTexts();
-  const step = useWorkbook(
-    (workbook) => workbook.audit.kind === 'processStep' && scopeLabel(workbook.audit, currentSlot(workbook).scope, t),
-  );
-  if (!step) return null;
-  return (
-    <View className="flex-row items-center gap-2 border-b border-line bg-card px-4 py-2">
-      <Icon name="layers" />
-      <Strong numberOfLines={2} className="flex-1">
-        {t('question.step', { step })}
-      </Strong>
-    </View>
-  );
-}
-
 /** Apart from the scroll view, which then need not be drawn again for each question. */
 function EachPageAfresh({ sideBySide }: { sideBySide: boolean }): ReactNode {
   const page = useWorkbook((workbook) => (sideBySide ? pageOf(currentSlot(workbook)) : currentSlot(workbook).key));
   useScrollToTopOn(page);
-  const question = useWorkbook((workbook) => pageOf(currentSlot(workbook)));
+  const question = useWorkbook((workbook) => currentSlot(workbook).questionId);
   useEffect(() => endLocalToasts, [question]);
   return null;
 }
@@ -57,15 +41,18 @@ export function QuestionPage({ sideBySide, run, request, onOpenDocument, childre
   const completed = useIsCompleted();
   const paired = useWorkbook((workbook) => otherTrack(workbook, currentSlot(workbook)) !== undefined);
   const keyAt = usePanelKeys(sideBySide);
+  const inStep = useWorkbook((workbook) => isStep(currentSlot(workbook).scope));
+  const hasSteps = useWorkbook(({ audit }) => audit.steps.length > 1);
   const panels = sideBySide ? TRACK_FINDERS.slice(0, paired ? 2 : 1) : [currentSlot];
   return (
     <View className="flex-1">
-      <StepBar />
+      {inStep && <StepBar />}
       <FormScroll contentContainerClassName="w-full max-w-content gap-3 self-center p-3">
         <EachPageAfresh sideBySide={sideBySide} />
         {children}
         {completed && <Notice icon="lock" message={t('question.readOnly')} />}
         <QuestionHead />
+        {inStep && hasSteps && <StepTabs onSelect={run.turnTo} />}
         {paired && !sideBySide && <TrackTabs onSelect={run.turnTo} />}
         <View className="flex-row items-start gap-3">
           {panels.map((find, position) => (

@@ -8,6 +8,7 @@ import { currentSlot, type RunFilter } from '@/domain/audits/run';
 import { slotRef } from '@/domain/audits/slots';
 import { useLayout } from '@/hooks/useLayout';
 import { useNavigate } from '@/hooks/useNavigate';
+import { useStepOrder } from '@/hooks/useStepOrder';
 import { useWorkbook } from '@/hooks/useWorkbook';
 
 import { QuestionPage } from './QuestionPage';
@@ -28,7 +29,8 @@ export function QuestionRun({ filter }: { filter: RunFilter }): ReactNode {
   const isWide = useLayout() === 'wide';
   const [documentId, setDocumentId] = useState<string | null>(null);
   const sideBySide = isWide && documentId === null;
-  const [run, request] = useRun({ filter, sideBySide });
+  const order = useStepOrder();
+  const [run, request] = useRun({ filter, order, sideBySide });
 
   function openDocument(id: string): void {
     if (isWide) setDocumentId(id);
@@ -46,7 +48,7 @@ export function QuestionRun({ filter }: { filter: RunFilter }): ReactNode {
         </>
       }
       side={sideBySide && <DockedNavigator filter={filter} run={run} />}
-      footer={<RunFooter filter={filter} sideBySide={sideBySide} onStep={run.step} />}
+      footer={<RunFooter filter={filter} order={order} sideBySide={sideBySide} onStep={run.step} />}
     >
       <View className="flex-1 flex-row">
         <QuestionPage sideBySide={sideBySide} run={run} request={request} onOpenDocument={openDocument}>

@@ -38,12 +38,12 @@ function Progress({ className }: { className: string }): ReactNode {
   );
 }
 
-export function RunFooter({ filter, sideBySide, onStep }: Run & { onStep: (direction: 1 | -1) => void }): ReactNode {
+export function RunFooter({ onStep, ...run }: Run & { onStep: (direction: 1 | -1) => void }): ReactNode {
   const { t } = useTexts();
   const isPhone = useLayout() === 'phone';
   const isCramped = useIsCramped();
-  const atStart = useWorkbook((workbook) => !neighbour(workbook, { filter, sideBySide }, -1));
-  const atEnd = useWorkbook((workbook) => !neighbour(workbook, { filter, sideBySide }, 1));
+  const atStart = useWorkbook((workbook) => !neighbour(workbook, run, -1));
+  const atEnd = useWorkbook((workbook) => !neighbour(workbook, run, 1));
   const width = isPhone ? '' : 'min-w-36';
   return (
     <>

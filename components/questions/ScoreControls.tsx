@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { NotYetDueControls } from '@/components/development/NotYetDueControls';
 import { SameAsOtherButton } from '@/components/development/SameAsOtherButton';
+import { SameForAllButton } from '@/components/steps/SameForAllButton';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { NOT_EVALUATED, rate } from '@/domain/audits/answer';
 import type { SlotFinder } from '@/domain/audits/run';
-import { isTrack } from '@/domain/audits/slots';
+import { isStep, isTrack } from '@/domain/audits/slots';
 import type { Rating } from '@/domain/scoring/ratings';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
@@ -42,6 +43,7 @@ export function ScoreControls({ find }: { find: SlotFinder }): ReactNode {
   const completed = useIsCompleted();
   const rating = useAnswerField(find, 'rating');
   const notEvaluated = useAnswerField(find, 'notEvaluated');
+  const inStep = useWorkbook((workbook) => isStep(find(workbook).scope));
   const inTrack = useWorkbook((workbook) => isTrack(find(workbook).scope));
   const change = useAnswerChange(find);
 
@@ -65,6 +67,7 @@ export function ScoreControls({ find }: { find: SlotFinder }): ReactNode {
             onPress={() => notEvaluated || change(NOT_EVALUATED)}
           />
           {inTrack && !completed && <SameAsOtherButton find={find} />}
+          {inStep && !completed && <SameForAllButton find={find} />}
           <Button
             iconOnly
             icon="delete"

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 
 import { notify } from '@/components/ui/toasts';
-import { blocker, currentSlot, neighbour, otherTrack, passes, type Run, type RunFilter } from '@/domain/audits/run';
+import {
+  blocker,
+  currentSlot,
+  neighbour,
+  passes,
+  slotsOfQuestion,
+  type Run,
+  type RunFilter,
+} from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
@@ -26,7 +34,7 @@ export interface RunControls {
 }
 
 /** Moving through an audit's questions. */
-export function useRun({ filter, sideBySide }: Run): [RunControls, FindingRequest | null] {
+export function useRun(run: Run): [RunControls, FindingRequest | null] {
   const { t } = useTexts();
   const navigation = useNavigate();
   const source = useWorkbookSource();
@@ -56,7 +64,7 @@ export function useRun({ filter, sideBySide }: Run): [RunControls, FindingReques
 
   function step(direction: 1 | -1): void {
     const workbook = source.get();
-    const target = neighbour(workbook, { filter, sideBySide }, direction);
+    const target = neighbour(workbook, run, direction);
     if (target) jump(target);
     else if (direction === 1 && mayLeave()) navigation.popTo('Overview', { auditId: workbook.audit.id });
   }
@@ -64,8 +72,8 @@ export function useRun({ filter, sideBySide }: Run): [RunControls, FindingReques
   function setFilter(next: RunFilter): void {
     const workbook = source.get();
     const here = currentSlot(workbook);
-    const target = [here, otherTrack(workbook, here), ...workbook.slots].find(
-      (slot) => slot && passes(workbook, next, slot),
+    const target = [here, ...slotsOfQuestion(workbook, here), ...workbook.slots].find((slot) =>
+      passes(workbook, next, slot),
     );
     if (!target) notify(t('question.noMatch', { filter: t(`question.filter.${next}`) }));
     else if (target === here || jump(target)) navigation.setParams({ filter: next });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RuleSetChoice } from '@/components/results/RuleSetChoice';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Option } from '@/components/ui/Option';
@@ -27,6 +28,11 @@ export function PreferenceFields({ preferences }: { preferences: Preferences }):
         onChange={(choice) => setPreference('language', choice).catch(reportProblem)}
       />
       <Field label={t('settings.auditorName')} hint={t('settings.auditorHint')} value={name} onChangeText={setName} />
+      <RuleSetChoice
+        label={t('settings.ruleSet')}
+        value={preferences.ruleSet}
+        onChange={(ruleSet) => setPreference('ruleSet', ruleSet).catch(reportProblem)}
+      />
       {!KEYS_ALWAYS_HEARD && (
         <Option
           role="switch"

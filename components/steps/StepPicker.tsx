@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useHeadChange, type HeadControl } from '@/components/audits/HeadInputs';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Labelled } from '@/components/ui/Labelled';
 import { Option } from '@/components/ui/Option';
 import { RadioGroup } from '@/components/ui/RadioGroup';
+import { NO_STEPS } from '@/domain/audits/scope';
 import { offeredChoices, withSteps, type ProductGroup, type StepChoice } from '@/domain/steps/productGroup';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
@@ -13,23 +16,16 @@ import { listGroups } from '@/services/steps/productGroups';
 
 import { GroupDialog, newGroup, ReopenedGroup } from './GroupDialog';
 
-export type { StepChoice };
-
-interface StepPickerProps {
-  value: StepChoice;
-  error?: string;
-  onChange: (choice: StepChoice) => void;
-}
+const NAMES = ['productGroupId', 'productGroupName', 'steps'] as const;
 
 /** Chooses a product group and its steps for an audit. A newly chosen group has all its steps ticked. */
-export function StepPicker({ value, error, onChange }: StepPickerProps): ReactNode {
+export function StepPicker({ control }: { control: HeadControl }): ReactNode {
   const { t, language } = useTexts();
   const groups = useLive(listGroups, language);
-  const [stored] = useState<StepChoice>({
-    productGroupId: value.productGroupId,
-    productGroupName: value.productGroupName,
-    steps: value.steps,
-  });
+  const onChange = useHeadChange();
+  const [productGroupId, productGroupName, steps] = useWatch({ control, name: NAMES });
+  const value = { productGroupId, productGroupName, steps };
+  const [stored] = useState<StepChoice>(value);
   const [edited, setEdited] = useState<ProductGroup | null>(null);
   if (!groups) return null;
 
@@ -38,15 +34,30 @@ export function StepPicker({ value, error, onChange }: StepPickerProps): ReactNo
   const group = groups.find(({ id }) => id === value.productGroupId);
   const ticked = new Set(value.steps.map(({ id }) => id));
 
+  const isOfGroup = (stepId: string): boolean => offer?.steps.some(({ id }) => id === stepId) ?? false;
+
+  /** Steps that were typed on the form stay, whichever group is chosen. */
+  function take(next: StepChoice, isChosen: (stepId: string) => boolean): void {
+    const known = next.productGroupId === productGroupId ? steps : steps.filter(({ id }) => !isOfGroup(id));
+    onChange(withSteps(next, known, isChosen));
+  }
+
   function chooseGroup(groupId: string | null): void {
-    const chosen = [stored, ...offers].find(({ productGroupId }) => productGroupId === groupId);
-    if (chosen && groupId !== value.productGroupId) onChange(chosen);
+    const chosen = offers.find((choice) => choice.productGroupId === groupId) ?? NO_STEPS;
+    const asStored = (stepId: string): boolean => stored.steps.some(({ id }) => id === stepId);
+    if (groupId !== productGroupId) take(chosen, groupId === stored.productGroupId ? asStored : () => true);
   }
 
   /** Steps that were added to the group are ticked, and the others stay as they were. */
   function takeSaved(saved: ProductGroup): void {
-    const fresh = offeredChoices([saved], stored).find(({ productGroupId }) => productGroupId === saved.id);
-    if (fresh) onChange(withSteps(fresh, (id) => ticked.has(id) || !offer?.steps.some((step) => step.id === id)));
+    const fresh = offeredChoices([saved], stored).find((choice) => choice.productGroupId === saved.id);
+    if (!fresh) return;
+    // A step whose name was not corrected on the form follows the group.
+    const corrected = steps.filter(
+      (step) => !offer?.steps.some(({ id, name }) => id === step.id && name === step.name),
+    );
+    const known = saved.id === productGroupId ? corrected : steps.filter(({ id }) => !isOfGroup(id));
+    onChange(withSteps(fresh, known, (id) => ticked.has(id) || !isOfGroup(id)));
   }
 
   return (
@@ -54,17 +65,15 @@ export function StepPicker({ value, error, onChange }: StepPickerProps): ReactNo
       <RadioGroup
         label={t('audits.field.productGroupName')}
         hint={offers.length === 0 ? t('steps.empty') : undefined}
-        error={offer ? undefined : error}
-        options={offers.map((choice) => ({ value: choice.productGroupId, label: choice.productGroupName }))}
+        options={[...offers, ...(offers.length > 0 ? [NO_STEPS] : [])].map((choice) => ({
+          value: choice.productGroupId,
+          label: choice.productGroupName || t('scope.noGroup'),
+        }))}
         value={value.productGroupId}
         onChange={chooseGroup}
       />
       {offer && (
-        <Labelled
-          label={t('audits.field.steps')}
-          error={error}
-          hint={offer.steps.length === 0 ? t('steps.noSteps') : undefined}
-        >
+        <Labelled label={t('audits.field.steps')} hint={offer.steps.length === 0 ? t('steps.noSteps') : undefined}>
           <View role="group" aria-label={t('audits.field.steps')} className="flex-row flex-wrap gap-2">
             {offer.steps.map((step) => (
               <Option
@@ -72,7 +81,7 @@ export function StepPicker({ value, error, onChange }: StepPickerProps): ReactNo
                 role="checkbox"
                 label={step.name}
                 checked={ticked.has(step.id)}
-                onPress={() => onChange(withSteps(offer, (id) => ticked.has(id) !== (id === step.id)))}
+                onPress={() => take(offer, (id) => ticked.has(id) !== (id === step.id))}
               />
             ))}
           </View>

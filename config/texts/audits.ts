@@ -81,14 +81,9 @@ export const audits = defineTexts({
     none: 'None yet',
     reportHint: 'Preview and send',
     finalReportHint: 'Sign and send',
-    lossTitle: 'Remove {{scopes}}?',
-    lossMessage:
-      'Deleted with it: answers ({{answers}}) and handwriting ({{inks}}). Kept for the audit as a whole: photos ({{photos}}) and open points ({{points}}).',
-    lossConfirm: 'Remove',
     showFlagged: 'Show',
     handOver: 'Hand-over for the audited organisation',
     auditPackage: 'Audit package for your other device',
-    lossOfTypeTitle: 'Change the audit type?',
     loweredFrom: 'Lowered from {{grade}}',
     errors: {
       titleRequired: 'Title required',
@@ -184,14 +179,9 @@ export const audits = defineTexts({
     none: 'Noch keine',
     reportHint: 'Ansehen und senden',
     finalReportHint: 'Unterschreiben und senden',
-    lossTitle: '{{scopes}} entfernen?',
-    lossMessage:
-      'Mit gelöscht werden: Antworten ({{answers}}) und Handschrift ({{inks}}). Beim Audit bleiben: Fotos ({{photos}}) und offene Punkte ({{points}}).',
-    lossConfirm: 'Entfernen',
     showFlagged: 'Anzeigen',
     handOver: 'Übergabe an die auditierte Organisation',
     auditPackage: 'Auditpaket für Ihr anderes Gerät',
-    lossOfTypeTitle: 'Auditart ändern?',
     loweredFrom: 'Abgestuft von {{grade}}',
     errors: {
       titleRequired: 'Titel erforderlich',

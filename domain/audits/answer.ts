@@ -1,6 +1,6 @@
 import type { Rating } from '@/domain/scoring/ratings';
 import type { Language } from '@/types/language';
-import { appendLine } from '@/utils/text';
+import { appendLine, isBlank } from '@/utils/text';
 
 import { guidanceOf, type Slot } from './slots';
 
@@ -35,6 +35,10 @@ export const BLANK_ANSWER: Answer = {
 };
 
 export const isAnswered = ({ rating, notEvaluated }: Answer): boolean => rating !== null || notEvaluated;
+
+/** Whether the auditor has entered anything but a bookmark. */
+export const holdsEntries = (answer: Answer): boolean =>
+  isAnswered(answer) || !isBlank(answer.finding + answer.reason) || Object.values(answer.evidence).some(Boolean);
 
 /** Null clears the score. */
 export const rate = (rating: Rating | null): AnswerChange => ({ rating, notEvaluated: false, notYetDue: false });

@@ -1,5 +1,7 @@
 import { TRACKS, type Track } from '@/domain/catalogues/catalogue';
 import { isLow } from '@/domain/scoring/ratings';
+import { groupBy } from '@/utils/collections';
+import { remembered } from '@/utils/remember';
 
 import { isAnswered } from './answer';
 import { isTrack, slotKey, type Slot } from './slots';
@@ -33,6 +35,16 @@ export const currentSlot = ({ audit, slots, slotByKey }: Workbook): Slot =>
 /** Slots that are shown together have the same page: a question's two tracks. */
 export const pageOf = (slot: Slot): string => (isTrack(slot.scope) ? slot.questionId : slot.key);
 
+const byQuestion = remembered((slots: Slot[]) => groupBy(slots, ({ questionId }) => questionId));
+
+/** The slot's question in each of its tracks or steps. */
+export const slotsOfQuestion = ({ slots }: Workbook, { questionId }: Slot): Slot[] =>
+  byQuestion(slots).get(questionId) ?? [];
+
+/** The current question in that track or step. */
+export const slotIn = (workbook: Workbook, scope: string): Slot | undefined =>
+  workbook.slotByKey.get(slotKey({ questionId: currentSlot(workbook).questionId, scope }));
+
 /** The same question in the audit's other track. */
 export function otherTrack({ slotByKey }: Workbook, { questionId, scope }: Slot): Slot | undefined {
   if (!isTrack(scope)) return undefined;
@@ -57,14 +69,17 @@ export type StepOrder = (typeof STEP_ORDERS)[number];
 
 export interface Run {
   filter: RunFilter;
+  order: StepOrder;
   /** Whether both tracks are in view, so that a step leaves the question rather than the track. */
   sideBySide: boolean;
 }
 
+const questionByQuestion = remembered((slots: Slot[]) => [...byQuestion(slots).values()].flat());
+
 /** Where Next (1) or Previous (-1) leads; undefined at the end of the run. */
-export function neighbour(workbook: Workbook, { filter, sideBySide }: Run, direction: 1 | -1): Slot | undefined {
+export function neighbour(workbook: Workbook, { filter, order, sideBySide }: Run, direction: 1 | -1): Slot | undefined {
   const from = currentSlot(workbook);
-  const { slots } = workbook;
+  const slots = order === 'byQuestion' ? questionByQuestion(workbook.slots) : workbook.slots;
   for (let index = slots.indexOf(from) + direction; slots[index]; index += direction) {
     const slot = slots[index] as Slot;
     if (passes(workbook, filter, slot) && !(sideBySide && pageOf(slot) === pageOf(from))) return slot;
@@ -75,7 +90,6 @@ export function neighbour(workbook: Workbook, { filter, sideBySide }: Run, direc
 /** The slot whose missing finding forbids a move to `target`, or off the run where there is none. */
 export function blocker(workbook: Workbook, target?: Slot): Slot | undefined {
   const from = currentSlot(workbook);
-  const leavesPage = !target || pageOf(target) !== pageOf(from);
-  const other = leavesPage ? otherTrack(workbook, from) : undefined;
-  return [from, other].find((slot) => slot && slot !== target && lacksFinding(workbook, slot.key));
+  const others = target?.questionId === from.questionId ? [] : slotsOfQuestion(workbook, from);
+  return [from, ...others].find((slot) => slot !== target && lacksFinding(workbook, slot.key));
 }

@@ -4,13 +4,14 @@ import { limits } from '@/config/limits';
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { LANGUAGES } from '@/types/language';
 
+import { SPLITS } from './catalogue';
 import {
   countQuestions,
   identity,
   SCHEMES,
   type CatalogueDraft,
   type CatalogueSettings,
-  type ElementContent,
+  type DraftElement,
   type QuestionContent,
 } from './draft';
 
@@ -30,13 +31,14 @@ export const settingsRules = (takenNames: readonly string[]): ObjectSchema<Catal
     downgrade: boolean().required(),
   });
 
-export type ElementEntry = Pick<ElementContent, 'code' | 'title'>;
+export type ElementEntry = Pick<DraftElement, 'code' | 'title' | 'askedPer'>;
 export type QuestionEntry = Pick<QuestionContent, 'number' | 'text' | 'info'>;
 
 export const elementRules = (takenCodes: readonly string[]): ObjectSchema<ElementEntry> =>
   object({
     code: distinctText(takenCodes, 'catalogues.errors.codeRequired', 'catalogues.errors.codeTaken'),
     title: string().trim().defined(),
+    askedPer: string().oneOf(SPLITS).nullable().default(null),
   });
 
 export const questionRules = (takenNumbers: readonly string[]): ObjectSchema<QuestionEntry> =>

@@ -68,8 +68,9 @@ function withStoredSteps(group: ProductGroup, stored: StepChoice): StepChoice {
   return { ...stored, steps: [...known, ...stored.steps.filter((step) => !known.includes(step))] };
 }
 
-/** The offer with the steps that `isChosen` accepts, in process order. */
-export const withSteps = (offer: StepChoice, isChosen: (stepId: string) => boolean): StepChoice => ({
-  ...offer,
-  steps: offer.steps.filter(({ id }) => isChosen(id)),
-});
+/** The offer's steps that `isChosen` accepts, in process order, then the `present` ones that it lacks. These keep their names. */
+export function withSteps(offer: StepChoice, present: AuditStep[], isChosen: (stepId: string) => boolean): StepChoice {
+  const own = present.filter((step) => !offer.steps.some(({ id }) => id === step.id));
+  const chosen = offer.steps.filter(({ id }) => isChosen(id));
+  return { ...offer, steps: [...chosen.map((step) => present.find(({ id }) => id === step.id) ?? step), ...own] };
+}

@@ -1,8 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
 import { BoundField, FormDialog } from '@/components/ui/FormDialog';
+import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useKeptForm } from '@/components/unsaved/useKeptForm';
+import { SPLITS } from '@/domain/catalogues/catalogue';
 import type { DraftElement } from '@/domain/catalogues/draft';
 import { elementRules, type ElementEntry } from '@/domain/catalogues/draftRules';
 import { useTexts } from '@/hooks/useTexts';
@@ -20,8 +23,9 @@ export function ElementForm({ work, element, others, onDone, onClose }: ElementF
   const { t } = useTexts();
   const form = useKeptForm<ElementEntry>(work, {
     resolver: yupResolver(elementRules(others.map(({ code }) => code))),
-    defaultValues: { code: element.code, title: element.title },
+    defaultValues: { code: element.code, title: element.title, askedPer: element.askedPer },
   });
+  const askedPer = useController({ control: form.control, name: 'askedPer' }).field;
   return (
     <FormDialog
       title={t(element.code ? 'catalogues.editor.editElement' : 'catalogues.editor.addElement')}
@@ -32,6 +36,12 @@ export function ElementForm({ work, element, others, onDone, onClose }: ElementF
     >
       <BoundField autoFocus control={form.control} name="code" label={t('catalogues.field.code')} />
       <BoundField control={form.control} name="title" label={t('catalogues.field.title')} />
+      <RadioGroup
+        label={t('scope.askedPer')}
+        options={[null, ...SPLITS].map((value) => ({ value, label: t(`scope.split.${value ?? 'none'}`) }))}
+        value={askedPer.value}
+        onChange={askedPer.onChange}
+      />
     </FormDialog>
   );
 }

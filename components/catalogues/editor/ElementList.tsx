@@ -8,6 +8,7 @@ import { elementLabel, type DraftElement } from '@/domain/catalogues/draft';
 import { without } from '@/domain/catalogues/draftEdits';
 import { useTexts } from '@/hooks/useTexts';
 import { newId } from '@/services/device/ids';
+import { joinFilled } from '@/utils/text';
 
 import { SortableRows } from './SortableRows';
 
@@ -40,7 +41,13 @@ export function ElementList({ elements, selectedId, onSelect, onEdit, onChange }
         items={elements}
         lookOf={(element) => ({
           title: elementLabel(element),
-          caption: t('catalogues.questionCount', { count: element.questions.length }),
+          caption: joinFilled(
+            [
+              t('catalogues.questionCount', { count: element.questions.length }),
+              element.askedPer && t(`scope.split.${element.askedPer}`),
+            ],
+            ' · ',
+          ),
           active: element.id === selectedId,
         })}
         actionsOf={(element) => [
