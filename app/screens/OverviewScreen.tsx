@@ -35,10 +35,10 @@ function Overview(): ReactNode {
       <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>
         <Card className={isWide ? 'w-[360px]' : ''}>
           <ResultSummary />
-          <OtherRulesNotice />
           <ScopeResults onOpenStep={(stepId) => open(({ scope }) => scope === stepId)} />
         </Card>
         <View className={isWide ? 'flex-1 gap-4' : 'gap-4'}>
+          <OtherRulesNotice />
           {!tilesFirst && <SubjectTiles />}
           <ElementTree />
           {kind === 'development' && <MilestoneRow />}

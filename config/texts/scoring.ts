@@ -62,7 +62,7 @@ export const scoring = defineTexts({
       vda: 'After the public draft of 2023. Each question counts once, and a key question at 4 rules out an A.',
     },
     underOther: 'Under the {{rules}} the result would be {{result}}.',
-    notLowered: 'They do not go that far for this:',
+    notLowered: 'They are milder on this:',
     countedOtherwise: {
       workbook: 'They count every answer and round to one decimal.',
       vda: 'They count each question once and round to a whole percent.',
@@ -133,7 +133,7 @@ export const scoring = defineTexts({
       vda: 'Nach dem öffentlichen Entwurf von 2023. Jede Frage zählt einmal, und eine Sternfrage mit 4 schließt A aus.',
     },
     underOther: 'Nach den {{rules}} wäre das Ergebnis {{result}}.',
-    notLowered: 'Sie stufen dafür nicht so weit ab:',
+    notLowered: 'Sie werten dies milder:',
     countedOtherwise: {
       workbook: 'Sie zählen jede Antwort und runden auf eine Nachkommastelle.',
       vda: 'Sie zählen jede Frage einmal und runden auf ganze Prozent.',

@@ -11,8 +11,7 @@ export const steps = defineTexts({
     moveDown: 'Move step {{number}} down',
     remove: 'Remove step {{number}}',
     emptyTitle: 'No product groups yet',
-    empty:
-      'A product group lists the process steps that its parts go through. A process-step audit rates each of them.',
+    empty: 'A product group lists the process steps that its parts go through. An audit can rate each of them.',
     noSteps: 'This group has no process steps yet. Edit it to add some.',
     notAudited: 'No completed audit yet',
     deleteMessage: 'Its process steps are deleted with it. This cannot be undone.',
@@ -34,7 +33,7 @@ export const steps = defineTexts({
     remove: 'Schritt {{number}} entfernen',
     emptyTitle: 'Noch keine Produktgruppen',
     empty:
-      'Eine Produktgruppe nennt die Prozessschritte, die ihre Teile durchlaufen. Ein Prozessschritt-Audit bewertet jeden davon.',
+      'Eine Produktgruppe nennt die Prozessschritte, die ihre Teile durchlaufen. Ein Audit kann jeden davon bewerten.',
     noSteps: 'Diese Gruppe hat noch keine Prozessschritte. Bearbeiten Sie sie, um welche anzulegen.',
     notAudited: 'Noch kein abgeschlossenes Audit',
     deleteMessage: 'Ihre Prozessschritte werden mit gelöscht. Das lässt sich nicht rückgängig machen.',

@@ -31,5 +31,7 @@ test('a user’s text goes into a message as it is', () => {
 });
 
 test('a user’s text cannot take the place of another value', () => {
-  expect(translator('en')('scoring.lowKeyQuestion', { question: '{{score}}', score: 0 })).toBe('Key question {{score}} scored 0.');
+  expect(translator('en')('scoring.lowKeyQuestion', { question: '{{score}}', score: 0 })).toBe(
+    'Key question {{score}} scored 0.',
+  );
 });

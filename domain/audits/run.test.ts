@@ -6,7 +6,7 @@ import { buildWorkbook, listGaps, withChanges } from './workbook';
 
 const [catalogue] = bundledCatalogues({ process: 'process', potential: 'potential' });
 
-function at(lastSlot, answers = {}, inked = []) {
+function at(lastSlot, answers = {}, inked = [], scope = {}) {
   const audit = {
     kind: 'development',
     ruleSet: 'workbook',
@@ -14,6 +14,7 @@ function at(lastSlot, answers = {}, inked = []) {
     steps: [],
     history: [],
     lastSlot,
+    ...scope,
   };
   const blank = buildWorkbook({ audit, catalogue, answers: new Map(), earlier: new Map(), inked: new Set(inked) });
   return withChanges(blank, new Map(Object.entries(answers)));
@@ -57,4 +58,21 @@ test('the other track’s missing finding blocks leaving the question, but not t
   const workbook = at('3.1@process', { '3.1@product': rate(4) });
   expect(blocker(workbook, workbook.slotByKey.get('3.2@product')).key).toBe('3.1@product');
   expect(blocker(workbook, workbook.slotByKey.get('3.1@product'))).toBeUndefined();
+});
+
+describe('with steps', () => {
+  const scope = { kind: 'process', tracks: [], steps: ['a', 'b'].map((id) => ({ id, name: id })) };
+
+  test.each([
+    ['byStep', ['6.1.1@a', '6.1.2@a', '6.1.2@b', '6.1.1@b', '7.1@']],
+    ['byQuestion', ['6.1.1@a', '6.1.1@b', '6.1.2@a', '6.6.4@b', '7.1@']],
+  ])('Next goes %s', (order, expected) => {
+    const from = ['5.7@', '6.1.1@a', '6.1.1@b', '6.6.4@a', '6.6.4@b'];
+    expect(from.map((key) => neighbour(at(key, {}, [], scope), { filter: 'all', order }, 1).key)).toEqual(expected);
+  });
+
+  test('a finding that is missing in another step blocks leaving the question', () => {
+    const workbook = at('6.1.1@a', { '6.1.1@b': rate(4) }, [], scope);
+    expect(blocker(workbook, workbook.slotByKey.get('6.1.2@a')).key).toBe('6.1.1@b');
+  });
 });

@@ -131,10 +131,10 @@ test('removing a track says what is lost, keeps its photos and points, and score
   expect(await previewLoss(first, { ...audit, site: 'Plant 2' })).toBeNull();
   expect(await previewLoss(first, { ...audit, tracks: ['product'] })).toEqual({
     scopes: ['process'],
-    answers: 14,
-    inks: 0,
-    photos: 1,
-    points: 1,
+    elements: [],
+    reshaped: [],
+    deleted: { answers: 14 },
+    kept: { photos: 1, shownPoints: 1 },
   });
 
   await updateHead(first, { ...audit, tracks: ['product'] });

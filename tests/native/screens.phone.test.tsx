@@ -102,6 +102,8 @@ test(
     const custom = { auditId: await idOf(`SELECT id FROM audits WHERE kind = 'generic'`) };
     const steps = { auditId: await idOf(`SELECT id FROM audits WHERE kind = 'processStep'`) };
     const project = { auditId: await act(() => addAudit({ kind: 'development' })) };
+    const stepsOf = ['Pressing', 'Laser welding', 'Painting'].map((name) => ({ id: name, name }));
+    const mixed = { auditId: await act(() => addAudit({ ruleSet: 'vda', steps: stepsOf })) };
     const photo = { ...custom, photoId: await idOf(`SELECT id FROM photos WHERE auditId = '${custom.auditId}'`) };
     const family = { familyId: await idOf(`SELECT familyId AS id FROM catalogues WHERE NOT builtIn`) };
     const documentIn = async (name) => ({ documentId: await idOf(`SELECT id FROM documents WHERE name = '${name}'`) });
@@ -111,6 +113,9 @@ test(
       ['Home', undefined, 'Bending cell', /^Delete audit/],
       ['AuditForm', project, 'Part number'],
       ['AuditForm', steps, 'Brake lines'],
+      ['AuditForm', mixed, 'Title', /^Scope and rules/, 'New product group'],
+      ['Overview', mixed, 'Laser welding'],
+      ['Question', { ...mixed, slot: '6.1.1@Painting' }, 'Same for all steps', /^Order/],
       ['Overview', signed, 'Reopen'],
       ['Overview', steps, 'Start', 'Complete'],
       ['Overview', custom, 'Resume', /^More/],

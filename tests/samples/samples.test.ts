@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { storedResult } from '@/domain/audits/workbook';
 import { ARCHIVE_FORMAT } from '@/domain/transfer/manifest';
 import { read } from '@/services/db/database';
 import { SCHEMA_VERSION } from '@/services/db/migrations';
@@ -26,7 +27,9 @@ test('the current version has samples, and its backup fills every table that a b
 async function expectDesignFreeze(auditId, bytes) {
   const { audit, answers, earlier, result } = await workbookOf(auditId);
   expect(audit).toMatchObject({ organisation: 'Example Plastics', state: 'Completed', milestone: 'designFreeze' });
-  expect(audit.history).toMatchObject([{ title: 'Door module, concept', percent: 80, grade: 'B' }]);
+  expect(audit.history).toMatchObject([
+    { title: 'Door module, concept', percent: 80, grade: 'B', ruleSet: 'workbook' },
+  ]);
   expect(result.overall).toMatchObject({ grade: 'A', percent: audit.percent, points: audit.total * 10 - 4 });
   expect(answers.get('2.2@')).toMatchObject({ rating: 6, finding: 'Maß zu groß; "Öl" prüfen 🔧' });
   expect(earlier.get('2.2@').rating).toBe(8);
@@ -57,6 +60,10 @@ describe.each(versions)('%s', (version) => {
     expect(await read((sql) => pointsOfAudit(sql, concept.id))).toMatchObject([{ carriedTo: { title: freeze.title } }]);
     expect((await workbookOf(custom.id)).result.overall).toMatchObject({ percent: 80, grade: 'B', total: 3 });
     expect((await workbookOf(steps.id)).audit).toMatchObject({ state: 'Draft', steps: [{ name: 'Bending' }] });
+    for (const { id } of rows.audits) {
+      const { audit, result } = await workbookOf(id);
+      expect(audit).toMatchObject({ ruleSet: 'workbook', ...storedResult(result) });
+    }
     expect(rows).toMatchObject({
       tags: [{ word: 'Tidiness' }],
       productGroups: [{ name: 'Brake lines' }],

@@ -69,6 +69,9 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await stop('form with errors', t('audits.errors.titleRequired'));
     await choose('audits.kind.generic');
     await stop('form with catalogues', button(page, t('catalogues.importCsv')));
+    await choose('audits.kind.process');
+    await tap('steps.addStep');
+    await stop('scope and rules', field(page, t('scope.stepName', { number: 1 })));
     await choose('audits.kind.development');
     await tap('audits.moreDetails');
     await stop('development form', field(page, t('audits.field.participants')));
