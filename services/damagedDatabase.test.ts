@@ -1,16 +1,21 @@
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { translator } from '@/config/texts';
 import { fileStore } from '@/services/device/fileStore';
 import { disk } from '@/tests/standIns/disk';
-import { backupBytes, restoreFrom, storedState, withArchive } from '@/tests/support/archives';
+import { backupBytes, bytesOf, restoreFrom, storedState, withArchive } from '@/tests/support/archives';
 import { addAudit, freshDevice, rateAll, restartApp } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
+import { sha256, unzipped } from '@/tests/support/zips';
 
+import { completeAudit } from './audits/lifecycle';
 import { isDatabaseDamaged } from './db/damage';
 import { closeDatabase, DATABASE_NAME, openDatabase, read, setDatabaseAside, withConnection } from './db/database';
 import { previewArchive } from './transfer/preview';
 import { restoreBackup } from './transfer/restore';
+import { deleteSetAsideData, hasSetAsideData, packSetAsideData } from './transfer/setAside';
+import { forgetRestoreUndo } from './transfer/undoExpiry';
 
 const PAGE = 4096;
 const DAMAGES = {
@@ -80,6 +85,74 @@ test.each(['audits', 'answers', 'photos', 'documents', 'openPoints', 'keptFiles'
     expect(storedState()).toMatchObject({ rows: { audits, answers, photos }, files });
   },
 );
+
+/** Overwrites the pages of the table that `choose` picks from its leaves, and starts the app on the result. */
+async function damageLeaves(table, choose) {
+  const leaves = await read((sql) =>
+    sql.all(`SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf' ORDER BY path`, table),
+  );
+  await damage((bytes) => choose(leaves).reduce((all, { pageno }) => all.fill('x', (pageno - 1) * PAGE, pageno * PAGE), bytes));
+  await openDatabase();
+}
+
+async function restoreSalvaged() {
+  const salvaged = await backupBytes();
+  await withArchive(salvaged, async (archive) => {
+    expect(archive.manifest.salvaged).toBe(true);
+    await restoreBackup(archive);
+  });
+  await restartApp();
+  return storedState().rows;
+}
+
+test('a damaged page of answers costs a backup only those, and their audit’s grade and completion', async () => {
+  const auditIds = [await addAudit({ title: 'First' }), await addAudit({ title: 'Second' })];
+  for (const auditId of auditIds) {
+    await rateAll(auditId, () => 4);
+    await completeAudit(auditId);
+  }
+  const before = storedState().rows;
+  await damageLeaves('answers', (leaves) => [leaves[leaves.length >> 1]]);
+  const after = await restoreSalvaged();
+
+  expect(before.answers).toEqual(expect.arrayContaining(after.answers));
+  expect(before.answers.length - after.answers.length).toBeGreaterThan(0);
+  expect(after.answers.length).toBeGreaterThan(before.answers.length / 2);
+  expect([after.photos, storedState().files]).toMatchObject([before.photos, files]);
+  for (const { id, answered, total, state } of after.audits) {
+    expect(answered).toBe(after.answers.filter(({ auditId }) => auditId === id).length);
+    expect(state === 'Completed').toBe(auditIds.includes(id) && answered === total);
+  }
+});
+
+test.each([
+  ['questions', { audits: 2, photos: 2 }],
+  ['photosByAudit', { audits: 2, photos: 2 }],
+  ['photos', { audits: 2, photos: 0 }],
+  ['audits', { audits: 0, photos: 0 }],
+])('with all of %s damaged, a backup holds the rest', async (table, counts) => {
+  await damageLeaves(table, (leaves) => leaves);
+  const { audits, photos } = await restoreSalvaged();
+  expect({ audits: audits.length, photos: photos.length }).toEqual(counts);
+});
+
+test('set-aside data is exported whole, and deleting it spares what the restored data uses', async () => {
+  const damaged = await damage();
+  await setDatabaseAside();
+  await restartApp();
+  await restoreFrom(backup);
+  await forgetRestoreUndo();
+
+  const exported = Object.entries(await unzipped(bytesOf(await packSetAsideData(translator('en')))));
+  const [[name, database], ...media] = exported;
+  expect([name, database.toString('base64')]).toEqual([expect.stringMatching(/^damaged-/), damaged]);
+  expect(Object.fromEntries(media.map(([file, bytes]) => [file.slice(6), sha256(bytes)]))).toEqual(files);
+
+  await deleteSetAsideData();
+  expect([await hasSetAsideData(), keptDatabases()]).toEqual([false, []]);
+  const [{ file, reportFile, thumbFile }] = backedUp.photos;
+  expect((await fileStore.list()).sort()).toEqual([file, reportFile, thumbFile].sort());
+});
 
 test('a second damaged database leaves the first one and its files', async () => {
   const damaged = [];

@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { separateArchives } from '@/services/documents/separateArchives';
@@ -9,10 +9,10 @@ import { zippedOnDesktop } from '@/tests/support/desktop';
 import { addAudit, freshDevice } from '@/tests/support/device';
 import { fillDevice } from '@/tests/support/fullDevice';
 import { addTestPhoto } from '@/tests/support/photos';
+import { release1Sample } from '@/tests/support/released';
 import { rezipped, sha256, unzipped, withByteChanged, withManifest, withSql, workOf } from '@/tests/support/zips';
 import { explorerShaped, finderShaped, powerShellShaped, zip4jShaped } from '@/tests/support/zipShapes';
 
-const released = (name) => readFileSync(path.join(__dirname, `../../tests/samples/format-1-schema-1/${name}.zip`));
 const pathIn = async (bytes, pattern) => Object.keys(await unzipped(bytes)).find((name) => pattern.test(name));
 const withFile = (bytes, file, change) => rezipped(bytes, (files) => (files[file] = change(files[file])));
 const withScoreEdited = (bytes) => withSql(bytes, 'UPDATE answers SET rating = 10 WHERE rating = 6', rezipped);
@@ -58,8 +58,8 @@ test('a file that was changed and zipped again is refused by name', async () => 
 
 test('format 1 is refused where its rows contradict it', async () => {
   for (const [bytes, open] of [
-    [released('backup'), restoreFrom],
-    [released('package'), importFrom],
+    [release1Sample('backup'), restoreFrom],
+    [release1Sample('package'), importFrom],
   ]) {
     for (const [pattern, change] of [
       [/\.jpg$/, () => ''],
@@ -106,7 +106,7 @@ const isTakenAsArchive = async (name, bytes) =>
 
 test('a package that holds a workbook or another package is cut off wherever it ends early', async () => {
   const workbook = zip4jShaped({ 'xl/workbook.xml': '<workbook/>' });
-  for (const inner of [workbook, released('package')]) {
+  for (const inner of [workbook, release1Sample('package')]) {
     const whole = await rezipped(auditPackage, (files) => (files['media/plan.xlsx'] = inner));
     for (const length of [whole.length - 1, Math.floor(whole.length * 0.999), whole.indexOf(inner) + inner.length]) {
       await expectRefusal(importFrom(whole.subarray(0, length)), 'cutOff');

@@ -1,6 +1,8 @@
 import Database from 'better-sqlite3';
 
 import { greyPicture } from '../support/pixels';
+import { release1Sample } from '../support/released';
+import { rowsOf, unzipped } from '../support/zips';
 import { expect, test } from './support/app';
 import { pickWith, zipFrom } from './support/archives';
 import { seriousFindings } from './support/axe';
@@ -34,6 +36,13 @@ async function spoil(profile, change) {
   const spoilt = Buffer.from(await page.evaluate(overwrite, change)).toString('base64');
   await page.goto('/');
   return [page, spoilt];
+}
+
+/** The change that damages a table's first page. */
+async function rootOf(profile, table) {
+  const sound = Buffer.from((await spoil(profile, { at: 0, bytes: [] }))[1], 'base64');
+  const root = new Database(sound).prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?').pluck().get(table);
+  return { at: (root - 1) * sound.readUInt16BE(16), bytes: Array(100).fill(7) };
 }
 
 async function keptDatabases(page) {
@@ -118,6 +127,39 @@ test('neither a full disk nor a kill during the copy loses the damaged database'
   expect(await keptDatabases(page)).toContain(damaged);
 });
 
+test('set-aside data is exported and deleted in Settings', async ({ profile }) => {
+  await withOneAudit(profile);
+  const [page, damaged] = await spoil(profile, HEADER);
+  await setAside(page);
+  await button(page, 'I have a backup').click();
+  await button(page, 'Export damaged data').click();
+  const exported = await unzipped((await zipFrom(page, 'Make zip')).buffer);
+  expect(Object.values(exported).map((bytes) => bytes.toString('base64'))).toEqual([damaged]);
+  await page.screenshot({ path: '/tmp/team/scratch/archives-aside.png', fullPage: true });
+  await button(page, 'Delete damaged data').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(button(page, 'Export damaged data')).toHaveCount(0);
+  expect(await keptDatabases(page)).toEqual([]);
+});
+
+test('the database of version 1.0.0 opens, and a backup is made of it although a table is damaged', async ({ profile }) => {
+  await withOneAudit(profile);
+  const bytes = (await unzipped(release1Sample('backup')))['audits.db'];
+  const [first] = await spoil(profile, { at: 0, bytes: [...bytes] });
+  await expect(shown(first, 'Door module, concept')).toBeVisible();
+
+  const [page] = await spoil(profile, await rootOf(profile, 'tags'));
+  await button(page, 'Settings').click();
+  const backup = await zipFrom(page, 'Back up');
+  await expect(page.getByRole('dialog')).toContainText('all that could still be read');
+  const rows = rowsOf((await unzipped(backup.buffer))['audits.db']);
+  expect([rows.audits.length, rows.tags.length]).toEqual([4, 0]);
+  await page.keyboard.press('Escape');
+  await page.setViewportSize({ width: 360, height: 740 });
+  await shown(page, 'finished downloading').scrollIntoViewIfNeeded();
+  await page.screenshot({ path: '/tmp/team/scratch/archives-confirm.png' });
+});
+
 test('a database from a newer version gets no such offer', async ({ profile }) => {
   await withOneAudit(profile);
   const [page] = await spoil(profile, VERSION_99);
@@ -145,14 +187,7 @@ test('a backup restores over a database that opens, but whose audits are damaged
   const before = await withOneAudit(profile);
   await before.goto('/settings');
   const backup = await zipFrom(before, 'Back up');
-  const [, sound] = await spoil(profile, { at: 0, bytes: [] });
-  const root = new Database(Buffer.from(sound, 'base64'))
-    .prepare(`SELECT rootpage FROM sqlite_schema WHERE name = 'audits'`)
-    .pluck()
-    .get();
-  const pageBytes = Buffer.from(sound, 'base64').readUInt16BE(16);
-
-  const [page] = await spoil(profile, { at: (root - 1) * pageBytes, bytes: Array(100).fill(7) });
+  const [page] = await spoil(profile, await rootOf(profile, 'audits'));
   await expect(shown(page, 'This screen could not be shown')).toBeVisible();
   await button(page, 'Settings').click();
   await pickWith(page, 'Restore', backup);

@@ -46,10 +46,15 @@ export class Tablet {
     return outcome;
   }
 
-  /** Starts the app with its housekeeping. After a fault it has to be started again. */
-  async start(fault?: Fault) {
+  /** A new process, in which nothing has run yet. */
+  async load() {
     await this.app?.closeDatabase();
     this.app = loadApp(this.root);
+  }
+
+  /** Starts the app with its housekeeping. After a fault it has to be started again. */
+  async start(fault?: Fault) {
+    await this.load();
     return this.attempt(async (app) => (await app.openStorage())(), fault);
   }
 
