@@ -91,7 +91,9 @@ async function damageLeaves(table, choose) {
   const leaves = await read((sql) =>
     sql.all(`SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf' ORDER BY path`, table),
   );
-  await damage((bytes) => choose(leaves).reduce((all, { pageno }) => all.fill('x', (pageno - 1) * PAGE, pageno * PAGE), bytes));
+  await damage((bytes) =>
+    choose(leaves).reduce((all, { pageno }) => all.fill('x', (pageno - 1) * PAGE, pageno * PAGE), bytes),
+  );
   await openDatabase();
 }
 

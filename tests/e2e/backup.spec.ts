@@ -229,7 +229,8 @@ test('with room for one backup a second is made, and with none an audit can be d
     (await (await (await navigator.storage.getDirectory()).getFileHandle('reserve')).getFile()).size;
   await expect.poll(() => page.evaluate(reserved).catch(() => 0)).toBeGreaterThan(0);
   const leaveFree = await storageLimiter(page);
-  await leaveFree(12 * MEGABYTE);
+  // Chromium grants room in powers of two, so the zip takes 8 MB while it is written. SQLite's journals take 5.
+  await leaveFree(14 * MEGABYTE);
   await zipFrom(page, 'Back up');
   await zipFrom(page, 'Back up');
 

@@ -135,14 +135,15 @@ test('set-aside data is exported and deleted in Settings', async ({ profile }) =
   await button(page, 'Export damaged data').click();
   const exported = await unzipped((await zipFrom(page, 'Make zip')).buffer);
   expect(Object.values(exported).map((bytes) => bytes.toString('base64'))).toEqual([damaged]);
-  await page.screenshot({ path: '/tmp/team/scratch/archives-aside.png', fullPage: true });
   await button(page, 'Delete damaged data').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(button(page, 'Export damaged data')).toHaveCount(0);
   expect(await keptDatabases(page)).toEqual([]);
 });
 
-test('the database of version 1.0.0 opens, and a backup is made of it although a table is damaged', async ({ profile }) => {
+test('the database of version 1.0.0 opens, and a backup is made of it although a table is damaged', async ({
+  profile,
+}) => {
   await withOneAudit(profile);
   const bytes = (await unzipped(release1Sample('backup')))['audits.db'];
   const [first] = await spoil(profile, { at: 0, bytes: [...bytes] });
@@ -154,10 +155,6 @@ test('the database of version 1.0.0 opens, and a backup is made of it although a
   await expect(page.getByRole('dialog')).toContainText('all that could still be read');
   const rows = rowsOf((await unzipped(backup.buffer))['audits.db']);
   expect([rows.audits.length, rows.tags.length]).toEqual([4, 0]);
-  await page.keyboard.press('Escape');
-  await page.setViewportSize({ width: 360, height: 740 });
-  await shown(page, 'finished downloading').scrollIntoViewIfNeeded();
-  await page.screenshot({ path: '/tmp/team/scratch/archives-confirm.png' });
 });
 
 test('a database from a newer version gets no such offer', async ({ profile }) => {

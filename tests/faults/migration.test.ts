@@ -10,7 +10,9 @@ const databaseOf = (tablet) => readFileSync(path.join(tablet.root, 'data/audits.
 /** Ids and times that the migration makes differ from run to run. */
 const withoutNewValues = (rows, released) =>
   JSON.stringify(rows)
-    .replace(/[\da-f]{8}(-?[\da-f]{4}){3}-?[\da-f]{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g, (value) => (released.includes(value) ? value : '…'))
+    .replace(/[\da-f]{8}(-?[\da-f]{4}){3}-?[\da-f]{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g, (value) =>
+      released.includes(value) ? value : '…',
+    )
     .split('},{')
     .sort();
 
@@ -29,7 +31,17 @@ test('the database and media of version 1.0.0 start, and hold what its backup re
     const { rows, files } = workOf(tablet.app.storedState());
     const { audits, answers, openPoints, notes, inks, signatures, documents, documentLinks, tags } = rows;
     found.push({
-      rows: { audits: audits.map(({ updatedAt: _byTheWaitingShot, ...audit }) => audit), answers, openPoints, notes, inks, signatures, documents, documentLinks, tags },
+      rows: {
+        audits: audits.map(({ updatedAt: _byTheWaitingShot, ...audit }) => audit),
+        answers,
+        openPoints,
+        notes,
+        inks,
+        signatures,
+        documents,
+        documentLinks,
+        tags,
+      },
       photos: rows.photos.map(({ file }) => files[file]),
       files: Object.values(files).sort(),
     });
