@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { G, Line, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
+import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { colors } from '@/config/tokens';
 import type { Rect as Frame } from '@/domain/drawing/geometry';
@@ -24,7 +24,7 @@ interface ChartLineViewProps {
 
 export const lengthOf = (bars: Bar[]): number => bars.reduce((sum, { value }) => sum + value, 0);
 
-const Words = (props: TextProps): ReactNode => (
+const Words = (props: ComponentProps<typeof SvgText>): ReactNode => (
   <SvgText fontFamily={CHART_FONT} fontSize={13} fontWeight="600" fill={colors.title} {...props} />
 );
 
