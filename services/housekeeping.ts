@@ -3,7 +3,7 @@ import { spareExistingFiles, sweepMedia } from '@/services/media/sweep';
 import { recoverPick } from '@/services/photos/library';
 import { resumeShots } from '@/services/photos/resume';
 import { reportProblem } from '@/services/problems';
-import { expireRestoreUndo } from '@/services/transfer/undoExpiry';
+import { expireUndos } from '@/services/transfer/undoExpiry';
 import { dropOrphanedWork } from '@/services/unsaved/unsavedWork';
 
 /** Finishes or clears what the last run left behind. */
@@ -12,7 +12,7 @@ export async function keepHouse(dropLeftovers: () => Promise<void>): Promise<voi
   await seedCatalogues();
   await recoverPick().catch(reportProblem);
   await dropLeftovers();
-  await expireRestoreUndo();
+  await expireUndos();
   await dropOrphanedWork();
   await sweepMedia();
   await resumeShots();

@@ -13,6 +13,7 @@ import { SubjectTiles } from '@/components/overview/SubjectTiles';
 import { useOpenFirst } from '@/components/overview/useOpenFirst';
 import { ResultSummary } from '@/components/results/ResultSummary';
 import { ScopeResults } from '@/components/results/ScopeResults';
+import { AuditUndoNotice } from '@/components/transfer/AuditUndoNotice';
 import { Card } from '@/components/ui/Card';
 import { UnsavedOffers } from '@/components/unsaved/UnsavedOffers';
 import { useLayout } from '@/hooks/useLayout';
@@ -30,6 +31,7 @@ function Overview(): ReactNode {
     <AuditFrame actions={<AuditMenu />}>
       <OverviewHead />
       <UnsavedOffers auditId={useAuditId()} />
+      <AuditUndoNotice />
       <FlaggedNotice />
       {tilesFirst && <SubjectTiles />}
       <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>

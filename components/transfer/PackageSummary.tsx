@@ -3,27 +3,44 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Body, Caption, Strong } from '@/components/ui/Type';
+import { workOf, type Difference } from '@/domain/changes/differences';
+import { authorsOf, countsLabel, verdictOf } from '@/domain/changes/summary';
 import { useTexts } from '@/hooks/useTexts';
 import type { AuditPreview, PackagePreview } from '@/services/transfer/preview';
-import { formatDay, formatInstant } from '@/utils/dates';
+import { formatDay } from '@/utils/dates';
 
 import { Comparison } from './Comparison';
 
 const COUNTED = ['answers', 'points', 'photos', 'documents'] as const;
 
-function whichIsNewer({ audit: packaged }: AuditPreview, { audit: present }: AuditPreview) {
-  if (packaged.updatedAt === present.updatedAt) return 'same';
-  return packaged.updatedAt > present.updatedAt ? 'packageNewer' : 'deviceNewer';
+function WorkOfSides({ differences }: { differences: Difference[] }): ReactNode {
+  const { t } = useTexts();
+  const verdict = verdictOf(differences);
+  const lines = (['ours', 'theirs'] as const).map((side) => {
+    const own = workOf(side, differences);
+    const [work, authors] = [t(`changes.${side}`, { counts: countsLabel(own, t) }), authorsOf(side, own).join(', ')];
+    return own.length > 0 && (authors ? t('changes.by', { work, authors }) : work);
+  });
+  const unknown = differences.filter(({ ahead }) => ahead === 'unknown');
+  lines.push(unknown.length > 0 && t('changes.unknown', { counts: countsLabel(unknown, t) }));
+  const losesWork = verdict !== 'same' && verdict !== 'packageNewer';
+  return (
+    <>
+      <Notice tone={losesWork ? 'warning' : 'neutral'} message={t(`changes.verdict.${verdict}`)} />
+      {lines.map((line) => line && <Body key={line}>{line}</Body>)}
+      <Caption>{t('changes.undoable')}</Caption>
+    </>
+  );
 }
 
-export function PackageSummary({ preview: { incoming, present } }: { preview: PackagePreview }): ReactNode {
+export function PackageSummary({
+  preview: { incoming, present, differences },
+}: {
+  preview: PackagePreview;
+}): ReactNode {
   const { t, language } = useTexts();
   const sides = present ? [incoming, present] : [incoming];
-  const newer = present && whichIsNewer(incoming, present);
-  const row = (
-    what: 'changed' | 'state' | (typeof COUNTED)[number],
-    valueOf: (side: AuditPreview) => string | number,
-  ) => ({
+  const row = (what: 'state' | (typeof COUNTED)[number], valueOf: (side: AuditPreview) => string | number) => ({
     label: t(`transfer.holdings.${what}`),
     values: sides.map(valueOf),
   });
@@ -35,15 +52,10 @@ export function PackageSummary({ preview: { incoming, present } }: { preview: Pa
           numberOfLines={3}
         >{`${incoming.audit.organisation} · ${formatDay(incoming.audit.date, language)}`}</Caption>
       </View>
-      {newer ? (
-        <Notice tone={newer === 'deviceNewer' ? 'warning' : 'neutral'} message={t(`transfer.package.${newer}`)} />
-      ) : (
-        <Body>{t('transfer.package.adds')}</Body>
-      )}
+      {present ? <WorkOfSides differences={differences} /> : <Body>{t('transfer.package.adds')}</Body>}
       <Comparison
         heads={[t('transfer.package.inPackage'), t('transfer.holdings.onDevice')].slice(0, sides.length)}
         rows={[
-          row('changed', ({ audit }) => formatInstant(audit.updatedAt, language)),
           row('state', ({ audit }) => t(`audits.state.${audit.state}`)),
           ...COUNTED.map((what) => row(what, ({ holdings }) => holdings[what])),
         ]}

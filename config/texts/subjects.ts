@@ -1,5 +1,7 @@
 import { audits } from './audits';
+import { auditUndo } from './auditUndo';
 import { catalogues } from './catalogues';
+import { changes } from './changes';
 import { common } from './common';
 import { crashes } from './crashes';
 import { development } from './development';
@@ -22,7 +24,9 @@ import { unsaved } from './unsaved';
 
 export const subjects = {
   audits,
+  auditUndo,
   catalogues,
+  changes,
   common,
   crashes,
   development,

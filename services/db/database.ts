@@ -5,6 +5,7 @@ import { claimDataFolder, moveDatabase } from '@/services/device/dataFolder';
 import { jobQueue } from '@/utils/jobQueue';
 import { ignoreFailure } from '@/utils/promises';
 
+import { noteWaitingWork } from './changes/device';
 import { migrate } from './migrations';
 import { connect, inTransaction, type Connection, type Sql } from './sql';
 import { ANY_STATEMENT, recording, type Statements } from './touchedTables';
@@ -47,7 +48,11 @@ export const read = <Result>(work: (sql: Sql) => Promise<Result>): Promise<Resul
 export function write<Result>(work: (sql: Sql) => Promise<Result>, origin?: string): Promise<Result> {
   return enqueue(async (connection) => {
     const statements: Statements = new Map();
-    const result = await inTransaction(connection, () => work(recording(connection, statements)));
+    const result = await inTransaction(connection, async () => {
+      const outcome = await work(recording(connection, statements));
+      await noteWaitingWork(connection);
+      return outcome;
+    });
     announce({ statements, origin });
     return result;
   });

@@ -1,8 +1,10 @@
 import { AppError } from '@/domain/errors';
 
+import { startRecording } from './changes/triggers';
 import { answerSchema } from './schema/answers';
 import { auditSchema, renewSearchTexts } from './schema/audits';
 import { catalogueSchema } from './schema/catalogues';
+import { changeSchema } from './schema/changes';
 import { documentSchema } from './schema/documents';
 import { inkSchema } from './schema/inks';
 import { mediaFilesView, mediaSchema } from './schema/media';
@@ -32,6 +34,7 @@ const SUBJECTS = [
   documentSchema,
   mediaSchema,
   unsavedWorkSchema,
+  changeSchema,
 ];
 
 /** Views and triggers hold no data. They are dropped before the steps, and made as they are today afterwards. */
@@ -48,6 +51,9 @@ async function takeSteps(sql: Sql, from: number): Promise<void> {
     for (const { [version]: step } of SUBJECTS) await (typeof step === 'string' ? sql.script(step) : step?.(sql));
   }
   await renewSearchTexts(sql);
+  // They hold rows of the earlier schema.
+  await sql.script('DELETE FROM auditUndoFiles; DELETE FROM auditUndos');
+  await startRecording(sql);
   await sql.script(`${mediaFilesView} PRAGMA user_version = ${SCHEMA_VERSION};`);
 }
 

@@ -74,7 +74,10 @@ export async function touchPoint(sql: Sql, pointId: string): Promise<void> {
   for (const { auditId } of await shownPoints.select(sql, 'WHERE pointId = ?', pointId)) await touchAudit(sql, auditId);
 }
 
-/** Follows the removal of an audit. */
+/** Follows the removal of an audit. Like its other parts, they leave no marker: nobody decided against them. */
 export async function dropUnshownPoints(sql: Sql): Promise<void> {
-  await sql.run('DELETE FROM openPoints WHERE id NOT IN (SELECT pointId FROM shownPoints)');
+  const dropped = await sql.all<{ id: string }>('SELECT id FROM openPoints EXCEPT SELECT pointId FROM shownPoints');
+  const ids = JSON.stringify(dropped.map(({ id }) => id));
+  await sql.run('DELETE FROM openPoints WHERE id IN (SELECT value FROM json_each(?))', ids);
+  await sql.run('DELETE FROM changes WHERE ownerId IN (SELECT value FROM json_each(?))', ids);
 }

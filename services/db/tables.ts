@@ -2,6 +2,7 @@ import type { Answer, EarlierAnswer } from '@/domain/audits/answer';
 import type { Audit } from '@/domain/audits/audit';
 import type { SlotRef } from '@/domain/audits/slots';
 import type { CatalogueElement, CatalogueHead, Question } from '@/domain/catalogues/catalogue';
+import type { Change } from '@/domain/changes/change';
 import type { AuditDocument, DocumentLink } from '@/domain/documents/document';
 import type { Ink } from '@/domain/ink/ink';
 import type { Signature } from '@/domain/ink/signature';
@@ -61,3 +62,4 @@ export const photos = table<Photo>('photos', { json: ['edits'], flags: ['inRepor
 export const shots = table<Shot>('shots', { flags: ['cleaned'] });
 export const documents = table<AuditDocument>('documents', { flags: ['inReport'] });
 export const documentLinks = table<DocumentLink>('documentLinks');
+export const changes = table<Change>('changes', { json: ['seen'], key: ['tableName', 'rowKey', 'field'] });

@@ -1,3 +1,4 @@
+import { ownerOf } from '@/services/db/changes/tracked';
 import type { Sql, SqlValue } from '@/services/db/sql';
 import { readColumns } from '@/services/db/structure';
 
@@ -8,19 +9,12 @@ export type AuditRecords = Map<string, Row[]>;
 
 const SHOWN_POINTS = '(SELECT pointId FROM shownPoints WHERE auditId = ?)';
 
-function ownership(table: string, columns: string[]): string | undefined {
-  if (table === 'audits') return 'id IS ?';
-  if (table === 'openPoints') return `id IN ${SHOWN_POINTS}`;
-  if (columns.includes('auditId')) return 'auditId IS ?';
-  return columns.includes('pointId') ? `pointId IN ${SHOWN_POINTS}` : undefined;
-}
-
 /** The tables that hold parts of an audit or of the points that it shows, each with its condition on the audit's id. */
 export async function auditTables(sql: Sql): Promise<Map<string, string>> {
   const tables = new Map<string, string>();
   for (const [table, columns] of await readColumns(sql)) {
-    const condition = ownership(table, columns);
-    if (condition) tables.set(table, condition);
+    const owner = ownerOf(table, columns);
+    if (owner) tables.set(table, `${owner.column} ${owner.kind === 'audit' ? 'IS ?' : `IN ${SHOWN_POINTS}`}`);
   }
   return tables;
 }

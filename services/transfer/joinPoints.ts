@@ -1,47 +1,46 @@
 import type { Audit } from '@/domain/audits/audit';
-import type { FormerWording, OpenPoint } from '@/domain/points/point';
+import type { Difference } from '@/domain/changes/differences';
+import type { FormerWording } from '@/domain/points/point';
+import { compareAudit, takeTheirs } from '@/services/db/changes/changeRows';
 import { touchPoint } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
-import { openPoints } from '@/services/db/tables';
+import { shownPoints } from '@/services/db/tables';
+import { groupBy } from '@/utils/collections';
 
-import type { AuditRecords, Row } from './auditRecords';
-
-const IDENTITY = ['id', 'originId', 'origin', 'seq', 'createdAt'];
+const IDENTITY = ['originId', 'seq', 'createdAt'];
 const WORDING = ['description', 'owner', 'dueDate'];
 
-/** Of the package's points, those that other audits on this device show, each with the place of the latest of them. */
-const sharedPoints = (live: Sql, packaged: Row[]): Promise<(Row & { depth: number })[]> =>
-  live.all(
-    `SELECT point.*, max(json_array_length(history)) AS depth
-     FROM openPoints point JOIN shownPoints ON pointId = point.id JOIN audits ON audits.id = auditId
-     WHERE point.id IN (SELECT value FROM json_each(?)) GROUP BY point.id`,
-    JSON.stringify(packaged.map(({ id }) => id)),
-  );
+const isShownLater = async (live: Sql, pointId: string, { history }: Audit): Promise<boolean> =>
+  (await live.first(
+    'SELECT 1 FROM shownPoints JOIN audits ON id = auditId WHERE pointId = ? AND json_array_length(history) > ?',
+    pointId,
+    history.length,
+  )) !== null;
+
+const isDisputed = ({ ahead }: Difference): boolean => ahead === 'both' || ahead === 'unknown';
+
+async function keepInView(live: Sql, auditId: string, pointId: string, wording: FormerWording): Promise<void> {
+  const [shown] = await shownPoints.select(live, 'WHERE auditId = ? AND pointId = ?', auditId, pointId);
+  if (shown) await shownPoints.upsert(live, { ...shown, former: [...shown.former, wording] });
+}
 
 /**
- * Takes the points that the device has out of a package's records, and joins them with the device's. The side with the
- * later audit wins, and the wording that gives way stays in view at the imported audit.
+ * Takes the package's newer work into points that other audits on the device show too. Where both sides changed the
+ * same thing, the one with the later audit wins, and the wording that gives way stays in view at the imported audit.
  */
-export async function joinPoints(live: Sql, records: AuditRecords, audit: Audit): Promise<void> {
-  const packaged = new Map(records.get('openPoints')?.map((row) => [row.id, row]));
-  const shown = new Map(records.get('shownPoints')?.map((row) => [row.pointId, row]));
-  for (const { depth, ...ours } of await sharedPoints(live, [...packaged.values()])) {
-    const [theirs, place] = [packaged.get(ours.id), shown.get(ours.id)] as [Row, Row];
-    packaged.delete(ours.id);
-    const differing = Object.keys(ours).filter(
-      (column) => !IDENTITY.includes(column) && ours[column] !== theirs[column],
-    );
-    const takesTheirs = audit.history.length >= depth;
-    const loser: Row = takesTheirs ? ours : theirs;
-    const lost = differing.filter((column) => WORDING.includes(column) && loser[column]);
-    if (lost.length > 0) {
-      const former: FormerWording = Object.fromEntries(lost.map((column) => [column, loser[column]]));
-      place.former = JSON.stringify([...(JSON.parse(place.former as string) as FormerWording[]), former]);
-    }
-    if (!takesTheirs || differing.length === 0) continue;
-    const taken = openPoints.decode<OpenPoint>(Object.fromEntries(differing.map((column) => [column, theirs[column]])));
-    await openPoints.update(live, ours.id as string, taken);
-    await touchPoint(live, ours.id as string);
+export async function joinPoints(live: Sql, copy: Sql, audit: Audit, shared: ReadonlySet<unknown>): Promise<void> {
+  if (shared.size === 0) return;
+  const differences = (await compareAudit(live, copy, audit.id)).filter(({ ownerId }) => shared.has(ownerId));
+  for (const [pointId, own] of groupBy(differences, ({ ownerId }) => ownerId)) {
+    const disputed = own.filter((difference) => isDisputed(difference) && !IDENTITY.includes(difference.field));
+    const loser = (await isShownLater(live, pointId, audit)) ? 'theirs' : 'ours';
+    const taken = [...own.filter(({ ahead }) => ahead === 'theirs'), ...(loser === 'ours' ? disputed : [])];
+    const lost = disputed
+      .filter(({ tableName, field }) => tableName === 'openPoints' && WORDING.includes(field))
+      .flatMap((difference) => Object.entries(difference[loser].values ?? {}).filter(([, value]) => value));
+    if (lost.length > 0) await keepInView(live, audit.id, pointId, Object.fromEntries(lost));
+    if (taken.length === 0) continue;
+    await takeTheirs(live, taken);
+    await touchPoint(live, pointId);
   }
-  records.set('openPoints', [...packaged.values()]);
 }

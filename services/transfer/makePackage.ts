@@ -1,6 +1,8 @@
 import type { Translate } from '@/config/texts';
 import { zipNameOf } from '@/domain/transfer/names';
 import { catchUp } from '@/services/audits/catchUp';
+import { OF_AUDIT } from '@/services/db/changes/changeRows';
+import { stopRecording } from '@/services/db/changes/device';
 import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { readColumns } from '@/services/db/structure';
@@ -10,22 +12,30 @@ import type { Job } from '@/services/device/archive/types';
 import { auditTables } from './auditRecords';
 import { packArchive, type MadeArchive } from './outgoing';
 
-/** Their rows go with the catalogue that they belong to. */
-const CATALOGUE_TABLES = ['catalogues', 'elements', 'questions'];
+/** Not parts of an audit, but some of their rows go with it. */
+const NARROWED_TABLES = ['catalogues', 'elements', 'questions', 'changes'];
 
-/** Leaves the audit and its catalogue. A table that belongs to neither is emptied, whatever it is. */
+/** Leaves the audit, its catalogue and its changes. Any other table is emptied, whatever it is. */
 async function keepOnly(copy: Sql, auditId: string): Promise<void> {
   const { catalogueId } = await audits.get(copy, auditId);
+  await stopRecording(copy);
   await copy.run(
     'UPDATE documents SET auditId = ? WHERE id IN (SELECT documentId FROM documentLinks WHERE auditId = ?)',
     auditId,
     auditId,
   );
+  await copy.run(
+    `UPDATE changes SET ownerId = ?
+     WHERE tableName = 'documents' AND rowKey IN (SELECT json_array(id) FROM documents WHERE auditId = ?)`,
+    auditId,
+    auditId,
+  );
+  await copy.run(`DELETE FROM changes WHERE NOT ${OF_AUDIT}`, auditId);
   const owned = await auditTables(copy);
   for (const [table, condition] of owned) await copy.run(`DELETE FROM ${table} WHERE NOT (${condition})`, auditId);
   await copy.run('DELETE FROM catalogues WHERE id <> ?', catalogueId);
   for (const table of (await readColumns(copy)).keys()) {
-    if (!owned.has(table) && !CATALOGUE_TABLES.includes(table)) await copy.run(`DELETE FROM ${table}`);
+    if (!owned.has(table) && !NARROWED_TABLES.includes(table)) await copy.run(`DELETE FROM ${table}`);
   }
 }
 

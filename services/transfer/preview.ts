@@ -1,6 +1,8 @@
 import type { Audit } from '@/domain/audits/audit';
+import type { Difference } from '@/domain/changes/differences';
 import { AppError } from '@/domain/errors';
 import { flushDrafts } from '@/services/autosave';
+import { compareAudit } from '@/services/db/changes/changeRows';
 import { unlessDamaged } from '@/services/db/damage';
 import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
@@ -8,6 +10,7 @@ import { audits } from '@/services/db/tables';
 
 import type { IncomingArchive } from './incoming';
 import { readRestoreUndo } from './restoreUndo';
+import { workNotInBackup, type WorkNotInBackup } from './workNotInBackup';
 
 export type Holdings = Record<'audits' | 'answers' | 'photos' | 'documents' | 'points' | 'catalogues', number>;
 
@@ -16,8 +19,7 @@ export interface BackupPreview {
   incoming: Holdings;
   /** Null if the device's data is damaged. */
   present: Holdings | null;
-  /** Titles of this device's audits that the backup lacks, or has in an older state. */
-  workNotInBackup: string[];
+  atStake: WorkNotInBackup | null;
   /** Only the last restore can be undone. */
   endsEarlierUndo: boolean;
 }
@@ -32,6 +34,8 @@ export interface PackagePreview {
   incoming: AuditPreview;
   /** The same audit on this device. */
   present: AuditPreview | null;
+  /** `ours` is the device, and `theirs` the package. */
+  differences: Difference[];
 }
 
 /** Of everything, or of one audit. */
@@ -52,18 +56,13 @@ async function countHoldings(sql: Sql, auditId: string | null = null): Promise<H
   return row as Holdings;
 }
 
-const changeTimes = (sql: Sql): Promise<Pick<Audit, 'id' | 'title' | 'updatedAt'>[]> =>
-  sql.all('SELECT id, title, updatedAt FROM audits ORDER BY updatedAt DESC');
-
 async function previewBackup(copy: Sql, live: Sql): Promise<BackupPreview> {
-  const backedUp = new Map((await changeTimes(copy)).map(({ id, updatedAt }) => [id, updatedAt]));
-  const changed = await unlessDamaged(changeTimes(live));
-  const newer = (changed ?? []).filter(({ id, updatedAt }) => updatedAt > (backedUp.get(id) ?? ''));
+  const atStake = await unlessDamaged(workNotInBackup(live, copy));
   return {
     kind: 'backup',
     incoming: await countHoldings(copy),
-    present: changed && (await unlessDamaged(countHoldings(live))),
-    workNotInBackup: newer.map(({ title }) => title),
+    present: atStake && (await unlessDamaged(countHoldings(live))),
+    atStake,
     endsEarlierUndo: (await readRestoreUndo(live)) !== null,
   };
 }
@@ -81,6 +80,7 @@ async function previewPackage(copy: Sql, live: Sql): Promise<PackagePreview> {
     kind: 'package',
     incoming: { audit, holdings: await countHoldings(copy, audit.id) },
     present: present && { audit: present, holdings: await countHoldings(live, audit.id) },
+    differences: present ? await compareAudit(live, copy, audit.id) : [],
   };
 }
 

@@ -13,8 +13,9 @@ export interface RestoreUndo {
   restoredAt: Instant;
 }
 
-export const undoEnds = ({ restoredAt }: RestoreUndo): Instant =>
-  new Date(Date.parse(restoredAt) + WEEK_MS).toISOString();
+export const weekAfter = (instant: Instant): Instant => new Date(Date.parse(instant) + WEEK_MS).toISOString();
+
+export const undoEnds = ({ restoredAt }: RestoreUndo): Instant => weekAfter(restoredAt);
 
 export const readRestoreUndo = async (sql: Sql): Promise<RestoreUndo | null> =>
   ((await settingRows.find(sql, SETTING))?.value as RestoreUndo | undefined) ?? null;

@@ -3,7 +3,8 @@ import { writeToFreeSpace } from '@/services/db/reserve';
 import { discardFiles } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 
-import { clearRestoreUndo, keptFiles, readRestoreUndo, undoEnds } from './restoreUndo';
+import { listAuditUndos, removeAuditUndo } from './auditUndoRows';
+import { clearRestoreUndo, keptFiles, readRestoreUndo, undoEnds, weekAfter } from './restoreUndo';
 
 /** Deletes the data from before the last restore. */
 export async function forgetRestoreUndo(): Promise<void> {
@@ -15,7 +16,15 @@ export async function forgetRestoreUndo(): Promise<void> {
   await discardFiles(files);
 }
 
-export async function expireRestoreUndo(): Promise<void> {
+/** Deletes the audit's state from before a file last changed it. */
+export async function forgetAuditUndo(auditId: string): Promise<void> {
+  await discardFiles(await writeToFreeSpace((sql) => removeAuditUndo(sql, auditId)));
+}
+
+export async function expireUndos(): Promise<void> {
   const undo = await read(readRestoreUndo);
   if (undo && undoEnds(undo) <= now()) await forgetRestoreUndo();
+  for (const { withinAudit, madeAt } of await read(listAuditUndos)) {
+    if (weekAfter(madeAt) <= now()) await forgetAuditUndo(withinAudit);
+  }
 }

@@ -17,7 +17,7 @@ const SERVICES = `startup autosave problems db/database db/auditRows db/tables
   audits/answers audits/createAudit audits/editHead audits/lifecycle audits/milestones
   points/points notes/notes notes/noteToFinding ink/inks ink/signatures photos/shots photos/arrange editor/saveEdits
   documents/manageDocuments documents/links catalogues/customCatalogues steps/productGroups
-  report/exportReport transfer/transfers transfer/undoExpiry unsaved/unsavedWork`.split(/\s+/);
+  report/exportReport transfer/auditUndo transfer/transfers transfer/undoExpiry unsaved/unsavedWork`.split(/\s+/);
 
 const SUPPORT = ['standIns/disk', 'standIns/picker', 'support/archives', 'support/documents'];
 

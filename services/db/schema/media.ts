@@ -19,5 +19,6 @@ CREATE VIEW mediaFiles (auditId, file) AS
   UNION ALL SELECT auditId, file FROM shots
   UNION ALL SELECT auditId, file FROM inks
   UNION ALL SELECT auditId, file FROM signatures
+  UNION ALL SELECT withinAudit, file FROM auditUndoFiles
   UNION ALL SELECT auditId, file FROM documents;
 `;

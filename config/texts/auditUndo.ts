@@ -1,0 +1,32 @@
+import { defineTexts } from './defineTexts';
+
+export const auditUndo = defineTexts({
+  en: {
+    replace: {
+      offer: 'A package replaced this audit on {{time}}. The state from before is kept until {{until}}.',
+      action: 'Undo Replace',
+    },
+    title: 'Undo, and lose later work?',
+    warning:
+      'This audit has been changed since {{time}}. That work is lost, unless you save the audit as a package first.',
+    done: 'The earlier state of the audit is back.',
+    forget: 'Delete earlier state',
+    forgetTitle: 'Delete the earlier state?',
+    forgetWarning: 'This frees its space. You can then no longer go back to it.',
+    errors: { gone: 'The earlier state of this audit is no longer kept.' },
+  },
+  de: {
+    replace: {
+      offer: 'Am {{time}} hat ein Paket dieses Audit ersetzt. Der Stand von davor bleibt bis {{until}} erhalten.',
+      action: 'Ersetzen zurücknehmen',
+    },
+    title: 'Zurücknehmen und spätere Arbeit verwerfen?',
+    warning:
+      'Dieses Audit wurde seit dem {{time}} geändert. Diese Arbeit geht verloren, wenn Sie das Audit nicht vorher als Paket speichern.',
+    done: 'Der frühere Stand des Audits ist wieder da.',
+    forget: 'Früheren Stand löschen',
+    forgetTitle: 'Den früheren Stand löschen?',
+    forgetWarning: 'Das gibt seinen Speicherplatz frei. Sie können dann nicht mehr zu ihm zurückkehren.',
+    errors: { gone: 'Der frühere Stand dieses Audits wird nicht mehr aufbewahrt.' },
+  },
+});

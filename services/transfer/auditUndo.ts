@@ -1,0 +1,99 @@
+import { refKey, whoIsAhead, WHOLE_ROW } from '@/domain/changes/change';
+import { sideOf, type Difference, type Entry } from '@/domain/changes/differences';
+import { AppError } from '@/domain/errors';
+import { alignSeries } from '@/services/audits/series';
+import { flushDrafts } from '@/services/autosave';
+import { changesMadeBy, fingerprint, readEntries, recordAnew, takeTheirs } from '@/services/db/changes/changeRows';
+import { read, write } from '@/services/db/database';
+import { touchPoint } from '@/services/db/pointRows';
+import type { Sql } from '@/services/db/sql';
+import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
+import { resumeShots } from '@/services/photos/resume';
+import { reportProblem } from '@/services/problems';
+import { now } from '@/utils/dates';
+
+import type { AuditRecords } from './auditRecords';
+import { readAuditUndo, readUndoContent, writeAuditUndo, type UndoKind } from './auditUndoRows';
+import { putAudit, readWholeAudit } from './putAudit';
+import { weekAfter } from './restoreUndo';
+
+/**
+ * Within a transaction: lets `work` change an audit, and keeps its earlier state for `undoInAudit`. Returns the files to
+ * discard after the commit.
+ */
+export async function undoably(
+  sql: Sql,
+  auditId: string,
+  kind: UndoKind,
+  work: () => Promise<void>,
+): Promise<string[]> {
+  const files = await surrenderFilesOf(sql, auditId);
+  const earlier = await readWholeAudit(sql, auditId);
+  const pointChanges = (await changesMadeBy(sql, auditId, work)).filter(({ ownerId }) => ownerId !== auditId);
+  const content = { earlier, pointChanges, fingerprint: await fingerprint(sql, auditId) };
+  await writeAuditUndo(sql, { withinAudit: auditId, kind, madeAt: now() }, content);
+  return files;
+}
+
+/** Whether undoing would also take back work that was done afterwards. */
+export async function hasLaterWork(auditId: string): Promise<boolean> {
+  await flushDrafts();
+  return read(async (sql) => (await readUndoContent(sql, auditId))?.fingerprint !== (await fingerprint(sql, auditId)));
+}
+
+/** A general document can be deleted while the earlier state, which cites it, is being kept. */
+async function dropLostCitations(sql: Sql, records: AuditRecords): Promise<void> {
+  const general = await sql.all<{ id: string }>('SELECT id FROM documents WHERE auditId IS NULL');
+  const present = new Set<unknown>([...general, ...(records.get('documents') ?? [])].map(({ id }) => id));
+  records.set('documentLinks', records.get('documentLinks')?.filter(({ documentId }) => present.has(documentId)) ?? []);
+}
+
+/** A point that other audits show stays, and so does whatever has been changed in it since. */
+async function takeBackInPoints(sql: Sql, made: Difference[]): Promise<void> {
+  const entries = await readEntries(sql, made);
+  const unchanged = made.filter((difference) => {
+    const { tableName, field, ours } = difference;
+    const present = sideOf(entries.get(refKey(difference)) as Entry, field);
+    return (tableName !== 'openPoints' || field !== WHOLE_ROW) && whoIsAhead(present.changes, ours.changes) === null;
+  });
+  await takeTheirs(sql, unchanged);
+  for (const pointId of new Set(unchanged.map(({ ownerId }) => ownerId))) await touchPoint(sql, pointId);
+}
+
+/**
+ * Brings the audit's earlier state back. That is a new change, made without knowledge of the work that it takes back:
+ * should that work arrive again, it is not mistaken for something that was dealt with.
+ */
+export async function undoInAudit(auditId: string): Promise<void> {
+  await flushDrafts();
+  const files = await write(async (sql) => {
+    const [undo, content] = [await readAuditUndo(sql, auditId), await readUndoContent(sql, auditId)];
+    if (!undo || !content || weekAfter(undo.madeAt) <= now()) throw new AppError('auditUndo.errors.gone');
+    const released = await surrenderFilesOf(sql, auditId);
+    const undone = await changesMadeBy(sql, auditId, async () => {
+      await dropLostCitations(sql, content.earlier.records);
+      const shared = await putAudit(sql, content.earlier);
+      await takeBackInPoints(
+        sql,
+        content.pointChanges.filter(({ ownerId }) => shared.has(ownerId)),
+      );
+    });
+    await recordAnew(sql, undone);
+    await alignSeries(sql, auditId);
+    return released;
+  });
+  await discardFiles(files).catch(reportProblem);
+  resumeShots().catch(reportProblem);
+}
+
+/** Within the transaction that stores a black-out, which no undo may take back. Returns the files to discard. */
+export async function keepPictureInUndo(sql: Sql, auditId: string, photoId: string): Promise<string[]> {
+  const [undo, content] = [await readAuditUndo(sql, auditId), await readUndoContent(sql, auditId)];
+  const kept = content?.earlier.records.get('photos')?.find(({ id }) => id === photoId);
+  if (!undo || !content || !kept) return [];
+  const [photo] = (await readEntries(sql, [{ tableName: 'photos', rowKey: JSON.stringify([photoId]) }])).values();
+  const { values, changes } = sideOf(photo as Entry, 'picture');
+  Object.assign(kept, values);
+  content.earlier.changes.push(...changes);
+  return writeAuditUndo(sql, undo, content);
+}

@@ -1,0 +1,25 @@
+import { cpSync, rmSync } from 'node:fs';
+
+import { closeDatabase } from '@/services/db/database';
+import { setPreference } from '@/services/settings';
+
+import { disk } from '../standIns/disk';
+import { freshDevice, restartApp } from './device';
+
+/** Any number of devices, one of which runs at a time. `on(name)` changes to one, a fresh install of that auditor's at first. */
+export async function devices(first) {
+  await freshDevice();
+  await setPreference('auditorName', first);
+  let current = first;
+  return async function on(name) {
+    await closeDatabase();
+    const data = disk.folder('data');
+    cpSync(data, disk.folder(`resting/${current}`), { recursive: true });
+    rmSync(data, { recursive: true });
+    cpSync(disk.folder(`resting/${name}`), data, { recursive: true });
+    rmSync(disk.folder(`resting/${name}`), { recursive: true });
+    current = name;
+    await restartApp();
+    await setPreference('auditorName', name);
+  };
+}
