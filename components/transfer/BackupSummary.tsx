@@ -6,17 +6,16 @@ import type { Manifest } from '@/domain/transfer/manifest';
 import { useTexts } from '@/hooks/useTexts';
 import type { BackupPreview } from '@/services/transfer/preview';
 import { formatInstant } from '@/utils/dates';
-import { joinFilled, shorten } from '@/utils/text';
+import { joinFilled } from '@/utils/text';
 
 import { Comparison } from './Comparison';
+import { WorkAtStake } from './WorkAtStake';
 
 const COUNTED = ['audits', 'answers', 'points', 'photos', 'documents', 'catalogues'] as const;
-const MOST_TITLE_CHARACTERS = 240;
 
 export function BackupSummary({ preview, manifest }: { preview: BackupPreview; manifest: Manifest }): ReactNode {
   const { t, language } = useTexts();
-  const { incoming, present, workNotInBackup, endsEarlierUndo } = preview;
-  const newer = { count: workNotInBackup.length, titles: shorten(workNotInBackup.join('; '), MOST_TITLE_CHARACTERS) };
+  const { incoming, present, atStake, endsEarlierUndo } = preview;
   return (
     <>
       <Strong>{t('transfer.restore.madeAt', { time: formatInstant(manifest.createdAt, language) })}</Strong>
@@ -24,9 +23,7 @@ export function BackupSummary({ preview, manifest }: { preview: BackupPreview; m
         {joinFilled([manifest.entries ? t('transfer.restore.intact') : '', t('transfer.restore.replaces')], ' ')}
       </Body>
       {!present && <Notice tone="warning" icon="alert-triangle" message={t('transfer.restore.damaged')} />}
-      {newer.count > 0 && (
-        <Notice tone="warning" icon="alert-triangle" message={t('transfer.restore.newerWork', newer)} />
-      )}
+      {atStake && <WorkAtStake work={atStake} />}
       {endsEarlierUndo && (
         <Notice tone="warning" icon="alert-triangle" message={t('transfer.restore.endsEarlierUndo')} />
       )}

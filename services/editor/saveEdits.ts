@@ -12,6 +12,7 @@ import { rasteriser } from '@/services/device/rasteriser';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
 import { addReducedCopies, FLATTENED_QUALITY, keepJpeg, type AddFile } from '@/services/photos/reducedCopies';
 import { reportProblem } from '@/services/problems';
+import { keepPictureInUndo } from '@/services/transfer/auditUndo';
 import { keptFiles, readRestoreUndo } from '@/services/transfer/restoreUndo';
 
 /** A black-out replaces the base, which later edits start from. */
@@ -68,9 +69,11 @@ export async function saveEdits(photoId: string, edits: PhotoEdits): Promise<voi
       if (current.baseFile !== photo.baseFile) throw new AppError('editor.errors.changedMeanwhile');
       await photos.update(sql, photoId, change);
       await touchAudit(sql, photo.auditId);
-      return current;
+      const keptForUndo =
+        change.baseFile === current.baseFile ? [] : await keepPictureInUndo(sql, photo.auditId, photoId);
+      return [current.baseFile, current.file, current.reportFile, current.thumbFile, ...keptForUndo];
     });
   });
   // The edits are saved by now. What cannot be removed is reported, and goes with the next sweep.
-  await discardFiles([replaced.baseFile, replaced.file, replaced.reportFile, replaced.thumbFile]).catch(reportProblem);
+  await discardFiles(replaced).catch(reportProblem);
 }

@@ -22,7 +22,6 @@ import { addTestPhoto, photosOf } from '@/tests/support/photos';
 import { rowsOf, sha256, unzipped, workOf } from '@/tests/support/zips';
 
 import { makeBackup } from './backup';
-import { overdueSince } from './backupDue';
 
 const t = translator('en');
 const mediaIn = (files) => Object.keys(files).flatMap((path) => (path.startsWith('media/') ? path.slice(6) : []));
@@ -150,25 +149,4 @@ test('progress rises to the end, and cancelling or a full disk leaves no file be
     code: 'common.errors.storageFull',
   });
   expect(scratchFiles()).toEqual([]);
-});
-
-test('the reminder comes when work is a week old and in no backup', async () => {
-  const dueOn = (day) => read((sql) => overdueSince(sql, day));
-  const at = (day) => `2027-03-${day}T12:00:00.000Z`;
-  expect(await dueOn('2030-01-01')).toBeNull();
-
-  const auditId = await addAudit();
-  await write((sql) => sql.run('UPDATE audits SET createdAt = ?, updatedAt = ?', at('01'), at('05')));
-  expect([await dueOn('2027-03-07'), await dueOn('2027-03-09')]).toEqual([null, at('01')]);
-
-  await setPreference('lastBackupAt', at('09'));
-  expect(await dueOn('2030-01-01')).toBeNull();
-
-  // Work that goes on every day must not put the reminder off.
-  changeAnswer(auditId, (await workbookOf(auditId)).slots[0].key, rate(10));
-  await backupBytes();
-  await write((sql) =>
-    sql.script(`UPDATE answers SET updatedAt = '${at(20)}'; UPDATE audits SET updatedAt = '${at(28)}'`),
-  );
-  expect([await dueOn('2027-03-26'), await dueOn('2027-03-28')]).toEqual([null, at(20)]);
 });

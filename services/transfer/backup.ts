@@ -2,11 +2,13 @@ import { format } from 'date-fns/format';
 
 import type { Translate } from '@/config/texts';
 import { unlessDamaged } from '@/services/db/damage';
+import { readDeviceMark, type DeviceMark } from '@/services/db/changes/device';
 import type { Sql } from '@/services/db/sql';
 import type { Job } from '@/services/device/archive/types';
 import { prepareShotsForBackup } from '@/services/photos/archivedShots';
 import { settingRows, type Preferences } from '@/services/settings';
 
+import { removeAllAuditUndos } from './auditUndoRows';
 import { dropUnconfirmedBackup } from './lastBackup';
 import { packArchive, type MadeArchive } from './outgoing';
 import { clearRestoreUndo } from './restoreUndo';
@@ -27,9 +29,20 @@ export async function adoptDeviceState(copy: Sql, live: Sql): Promise<void> {
   await clearRestoreUndo(copy);
 }
 
-export async function makeBackup(t: Translate, job?: Job): Promise<MadeArchive> {
+export interface MadeBackup extends MadeArchive {
+  /** How much of the device's work it holds. */
+  mark: DeviceMark | null;
+}
+
+export async function makeBackup(t: Translate, job?: Job): Promise<MadeBackup> {
   await unlessDamaged(prepareShotsForBackup());
   await dropUnconfirmedBackup();
   const name = `${t('transfer.names.backup', { time: format(new Date(), 'yyyy-MM-dd HHmm') })}.zip`;
-  return packArchive({ kind: 'backup', name, narrow: removeDeviceState }, job);
+  let mark: DeviceMark | null = null;
+  async function narrow(copy: Sql): Promise<void> {
+    mark = await readDeviceMark(copy);
+    await removeAllAuditUndos(copy);
+    await removeDeviceState(copy);
+  }
+  return { ...(await packArchive({ kind: 'backup', name, narrow }, job)), mark };
 }

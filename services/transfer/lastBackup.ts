@@ -1,11 +1,13 @@
+import { noteBackedUp } from '@/services/db/changes/device';
+import { write } from '@/services/db/database';
 import { fileStore } from '@/services/device/fileStore';
-import { setPreference } from '@/services/settings';
+import { settingRows } from '@/services/settings';
 import { observable } from '@/utils/observable';
 
-import type { MadeArchive } from './outgoing';
+import type { MadeBackup } from './backup';
 
 /** A backup that has gone to a share sheet, a mail or a download, none of which tells what became of it. */
-export const unconfirmedBackup = observable<MadeArchive | null>(null);
+export const unconfirmedBackup = observable<MadeBackup | null>(null);
 
 /** Removes the app's own copy of it. It does not count as a backup. */
 export async function dropUnconfirmedBackup(): Promise<void> {
@@ -15,9 +17,12 @@ export async function dropUnconfirmedBackup(): Promise<void> {
 }
 
 /** For a backup that the system or the user has confirmed as stored. Nothing else counts as one. */
-export async function confirmBackup({ file, manifest }: MadeArchive): Promise<void> {
+export async function confirmBackup({ file, manifest, mark }: MadeBackup): Promise<void> {
   // First, since the copy may have taken the room that the write needs.
   await fileStore.release(file.uri);
-  await setPreference('lastBackupAt', manifest.createdAt);
+  await write(async (sql) => {
+    await settingRows.upsert(sql, { id: 'lastBackupAt', value: manifest.createdAt });
+    if (mark) await noteBackedUp(sql, mark, manifest.createdAt);
+  });
   unconfirmedBackup.set(null);
 }

@@ -63,7 +63,7 @@ test('the preview says what the backup holds and what it would replace, and chan
     kind: 'backup',
     incoming: { audits: 4, photos: 4, documents: 3, points: 1, catalogues: 1 },
     present: { audits: 1, photos: 1, documents: 0, points: 0, catalogues: 0 },
-    workNotInBackup: ['Own work'],
+    atStake: { lacking: { audits: ['Own work'] } },
     endsEarlierUndo: false,
   });
   expect(storedState()).toEqual(before);
@@ -71,7 +71,7 @@ test('the preview says what the backup holds and what it would replace, and chan
   await restoreFrom(backup);
   await rateAll(ids.steps);
   const again = await withArchive(backup, previewArchive);
-  expect(again).toMatchObject({ workNotInBackup: ['Bending cell'], endsEarlierUndo: true });
+  expect(again).toMatchObject({ atStake: { lacking: { audits: ['Bending cell'] } }, endsEarlierUndo: true });
 });
 
 test('open screens read the new data', async () => {

@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { flushDrafts } from '@/services/autosave';
 import { seedCatalogues } from '@/services/catalogues/builtIn';
+import { becomeNewDevice, stopRecording } from '@/services/db/changes/device';
 import { copyOver, imageOf, withImage } from '@/services/db/copies';
 import { withConnection } from '@/services/db/database';
 import { migrate } from '@/services/db/migrations';
@@ -50,7 +51,9 @@ export function restoreBackup(backup: IncomingArchive): Promise<void> {
     withNewFiles((add) =>
       switchData(async (live, earlierFiles) => {
         await adoptDeviceState(copy, live);
+        await stopRecording(copy);
         await renameFiles(copy, renamed);
+        await becomeNewDevice(copy);
         await settingRows.upsert(copy, { id: 'lastBackupAt', value: manifest.createdAt });
         await writeRestoreUndo(copy, { file: await keepImage(live, add), restoredAt: now() }, earlierFiles);
         await copyOver(copy, live);

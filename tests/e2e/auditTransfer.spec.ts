@@ -49,6 +49,14 @@ test('a package carries one audit to an empty profile, and back as the newer one
   await expect(button(first, 'Complete')).toBeVisible();
   expect(await storedWork(first)).toEqual(await storedWork(second));
 
+  await button(first, 'Undo Replace').click();
+  await expect(button(first, 'Reopen')).toBeVisible();
+  expect(await storedWork(first)).toEqual(original);
+  await offerPackage(first, returned);
+  await expect(shown(first, 'changed both here and in the package')).toBeVisible();
+  await button(first, 'Replace').click();
+  await expect(button(first, 'Complete')).toBeVisible();
+
   await offerPackage(first, sent);
   await expect(shown(first, 'is newer here')).toBeVisible();
   await button(first, 'Keep both').click();

@@ -51,7 +51,7 @@ const IDLE = { name: 'nothing', run() {}, effect() {} };
 export class Run {
   private readonly dice;
   private readonly tablet = new Tablet();
-  private readonly shelf = { beforeRestore: new Map() };
+  private readonly shelf = { beforeRestore: new Map(), beforeReplace: new Map() };
   private readonly stepsOf = { start: 12 };
   private toasts = [];
   private auditId;

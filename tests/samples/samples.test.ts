@@ -21,7 +21,12 @@ beforeEach(freshDevice);
 test('the current version has samples, and its backup fills every table that a backup carries', async () => {
   expect(versions).toContain(CURRENT);
   const rows = rowsOf((await unzipped(sample(CURRENT, 'backup.zip')))['audits.db']);
-  expect(Object.keys(rows).filter((table) => rows[table].length === 0)).toEqual(['keptFiles', 'unsavedWork']);
+  expect(Object.keys(rows).filter((table) => rows[table].length === 0)).toEqual([
+    'auditUndoFiles',
+    'auditUndos',
+    'keptFiles',
+    'unsavedWork',
+  ]);
 });
 
 async function expectDesignFreeze(auditId, bytes) {

@@ -5,19 +5,24 @@ import JSZip from 'jszip';
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
-/** Every row of every table of an SQLite file, read without the app's code. */
+const RECORD_OF_CHANGES = ['changes', 'device'];
+
+/** Every row of an SQLite file, read without the app's code. The record of changes, which never goes back, is left out. */
 export function rowsOf(databaseBytes) {
   const database = new Database(Buffer.from(databaseBytes));
   const tables = database.prepare(`SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name`).pluck().all();
-  const rows = tables.map((table) => [table, JSON.stringify(database.prepare(`SELECT * FROM ${table}`).all())]);
+  const rows = tables
+    .filter((table) => !RECORD_OF_CHANGES.includes(table))
+    .map((table) => [table, JSON.stringify(database.prepare(`SELECT * FROM ${table}`).all())]);
   database.close();
   return Object.fromEntries(rows.map(([table, json]) => [table, JSON.parse(json)]));
 }
 
-/** A device's rows and file hashes, without what only records its backups and restores. */
-export function workOf({ rows: { keptFiles, settings, ...rows }, files }) {
+/** A device's rows and file hashes, without what only records its backups or serves an undo. */
+export function workOf({ rows: { keptFiles, auditUndos, auditUndoFiles, settings, ...rows }, files }) {
   const named = JSON.stringify(rows);
-  const isKeptOnly = (name) => keptFiles.some(({ file }) => file === name) && !named.includes(name);
+  const isKeptOnly = (name) =>
+    [...keptFiles, ...auditUndoFiles].some(({ file }) => file === name) && !named.includes(name);
   return {
     rows: { ...rows, settings: settings.filter(({ id }) => !['lastBackupAt', 'restoreUndo'].includes(id)) },
     files: Object.fromEntries(Object.entries(files).filter(([name]) => !isKeptOnly(name))),

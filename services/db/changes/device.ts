@@ -18,9 +18,9 @@ export async function renewIdentity(sql: Sql): Promise<void> {
   await sql.run(`UPDATE device SET id = ${NEW_ID}`);
 }
 
-/** For a backup's database that is about to go live: a new device, all of whose work is in a backup. */
+/** Follows `stopRecording` when a backup goes live: a new device, all of whose work is in a backup. */
 export async function becomeNewDevice(copy: Sql): Promise<void> {
-  await copy.script(`DELETE FROM device; INSERT INTO device (id) VALUES (${NEW_ID})`);
+  await copy.run(`INSERT INTO device (id) VALUES (${NEW_ID})`);
 }
 
 /** For an archive's database, where nothing that the app does is the user's work. */

@@ -29,6 +29,7 @@ const JOINT_COLUMNS: Partial<Record<string, Record<string, string[]>>> = {
     picture: ['baseFile', 'baseWidth', 'baseHeight', 'edits', 'file', 'width', 'height', 'reportFile', 'thumbFile'],
   },
   shownPoints: { place: ['questionId', 'scope'] },
+  notes: { place: ['questionId', 'scope'] },
   documents: { content: ['file', 'mime', 'sizeBytes', 'addedAt'] },
 };
 

@@ -56,6 +56,10 @@ function importAudit({ shelf, dice, world: now }) {
   return {
     switchesData: true,
     run: (app) => app.importFrom(bytes, choice),
+    afterwards({ rows }) {
+      const undo = rows.auditUndos.find(({ withinAudit }) => withinAudit === audit.id)?.content;
+      if (undo && !shelf.beforeReplace.has(undo)) shelf.beforeReplace.set(undo, byId(now.audits, audit.id));
+    },
     effect(world) {
       const [replaced] = takeOut(world.audits, ({ id }) => choice === 'replace' && id === audit.id);
       const pointCounter = Math.max(audit.pointCounter, replaced?.pointCounter ?? 0);
@@ -71,7 +75,29 @@ function importAudit({ shelf, dice, world: now }) {
   };
 }
 
+const undoReplace = ({ audit, shelf, rows, world: now }) => {
+  const undo = rows.auditUndos.find(({ withinAudit }) => withinAudit === audit?.id);
+  const earlier = undo && shelf.beforeReplace.get(undo.content);
+  // What happens to shared points and to general documents is left to the tests of the undo.
+  const isAlone = earlier && now.audits.every(({ id, seriesId }) => id === audit.id || seriesId !== audit.seriesId);
+  if (!isAlone || earlier.links.length > 0 || !byId(now.catalogues, earlier.catalogue.id)) return null;
+  return {
+    switchesData: true,
+    run: (app) => app.undoInAudit(audit.id),
+    effect: (_world, own) => Object.assign(own, copyOf(earlier), { pointCounter: own.pointCounter }),
+  };
+};
+
 const exportReport = ({ audit }) =>
   audit && { run: async (app) => app.reportFiles(await app.loadReport(audit.id, 'de')), effect: unchanged };
 
-export const transferActions = { backUp, restore, undoRestore, forgetUndo, packAudit, importAudit, exportReport };
+export const transferActions = {
+  backUp,
+  restore,
+  undoRestore,
+  forgetUndo,
+  packAudit,
+  importAudit,
+  undoReplace,
+  exportReport,
+};
