@@ -69,7 +69,9 @@ test.each(Object.keys(DAMAGES))('a database (%s) is set aside, and a backup rest
 test.each(['audits', 'answers', 'photos', 'documents', 'openPoints', 'keptFiles'])(
   'a backup restores over a database that opens, but whose %s are damaged',
   async (table) => {
-    const roots = await read((sql) => sql.all('SELECT rootpage FROM sqlite_schema WHERE tbl_name = ?', table));
+    const roots = await read((sql) =>
+      sql.all('SELECT rootpage FROM sqlite_schema WHERE rootpage AND tbl_name = ?', table),
+    );
     await damage((bytes) =>
       roots.reduce((all, { rootpage }) => all.fill('x', (rootpage - 1) * PAGE, rootpage * PAGE), bytes),
     );

@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 import { sharer } from '@/services/device/sharer';
+import type { MadeBackup } from '@/services/transfer/backup';
 import { confirmBackup, dropUnconfirmedBackup, unconfirmedBackup } from '@/services/transfer/lastBackup';
-import type { MadeArchive } from '@/services/transfer/outgoing';
 
 /** Not a dialog, since the user has to look elsewhere before answering. */
 export function UnconfirmedBackupNotice(): ReactNode {
@@ -17,7 +17,7 @@ export function UnconfirmedBackupNotice(): ReactNode {
   const made = useObservable(unconfirmedBackup);
   if (!made) return null;
 
-  async function saveToFolder(backup: MadeArchive): Promise<void> {
+  async function saveToFolder(backup: MadeBackup): Promise<void> {
     if ((await send(backup.file, { via: 'folder' })) === 'saved') await confirmBackup(backup);
   }
 

@@ -7,6 +7,7 @@ import { NO_EDITS } from '@/domain/photos/edits';
 import { updateHead } from '@/services/audits/editHead';
 import { completeAudit } from '@/services/audits/lifecycle';
 import { startNextMilestone } from '@/services/audits/milestones';
+import { BUILT_IN_IDS } from '@/services/catalogues/builtIn';
 import { saveCatalogue } from '@/services/catalogues/customCatalogues';
 import { read, write } from '@/services/db/database';
 import { pointsOfAudit } from '@/services/db/pointRows';
@@ -115,7 +116,7 @@ test('the earlier state comes back with a catalogue version that has gone since,
   auditId = await addCustomAudit(3);
   const { catalogue } = await workbookOf(auditId);
   const bytes = await fromSecond(async () =>
-    updateHead(auditId, { ...(await workbookOf(auditId)).audit, kind: 'process', catalogueId: 'process-1' }),
+    updateHead(auditId, { ...(await workbookOf(auditId)).audit, kind: 'process', catalogueId: BUILT_IN_IDS.process }),
   );
   await documentAt(auditId, 'Terms.txt', [await slotAt(auditId, '1.1')], null);
   const draft = draftOf(catalogue, 'en', t);

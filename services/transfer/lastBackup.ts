@@ -1,7 +1,7 @@
 import { noteBackedUp } from '@/services/db/changes/device';
 import { write } from '@/services/db/database';
 import { fileStore } from '@/services/device/fileStore';
-import { settingRows } from '@/services/settings';
+import { setPreference } from '@/services/settings';
 import { observable } from '@/utils/observable';
 
 import type { MadeBackup } from './backup';
@@ -20,9 +20,7 @@ export async function dropUnconfirmedBackup(): Promise<void> {
 export async function confirmBackup({ file, manifest, mark }: MadeBackup): Promise<void> {
   // First, since the copy may have taken the room that the write needs.
   await fileStore.release(file.uri);
-  await write(async (sql) => {
-    await settingRows.upsert(sql, { id: 'lastBackupAt', value: manifest.createdAt });
-    if (mark) await noteBackedUp(sql, mark, manifest.createdAt);
-  });
+  await setPreference('lastBackupAt', manifest.createdAt);
+  if (mark) await write((sql) => noteBackedUp(sql, mark, manifest.createdAt));
   unconfirmedBackup.set(null);
 }

@@ -7,7 +7,7 @@ import { catalogues } from '@/services/db/tables';
 import { newId } from '@/services/device/ids';
 
 /** All that decides what an audit asks, and how it is graded. */
-const contentOf = ({ kind, scheme, downgrade, wording, elements }: Catalogue): string =>
+export const contentOf = ({ kind, scheme, downgrade, wording, elements }: Catalogue): string =>
   JSON.stringify([kind, scheme, downgrade, wording, elements]);
 
 /**

@@ -2,12 +2,12 @@ import type { Audit } from '@/domain/audits/audit';
 import type { Difference } from '@/domain/changes/differences';
 import { AppError } from '@/domain/errors';
 import { flushDrafts } from '@/services/autosave';
-import { compareAudit } from '@/services/db/changes/changeRows';
 import { unlessDamaged } from '@/services/db/damage';
 import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
 
+import { comparePackage } from './comparePackage';
 import type { IncomingArchive } from './incoming';
 import { readRestoreUndo } from './restoreUndo';
 import { workNotInBackup, type WorkNotInBackup } from './workNotInBackup';
@@ -80,7 +80,7 @@ async function previewPackage(copy: Sql, live: Sql): Promise<PackagePreview> {
     kind: 'package',
     incoming: { audit, holdings: await countHoldings(copy, audit.id) },
     present: present && { audit: present, holdings: await countHoldings(live, audit.id) },
-    differences: present ? await compareAudit(live, copy, audit.id) : [],
+    differences: present ? await comparePackage(live, copy, audit.id) : [],
   };
 }
 

@@ -56,11 +56,11 @@ test('a change is recorded for its field alone, with its author; moving on is no
 
 test('a deletion leaves a marker with no content, and an audit leaves only its own', async () => {
   const note = newNote(auditId);
-  await saveNoteText(note, 'Secret');
-  await saveNoteText(note, 'Secret, longer');
+  await saveNoteText(note, 'WITHDRAWN');
+  await saveNoteText(note, 'WITHDRAWN, longer');
   await deleteNote(note);
   expect(await recordOf('notes')).toMatchObject([{ field: '', rowKey: JSON.stringify([note.id]) }]);
-  expect((await unzipped(await packageBytes(auditId)))['audits.db'].includes('Secret')).toBe(false);
+  expect((await unzipped(await packageBytes(auditId)))['audits.db'].includes('WITHDRAWN')).toBe(false);
   await deleteAudit(auditId);
   expect(await read((sql) => changes.select(sql))).toMatchObject([{ tableName: 'audits', field: '' }]);
 });
