@@ -161,7 +161,7 @@ export class Run {
     const isFound = (world) => JSON.stringify(essence(world)) === JSON.stringify(found);
     if (!allowed.some(isFound)) expect(found).toEqual(essence(whole));
     checkDisk(this.disk, { mayHoldFiles: this.toasts.length > 0 });
-    action.afterwards?.(this.disk);
+    action.afterwards?.(this.disk, struck);
   }
 
   /** An action can overtake typing that it does not depend on, which a kill then takes. */
