@@ -7,7 +7,7 @@ import { rate } from '@/domain/audits/answer';
 import { NO_EDITS } from '@/domain/photos/edits';
 import { changeAnswer } from '@/services/audits/answers';
 import { deleteAudit } from '@/services/audits/lifecycle';
-import { read, write } from '@/services/db/database';
+import { write } from '@/services/db/database';
 import { archive } from '@/services/device/archive';
 import { fileStore } from '@/services/device/fileStore';
 import { saveEdits } from '@/services/editor/saveEdits';
