@@ -12,5 +12,7 @@ interface GlyphProps {
 
 /** Decoration only: its control carries the name. */
 export function Icon({ name, size = 20, color = colors.brand }: GlyphProps): ReactNode {
-  return <Feather name={name} size={size} color={color} aria-hidden style={{ width: size, height: size }} />;
+  return (
+    <Feather name={name} size={size} color={color} aria-hidden style={{ width: size, height: size, flexShrink: 0 }} />
+  );
 }
