@@ -67,7 +67,7 @@ export const common = defineTexts({
       unexpected: 'That did not work. ({{detail}})',
       gone: 'This entry no longer exists.',
       textTooLong: 'A field holds at most 20,000 characters.',
-      dateInvalid: 'Enter a valid date',
+      dateInvalid: 'Enter a valid date, with a year from 1990 to 2099',
       databaseClosed: 'The database is not open. Start the app again.',
       databaseUnreadable:
         'The database cannot be opened. It has been left as it is. Restart the device and try again. Clearing the app’s data deletes everything, so do that only as a last resort, to restore a backup. ({{detail}})',
@@ -147,7 +147,7 @@ export const common = defineTexts({
       unexpected: 'Das hat nicht funktioniert. ({{detail}})',
       gone: 'Diesen Eintrag gibt es nicht mehr.',
       textTooLong: 'Ein Feld fasst höchstens 20.000 Zeichen.',
-      dateInvalid: 'Gültiges Datum eingeben',
+      dateInvalid: 'Gültiges Datum eingeben, mit einem Jahr von 1990 bis 2099',
       databaseClosed: 'Die Datenbank ist nicht geöffnet. Starten Sie die App neu.',
       databaseUnreadable:
         'Die Datenbank lässt sich nicht öffnen. Sie wurde nicht verändert. Starten Sie das Gerät neu und versuchen Sie es erneut. Wer die App-Daten löscht, verliert alles; tun Sie das nur als letzten Ausweg, um eine Sicherung wiederherzustellen. ({{detail}})',
