@@ -21,7 +21,7 @@ function LabelForm({ photoId, initial }: { photoId: string; initial: string }): 
   function finish(): void {
     if (isTooLong) return;
     act(finishTyping, text);
-    kept.end();
+    void kept.end();
   }
 
   return (

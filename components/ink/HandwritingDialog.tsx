@@ -51,7 +51,7 @@ export function HandwritingDialog({ target, place, onClose }: HandwritingDialogP
       setStage('writing');
       throw error;
     });
-    kept.end();
+    await kept.end();
     setStage('saved');
     return ink;
   }

@@ -33,7 +33,7 @@ function TagDialog(props: TagTarget & { onClose: () => void }): ReactNode {
     setTried(true);
     if (isBlank(text)) return;
     await addTags(familyId, questionId, text);
-    kept.end();
+    await kept.end();
     onClose();
   });
   return (

@@ -68,6 +68,7 @@ export function PointDialog({ target, onSaved, onClose }: PointDialogProps): Rea
       // A question shows its new point; in the list it may be filtered out or far below.
       if (target.questionId === null) notify(t('points.added', { seq }));
     }
+    await form.end();
     onClose();
     onSaved?.(entry);
   }

@@ -15,7 +15,7 @@ export function GuardedDialog(props: SheetProps & { hasChanges: boolean; kept?: 
   const { t } = useTexts();
   const [leave] = useCommand(async () => {
     if (hasChanges && !(await confirmDiscard(t))) return;
-    kept?.end();
+    void kept?.end();
     onClose();
   });
   return (

@@ -24,11 +24,11 @@ export function useDiscardGuard(hasChanges: boolean, kept?: Kept): () => void {
   const saved = useRef(false);
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!saved.current && !(await confirmDiscard(t))) return;
-    kept?.end();
+    void kept?.end();
     navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;
-    kept?.end();
+    void kept?.end();
   };
 }

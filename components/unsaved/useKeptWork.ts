@@ -4,8 +4,10 @@ import type { Dispatch, SetStateAction } from 'react';
 
 import { notify } from '@/components/ui/toasts';
 import { useTexts } from '@/hooks/useTexts';
+import { flushDrafts } from '@/services/autosave';
 import { endWork, forgetWork, keepWork, unsavedWork, type Work } from '@/services/unsaved/unsavedWork';
 import { observable } from '@/utils/observable';
+import { ignoreFailure } from '@/utils/promises';
 import { isSameData } from '@/utils/sameData';
 
 /** The ids of the forms that are open, whose work need not be offered. */
@@ -17,10 +19,10 @@ function holdOpen(id: string): () => void {
 }
 
 export interface Kept {
-  /** Call it when the entries are saved or discarded, before the form closes. */
-  end: () => void;
+  /** Call it when the entries are saved or discarded, before the form closes. Wait for it where saving twice would add twice. */
+  end: () => Promise<unknown>;
   /** For a save that closes the form itself. Ends the work unless that fails or answers `false`. */
-  endAfter: (save: () => unknown) => Promise<void>;
+  endAfter: (save: () => unknown) => Promise<unknown>;
 }
 
 interface KeptWork<Value> extends Kept {
@@ -44,9 +46,11 @@ export function useKeptWork<Value>(work: Work): KeptWork<Value> {
     if (found !== undefined) notify(t('unsaved.back'));
   }, [found, t]);
 
-  function end(): void {
+  function end(): Promise<unknown> {
     ended.current = true;
     endWork(id);
+    // A failure shows as the warning that something is not saved.
+    return ignoreFailure(flushDrafts());
   }
 
   return {
