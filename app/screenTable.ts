@@ -9,6 +9,7 @@ import CatalogueScreen from './screens/CatalogueScreen';
 import CataloguesScreen from './screens/CataloguesScreen';
 import DocumentViewerScreen from './screens/DocumentViewerScreen';
 import DocumentsScreen from './screens/DocumentsScreen';
+import EvidenceCameraScreen from './screens/EvidenceCameraScreen';
 import HomeScreen from './screens/HomeScreen';
 import KeywordsScreen from './screens/KeywordsScreen';
 import NotesScreen from './screens/NotesScreen';
@@ -30,6 +31,7 @@ export const screens = {
   Question: () => QuestionScreen,
   Report: () => ReportScreen,
   OpenPoints: () => OpenPointsScreen,
+  EvidenceCamera: () => EvidenceCameraScreen,
   Notes: () => NotesScreen,
   Photos: () => PhotosScreen,
   Camera: () => CameraScreen,

@@ -10,14 +10,16 @@ export type Routes = {
   Report: { auditId: string };
 
   OpenPoints: { auditId: string };
+  EvidenceCamera: { pointId: string };
   Notes: { auditId: string };
 
   Photos: { auditId: string };
-  Camera: { auditId: string; questionId?: string; scope?: string };
+  Camera: { auditId: string; questionId?: string; scope?: string; pointId?: string };
   PhotoViewer: { auditId: string; photoId: string };
   PhotoEditor: { auditId: string; photoId: string };
 
   Documents: { auditId?: string } | undefined;
+  /** A document, or a point's evidence. */
   DocumentViewer: { documentId: string };
 
   Catalogues: undefined;

@@ -4,6 +4,7 @@ import { Screen } from '@/components/frame/Screen';
 import { useToastsAbove } from '@/components/frame/useToastsAbove';
 import { WorkbookGate } from '@/components/frame/WorkbookGate';
 import { CameraStage } from '@/components/photos/camera/CameraStage';
+import { SHUTTER_BAR } from '@/components/photos/camera/LiveCamera';
 import { Button } from '@/components/ui/Button';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { NO_SCOPE, type Placement } from '@/domain/audits/slots';
@@ -11,15 +12,13 @@ import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
 
-const SHUTTER_BAR = 112;
-
 function AuditCamera({ route, navigation }: ScreenProps<'Camera'>): ReactNode {
   const { t } = useTexts();
   useToastsAbove(SHUTTER_BAR);
   const title = useWorkbook(({ audit }) => audit.title);
-  const { questionId = null, scope = NO_SCOPE } = route.params;
+  const { questionId = null, scope = NO_SCOPE, pointId } = route.params;
   const aimAt = (target: Placement): void =>
-    navigation.setParams({ questionId: target.questionId ?? undefined, scope: target.scope });
+    navigation.setParams({ questionId: target.questionId ?? undefined, scope: target.scope, pointId: undefined });
 
   if (useIsCompleted()) {
     return (
@@ -34,7 +33,7 @@ function AuditCamera({ route, navigation }: ScreenProps<'Camera'>): ReactNode {
       body="fill"
       actions={<Button variant="onBrand" icon="check" label={t('common.done')} onPress={navigation.goBack} />}
     >
-      <CameraStage placement={{ questionId, scope }} onChangePlacement={aimAt} />
+      <CameraStage placement={{ questionId, scope, pointId }} onChangePlacement={aimAt} />
     </Screen>
   );
 }

@@ -4,11 +4,11 @@ import { DocumentBody } from '@/components/documents/DocumentBody';
 import { ExportButton } from '@/components/documents/ExportButton';
 import { Screen } from '@/components/frame/Screen';
 import { useLive } from '@/hooks/useLive';
-import { findDocument } from '@/services/documents/documentRows';
+import { documentOrEvidence } from '@/services/points/evidence';
 import type { ScreenProps } from '@/types/routes';
 
 export default function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): ReactNode {
-  const document = useLive(findDocument, route.params?.documentId ?? '');
+  const document = useLive(documentOrEvidence, route.params?.documentId ?? '');
   return (
     <Screen
       body="fill"

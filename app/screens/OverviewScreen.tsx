@@ -11,6 +11,7 @@ import { OtherRulesNotice } from '@/components/overview/OtherRulesNotice';
 import { OverviewHead } from '@/components/overview/OverviewHead';
 import { SubjectTiles } from '@/components/overview/SubjectTiles';
 import { useOpenFirst } from '@/components/overview/useOpenFirst';
+import { DraftPoints } from '@/components/points/DraftPoints';
 import { ResultSummary } from '@/components/results/ResultSummary';
 import { ScopeResults } from '@/components/results/ScopeResults';
 import { AuditUndoNotice } from '@/components/transfer/AuditUndoNotice';
@@ -23,8 +24,9 @@ import type { ScreenProps } from '@/types/routes';
 function Overview(): ReactNode {
   const layout = useLayout();
   const isWide = layout === 'wide';
+  const completed = useIsCompleted();
   // On a phone, the result would push the way to the final report out of sight.
-  const tilesFirst = (useIsCompleted() && layout === 'phone') || isWide;
+  const tilesFirst = (completed && layout === 'phone') || isWide;
   const open = useOpenFirst();
   const kind = useWorkbook(({ audit }) => audit.kind);
   return (
@@ -33,6 +35,7 @@ function Overview(): ReactNode {
       <UnsavedOffers auditId={useAuditId()} />
       <AuditUndoNotice />
       <FlaggedNotice />
+      {!completed && <DraftPoints />}
       {tilesFirst && <SubjectTiles />}
       <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>
         <Card className={isWide ? 'w-[360px]' : ''}>

@@ -14,8 +14,8 @@ export function CameraButton({ placement, ...button }: CaptureButtonProps): Reac
   const destination = useDestination(placement);
 
   function open(): void {
-    const { auditId, questionId, scope } = destination();
-    navigation.navigate('Camera', questionId === null ? { auditId } : { auditId, questionId, scope });
+    const { auditId, questionId, scope, pointId } = destination();
+    navigation.navigate('Camera', { auditId, ...(questionId && { questionId, scope }), ...(pointId && { pointId }) });
   }
 
   return <Button icon="camera" label={t('photos.take')} onPress={open} {...button} />;

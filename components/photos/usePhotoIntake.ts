@@ -2,7 +2,7 @@ import { notify } from '@/components/ui/toasts';
 import type { SlotFinder } from '@/domain/audits/run';
 import type { Placement } from '@/domain/audits/slots';
 import { placementLabel, placementOf } from '@/domain/photos/album';
-import type { Destination } from '@/domain/photos/photo';
+import type { Destination, PhotoPlace } from '@/domain/photos/photo';
 import { useDroppedFiles } from '@/hooks/useDroppedFiles';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted, useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
@@ -15,14 +15,15 @@ export function usePlacementLabel(placement: Placement): string {
   return useWorkbook((workbook) => placementLabel(workbook, placement, t, language));
 }
 
-export type PhotoTarget = Placement | SlotFinder;
+export type PhotoTarget = PhotoPlace | SlotFinder;
 
 /** Tells where a photo goes that is taken at the moment of the call. */
 export function useDestination(target: PhotoTarget): () => Destination {
   const source = useWorkbookSource();
   return () => {
     const workbook = source.get();
-    return { auditId: workbook.audit.id, ...placementOf(typeof target === 'function' ? target(workbook) : target) };
+    const place: PhotoPlace = typeof target === 'function' ? target(workbook) : target;
+    return { auditId: workbook.audit.id, ...placementOf(place), pointId: place.pointId };
   };
 }
 

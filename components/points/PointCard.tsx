@@ -13,9 +13,13 @@ import { POINT_STATUSES, type ListedPoint, type PointStatus } from '@/domain/poi
 import { useCommand } from '@/hooks/useCommand';
 import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { auditsLosing, deletePoint, setPointStatus } from '@/services/points/points';
+import { auditsLosing, deletePoint } from '@/services/points/deletePoint';
+import { setPointStatus } from '@/services/points/points';
 import type { Day } from '@/types/time';
 
+import { ClaimNotice } from './ClaimNotice';
+import { OwnPhotos } from './OwnPhotos';
+import { PointDetails } from './PointDetails';
 import { PointFacts } from './PointFacts';
 import { StatusSwipe } from './StatusSwipe';
 import { usePlaceLabel } from './usePlaceLabel';
@@ -60,6 +64,9 @@ export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
         <PointFacts point={point} today={today} />
         <Body color={colors.title}>{point.description}</Body>
         {point.former.length > 0 && <Caption>{formerLabel(point, t, language)}</Caption>}
+        <OwnPhotos point={point} />
+        <ClaimNotice point={point} />
+        <PointDetails point={point} />
         <View className="flex-row flex-wrap gap-2">
           {place !== '' && (
             <Button trailingIcon="chevron-right" label={place} onPress={() => openQuestion(auditId, slotKey(point))} />

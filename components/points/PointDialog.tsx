@@ -1,9 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { array, string } from 'yup';
 
-import { DayField } from '@/components/ui/DayField';
 import { BoundField, FormDialog } from '@/components/ui/FormDialog';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { notify } from '@/components/ui/toasts';
@@ -11,8 +10,7 @@ import { Caption } from '@/components/ui/Type';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import type { Placement } from '@/domain/audits/slots';
-import type { ErrorCode } from '@/domain/errors';
-import { entrySchema, type PointEntry } from '@/domain/points/entry';
+import { BLANK_ENTRY, entrySchema, type PointEntry } from '@/domain/points/entry';
 import { statusLabel } from '@/domain/points/labels';
 import { POINT_STATUSES, type ListedPoint } from '@/domain/points/point';
 import { useTexts } from '@/hooks/useTexts';
@@ -21,12 +19,15 @@ import { openPoints } from '@/services/db/tables';
 import { addPoint, changePoint } from '@/services/points/points';
 import type { Work } from '@/services/unsaved/unsavedWork';
 
+import { ActionFields, VerificationFields, type PointValues } from './FollowUpFields';
+import { PersonAndDay } from './PersonAndDay';
+import { PhotoTicks } from './PhotoTicks';
 import { usePlaceLabel } from './usePlaceLabel';
 
 /** A stored point, or where a new one belongs and the text that it starts with. */
 export type PointTarget = ListedPoint | (Placement & { description: string });
 
-const BLANK_ENTRY: PointEntry = { description: '', owner: '', dueDate: null, status: 'Open' };
+const valuesSchema = entrySchema.shape({ photoIds: array(string().required()).nullable().defined() });
 
 const workOn = (auditId: string, target: PointTarget): Work =>
   'id' in target
@@ -49,22 +50,25 @@ export function PointDialog({ target, onSaved, onClose }: PointDialogProps): Rea
   const auditId = useAuditId();
   const place = usePlaceLabel(target);
   const stored = 'id' in target ? target : null;
-  const form = useKeptForm<PointEntry>(workOn(auditId, target), {
-    resolver: yupResolver(entrySchema),
-    defaultValues: entrySchema.cast({ ...BLANK_ENTRY, ...target }, { stripUnknown: true, assert: false }),
+  const form = useKeptForm<PointValues>(workOn(auditId, target), {
+    resolver: yupResolver(valuesSchema),
+    defaultValues: valuesSchema.cast(
+      { ...BLANK_ENTRY, photoIds: null, ...target },
+      { stripUnknown: true, assert: false },
+    ),
   });
   const { control } = form;
-  const { field: dueDate, fieldState } = useController({ control, name: 'dueDate' });
+  const { field: photos } = useController({ control, name: 'photoIds' });
   const { field: status } = useController({ control, name: 'status' });
   // A browser would put the caret before the prefilled text.
   const [caret, setCaret] = useState<{ start: number } | undefined>({ start: form.getValues('description').length });
   useDiscardGuard(form.hasChanges, form);
 
-  async function store(entry: PointEntry): Promise<void> {
+  async function store({ photoIds, ...entry }: PointValues): Promise<void> {
     if (stored) {
-      await changePoint(stored.id, entry);
+      await changePoint(stored.id, entry, photoIds ? { auditId, photoIds } : undefined);
     } else {
-      const seq = await addPoint(auditId, target, entry);
+      const seq = await addPoint(auditId, target, entry, photoIds ?? []);
       // A question shows its new point; in the list it may be filtered out or far below.
       if (target.questionId === null) notify(t('points.added', { seq }));
     }
@@ -91,17 +95,10 @@ export function PointDialog({ target, onSaved, onClose }: PointDialogProps): Rea
         selection={caret}
         onFocus={() => setCaret(undefined)}
       />
-      <View className="flex-row flex-wrap gap-3">
-        <BoundField control={control} name="owner" label={t('points.field.owner')} className="grow basis-52" />
-        <DayField
-          optional
-          label={t('points.field.dueDate')}
-          className="grow basis-56"
-          error={fieldState.error && t(fieldState.error.message as ErrorCode)}
-          value={dueDate.value}
-          onChange={dueDate.onChange}
-        />
-      </View>
+      <PersonAndDay control={control} person="owner" day="dueDate" />
+      <PhotoTicks place={target} pointId={stored?.id} value={photos.value} onChange={photos.onChange} />
+      <ActionFields form={form} />
+      {stored && <VerificationFields form={form} />}
       {stored && (
         <RadioGroup
           label={t('points.field.status')}

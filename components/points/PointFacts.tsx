@@ -14,13 +14,14 @@ export const STATUS_TONES: Record<PointStatus, Tone> = { Open: 'warning', InProg
 /** A point's number, status, owner, due date and way through its series, as a row of badges. */
 export function PointFacts({ point, today }: { point: ListedPoint; today: Day }): ReactNode {
   const { t, language } = useTexts();
-  const { seq, status, owner, dueDate } = point;
+  const { seq, status, effect, owner, dueDate } = point;
   const origin = originLabel(point, t, language);
   const carried = carriedLabel(point, t, language);
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Badge icon="flag" label={t('points.number', { seq })} />
       <Badge tone={STATUS_TONES[status]} label={statusLabel(status, t)} />
+      {effect && <Badge tone={effect === 'effective' ? 'good' : 'bad'} label={t(`points.effect.${effect}`)} />}
       {isOverdue(point, today) && <Badge tone="bad" icon="alert-circle" label={t('points.overdue')} />}
       {dueDate !== null && <Badge icon="calendar" label={t('points.due', { day: formatDay(dueDate, language) })} />}
       {owner !== '' && <Badge icon="user" label={owner} />}

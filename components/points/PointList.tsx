@@ -18,6 +18,7 @@ import { useToday } from '@/hooks/useToday';
 import { useAuditId } from '@/hooks/useWorkbook';
 import { matchingPoints } from '@/services/db/pointRows';
 
+import { DraftPoints } from './DraftPoints';
 import { PointCard } from './PointCard';
 import { PointDialog, type PointTarget } from './PointDialog';
 
@@ -71,6 +72,7 @@ export function PointList(): ReactNode {
           onPress={() => setTarget({ ...WHOLE_AUDIT, description: '' })}
         />
       </PageHead>
+      <DraftPoints />
       {(isFiltered || Boolean(points?.length)) && <FilterBar filters={filters} onChange={setFilters} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CameraButton } from '@/components/photos/CaptureButtons';
 import { Button } from '@/components/ui/Button';
 import { Body } from '@/components/ui/Type';
 import type { SlotFinder } from '@/domain/audits/run';
@@ -11,26 +12,38 @@ import { isLow } from '@/domain/scoring/ratings';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
-import { useAuditId, useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
+import { useAuditId, useIsCompleted, useWorkbook, useWorkbookSource } from '@/hooks/useWorkbook';
 import { pointsBySlot } from '@/services/db/pointRows';
 
+import { ClaimNotice } from './ClaimNotice';
+import { OwnPhotos } from './OwnPhotos';
+import { PointDetails } from './PointDetails';
 import { PointDialog, type PointTarget } from './PointDialog';
 import { PointFacts } from './PointFacts';
 
 function PointSummary({ point, onEdit }: { point: ListedPoint; onEdit: () => void }): ReactNode {
   const { t } = useTexts();
-  const { seq, description } = point;
+  const { id, seq, description, questionId, scope } = point;
+  const photoTarget = { questionId, scope, pointId: id };
   return (
     <View
       role="group"
       aria-label={t('points.numbered', { seq })}
-      className="flex-row items-center rounded-control border border-line"
+      className="gap-2 rounded-control border border-line p-3"
     >
-      <View className="flex-1 gap-2 p-3">
-        <Body numberOfLines={3}>{description}</Body>
-        <PointFacts point={point} today={useToday()} />
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 gap-2">
+          <Body numberOfLines={3}>{description}</Body>
+          <PointFacts point={point} today={useToday()} />
+        </View>
+        {!useIsCompleted() && (
+          <CameraButton iconOnly variant="quiet" placement={photoTarget} label={t('points.photos.take', { seq })} />
+        )}
+        <Button iconOnly variant="quiet" icon="edit-2" label={t('points.edit', { seq })} onPress={onEdit} />
       </View>
-      <Button iconOnly variant="quiet" icon="edit-2" label={t('points.edit', { seq })} onPress={onEdit} />
+      <OwnPhotos point={point} />
+      <ClaimNotice point={point} />
+      <PointDetails point={point} />
     </View>
   );
 }

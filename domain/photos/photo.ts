@@ -27,8 +27,13 @@ export interface Photo extends Placement {
   takenAt: Instant;
 }
 
+export interface PhotoPlace extends Placement {
+  /** The open point there whose own they become. */
+  pointId?: string | null;
+}
+
 /** Where new photos go. */
-export interface Destination extends Placement {
+export interface Destination extends PhotoPlace {
   auditId: string;
 }
 

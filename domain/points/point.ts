@@ -4,6 +4,22 @@ import type { Day, Instant } from '@/types/time';
 export const POINT_STATUSES = ['Open', 'InProgress', 'Done'] as const;
 export type PointStatus = (typeof POINT_STATUSES)[number];
 
+export const EFFECTS = ['effective', 'ineffective'] as const;
+export type Effect = (typeof EFFECTS)[number];
+
+/** The supplier's word that a point is done, and what the auditor made of it. */
+export type Claim = 'pending' | 'accepted' | 'rejected';
+
+export const ACTION_FIELDS = ['immediateAction', 'rootCause', 'correctiveAction'] as const;
+
+/** What is done about a deviation, and the check that it worked. All of it is optional. */
+export interface FollowUp extends Record<(typeof ACTION_FIELDS)[number], string> {
+  effect: Effect | null;
+  verifiedBy: string;
+  verifiedOn: Day | null;
+  verifiedHow: string;
+}
+
 /** Names an audit of the same series. */
 export interface MilestoneRef {
   title: string;
@@ -12,7 +28,7 @@ export interface MilestoneRef {
 }
 
 /** Belongs to a series, and lives while any of its audits shows it. */
-export interface OpenPoint {
+export interface OpenPoint extends FollowUp {
   id: string;
   /** The audit that raised it, which may be deleted or on another device. */
   originId: string;
@@ -22,6 +38,7 @@ export interface OpenPoint {
   owner: string;
   dueDate: Day | null;
   status: PointStatus;
+  claim: Claim | null;
   createdAt: Instant;
 }
 
@@ -44,6 +61,9 @@ export interface ListedPoint extends OpenPoint, Omit<ShownPoint, 'pointId'> {
 export const milestoneRef = ({ title, milestone, date }: MilestoneRef): MilestoneRef => ({ title, milestone, date });
 
 export const isUnfinished = ({ status }: OpenPoint): boolean => status !== 'Done';
+
+/** Whether the supplier's "done" waits for the auditor. */
+export const claimsDone = (point: OpenPoint): boolean => isUnfinished(point) && point.claim === 'pending';
 
 export const isOverdue = (point: OpenPoint, today: Day): boolean =>
   isUnfinished(point) && point.dueDate !== null && point.dueDate < today;

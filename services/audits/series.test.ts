@@ -5,7 +5,8 @@ import { WHOLE_AUDIT } from '@/domain/audits/slots';
 import { originLabel } from '@/domain/points/labels';
 import { read } from '@/services/db/database';
 import { pointsOfAudit } from '@/services/db/pointRows';
-import { addPoint, changePoint, deletePoint, setPointStatus } from '@/services/points/points';
+import { deletePoint } from '@/services/points/deletePoint';
+import { addPoint, changePoint, setPointStatus } from '@/services/points/points';
 import { importFrom, packageBytes, storedState } from '@/tests/support/archives';
 import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
 

@@ -9,6 +9,8 @@ import type { Signature } from '@/domain/ink/signature';
 import type { Note } from '@/domain/notes/note';
 import type { Photo, Shot } from '@/domain/photos/photo';
 import type { Tag } from '@/domain/keywords/keywordIndex';
+import type { Evidence, PointPhoto } from '@/domain/points/attachments';
+import type { PointEvent } from '@/domain/points/history';
 import type { OpenPoint, ShownPoint } from '@/domain/points/point';
 import type { ProcessStep, ProductGroup } from '@/domain/steps/productGroup';
 import type { Instant } from '@/types/time';
@@ -55,6 +57,9 @@ export const answers = table<AnswerRow>('answers', {
 export const earlierAnswers = table<EarlierAnswerRow>('earlierAnswers', { flags: ['notEvaluated', 'notYetDue'] });
 export const openPoints = table<OpenPoint>('openPoints', { json: ['origin'] });
 export const shownPoints = table<ShownPoint>('shownPoints', { json: ['former'], key: ['auditId', 'pointId'] });
+export const pointEvents = table<PointEvent>('pointEvents', { json: ['changes'] });
+export const pointEvidence = table<Evidence>('pointEvidence');
+export const pointPhotos = table<PointPhoto>('pointPhotos', { key: ['photoId'] });
 export const notes = table<Note>('notes');
 export const inks = table<Ink>('inks');
 export const signatures = table<Signature>('signatures');

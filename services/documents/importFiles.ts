@@ -43,7 +43,8 @@ export interface ImportJob {
 
 type Content = Omit<AuditDocument, 'id' | 'auditId' | 'inReport'>;
 
-async function acceptedType(file: IncomingFile): Promise<string> {
+/** The file's MIME type, unless it is empty or past a limit. */
+export async function acceptedType(file: IncomingFile): Promise<string> {
   if (file.size === 0) throw new AppError('documents.errors.empty');
   const mime = identify(file, await fileStore.readBytes(file.uri, SIGNATURE_BYTES));
   const limit = sizeLimitOf(mime);

@@ -6,8 +6,9 @@ import { draftValue, flushDrafts } from '@/services/autosave';
 import { hasPlace, requireEditable, touchAudit } from '@/services/db/auditRows';
 import { write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
-import { photos } from '@/services/db/tables';
+import { photos, pointPhotos } from '@/services/db/tables';
 import { undoableDeletion, type Undoable } from '@/services/media/mediaFiles';
+import { linkPhotos } from '@/services/points/pointPhotos';
 import { groupBy } from '@/utils/collections';
 
 import { readPhotos } from './album';
@@ -97,14 +98,18 @@ export const captionDraftKey = (id: string): string => `caption:${id}`;
 export async function deletePhotos(auditId: string, ids: string[]): Promise<Undoable> {
   // Undo brings back only what was stored.
   if (ids.some((id) => draftValue(captionDraftKey(id)) !== undefined)) await flushDrafts();
-  const removed = await change(auditId, async (sql) => {
+  const { removed, links } = await change(auditId, async (sql) => {
     const rows = await readPhotos(sql, auditId, ids);
     const found = JSON.stringify(rows.map(({ id }) => id));
+    const linked = await pointPhotos.select(sql, 'WHERE photoId IN (SELECT value FROM json_each(?))', found);
     await sql.run('DELETE FROM photos WHERE id IN (SELECT value FROM json_each(?))', found);
-    return rows;
+    return { removed: rows, links: linked };
   });
   return undoableDeletion(auditId, removed.flatMap(filesOf), () =>
-    change(auditId, (sql) => putBack(sql, removed, (photo) => photos.insert(sql, photo))),
+    change(auditId, async (sql) => {
+      await putBack(sql, removed, (photo) => photos.insert(sql, photo));
+      await linkPhotos(sql, links);
+    }),
   );
 }
 

@@ -7,12 +7,11 @@ import { write } from '@/services/db/database';
 import { photos, shots } from '@/services/db/tables';
 import { fileStore } from '@/services/device/fileStore';
 import { withNewFiles } from '@/services/media/mediaFiles';
+import { linkPhotos } from '@/services/points/pointPhotos';
 import { bothFinished } from '@/utils/promises';
 
 import { nextPosition } from './arrange';
-import { addCopiesOf, keepJpeg, withPicture } from './reducedCopies';
-
-const PHOTO_QUALITY = 0.85;
+import { addCopiesOf, keepJpeg, PHOTO_QUALITY, withPicture } from './reducedCopies';
 
 /** Turns a raw shot into a photo. One transaction swaps their rows, so a kill leaves exactly one of the two. */
 export async function developShot({ id, file: shotFile, takenAt }: Shot): Promise<void> {
@@ -46,6 +45,7 @@ export async function developShot({ id, file: shotFile, takenAt }: Shot): Promis
         inReport: false,
         takenAt,
       });
+      if (shot.pointId) await linkPhotos(sql, [{ photoId: id, auditId, pointId: shot.pointId }]);
       await shots.remove(sql, id);
       await touchAudit(sql, auditId);
     });

@@ -22,7 +22,9 @@ const REPORT_COPY_STEPS = [
 /** The flattened copy is always made from the base, so its loss never adds up. */
 export const FLATTENED_QUALITY = 0.9;
 
-const THUMBNAIL = [360, 0.7] as const;
+export const PHOTO_QUALITY = 0.85;
+
+export const THUMBNAIL = [360, 0.7] as const;
 
 /** What `withNewFiles` hands to its work. */
 export type AddFile = (sourceUri: string, extension: string) => Promise<NewFile>;

@@ -65,7 +65,8 @@ async function develop(shot: Shot): Promise<Failure | null> {
   return null;
 }
 
-async function secure({ auditId, questionId, scope }: Destination, { uri, name }: Arrival): Promise<Shot> {
+async function secure(destination: Destination, { uri, name }: Arrival): Promise<Shot> {
+  const { auditId, questionId, scope, pointId = null } = destination;
   const size = await fileStore.sizeOf(uri);
   if (!size) throw new AppError(name === '' ? 'photos.errors.emptyShot' : 'photos.errors.empty');
   if (size > limits.imageBytes) throw new AppError('photos.errors.tooLarge', { limit: limits.imageBytes / MEGABYTE });
@@ -76,6 +77,7 @@ async function secure({ auditId, questionId, scope }: Destination, { uri, name }
       auditId,
       questionId,
       scope,
+      pointId,
       file,
       name,
       resumptions: 0,

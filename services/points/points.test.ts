@@ -7,7 +7,8 @@ import { matchingPoints, pointsBySlot, pointsOfAudit } from '@/services/db/point
 import { disk } from '@/tests/standIns/disk';
 import { addAudit, freshDevice, rateAll, restartApp, workbookOf } from '@/tests/support/device';
 
-import { addPoint, changePoint, deletePoint, setPointStatus } from './points';
+import { deletePoint } from './deletePoint';
+import { addPoint, changePoint, setPointStatus } from './points';
 
 const TODAY = '2027-01-06';
 const ENTRY = { description: 'Repair the gauge', owner: 'Quality manager', dueDate: null, status: 'Open' };

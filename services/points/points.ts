@@ -1,16 +1,22 @@
-import { WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
+import type { Placement } from '@/domain/audits/slots';
 import { AppError } from '@/domain/errors';
-import { validEntry, type PointEntry } from '@/domain/points/entry';
-import { milestoneRef, type OpenPoint, type PointStatus, type ShownPoint } from '@/domain/points/point';
+import { validEntry, type NewEntry } from '@/domain/points/entry';
+import type { FieldChange } from '@/domain/points/history';
+import { claimsDone, milestoneRef, type OpenPoint, type PointStatus } from '@/domain/points/point';
+import { listChanges, revised, type PointChange } from '@/domain/points/revise';
 import { alignPoints } from '@/services/audits/series';
-import { hasPlace } from '@/services/db/auditRows';
-import { read, write } from '@/services/db/database';
+import { touchAudit } from '@/services/db/auditRows';
+import { write } from '@/services/db/database';
 import { auditsShowing, touchPoint } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
+import { assertFits } from '@/services/db/table';
 import { audits, openPoints, shownPoints } from '@/services/db/tables';
 import { newId } from '@/services/device/ids';
 import type { Undoable } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
+
+import { addToHistory, AUDITOR, type Speaker } from './history';
+import { setPointPhotos } from './pointPhotos';
 
 /** Follows every change to a point, which may be unfinished now and so belong in the later audits. */
 export async function passOnPoint(sql: Sql, id: string): Promise<void> {
@@ -20,56 +26,88 @@ export async function passOnPoint(sql: Sql, id: string): Promise<void> {
   await alignPoints(sql, earliest.id);
 }
 
-/** Returns the point's number, which comes from the audit's counter and so is never given twice. */
-export function addPoint(auditId: string, { questionId, scope }: Placement, entry: PointEntry): Promise<number> {
+/** Within a transaction. The numbers come from the audit's counter, and so are never given twice. */
+export async function raisePoints(sql: Sql, auditId: string, entries: (Placement & NewEntry)[]): Promise<OpenPoint[]> {
+  const audit = await audits.get(sql, auditId);
+  const raised = { originId: auditId, origin: milestoneRef(audit), claim: null, createdAt: now() };
+  const made = entries.map(({ questionId, scope, ...entry }, index) => {
+    const point = { id: newId(), seq: audit.pointCounter + index + 1, ...raised, ...validEntry(entry) };
+    return { point, shown: { auditId, pointId: point.id, questionId, scope, former: [] } };
+  });
+  const points = made.map(({ point }) => point);
+  await openPoints.insert(sql, points);
+  await shownPoints.insert(
+    sql,
+    made.map(({ shown }) => shown),
+  );
+  await audits.update(sql, auditId, { pointCounter: audit.pointCounter + points.length });
+  await touchAudit(sql, auditId);
+  await alignPoints(sql, auditId);
+  return points;
+}
+
+/** Returns the point's number. */
+export function addPoint(auditId: string, place: Placement, entry: NewEntry, photoIds: string[] = []): Promise<number> {
   return write(async (sql) => {
-    const audit = await audits.get(sql, auditId);
-    const [id, seq] = [newId(), audit.pointCounter + 1];
-    const raised = { originId: auditId, origin: milestoneRef(audit), seq, createdAt: now() };
-    await openPoints.insert(sql, { id, ...raised, ...validEntry(entry) });
-    await shownPoints.insert(sql, { auditId, pointId: id, questionId, scope, former: [] });
-    await audits.update(sql, auditId, { pointCounter: seq });
-    await passOnPoint(sql, id);
+    const { questionId, scope } = place;
+    const [{ id, seq }] = (await raisePoints(sql, auditId, [{ ...entry, questionId, scope }])) as [OpenPoint];
+    await setPointPhotos(sql, auditId, id, photoIds);
     return seq;
   });
 }
 
-/** Returns the point as it was. */
-export function changePoint(id: string, change: Partial<PointEntry>): Promise<OpenPoint> {
+export interface Revision {
+  before: OpenPoint;
+  /** Empty if the point already said all this. */
+  changes: FieldChange[];
+}
+
+/** Within a transaction: changes a point, and notes in its history who said so. `remarks` go there with it. */
+export async function revisePoint(
+  sql: Sql,
+  id: string,
+  change: PointChange,
+  speaker: Speaker,
+  remarks: FieldChange[] = [],
+): Promise<Revision> {
+  const before = await openPoints.get(sql, id);
+  const made = revised(before, change, speaker.party);
+  const changes = listChanges(before, made);
+  if (changes.length > 0) {
+    await openPoints.update(sql, id, made);
+    await addToHistory(sql, id, [...changes, ...remarks], speaker);
+    await (made.status ? passOnPoint : touchPoint)(sql, id);
+  }
+  return { before, changes };
+}
+
+/** The auditor's change. `photos` names all that the point is to have in that audit. */
+export function changePoint(
+  id: string,
+  change: PointChange,
+  photos?: { auditId: string; photoIds: string[] },
+): Promise<Revision> {
   return write(async (sql) => {
-    const before = await openPoints.get(sql, id);
-    const entry = validEntry({ ...before, ...change });
-    if (Object.entries(entry).every(([field, value]) => before[field as keyof PointEntry] === value)) return before;
-    await openPoints.update(sql, id, entry);
-    await passOnPoint(sql, id);
-    return before;
+    const revision = await revisePoint(sql, id, change, AUDITOR);
+    if (photos) await setPointPhotos(sql, photos.auditId, id, photos.photoIds);
+    return revision;
   });
 }
 
-export async function setPointStatus(id: string, status: PointStatus): Promise<Undoable> {
-  const before = await changePoint(id, { status });
-  return { undo: async () => void (await changePoint(id, { status: before.status })) };
-}
+const undoOf = ({ before: { id, status, claim } }: Revision): Undoable => ({
+  undo: async () => void (await changePoint(id, { status, claim })),
+});
 
-/** The audits from which deleting the point would take it. */
-export const auditsLosing = (id: string): ReturnType<typeof auditsShowing> => read((sql) => auditsShowing(sql, id));
+export const setPointStatus = async (id: string, status: PointStatus): Promise<Undoable> =>
+  undoOf(await changePoint(id, { status }));
 
-async function bringBack(sql: Sql, point: OpenPoint, shown: ShownPoint[]): Promise<void> {
-  await openPoints.upsert(sql, point);
-  for (const place of shown) {
-    if (!(await audits.find(sql, place.auditId))) continue;
-    await shownPoints.upsert(sql, (await hasPlace(sql, place.auditId, place)) ? place : { ...place, ...WHOLE_AUDIT });
-  }
-  await passOnPoint(sql, point.id);
-}
-
-/** From every audit that shows it. */
-export function deletePoint(id: string): Promise<Undoable> {
+/** Accepting the supplier's "done" ends the point. Rejecting it leaves the status as it is. */
+export function judgeClaim(id: string, claim: 'accepted' | 'rejected', reason = ''): Promise<Undoable> {
   return write(async (sql) => {
-    const point = await openPoints.get(sql, id);
-    const shown = await shownPoints.select(sql, 'WHERE pointId = ?', id);
-    await touchPoint(sql, id);
-    await openPoints.remove(sql, id);
-    return { undo: () => write((later) => bringBack(later, point, shown)) };
+    if (!claimsDone(await openPoints.get(sql, id))) throw new AppError('points.errors.noClaim');
+    assertFits(reason);
+    const remarks: FieldChange[] = reason.trim() ? [{ field: 'claimReason', from: null, to: reason.trim() }] : [];
+    const change: PointChange = claim === 'accepted' ? { status: 'Done' } : { claim };
+    return undoOf(await revisePoint(sql, id, change, AUDITOR, remarks));
   });
 }

@@ -132,6 +132,8 @@ for (const { language, device, viewport, percent } of DAYS) {
         await look('not yet due');
         await press(button(page.getByRole('dialog'), 'P4'));
         await tap('audits.complete');
+        await look('last look');
+        await tap('points.lastLook.complete');
         await expect(button(page, t('audits.reopen'))).toBeVisible();
         await expect(page.getByRole('group', { name: t('audits.result') })).toContainText(`B${percent}`);
         await look('completed');

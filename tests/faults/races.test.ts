@@ -18,7 +18,8 @@ import { isKeptForUndo, saveEdits } from '@/services/editor/saveEdits';
 import { dropOldExportCopies, noteExportCopy } from '@/services/media/exportCopies';
 import { captionDraftKey, deletePhotos, movePhotos, setCaption } from '@/services/photos/arrange';
 import { takeIn } from '@/services/photos/shots';
-import { addPoint, deletePoint } from '@/services/points/points';
+import { deletePoint } from '@/services/points/deletePoint';
+import { addPoint } from '@/services/points/points';
 import { csvFile, loadReport } from '@/services/report/exportReport';
 
 import { disk } from '../standIns/disk';

@@ -2,6 +2,7 @@ import { answerActions, typing } from './actions/answers';
 import { auditActions } from './actions/audits';
 import { catalogueActions } from './actions/catalogues';
 import { documentActions } from './actions/documents';
+import { followUpActions } from './actions/followUp';
 import { photoActions } from './actions/photos';
 import { pointActions } from './actions/points';
 import { transferActions } from './actions/transfers';
@@ -26,7 +27,7 @@ function undo({ toasts, dice }) {
  * `effect` does the same to a world, and `undone` is the effect of its Undo.
  */
 export const ACTIONS = {
-  ...{ ...auditActions, ...answerActions, ...pointActions, ...photoActions },
+  ...{ ...auditActions, ...answerActions, ...pointActions, ...followUpActions, ...photoActions },
   ...{ ...documentActions, ...catalogueActions, ...transferActions, ...unsavedActions, undo },
 };
 

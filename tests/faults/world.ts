@@ -46,8 +46,12 @@ function auditOf(rows, audit, documentOf) {
     inks: inksOf(null),
     notes: own('notes').map((note) => ({ id: note.id, slot: slotOf(note), text: note.text, inks: inksOf(note.id) })),
     points: own('shownPoints').map((shown) => {
-      const { seq, description, status } = byId(rows.openPoints, shown.pointId);
-      return { id: shown.pointId, slot: slotOf(shown), seq, description, status };
+      const { id: pointId, seq, description, status, rootCause } = byId(rows.openPoints, shown.pointId);
+      const evidence = those(rows.pointEvidence, 'pointId', pointId).map((row) => ({
+        id: row.id,
+        content: documentOf(row).content,
+      }));
+      return { id: pointId, slot: slotOf(shown), seq, description, status, rootCause, evidence };
     }),
     photos: own('photos').map((photo) => ({
       id: photo.id,
@@ -102,6 +106,7 @@ export function essence(value) {
 
 export const copyOf = (value) => JSON.parse(JSON.stringify(value));
 export const byId = (items, id) => items.find((item) => item.id === id);
+export const showing = (world, { id }) => world.audits.filter(({ points }) => byId(points, id));
 export const isOpen = (audit) => audit !== undefined && audit.state !== 'Completed';
 
 /** Takes the items out of the list, and returns them. */

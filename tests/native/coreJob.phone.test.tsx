@@ -51,6 +51,7 @@ test(
     }
     await tap(/^Next/);
     await tap('Complete');
+    await tap('Complete anyway');
     await find('button', 'Reopen');
     await tap(/^Report/);
 

@@ -7,16 +7,20 @@ import { NO_EDITS } from '@/domain/photos/edits';
 import { completeAudit } from '@/services/audits/lifecycle';
 import { startNextMilestone } from '@/services/audits/milestones';
 import { read, write } from '@/services/db/database';
+import { pointsOfAudit } from '@/services/db/pointRows';
 import { catalogues, shots } from '@/services/db/tables';
 import { saveEdits } from '@/services/editor/saveEdits';
 import { addTags } from '@/services/keywords/tags';
 import { withNewFiles } from '@/services/media/mediaFiles';
 import { newNote, saveNoteText } from '@/services/notes/notes';
 import { setInReport } from '@/services/photos/arrange';
+import { addEvidence } from '@/services/points/evidence';
+import { changePoint, revisePoint } from '@/services/points/points';
 import { setPreference } from '@/services/settings';
 import { saveGroup } from '@/services/steps/productGroups';
 
 import { fileStore } from '../standIns/fileStore';
+import { incomingFile } from '../standIns/picker';
 import { addAudit, rateAll, workbookOf } from './device';
 import { addTestPhoto, plainPicture } from './photos';
 import { addCustomAudit, answerAt, documentAt, inkAt, pointAt, sign, slotAt } from './reports';
@@ -31,6 +35,15 @@ const ARROW = {
   ],
 };
 
+async function followUpPoint(auditId) {
+  const [point] = await read((sql) => pointsOfAudit(sql, auditId));
+  const answer = { rootCause: 'The role was never assigned', status: 'Done' };
+  await write((sql) => revisePoint(sql, point.id, answer, { party: 'supplier', source: 'Action plan.xlsx' }));
+  await addEvidence(point.id, await incomingFile('Appointment.txt', 'Project lead named'));
+  await addEvidence(point.id, await incomingFile('Notice board.jpg', await plainPicture('#ee6677')));
+  await changePoint(point.id, {}, { auditId, photoIds: [(await addTestPhoto(auditId, point)).id] });
+}
+
 /** Two milestones of a project. The later one has a row in every table that belongs to an audit, except shots. */
 async function addProject() {
   const head = { kind: 'development', organisation: 'Example Plastics', project: 'Door module', milestone: 'concept' };
@@ -43,6 +56,7 @@ async function addProject() {
   await rateAll(freeze);
   const slot = await answerAt(freeze, '2.2', { ...rate(6), finding: 'Maß zu groß; "Öl" prüfen 🔧' });
   await saveEdits((await addTestPhoto(freeze, slot)).id, { ...NO_EDITS, marks: [ARROW] });
+  await followUpPoint(freeze);
   await setInReport(freeze, (await addTestPhoto(freeze, WHOLE_AUDIT, await plainPicture('#228833'))).id, true);
   await addTestPhoto(freeze, WHOLE_AUDIT, await plainPicture('#aa3377'));
   await inkAt(freeze, slot);

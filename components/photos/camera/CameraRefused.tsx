@@ -5,19 +5,17 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { confirmAction } from '@/components/ui/questions';
-import type { Placement } from '@/domain/audits/slots';
 import { useTexts } from '@/hooks/useTexts';
 import { cameraPermission } from '@/services/device/camera';
 
-import { LibraryButton } from '../CaptureButtons';
-
 interface CameraRefusedProps {
   reason: 'denied' | 'unavailable';
-  placement: Placement;
+  /** The button that leads to the library. */
+  children: ReactNode;
   onRetry: () => void;
 }
 
-export function CameraRefused({ reason, placement, onRetry }: CameraRefusedProps): ReactNode {
+export function CameraRefused({ reason, onRetry, children }: CameraRefusedProps): ReactNode {
   const { t } = useTexts();
 
   async function explainBrowserSettings(): Promise<void> {
@@ -43,7 +41,7 @@ export function CameraRefused({ reason, placement, onRetry }: CameraRefusedProps
           ) : (
             <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
           )}
-          <LibraryButton placement={placement} />
+          {children}
         </ButtonRow>
       </EmptyCard>
     </ScrollView>

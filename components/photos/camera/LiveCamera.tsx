@@ -5,20 +5,22 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/ui/Button';
 import { Touch } from '@/components/ui/Touch';
-import type { Placement } from '@/domain/audits/slots';
 import { useTexts } from '@/hooks/useTexts';
 import { Viewfinder } from '@/services/device/camera';
 import type { Lens, Shutter, ViewfinderProps } from '@/services/device/camera/types';
 
-import { LibraryButton } from '../CaptureButtons';
-import { useDestination } from '../usePhotoIntake';
-import { useShutter } from './useShutter';
+import { useShutter, type Aim } from './useShutter';
+
+/** The height that messages keep clear of. */
+export const SHUTTER_BAR = 112;
 
 const ZOOM_STEP = 0.25;
 const WIDE_OPEN: Omit<Lens, 'facing'> = { torch: false, zoom: 0 };
 
 interface LiveCameraProps extends Pick<ViewfinderProps, 'onFailed'> {
-  placement: Placement;
+  aim: Aim;
+  /** The button that leads to the library. */
+  children: ReactNode;
   /** The controls stand at the right instead of below. */
   sideways: boolean;
 }
@@ -39,10 +41,10 @@ function ShutterButton({ ready, busy, onPress }: { ready: boolean; busy: boolean
   );
 }
 
-export function LiveCamera({ placement, sideways, onFailed }: LiveCameraProps): ReactNode {
+export function LiveCamera({ aim, sideways, onFailed, children }: LiveCameraProps): ReactNode {
   const { t } = useTexts();
   const shutter = useRef<Shutter>(null);
-  const [shoot, exposing] = useShutter(shutter, useDestination(placement));
+  const [shoot, exposing] = useShutter(shutter, aim);
   const [lens, setLens] = useState<Lens>({ facing: 'back', ...WIDE_OPEN });
   const [camera, setCamera] = useState<{ hasTorch: boolean } | null>(null);
   // Behind the viewer or the editor, the camera and its torch are off.
@@ -100,7 +102,7 @@ export function LiveCamera({ placement, sideways, onFailed }: LiveCameraProps): 
         </View>
       </View>
       <View className={`items-center justify-evenly p-3 ${sideways ? 'flex-col-reverse' : 'flex-row'}`}>
-        <LibraryButton iconOnly variant="onBrand" placement={placement} />
+        {children}
         <ShutterButton ready={camera !== null} busy={exposing} onPress={shoot} />
         <Button
           iconOnly

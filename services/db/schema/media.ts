@@ -19,6 +19,8 @@ CREATE VIEW mediaFiles (auditId, file) AS
   UNION ALL SELECT auditId, file FROM shots
   UNION ALL SELECT auditId, file FROM inks
   UNION ALL SELECT auditId, file FROM signatures
+  UNION ALL SELECT auditId, file FROM pointEvidence JOIN shownPoints USING (pointId)
+  UNION ALL SELECT auditId, thumbFile FROM pointEvidence JOIN shownPoints USING (pointId) WHERE thumbFile IS NOT NULL
   UNION ALL SELECT withinAudit, file FROM auditUndoFiles
   UNION ALL SELECT auditId, file FROM documents;
 `;

@@ -2,7 +2,7 @@ import type { Schema } from './schema';
 
 /** Version 1 held a copy of a point in each audit. A chain of copies becomes one point, under the id of the first. */
 const JOIN_COPIES = `
-INSERT INTO openPoints
+INSERT INTO openPoints (id, originId, origin, seq, description, owner, dueDate, status, createdAt)
 SELECT chainId, coalesce(raised ->> 'id', auditId),
   json_object('title', coalesce(raised ->> 'title', title), 'milestone', coalesce(raised ->> 'milestone', milestone),
     'date', coalesce(raised ->> 'date', date)),
@@ -79,6 +79,14 @@ CREATE TABLE openPoints (
   owner TEXT NOT NULL,
   dueDate TEXT,
   status TEXT NOT NULL CHECK (status IN ('Open', 'InProgress', 'Done')),
+  claim TEXT CHECK (claim IN ('pending', 'accepted', 'rejected')),
+  immediateAction TEXT NOT NULL DEFAULT '',
+  rootCause TEXT NOT NULL DEFAULT '',
+  correctiveAction TEXT NOT NULL DEFAULT '',
+  effect TEXT CHECK (effect IN ('effective', 'ineffective')),
+  verifiedBy TEXT NOT NULL DEFAULT '',
+  verifiedOn TEXT,
+  verifiedHow TEXT NOT NULL DEFAULT '',
   createdAt TEXT NOT NULL
 );
 CREATE INDEX openPointsByDueDate ON openPoints (dueDate, id, status) WHERE status <> 'Done';
@@ -95,5 +103,35 @@ CREATE INDEX shownPointsByPoint ON shownPoints (pointId);
 ${JOIN_COPIES}
 ${CARRY_LATE_POINTS}
 DROP TABLE copies;
+
+CREATE TABLE pointEvents (
+  id TEXT PRIMARY KEY NOT NULL,
+  pointId TEXT NOT NULL REFERENCES openPoints ON DELETE CASCADE,
+  at TEXT NOT NULL,
+  party TEXT NOT NULL CHECK (party IN ('auditor', 'supplier')),
+  source TEXT NOT NULL,
+  changes TEXT NOT NULL
+);
+CREATE INDEX pointEventsByPoint ON pointEvents (pointId, at);
+
+CREATE TABLE pointEvidence (
+  id TEXT PRIMARY KEY NOT NULL,
+  pointId TEXT NOT NULL REFERENCES openPoints ON DELETE CASCADE,
+  name TEXT NOT NULL,
+  mime TEXT NOT NULL,
+  file TEXT NOT NULL,
+  thumbFile TEXT,
+  sizeBytes INTEGER NOT NULL,
+  addedAt TEXT NOT NULL
+);
+CREATE INDEX pointEvidenceByPoint ON pointEvidence (pointId);
+
+CREATE TABLE pointPhotos (
+  photoId TEXT PRIMARY KEY NOT NULL REFERENCES photos ON DELETE CASCADE,
+  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
+  pointId TEXT NOT NULL REFERENCES openPoints ON DELETE CASCADE
+) WITHOUT ROWID;
+CREATE INDEX pointPhotosByPoint ON pointPhotos (pointId);
+CREATE INDEX pointPhotosByAudit ON pointPhotos (auditId);
 `,
 };

@@ -50,5 +50,7 @@ export const saved = (page: Page) => expect(shown(page, /^Saved$/)).toBeVisible(
 /** From the overview of an audit in which everything is answered. */
 export async function complete(page: Page) {
   await button(page, 'Complete').click();
+  await expect(button(page, 'Reopen').or(button(page, 'Complete anyway'))).toBeVisible();
+  if (await button(page, 'Complete anyway').isVisible()) await button(page, 'Complete anyway').click();
   await expect(button(page, 'Reopen')).toBeVisible();
 }

@@ -184,6 +184,11 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
   async function pointsAndNotes() {
     await tap('common.places.openPoints');
     await stop('open points', 'Name a project lead');
+    await tap('points.details');
+    await stop('point details', 'Appointment.txt');
+    await peek('reject claim', tap('points.claim.reject'));
+    await peek('point form', tap('points.edit', { seq: 1 }));
+    await peek('draft points', tap('points.draft.action'));
     await peek('point status', tap('points.statusOf', { seq: 1 }));
     await back();
     await tap('common.places.notes');

@@ -1,9 +1,7 @@
 import { handwritten } from '../../support/handwriting';
 import { hasSlot } from '../oracle';
 import { alignPoints } from '../series';
-import { BLANK, byId, isOpen, placementOf, takeOut, WHOLE_AUDIT } from '../world';
-
-const showing = (world, { id }) => world.audits.filter(({ points }) => byId(points, id));
+import { BLANK, byId, isOpen, placementOf, showing, takeOut, WHOLE_AUDIT } from '../world';
 
 /** What comes back to a question that has gone belongs to the audit as a whole. */
 export const stillAt = (audit, slot) => (hasSlot(audit, slot) ? slot : WHOLE_AUDIT);
@@ -14,7 +12,7 @@ function addPoint({ audit, place, dice }) {
   return {
     run: (app) => app.addPoint(audit.id, placementOf(place), { ...entry, owner: '', dueDate: '2027-02-01' }),
     effect(world, own) {
-      own.points.push({ ...entry, id: 'new', slot: place, seq: ++own.pointCounter });
+      own.points.push({ ...entry, id: 'new', slot: place, seq: ++own.pointCounter, rootCause: '', evidence: [] });
       alignPoints(own, world);
     },
   };

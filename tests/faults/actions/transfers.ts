@@ -49,9 +49,10 @@ function importAudit({ shelf, dice, world: now }) {
   if (!shelf.package || now.audits.length > 5) return null;
   const { bytes, audit, cited, listed } = shelf.package;
   const choice = byId(now.audits, audit.id) ? dice.pick(['replace', 'replace', 'keepBoth']) : 'add';
-  // Which status wins is left to the tests of a series.
+  // Which side's work on a point wins is left to the tests of a series.
   const elsewhere = now.audits.flatMap(({ id, points }) => (id === audit.id ? [] : points));
-  if (elsewhere.some(({ id, status }) => status !== (byId(audit.points, id)?.status ?? status))) return null;
+  const workOn = ({ status, rootCause, evidence }) => JSON.stringify([status, rootCause, evidence]);
+  if (elsewhere.some((point) => workOn(point) !== workOn(byId(audit.points, point.id) ?? point))) return null;
   const title = choice === 'keepBoth' ? translator('en')('transfer.package.copyTitle', audit) : audit.title;
   return {
     switchesData: true,
