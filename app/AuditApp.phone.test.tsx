@@ -17,6 +17,7 @@ jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/services/device/dataFolder', () => ({
   claimDataFolder: async () => undefined,
   reserveSpace: async () => {},
+  mayBeEvicted: async () => false,
 }));
 jest.mock('@/services/housekeeping', () => ({ keepHouse: jest.fn() }));
 jest.mock('@/services/media/sweep', () => ({ spareExistingFiles: async () => {} }));

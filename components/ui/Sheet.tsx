@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,9 @@ const PANELS = {
   tall: 'w-full max-w-form flex-1 rounded-card',
   drawer: 'w-80 max-w-[90%] flex-1 self-start rounded-card',
 };
+
+/** In a browser, content with no control in it can be scrolled by keyboard only if it takes the focus itself. */
+const SCROLLS_BY_KEYS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
 
 export interface SheetProps {
   title: string;
@@ -68,7 +71,9 @@ export function Sheet({
               {size === 'tall' || size === 'drawer' ? (
                 <View className="flex-1 gap-3 px-3 pb-3">{content}</View>
               ) : (
-                <FormScroll contentContainerClassName="gap-3 px-4 pb-4 pt-1">{content}</FormScroll>
+                <FormScroll {...SCROLLS_BY_KEYS} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
+                  {content}
+                </FormScroll>
               )}
               {footer && <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>}
             </View>

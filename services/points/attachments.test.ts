@@ -169,7 +169,8 @@ test('what two devices add to a point that another audit shows adds up', async (
   await importFrom(earlier);
   await importFrom(later);
   await changePoint(first.id, { owner: 'Tool shop' });
-  for (const _ of ['once', 'again']) await importFrom(theirs, 'replace');
+  await importFrom(theirs, 'replace');
+  await importFrom(theirs, 'replace');
   expect((await pointsOf(concept))[0]).toMatchObject({ rootCause: 'Worn tool', owner: 'Tool shop' });
   const history = await read((sql) => historyOf(sql, first.id));
   expect(history.map(({ changes }) => changes[0].field)).toEqual(['rootCause', 'evidence', 'owner']);

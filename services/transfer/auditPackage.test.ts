@@ -25,7 +25,8 @@ const t = translator('en');
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** The device's one point is shown by both milestones. */
-const isOf = (auditId) => (row) => row.auditId === auditId || row.id === auditId || 'originId' in row;
+const isOf = (auditId) => (row) =>
+  row.auditId === auditId || row.id === auditId || 'originId' in row || ('pointId' in row && !('auditId' in row));
 const filtered = (rows, keep) =>
   Object.fromEntries(Object.entries(rows).map(([table, own]) => [table, own.filter(keep)]));
 const filledTables = (rows) => Object.keys(rows).filter((table) => rows[table].length > 0);

@@ -38,11 +38,11 @@ export interface PackagePreview {
   differences: Difference[];
 }
 
-/** Of everything, or of one audit. */
+/** Of everything, or of one audit. Counting a column that no index holds reads the rows, and so finds their damage. */
 async function countHoldings(sql: Sql, auditId: string | null = null): Promise<Holdings> {
   const owned = '(wanted.id IS NULL OR auditId = wanted.id)';
   const row = await sql.first<Holdings>(
-    `SELECT (SELECT count(*) FROM audits) AS audits,
+    `SELECT (SELECT count(title) FROM audits) AS audits,
        (SELECT count(*) FROM answers WHERE ${owned} AND (rating IS NOT NULL OR notEvaluated)) AS answers,
        (SELECT count(*) FROM photos WHERE ${owned}) + (SELECT count(*) FROM shots WHERE ${owned}) AS photos,
        (SELECT count(*) FROM documents

@@ -274,14 +274,19 @@ test('clearing up after a start spares a restore that has begun', async ({ page 
       return Array.fromAsync(folder.keys());
     }, make);
   await scratch('leftover');
-  let startClearing;
-  const mayClear = new Promise((resolve) => (startClearing = resolve));
-  await page.route('**/housekeeping-*.js', (route) => mayClear.then(() => route.continue()));
+  // Housekeeping is the first thing that waits 300 ms after a start.
+  await page.addInitScript(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (work, delay, ...rest) => {
+      if (delay !== 300 || window.startClearing) return setTimeout(work, delay, ...rest);
+      window.startClearing = work;
+    };
+  });
 
   await offerBackup(page, zipFile(sampleBytes('backup')));
   await expect(button(page, 'Restore and replace')).toBeVisible();
   expect(await scratch()).toHaveLength(2);
-  startClearing();
+  await page.evaluate(() => window.startClearing());
   await expect.poll(scratch).not.toContain('leftover');
   await button(page, 'Restore and replace').click();
   await expect(shown(page, 'Backup restored')).toBeVisible();

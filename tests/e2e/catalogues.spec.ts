@@ -21,7 +21,7 @@ test('a fresh install has the two built-in catalogues, to read but not to change
 
   await button(page, 'Process audit (P2 to P7) Built in').click();
   await button(page, '2.1').click();
-  for (const text of ['Pick a recent decision from the minutes', 'Responsibility matrix', 'Project organisation']) {
+  for (const text of ['ask two team members separately', 'Responsibility matrix', 'Project organisation']) {
     await expect(dialog(page)).toContainText(text);
   }
   await page.keyboard.press('Escape');

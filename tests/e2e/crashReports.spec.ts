@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { button, createAudit, field, saved, score, shown } from './support/flows';
+import { breakSorting, button, createAudit, field, saved, score, shown } from './support/flows';
 
 test('crash reports are off at first, and a build without a DSN says that it sends none', async ({ page }) => {
   test.skip(Boolean(process.env.EXPO_PUBLIC_SENTRY_DSN), 'This build has a DSN');
@@ -22,8 +22,8 @@ test('a screen that fails offers a way back, and nothing is lost', async ({ page
   await saved(page);
   await button(page, 'Back').click();
 
-  await page.route('**/NotesScreen-*.js', (route) => route.abort());
-  await button(page, 'Notes').click();
+  await breakSorting(page);
+  await button(page, 'Documents').click();
   await expect(shown(page, 'This screen could not be shown')).toBeVisible();
   await button(page, 'Go to the audits').click();
   await button(page, 'Resume').click();

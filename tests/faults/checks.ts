@@ -3,7 +3,9 @@ import { byId, WHOLE_AUDIT } from './world';
 
 const filesNamedIn = (rows) =>
   Object.values(rows).flatMap((table) =>
-    table.flatMap((row) => Object.keys(row).flatMap((column) => (/^file$|File$/.test(column) ? (row[column] ?? []) : []))),
+    table.flatMap((row) =>
+      Object.keys(row).flatMap((column) => (/^file$|File$/.test(column) ? (row[column] ?? []) : [])),
+    ),
   );
 
 function checkAudit(audit, row) {

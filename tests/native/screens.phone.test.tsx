@@ -45,7 +45,8 @@ const idOf = async (query) => (await read((sql) => sql.first(query))).id;
 async function visit([route, params, shown, ...buttons]) {
   const routes = [{ name: 'Home' }, ...(route === 'Home' ? [] : [{ name: route, params }])];
   await act(async () => navigation().reset({ index: routes.length - 1, routes }));
-  await until(() => expect([...screen.queryAllByText(shown), ...screen.queryAllByLabelText(shown)]).not.toEqual([]));
+  const isShown = () => screen.queryAllByText(shown).length + screen.queryAllByLabelText(shown).length > 0;
+  await until(() => expect({ route, shown, isShown: isShown() }).toEqual({ route, shown, isShown: true }));
   for (const button of buttons) await tap(button);
   const [layers, window] = [await laidOut(), Dimensions.get('window')];
   faults.push(...layoutFaults(layers.at(-1), window).map((fault) => `${[route, ...buttons].join(' ')}: ${fault}`));

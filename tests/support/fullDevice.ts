@@ -35,13 +35,13 @@ const ARROW = {
   ],
 };
 
-async function followUpPoint(auditId) {
+async function followUpPoint(auditId, photoId) {
   const [point] = await read((sql) => pointsOfAudit(sql, auditId));
   const answer = { rootCause: 'The role was never assigned', status: 'Done' };
   await write((sql) => revisePoint(sql, point.id, answer, { party: 'supplier', source: 'Action plan.xlsx' }));
   await addEvidence(point.id, await incomingFile('Appointment.txt', 'Project lead named'));
   await addEvidence(point.id, await incomingFile('Notice board.jpg', await plainPicture('#ee6677')));
-  await changePoint(point.id, {}, { auditId, photoIds: [(await addTestPhoto(auditId, point)).id] });
+  await changePoint(point.id, {}, { auditId, photoIds: [photoId] });
 }
 
 /** Two milestones of a project. The later one has a row in every table that belongs to an audit, except shots. */
@@ -55,8 +55,9 @@ async function addProject() {
   const freeze = await startNextMilestone(concept, translator('en'));
   await rateAll(freeze);
   const slot = await answerAt(freeze, '2.2', { ...rate(6), finding: 'Maß zu groß; "Öl" prüfen 🔧' });
-  await saveEdits((await addTestPhoto(freeze, slot)).id, { ...NO_EDITS, marks: [ARROW] });
-  await followUpPoint(freeze);
+  const photo = await addTestPhoto(freeze, slot);
+  await saveEdits(photo.id, { ...NO_EDITS, marks: [ARROW] });
+  await followUpPoint(freeze, photo.id);
   await setInReport(freeze, (await addTestPhoto(freeze, WHOLE_AUDIT, await plainPicture('#228833'))).id, true);
   await addTestPhoto(freeze, WHOLE_AUDIT, await plainPicture('#aa3377'));
   await inkAt(freeze, slot);

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { PdfViewer } from './PdfViewer';
 
@@ -29,7 +30,9 @@ test('pages by command, and zooms on the page reached, since a changed property 
 
   screen.unmount();
   show('a.pdf');
-  expect(mockNative.props.page).toBe(151);
+  report('onLoadComplete', 200);
+  if (Platform.OS === 'ios') expect(mockNative.setPage).toHaveBeenLastCalledWith(151);
+  else expect(mockNative.props.page).toBe(151);
 });
 
 test('a protected file asks for its password', () => {

@@ -54,3 +54,6 @@ export async function complete(page: Page) {
   if (await button(page, 'Complete anyway').isVisible()) await button(page, 'Complete anyway').click();
   await expect(button(page, 'Reopen')).toBeVisible();
 }
+
+/** Makes every screen that sorts names fail, until the page is loaded again. */
+export const breakSorting = (page: Page) => page.evaluate(() => void Object.assign(Intl, { Collator: undefined }));

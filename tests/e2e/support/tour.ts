@@ -5,7 +5,7 @@ import { makePdf } from '../../support/pdfs';
 import { sampleBytes, zipFile } from './archives';
 import { DIE_SHOP } from './catalogues';
 import { file } from './documents';
-import { button, field, radio, shown } from './flows';
+import { breakSorting, button, field, radio, shown } from './flows';
 import { userOf } from './user';
 
 type Inspect = (place: string) => Promise<void>;
@@ -280,8 +280,8 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await tap('photos.take');
     await stop('camera refused', t('photos.camera.denied'));
     await back();
-    await page.route('**/NotesScreen-*', (route) => route.abort());
-    await tap('common.places.notes');
+    await breakSorting(page);
+    await tap('common.places.documents');
     await stop('screen that failed', button(page, t('common.retry')));
     await page.goto('about:blank');
     const firstTab = await page.context().newPage();
