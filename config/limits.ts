@@ -3,6 +3,7 @@ export const MEGABYTE = 1024 * 1024;
 export const limits = {
   catalogueBytes: 5 * MEGABYTE,
   catalogueQuestions: 500,
+  spreadsheetUnpackedBytes: 100 * MEGABYTE,
   documentBytes: 250 * MEGABYTE,
   imageBytes: 100 * MEGABYTE,
   imageMegapixels: 210,

@@ -18,6 +18,7 @@ import { report } from './report';
 import { scope } from './scope';
 import { scoring } from './scoring';
 import { settings } from './settings';
+import { spreadsheets } from './spreadsheets';
 import { steps } from './steps';
 import { transfer } from './transfer';
 import { unsaved } from './unsaved';
@@ -43,6 +44,7 @@ export const subjects = {
   scope,
   scoring,
   settings,
+  spreadsheets,
   steps,
   transfer,
   unsaved,
