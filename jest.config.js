@@ -10,14 +10,14 @@ const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
-  // The hashes, the picture measurer, the line breaker and its tables are ES modules.
+  // The hashes, the workbooks, the picture measurer, the line breaker and its tables are ES modules.
   transform: {
-    '\\.tsx?$|/node_modules/(@noble/hashes|image-dimensions|linebreak|unicode-trie)/': [
+    '\\.tsx?$|/node_modules/(@noble/hashes|hucre|image-dimensions|linebreak|unicode-trie)/': [
       '@sucrase/jest-plugin',
       { jsxRuntime: 'automatic', disableESTransforms: true },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!@noble/hashes/|image-dimensions/|linebreak/|unicode-trie/)'],
+  transformIgnorePatterns: ['/node_modules/(?!@noble/hashes/|hucre/|image-dimensions/|linebreak/|unicode-trie/)'],
   moduleNameMapper: {
     '^expo-sqlite$': '<rootDir>/tests/standIns/expoSqlite.ts',
     '^@/services/device/(.+)$': ['<rootDir>/tests/standIns/$1.ts', '<rootDir>/services/device/$1'],
@@ -32,12 +32,13 @@ function phone(platform) {
   const [babelJest, babelOptions] = preset.transform[SCRIPTS];
   // Jest cannot run `import()`, which Expo's preset leaves to Metro.
   const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const babel = [babelJest, { ...babelOptions, plugins }];
   return {
     ...preset,
     ...shared,
     displayName: platform,
     testMatch: ['**/*.phone.test.{ts,tsx}'],
-    transform: { ...preset.transform, [SCRIPTS]: [babelJest, { ...babelOptions, plugins }] },
+    transform: { ...preset.transform, [SCRIPTS]: babel, '\\.mjs$': babel },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/native/emptyModule.js',
@@ -48,7 +49,7 @@ function phone(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace(
         '(?!(',
-        '(?!(nativewind|linebreak|unicode-trie|image-dimensions|@shopify/flash-list|yoga-layout|',
+        '(?!(nativewind|hucre|linebreak|unicode-trie|image-dimensions|@shopify/flash-list|yoga-layout|',
       ),
     ),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
