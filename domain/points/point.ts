@@ -34,6 +34,8 @@ export interface OpenPoint extends FollowUp {
   originId: string;
   origin: MilestoneRef;
   seq: number;
+  /** 1 once its number has gone out in an action plan. */
+  sent: 0 | 1;
   description: string;
   owner: string;
   dueDate: Day | null;

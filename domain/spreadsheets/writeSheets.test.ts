@@ -6,7 +6,20 @@ import { writeSheets, type OutSheet } from './writeSheets';
 const part = async (bytes: Uint8Array, name: string) => (await JSZip.loadAsync(bytes)).file(name)!.async('string');
 
 test('text stays the same text, whatever it looks like', async () => {
-  const texts = ['=1+1', '+49 30', '-x', '@a', '#N/A', '1.10', '007', '_x0041_', 'a\nb', ' <b>&amp; ', 'Łódź 😀', 'a\u0001'];
+  const texts = [
+    '=1+1',
+    '+49 30',
+    '-x',
+    '@a',
+    '#N/A',
+    '1.10',
+    '007',
+    '_x0041_',
+    'a\nb',
+    ' <b>&amp; ',
+    'Łódź 😀',
+    'a\u0001',
+  ];
   const sheet = { name: 'Texts', columns: [{ header: 'Text', width: 20 }], rows: texts.map((text) => [text]) };
   const bytes = await writeSheets([sheet], 'en');
 

@@ -29,7 +29,7 @@ export async function passOnPoint(sql: Sql, id: string): Promise<void> {
 /** Within a transaction. The numbers come from the audit's counter, and so are never given twice. */
 export async function raisePoints(sql: Sql, auditId: string, entries: (Placement & NewEntry)[]): Promise<OpenPoint[]> {
   const audit = await audits.get(sql, auditId);
-  const raised = { originId: auditId, origin: milestoneRef(audit), claim: null, createdAt: now() };
+  const raised = { originId: auditId, origin: milestoneRef(audit), claim: null, sent: 0 as const, createdAt: now() };
   const made = entries.map(({ questionId, scope, ...entry }, index) => {
     const point = { id: newId(), seq: audit.pointCounter + index + 1, ...raised, ...validEntry(entry) };
     return { point, shown: { auditId, pointId: point.id, questionId, scope, former: [] } };

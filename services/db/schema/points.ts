@@ -87,6 +87,7 @@ CREATE TABLE openPoints (
   verifiedBy TEXT NOT NULL DEFAULT '',
   verifiedOn TEXT,
   verifiedHow TEXT NOT NULL DEFAULT '',
+  sent INTEGER NOT NULL DEFAULT 0 CHECK (sent IN (0, 1)),
   createdAt TEXT NOT NULL
 );
 CREATE INDEX openPointsByDueDate ON openPoints (dueDate, id, status) WHERE status <> 'Done';
