@@ -19,6 +19,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     navigationTimeout: 60_000,
     screenshot: 'only-on-failure',
+    // Each test would copy the whole build into its profile.
+    serviceWorkers: 'block',
     launchOptions: chromiumOptions(),
   },
 });

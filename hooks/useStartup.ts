@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { flushDrafts, saveState } from '@/services/autosave';
 import { read } from '@/services/db/database';
 import { liveQuery } from '@/services/db/liveQuery';
-import { warnBeforeClosing } from '@/services/device/page';
+import { keepForOffline, warnBeforeClosing } from '@/services/device/page';
 import { dropOldExportCopies } from '@/services/media/exportCopies';
 import { reportProblem } from '@/services/problems';
 import { readPreferences, type Preferences } from '@/services/settings';
@@ -57,7 +57,12 @@ export function startApp(): void {
       const { value, error } = preferences.get();
       if (!value) throw error;
       startup.set({ status: 'ready', preferences: value });
-      if (isFirst) setTimeout(() => housekeeping().catch(reportProblem), HOUSEKEEPING_DELAY_MS);
+      if (!isFirst) return;
+      setTimeout(() => {
+        housekeeping().catch(reportProblem);
+        // Fails while the server is stopped, and in a browser that keeps no builds.
+        void ignoreFailure(keepForOffline());
+      }, HOUSEKEEPING_DELAY_MS);
     } catch (error) {
       stop();
       stopFollowing();

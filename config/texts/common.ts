@@ -76,7 +76,7 @@ export const common = defineTexts({
       notLoaded:
         'This part of the app could not be loaded. Check that the app’s server runs, then try again or reload.',
       otherTab: 'The app is open in another tab. Close that tab, then try again.',
-      browserUnsupported: 'This browser cannot store the app’s data. Use a current browser, outside private mode.',
+      browserUnsupported: 'This browser cannot store the app’s data. Use a current browser, outside private mode, and let this site store data.',
     },
   },
   de: {
@@ -157,7 +157,7 @@ export const common = defineTexts({
         'Dieser Teil der App ließ sich nicht laden. Prüfen Sie, ob der Server der App läuft, und versuchen Sie es erneut oder laden Sie die Seite neu.',
       otherTab: 'Die App ist in einem anderen Tab geöffnet. Schließen Sie ihn und versuchen Sie es erneut.',
       browserUnsupported:
-        'Dieser Browser kann die Daten der App nicht speichern. Verwenden Sie einen aktuellen Browser ohne privaten Modus.',
+        'Dieser Browser kann die Daten der App nicht speichern. Verwenden Sie einen aktuellen Browser ohne privaten Modus und erlauben Sie dieser Website, Daten zu speichern.',
     },
   },
 });

@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const vendorFiles = require('../vendorFiles');
-const { DIST, ROOT, runExpo } = require('./project');
+const { DIST, ROOT, runExpo, runNode } = require('./project');
 
 const VENDOR = path.join(ROOT, 'public/vendor');
 const STAMP = path.join(DIST, '.sources');
@@ -19,6 +19,7 @@ const SOURCE_FILES = [
   'package.json',
   'package-lock.json',
   'scripts/vendorFiles.js',
+  'scripts/writeServiceWorker.js',
   'tailwind.config.js',
 ];
 
@@ -48,6 +49,7 @@ function buildWeb() {
   fs.rmSync(STAMP, { force: true });
   copyVendorFiles();
   if (!runExpo(['export', '--platform', 'web', '--output-dir', DIST])) return false;
+  if (!runNode(['scripts/writeServiceWorker.js'])) return false;
   fs.writeFileSync(STAMP, sources);
   return true;
 }

@@ -17,3 +17,11 @@ test('the language of the device never shows in place of the chosen one', async 
   await expect(button(page, 'Einstellungen')).toBeVisible();
   expect(await page.evaluate(() => [...window.seen])).toEqual(['Menü']);
 });
+
+test('a browser that refuses to store data is named as the cause', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.getDirectory = () => Promise.reject(new DOMException('Access is denied.', 'SecurityError'));
+  });
+  await page.goto('/');
+  await expect(page.getByText(/^This browser cannot store the app’s data/)).toBeVisible();
+});

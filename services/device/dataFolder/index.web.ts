@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import { AppError } from '@/domain/errors';
+import { AppError, toAppError } from '@/domain/errors';
 import { ignoreFailure } from '@/utils/promises';
 
 import { urlFor } from '../files/web/blobUrls';
@@ -26,6 +26,11 @@ function waitForLock(): Promise<void> {
 export async function claimDataFolder(): Promise<string | undefined> {
   if (claimed) return undefined;
   if (!navigator.locks || !navigator.storage?.getDirectory) throw new AppError('common.errors.browserUnsupported');
+  // A private window, or a setting that blocks the data of sites, has these functions and refuses them.
+  await navigator.storage.getDirectory().catch((cause: unknown) => {
+    const error = toAppError(cause);
+    throw error.code === 'common.errors.storageFull' ? error : new AppError('common.errors.browserUnsupported', {}, cause);
+  });
   await waitForLock();
   claimed = true;
   // Not awaited, since Firefox asks the user.

@@ -7,4 +7,6 @@ export function warnBeforeClosing(_hasUnsavedWork: () => boolean): () => void {
   return () => {};
 }
 
+export async function keepForOffline(): Promise<void> {}
+
 export const hasTouchScreen = (): boolean => true;

@@ -12,4 +12,12 @@ export function warnBeforeClosing(hasUnsavedWork: () => boolean): () => void {
   return () => window.removeEventListener('beforeunload', warn);
 }
 
+/** Has the browser keep this build. Only the tab that holds the data calls it, so no running app loses its files. */
+export async function keepForOffline(): Promise<void> {
+  if (__DEV__) return;
+  const registration = await navigator.serviceWorker.register('/serviceWorker.js');
+  await registration.update();
+  (registration.installing ?? registration.waiting)?.postMessage({ type: 'SKIP_WAITING' });
+}
+
 export const hasTouchScreen = (): boolean => navigator.maxTouchPoints > 0;

@@ -46,10 +46,10 @@ export const test = base.extend<Fixtures>({
     await provide(context);
   },
 
-  newProfile: async ({ baseURL, locale, viewport, guard }, provide) => {
+  newProfile: async ({ baseURL, locale, viewport, serviceWorkers, guard }, provide) => {
     const profiles: Profile[] = [];
     await provide((options) => {
-      const profile = new Profile({ ...chromiumOptions(options), baseURL, locale, viewport }, guard);
+      const profile = new Profile({ ...chromiumOptions(options), baseURL, locale, viewport, serviceWorkers }, guard);
       profiles.push(profile);
       return profile;
     });
