@@ -76,7 +76,8 @@ export const common = defineTexts({
       notLoaded:
         'This part of the app could not be loaded. Check that the app’s server runs, then try again or reload.',
       otherTab: 'The app is open in another tab. Close that tab, then try again.',
-      browserUnsupported: 'This browser cannot store the app’s data. Use a current browser, outside private mode, and let this site store data.',
+      browserUnsupported:
+        'This browser cannot store the app’s data. Use a current browser, outside private mode, and let this site store data.',
     },
   },
   de: {

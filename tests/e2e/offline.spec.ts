@@ -14,6 +14,7 @@ import { pdfPages, pdfPictures } from './support/reportFiles';
 
 /** A server of the test's own, on a copy of the build. */
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the needed fixtures from it
   server: async ({}, provide) => {
     const folder = mkdtempSync(path.join(tmpdir(), 'audit-build-'));
     cpSync(DIST, folder, { recursive: true });

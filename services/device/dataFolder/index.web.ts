@@ -29,7 +29,9 @@ export async function claimDataFolder(): Promise<string | undefined> {
   // A private window, or a setting that blocks the data of sites, has these functions and refuses them.
   await navigator.storage.getDirectory().catch((cause: unknown) => {
     const error = toAppError(cause);
-    throw error.code === 'common.errors.storageFull' ? error : new AppError('common.errors.browserUnsupported', {}, cause);
+    throw error.code === 'common.errors.storageFull'
+      ? error
+      : new AppError('common.errors.browserUnsupported', {}, cause);
   });
   await waitForLock();
   claimed = true;
