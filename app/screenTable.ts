@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Routes, ScreenProps } from '@/types/routes';
 
 import AuditFormScreen from './screens/AuditFormScreen';
+import AuditPlanScreen from './screens/AuditPlanScreen';
 import CameraScreen from './screens/CameraScreen';
 import CatalogueEditorScreen from './screens/CatalogueEditorScreen';
 import CatalogueScreen from './screens/CatalogueScreen';
@@ -12,6 +13,7 @@ import DocumentsScreen from './screens/DocumentsScreen';
 import EvidenceCameraScreen from './screens/EvidenceCameraScreen';
 import HomeScreen from './screens/HomeScreen';
 import KeywordsScreen from './screens/KeywordsScreen';
+import MeetingScreen from './screens/MeetingScreen';
 import NotesScreen from './screens/NotesScreen';
 import OpenPointsScreen from './screens/OpenPointsScreen';
 import OverviewScreen from './screens/OverviewScreen';
@@ -30,6 +32,8 @@ export const screens = {
   Overview: () => OverviewScreen,
   Question: () => QuestionScreen,
   Report: () => ReportScreen,
+  AuditPlan: () => AuditPlanScreen,
+  Meeting: () => MeetingScreen,
   OpenPoints: () => OpenPointsScreen,
   EvidenceCamera: () => EvidenceCameraScreen,
   Notes: () => NotesScreen,

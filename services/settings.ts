@@ -9,6 +9,10 @@ import type { Instant } from '@/types/time';
 export interface Preferences {
   language: Language | 'device';
   auditorName: string;
+  companyName: string;
+  companyAddress: string;
+  /** Null for the default text, in the report's language. */
+  closingText: string | null;
   /** For new audits. */
   ruleSet: RuleSetId;
   stepOrder: StepOrder;
@@ -21,6 +25,9 @@ export interface Preferences {
 const DEFAULTS: Preferences = {
   language: 'device',
   auditorName: '',
+  companyName: '',
+  companyAddress: '',
+  closingText: null,
   ruleSet: 'workbook',
   stepOrder: 'byStep',
   keyboardShortcuts: false,

@@ -8,6 +8,8 @@ export type Routes = {
   /** `slot` is a slot's key; without one the screen opens at the place last worked on. */
   Question: { auditId: string; slot?: string; filter?: string };
   Report: { auditId: string };
+  AuditPlan: { auditId: string };
+  Meeting: { auditId: string };
 
   OpenPoints: { auditId: string };
   EvidenceCamera: { pointId: string };

@@ -33,3 +33,14 @@ export function formatDay(day: Day | Instant, language: Language): string {
 export function formatInstant(instant: Instant, language: Language): string {
   return format(parseISO(instant), `${dayPatterns[language]}, HH:mm`, { locale: locales[language] });
 }
+
+/** Minutes that this device's time zone is ahead of UTC at that instant. */
+export const utcOffsetAt = (instant: Instant): number => 0 - parseISO(instant).getTimezoneOffset();
+
+/** "6 Jan 2027, 15:30 UTC+01:00", wherever the device is. */
+export function formatInZone(instant: Instant, utcOffset: number, language: Language): string {
+  const clock = (ms: number): string => new Date(ms).toISOString();
+  const local = clock(Date.parse(instant) + utcOffset * 60_000);
+  const zone = `UTC${utcOffset < 0 ? '-' : '+'}${clock(Math.abs(utcOffset) * 60_000).slice(11, 16)}`;
+  return `${formatDay(local.slice(0, 10), language)}, ${local.slice(11, 16)} ${zone}`;
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { PageHead } from '@/components/frame/PageHead';
 import { Screen } from '@/components/frame/Screen';
 import { CrashReportSetting } from '@/components/settings/CrashReportSetting';
+import { LetterheadFields } from '@/components/settings/LetterheadFields';
 import { PreferenceFields } from '@/components/settings/PreferenceFields';
 import { RecognitionSetting } from '@/components/settings/RecognitionSetting';
 import { BackupCard } from '@/components/transfer/BackupCard';
@@ -20,6 +21,7 @@ export default function SettingsScreen(): ReactNode {
     <Screen body="form">
       <PageHead title={t('common.places.settings')} />
       {preferences && <PreferenceFields preferences={preferences} />}
+      <LetterheadFields />
       <BackupCard />
       <CrashReportSetting />
       <RecognitionSetting />

@@ -17,9 +17,15 @@ import type { ScreenProps } from '@/types/routes';
 
 import { FieldGrid, HeadDay, HeadText } from './HeadInputs';
 import { KindFields } from './KindFields';
+import { LastField } from './Proposals';
 import { ScopeFields } from './ScopeFields';
 
 const resolver = yupResolver(headSchema, undefined, { raw: true }) as unknown as Resolver<AuditHead>;
+
+const FOLDED_FIELDS = [
+  ...['supplierNumber', 'product', 'reportNumber', 'lastDay', 'shifts', 'certificates', 'actionPlanDue'],
+  ...['participants', 'distribution', 'reason'],
+] as const;
 
 interface HeadFormProps {
   title: string;
@@ -36,32 +42,44 @@ export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadForm
   const form = useKeptForm(work, { defaultValues: initial, resolver });
   const { control, handleSubmit } = form;
   const saved = useDiscardGuard(form.hasChanges, form);
-  const { supplierNumber, product, reason, participants, distribution } = form.getValues();
-  const [moreOpen, setMoreOpen] = useState([supplierNumber, product, reason, participants, distribution].some(Boolean));
+  const [moreOpen, setMoreOpen] = useState(form.getValues(FOLDED_FIELDS).some(Boolean));
+  const lastField = useState('');
+  // A wrong date in the folded part must not fail unseen.
+  const save = handleSubmit(
+    (head) => onSave(head, saved),
+    (errors) => FOLDED_FIELDS.some((name) => errors[name]) && setMoreOpen(true),
+  );
   return (
-    <Screen title={title} body="form" footer={<FormButtons onSave={handleSubmit((head) => onSave(head, saved))} />}>
-      <Card>
-        <FieldGrid>
-          <HeadText control={control} name="title" />
-          <HeadText control={control} name="organisation" />
-          <HeadText control={control} name="site" />
-          <HeadDay control={control} name="date" />
-          <HeadText control={control} name="auditors" />
-        </FieldGrid>
-      </Card>
+    <Screen title={title} body="form" footer={<FormButtons onSave={save} />}>
       <FormProvider {...form}>
-        <KindFields control={control} initial={initial} kindFixed={kindFixed} />
-        <ScopeFields control={control} />
+        <LastField value={lastField}>
+          <Card>
+            <FieldGrid>
+              <HeadText control={control} name="title" />
+              <HeadText control={control} name="organisation" />
+              <HeadText control={control} name="site" />
+              <HeadDay control={control} name="date" />
+              <HeadText control={control} name="auditors" />
+            </FieldGrid>
+          </Card>
+          <KindFields control={control} initial={initial} kindFixed={kindFixed} />
+          <ScopeFields control={control} />
+          <Disclosure label={t('audits.moreDetails')} icon="plus-circle" open={moreOpen} onToggle={setMoreOpen}>
+            <FieldGrid>
+              <HeadText control={control} name="supplierNumber" />
+              <HeadText control={control} name="product" />
+              <HeadText control={control} name="reportNumber" />
+              <HeadDay control={control} name="lastDay" />
+              <HeadText control={control} name="shifts" />
+              <HeadText control={control} name="certificates" />
+              <HeadDay control={control} name="actionPlanDue" />
+              <HeadText control={control} name="participants" multiline />
+              <HeadText control={control} name="distribution" multiline />
+              <HeadText control={control} name="reason" multiline />
+            </FieldGrid>
+          </Disclosure>
+        </LastField>
       </FormProvider>
-      <Disclosure label={t('audits.moreDetails')} icon="plus-circle" open={moreOpen} onToggle={setMoreOpen}>
-        <FieldGrid>
-          <HeadText control={control} name="supplierNumber" />
-          <HeadText control={control} name="product" />
-          <HeadText control={control} name="participants" multiline />
-          <HeadText control={control} name="distribution" multiline />
-          <HeadText control={control} name="reason" multiline />
-        </FieldGrid>
-      </Disclosure>
     </Screen>
   );
 }

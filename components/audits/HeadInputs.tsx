@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useController, useFormContext, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -6,7 +6,10 @@ import { DayField } from '@/components/ui/DayField';
 import { Field } from '@/components/ui/Field';
 import type { TextKey } from '@/config/texts';
 import type { AuditHead } from '@/domain/audits/audit';
+import { PROPOSED_FIELDS } from '@/domain/audits/proposals';
 import { useTexts } from '@/hooks/useTexts';
+
+import { LastField, Proposals } from './Proposals';
 
 export type HeadControl = Control<AuditHead>;
 
@@ -45,21 +48,29 @@ export function HeadText({
 }): ReactNode {
   const { t } = useTexts();
   const { value, onChange, attach, error } = useHeadField(control, name);
+  const change = useHeadChange();
+  const [lastField, setLastField] = useContext(LastField);
+  const proposing = PROPOSED_FIELDS.find((field) => field === name && field === lastField);
   return (
-    <Field
-      ref={attach}
-      label={t(`audits.field.${name}`)}
-      placeholder={name === 'title' || name === 'organisation' ? t('common.required') : undefined}
-      value={value ?? ''}
-      onChangeText={onChange}
-      error={error}
-      multiline={multiline}
-      className={HALF}
-    />
+    <View className={`${HALF} gap-2`}>
+      <Field
+        ref={attach}
+        label={t(`audits.field.${name}`)}
+        placeholder={name === 'title' || name === 'organisation' ? t('common.required') : undefined}
+        value={value ?? ''}
+        onChangeText={onChange}
+        error={error}
+        multiline={multiline}
+        onFocus={() => setLastField(name)}
+      />
+      {proposing && <Proposals field={proposing} onChoose={change} />}
+    </View>
   );
 }
 
-export function HeadDay({ control, name }: { control: HeadControl; name: 'date' | 'productionStart' }): ReactNode {
+type DayName = 'date' | 'lastDay' | 'actionPlanDue' | 'productionStart';
+
+export function HeadDay({ control, name }: { control: HeadControl; name: DayName }): ReactNode {
   const { t } = useTexts();
   const { value, onChange, error } = useHeadField(control, name);
   return (

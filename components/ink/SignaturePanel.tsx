@@ -6,25 +6,25 @@ import { Card } from '@/components/ui/Card';
 import { confirmAction } from '@/components/ui/questions';
 import { StoredPicture } from '@/components/ui/StoredPicture';
 import { Body, Caption, Label, Subtitle } from '@/components/ui/Type';
-import { SIGNER_ROLES, type Signature, type SignerRole } from '@/domain/ink/signature';
+import { SIGNER_ROLES, signingTime, type Signature, type SignerRole } from '@/domain/ink/signature';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
-import { signaturesOfAudit } from '@/services/db/noteRows';
+import { signaturesOfAudit } from '@/services/db/reportRows';
 import { removeSignature } from '@/services/ink/signatures';
 import { readPreferences } from '@/services/settings';
-import { formatInstant } from '@/utils/dates';
 
 import { SigningDialog } from './SigningDialog';
 
-function Signed({ signature }: { signature: Signature }): ReactNode {
+function Signed({ signature, isLast }: { signature: Signature; isLast: boolean }): ReactNode {
   const { t, language } = useTexts();
-  const { id, name, file, signedAt } = signature;
+  const { id, name, file } = signature;
   const role = t(`ink.role.${signature.role}`);
 
   async function remove(): Promise<void> {
     const question = { title: t('ink.removeTitle', { name }), action: t('ink.remove'), destructive: true };
-    if (await confirmAction(question)) await removeSignature(id);
+    if (await confirmAction({ ...question, message: isLast ? t('ink.removeLast') : undefined }))
+      await removeSignature(id);
   }
 
   return (
@@ -33,7 +33,7 @@ function Signed({ signature }: { signature: Signature }): ReactNode {
       <View className="flex-row items-center border-t border-edge pt-1">
         <View className="flex-1">
           <Body>{name}</Body>
-          <Caption>{formatInstant(signedAt, language)}</Caption>
+          <Caption>{signingTime(signature, language)}</Caption>
         </View>
         <Button iconOnly variant="quiet" icon="trash-2" label={t('ink.removeSignature', { role })} onPress={remove} />
       </View>
@@ -85,7 +85,11 @@ export function SignaturePanel(): ReactNode {
               className="shrink grow basis-52 gap-1 rounded-control border border-line p-3"
             >
               <Label>{label}</Label>
-              {signature ? <Signed signature={signature} /> : <Unsigned role={role} onSign={() => setSigning(role)} />}
+              {signature ? (
+                <Signed signature={signature} isLast={signatures.length === 1} />
+              ) : (
+                <Unsigned role={role} onSign={() => setSigning(role)} />
+              )}
             </View>
           );
         })}

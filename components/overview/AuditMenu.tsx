@@ -39,6 +39,11 @@ export function AuditMenu(): ReactNode {
           label: t('development.markRest'),
           run: () => offerNotYetDue(source, texts),
         },
+      state === 'InProgress' && {
+        icon: 'calendar',
+        label: t('auditPlan.name'),
+        run: () => navigation.navigate('AuditPlan', { auditId }),
+      },
       { icon: 'hash', label: t('common.places.keywords'), run: () => navigation.navigate('Keywords', { auditId }) },
       { icon: 'send', label: t('audits.handOver'), run: () => setExporting('handOver') },
       { icon: 'package', label: t('audits.auditPackage'), run: () => setExporting('package') },

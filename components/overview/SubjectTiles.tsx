@@ -7,7 +7,7 @@ import { useLive } from '@/hooks/useLive';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { useToday } from '@/hooks/useToday';
-import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
+import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
 import { auditCounts, type AuditCounts } from '@/services/audits/auditCounts';
 
 /** The ways from the overview to everything else that belongs to the audit. */
@@ -16,6 +16,7 @@ export function SubjectTiles(): ReactNode {
   const navigation = useNavigate();
   const auditId = useAuditId();
   const completed = useIsCompleted();
+  const isDraft = useWorkbook(({ audit }) => audit.state === 'Draft');
   const counts = useLatest(useLive(auditCounts, auditId, useToday()));
   const counted = (describe: (known: AuditCounts) => string | number): string =>
     counts ? String(describe(counts) || t('audits.none')) : '\u00a0';
@@ -48,6 +49,9 @@ export function SubjectTiles(): ReactNode {
       caption: counted(({ documents }) => documents),
     },
   ] as const;
+  const occasion = isDraft
+    ? ({ route: 'AuditPlan', icon: 'calendar', title: t('auditPlan.name'), caption: t('auditPlan.hint') } as const)
+    : ({ route: 'Meeting', icon: 'monitor', title: t('meeting.name'), caption: t('meeting.hint') } as const);
   const report = {
     route: 'Report',
     icon: 'file-text',
@@ -57,7 +61,7 @@ export function SubjectTiles(): ReactNode {
   } as const;
   return (
     <View className="flex-row flex-wrap gap-3">
-      {[...tiles, report].map(({ route, ...tile }) => (
+      {[...tiles, occasion, report].map(({ route, ...tile }) => (
         <Tile key={route} {...tile} onPress={() => navigation.navigate(route, { auditId })} />
       ))}
     </View>

@@ -37,7 +37,7 @@ export function PhotoButtons({ ids, current, onMoved, onDeleted }: PhotoButtonsP
           variant="danger"
           icon="trash-2"
           label={t('common.delete')}
-          onPress={() => remove(ids).then(onDeleted)}
+          onPress={() => remove(ids).then((deleted) => deleted && onDeleted?.())}
         />
       )}
       {assigning && (

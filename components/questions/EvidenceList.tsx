@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Option } from '@/components/ui/Option';
 import { Body } from '@/components/ui/Type';
-import { missingEvidence, type EvidenceTick } from '@/domain/audits/answer';
+import { evidenceTicked, type EvidenceTick } from '@/domain/audits/answer';
 import type { SlotFinder } from '@/domain/audits/run';
 import { guidanceOf, isTrack } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
@@ -22,7 +22,7 @@ function AddMissingButton({ find }: { find: SlotFinder }): ReactNode {
   const slot = useWorkbook(find);
   const answer = useWorkbook((workbook) => answerOf(workbook, slot.key));
   const change = useAnswerChange(find);
-  const lines = missingEvidence(slot, answer, language)
+  const lines = evidenceTicked('missing', slot, answer, language)
     .map((item) => t('question.missingLine', { item }))
     .filter((line) => !answer.finding.includes(line));
   if (lines.length === 0) return null;

@@ -4,10 +4,30 @@ import { Text, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Body, Caption, Headline, Label, Strong, Subtitle } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import type { BlockOf, VerdictBlock } from '@/domain/report/blocks';
+import { containedSize } from '@/domain/photos/sizes';
+import type { BlockOf, Fact, VerdictBlock } from '@/domain/report/blocks';
 import { useLayout, useTextScale } from '@/hooks/useLayout';
 
 import { Painted } from './Painted';
+import { PreviewPicture } from './PreviewPicture';
+
+const LOGO_ROOM = { width: 190, height: 56 };
+
+export function Letterhead({ name, address, logo }: BlockOf<'letterhead'>): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-3">
+      <View className="max-w-full grow basis-56">
+        {name ? <Strong>{name}</Strong> : null}
+        {address ? <Caption>{address}</Caption> : null}
+      </View>
+      {logo && (
+        <View style={{ width: containedSize(logo, LOGO_ROOM).width }}>
+          <PreviewPicture picture={logo} aspectRatio={logo.width / logo.height} />
+        </View>
+      )}
+    </View>
+  );
+}
 
 export function Banner({ kicker, title, subtitle, state, stateNote }: BlockOf<'banner'>): ReactNode {
   return (
@@ -25,7 +45,7 @@ export function Banner({ kicker, title, subtitle, state, stateNote }: BlockOf<'b
   );
 }
 
-export function Facts({ facts }: BlockOf<'facts'>): ReactNode {
+export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   const flexBasis = (useLayout() === 'phone' ? 128 : 224) * useTextScale();
   return (
     <View className="flex-row flex-wrap gap-2">

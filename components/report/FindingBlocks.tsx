@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Body, Caption, Label, Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import type { FindingBlock, Picture } from '@/domain/report/blocks';
+import type { BlockOf, Fact, FindingBlock, Picture } from '@/domain/report/blocks';
 
 import { Painted } from './Painted';
 import { PreviewPicture } from './PreviewPicture';
@@ -26,6 +26,28 @@ export function Photos({ photos }: { photos: Picture[] }): ReactNode {
   );
 }
 
+function FactLines({ facts }: { facts: Fact[] }): ReactNode {
+  return facts.map(({ label, value }) => (
+    <Caption key={label}>
+      <Label>{label}:</Label> {value}
+    </Caption>
+  ));
+}
+
+export function Signatures({ lines }: BlockOf<'signatures'>): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-end gap-4">
+      {lines.map(({ role, picture, caption }) => (
+        <View key={role} className="w-52 max-w-full gap-1">
+          {picture && <PreviewPicture picture={{ ...picture, label: role, caption: '' }} aspectRatio={5 / 2} />}
+          <Label className="border-t border-edge pt-1">{role}</Label>
+          <Caption>{caption}</Caption>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function Finding({
   mark,
   title,
@@ -35,6 +57,7 @@ export function Finding({
   inks,
   references,
   photos,
+  points,
   morePhotos,
 }: FindingBlock): ReactNode {
   return (
@@ -56,12 +79,16 @@ export function Finding({
           <PreviewPicture picture={ink} aspectRatio={ink.width / ink.height} />
         </View>
       ))}
-      {references.map(({ label, value }) => (
-        <Caption key={label}>
-          <Label>{label}:</Label> {value}
-        </Caption>
-      ))}
+      <FactLines facts={references} />
       {photos.length > 0 && <Photos photos={photos} />}
+      {points.map((point) => (
+        <View key={point.label} className="gap-1 rounded-control bg-page p-3">
+          <Label>{point.label}</Label>
+          {point.text !== text && <Body color={colors.title}>{point.text}</Body>}
+          <FactLines facts={point.facts} />
+          {point.photos.length > 0 && <Photos photos={point.photos} />}
+        </View>
+      ))}
       {morePhotos ? <Caption>{morePhotos}</Caption> : null}
     </View>
   );

@@ -24,7 +24,18 @@ function itemsOfAudit() {
     inked: new Set(),
   });
   const photos = [{ id: 'photo', questionId: '2.1', scope: '', reportFile: 'a.jpg', width: 4, height: 3, caption: '' }];
-  const attachments = { points: [], photos, inks: [], documents: [], links: [], signatures: [] };
+  const letterhead = { companyName: 'Example Motors', companyAddress: '', logo: null, closingText: null };
+  const attachments = {
+    points: [],
+    photos,
+    inks: [],
+    documents: [],
+    links: [],
+    pointOfPhoto: new Map(),
+    letterhead,
+    lastAudit: null,
+    version: 1,
+  };
   return previewItems(buildReport(workbook, attachments, 'en', '2027-01-06').sections);
 }
 

@@ -5,16 +5,19 @@ import { Notice } from '@/components/ui/Notice';
 import { Body, Caption, Subtitle } from '@/components/ui/Type';
 import type { PreviewItem } from '@/domain/report/previewItems';
 
-import { Banner, Counts, Facts, QuestionIndex, Verdict } from './CoverBlocks';
+import { Banner, Counts, Facts, Letterhead, QuestionIndex, Verdict } from './CoverBlocks';
 import { ElementChart } from './ElementChart';
-import { Finding, Photos } from './FindingBlocks';
+import { Finding, Photos, Signatures } from './FindingBlocks';
 import { Matrix, Table } from './TableBlocks';
 
 function BlockView({ block, continues }: Pick<PreviewItem, 'block' | 'continues'>): ReactNode {
   switch (block.kind) {
     case 'banner':
       return <Banner {...block} />;
+    case 'letterhead':
+      return <Letterhead {...block} />;
     case 'facts':
+    case 'keyFacts':
       return <Facts {...block} />;
     case 'verdict':
       return <Verdict {...block} />;
@@ -34,10 +37,10 @@ function BlockView({ block, continues }: Pick<PreviewItem, 'block' | 'continues'
       return <Finding {...block} />;
     case 'photos':
       return <Photos {...block} />;
-    // The screen has fields for these.
     case 'summary':
+      return <Facts facts={block.parts} />;
     case 'signatures':
-      return null;
+      return <Signatures {...block} />;
     default:
       return block satisfies never;
   }

@@ -9,11 +9,12 @@ import { buildReport } from '@/domain/report/report';
 import { useLive } from '@/hooks/useLive';
 import { useToday } from '@/hooks/useToday';
 import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
+import { readSignedEdition } from '@/services/db/reportRows';
 import { readAttachments } from '@/services/report/attachments';
-import type { Language } from '@/types/language';
 import { afterPaint } from '@/utils/afterPaint';
 
 import { PreviewRow } from './PreviewRow';
+import type { ReportChoice } from './ReportActions';
 import { SummaryFields } from './SummaryFields';
 import { useSettled } from './useSettled';
 
@@ -22,19 +23,22 @@ const COLUMN = 'w-full max-w-[1000px] self-center px-4';
 /** The cover stays mounted above the summary's fields; the signature lines are a panel of their own. */
 const FIXED_SECTIONS = ['cover', 'summary', 'signatures'];
 
-export function ReportPreview({ language, head }: { language: Language; head: ReactNode }): ReactNode {
+export function ReportPreview({ language, versionId, head }: ReportChoice & { head: ReactNode }): ReactNode {
   const today = useToday();
   const list = useRef<VirtualListRef<PreviewItem>>(null);
   const [reveal] = useFieldReveal(() => list.current?.getNativeScrollRef());
   // Every keystroke in the summary changes both, and the next must not wait for the report to be built again.
   const workbook = useSettled(useWorkbook((whole) => whole));
-  const latest = useLive(readAttachments, useAuditId());
-  const attachments = useSettled(latest);
+  const auditId = useAuditId();
+  const signed = useLive(readSignedEdition, auditId, language, versionId);
+  const attachments = useSettled(useLive(readAttachments, auditId));
   // The compiler does not remember this by itself.
   const report = useMemo(
-    () => attachments && buildReport(workbook, attachments, language, today),
-    [workbook, attachments, language, today],
+    () => (signed === null ? attachments && buildReport(workbook, attachments, language, today) : signed),
+    [signed, workbook, attachments, language, today],
   );
+  const isCurrent = versionId === undefined;
+  const elsewhere = isCurrent ? FIXED_SECTIONS : ['cover'];
   const sections = report?.sections ?? [];
   const cover = previewItems(sections.filter(({ id }) => id === 'cover'));
   // The cover fills the screen, so it does not wait for what is below it.
@@ -47,7 +51,7 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
     <VirtualList
       ref={list}
       {...reveal}
-      data={previewItems(below?.sections.filter(({ id }) => !FIXED_SECTIONS.includes(id)) ?? [])}
+      data={previewItems(below?.sections.filter(({ id }) => !elsewhere.includes(id)) ?? [])}
       keyExtractor={({ key }) => key}
       getItemType={({ block }) => block.kind}
       renderItem={({ item }) => (
@@ -61,15 +65,17 @@ export function ReportPreview({ language, head }: { language: Language; head: Re
           {cover.map((item) => (
             <PreviewRow key={item.key} item={item} />
           ))}
-          {latest && <SummaryFields signed={latest.signatures.length > 0} />}
-          {latest && completed && (
+          {attachments && isCurrent && <SummaryFields signed={Boolean(signed)} />}
+          {attachments && isCurrent && completed && (
             <View className="pt-4">
               <SignaturePanel />
             </View>
           )}
         </View>
       }
-      ListFooterComponent={<View className={`${COLUMN} pb-4`}>{below && !completed && <SignaturePanel />}</View>}
+      ListFooterComponent={
+        <View className={`${COLUMN} pb-4`}>{below && isCurrent && !completed && <SignaturePanel />}</View>
+      }
     />
   );
 }

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, View, type ScrollViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,7 +22,20 @@ const PANELS = {
 };
 
 /** In a browser, content with no control in it can be scrolled by keyboard only if it takes the focus itself. */
-const SCROLLS_BY_KEYS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+function Content({ children }: { children: ReactNode }): ReactNode {
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  const byKeys: ScrollViewProps = {
+    tabIndex: needed > room + 1 ? 0 : undefined,
+    onLayout: ({ nativeEvent }) => setRoom(nativeEvent.layout.height),
+    onContentSizeChange: (_width, height) => setNeeded(height),
+  };
+  return (
+    <FormScroll {...(Platform.OS === 'web' && byKeys)} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
+      {children}
+    </FormScroll>
+  );
+}
 
 export interface SheetProps {
   title: string;
@@ -71,9 +84,7 @@ export function Sheet({
               {size === 'tall' || size === 'drawer' ? (
                 <View className="flex-1 gap-3 px-3 pb-3">{content}</View>
               ) : (
-                <FormScroll {...SCROLLS_BY_KEYS} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
-                  {content}
-                </FormScroll>
+                <Content>{content}</Content>
               )}
               {footer && <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>}
             </View>

@@ -26,10 +26,11 @@ export const ink = defineTexts({
     name: 'Name',
     notSigned: 'Not signed',
     completeFirst: 'The report can be signed once the audit is completed.',
-    signingHint: 'Signing locks the summary. Reopening the audit removes all signatures.',
+    signingHint: 'The first signature fixes the report. Later work on its open points shows in the action plan.',
     remove: 'Remove',
     removeSignature: 'Remove signature: {{role}}',
     removeTitle: 'Remove the signature of {{name}}?',
+    removeLast: 'It is the only one. The signed report is kept as an earlier version, marked as superseded.',
     errors: {
       notRead: 'The ink is saved as an image, but its text could not be added. {{reason}}',
       recogniserFailed: 'Handwriting recognition failed on this device.',
@@ -64,10 +65,12 @@ export const ink = defineTexts({
     notSigned: 'Nicht unterschrieben',
     completeFirst: 'Der Bericht lässt sich unterschreiben, sobald das Audit abgeschlossen ist.',
     signingHint:
-      'Eine Unterschrift sperrt die Zusammenfassung. Wird das Audit wieder geöffnet, entfallen alle Unterschriften.',
+      'Die erste Unterschrift schreibt den Bericht fest. Was später an den offenen Punkten geschieht, steht im Maßnahmenplan.',
     remove: 'Entfernen',
     removeSignature: 'Unterschrift entfernen: {{role}}',
     removeTitle: 'Unterschrift von {{name}} entfernen?',
+    removeLast:
+      'Es ist die einzige. Der unterschriebene Bericht bleibt als frühere Version erhalten und gilt als ersetzt.',
     errors: {
       notRead: 'Die Handschrift ist als Bild gespeichert, ihr Text ließ sich aber nicht übernehmen. {{reason}}',
       recogniserFailed: 'Die Handschrifterkennung ist auf diesem Gerät fehlgeschlagen.',

@@ -31,6 +31,10 @@ export const photos = defineTexts({
     moved_other: '{{count}} photos moved to: {{place}}',
     deleted_one: '{{count}} photo deleted',
     deleted_other: '{{count}} photos deleted',
+    deleteTitle_one: 'Delete this photo?',
+    deleteTitle_other: 'Delete {{count}} photos?',
+    staysSigned:
+      'A signed version of the report keeps its photos. To hide something there too, black it out before you delete.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     assign: 'Assign',
@@ -126,6 +130,10 @@ export const photos = defineTexts({
     moved_other: '{{count}} Fotos verschoben nach: {{place}}',
     deleted_one: '{{count}} Foto gelöscht',
     deleted_other: '{{count}} Fotos gelöscht',
+    deleteTitle_one: 'Dieses Foto löschen?',
+    deleteTitle_other: '{{count}} Fotos löschen?',
+    staysSigned:
+      'Eine unterschriebene Version des Berichts behält ihre Fotos. Was auch dort verborgen sein soll, schwärzen Sie vor dem Löschen.',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
     assign: 'Zuordnen',

@@ -1,3 +1,4 @@
+import { auditPlan } from './auditPlan';
 import { audits } from './audits';
 import { auditUndo } from './auditUndo';
 import { catalogues } from './catalogues';
@@ -10,6 +11,7 @@ import { editor } from './editor';
 import { home } from './home';
 import { ink } from './ink';
 import { keywords } from './keywords';
+import { meeting } from './meeting';
 import { notes } from './notes';
 import { photos } from './photos';
 import { points } from './points';
@@ -24,6 +26,7 @@ import { transfer } from './transfer';
 import { unsaved } from './unsaved';
 
 export const subjects = {
+  auditPlan,
   audits,
   auditUndo,
   catalogues,
@@ -36,6 +39,7 @@ export const subjects = {
   home,
   ink,
   keywords,
+  meeting,
   notes,
   photos,
   points,

@@ -58,6 +58,6 @@ export function sameAs(other: Answer, own: Answer): AnswerChange {
   return { rating, notEvaluated, notYetDue, reason, finding: bothTexts(own.finding, other.finding) };
 }
 
-export function missingEvidence(slot: Slot, answer: Answer, language: Language): string[] {
-  return guidanceOf(slot, language).evidence.filter((_, position) => answer.evidence[position] === 'missing');
+export function evidenceTicked(tick: EvidenceTick, slot: Slot, answer: Answer, language: Language): string[] {
+  return guidanceOf(slot, language).evidence.filter((_, position) => answer.evidence[position] === tick);
 }

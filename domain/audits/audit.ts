@@ -34,6 +34,12 @@ export interface AuditHead {
   reason: string;
   participants: string;
   distribution: string;
+  reportNumber: string;
+  /** Of an audit that takes several days. */
+  lastDay: Day | null;
+  shifts: string;
+  certificates: string;
+  actionPlanDue: Day | null;
   ruleSet: RuleSetId;
   /** The codes of the elements in scope; null for those that the type starts with. */
   elements: string[] | null;
@@ -87,7 +93,6 @@ export interface Audit extends AuditHead, StoredResult {
   lastSlot: string;
   /** The highest open point number ever given. */
   pointCounter: number;
-  changedAfterSigning: boolean;
   /** Head data in its folded form, for search. */
   searchText: string;
   createdAt: Instant;

@@ -14,6 +14,14 @@ const NO_PROJECT = {
   productionStart: null,
 } satisfies Partial<AuditHead>;
 
+/** What belongs to one visit, and does not pass to the next. */
+export const NO_VISIT = {
+  reportNumber: '',
+  lastDay: null,
+  shifts: '',
+  actionPlanDue: null,
+} satisfies Partial<AuditHead>;
+
 export function blankHead(date: Day, catalogueId: string): AuditHead {
   return {
     title: '',
@@ -28,6 +36,8 @@ export function blankHead(date: Day, catalogueId: string): AuditHead {
     reason: '',
     participants: '',
     distribution: '',
+    certificates: '',
+    ...NO_VISIT,
     ...NO_PROJECT,
     ...startingScope('process'),
   };
@@ -53,5 +63,5 @@ export function tidyHead(source: AuditHead): AuditHead {
 export function searchTextOf(head: AuditHead): string {
   const { title, organisation, site, supplierNumber, product, project, partNumber, partName, customer } = head;
   const fields = [title, organisation, site, supplierNumber, product, project, partNumber, partName, customer];
-  return searchable(joinFilled([...fields, head.auditors, head.productGroupName], '\n'));
+  return searchable(joinFilled([...fields, head.auditors, head.reportNumber, head.productGroupName], '\n'));
 }

@@ -1,4 +1,4 @@
-import { array, object, string } from 'yup';
+import { array, object, string, type TestContext } from 'yup';
 
 import { limits } from '@/config/limits';
 import { hasRepeats } from '@/domain/catalogues/draftRules';
@@ -10,6 +10,8 @@ import { namedSteps } from './head';
 
 const code = (value: ErrorCode): string => value;
 const validDay = (value: string | null | undefined): boolean => value == null || isPlausibleDay(value);
+const notBeforeAudit = (value: string | null | undefined, { parent }: TestContext): boolean =>
+  !value || !isPlausibleDay(value) || value >= (parent as AuditHead).date;
 
 /** The rules of the head data, for the form and the service alike. Messages are error codes. */
 export const headSchema = object({
@@ -17,6 +19,14 @@ export const headSchema = object({
   organisation: string().trim().required(code('audits.errors.organisationRequired')),
   date: string().required(code('common.errors.dateInvalid')).test('day', code('common.errors.dateInvalid'), validDay),
   productionStart: string().nullable().test('day', code('common.errors.dateInvalid'), validDay),
+  lastDay: string()
+    .nullable()
+    .test('day', code('common.errors.dateInvalid'), validDay)
+    .test('order', code('audits.errors.beforeAudit'), notBeforeAudit),
+  actionPlanDue: string()
+    .nullable()
+    .test('day', code('common.errors.dateInvalid'), validDay)
+    .test('order', code('audits.errors.beforeAudit'), notBeforeAudit),
   catalogueId: string().required(code('audits.errors.catalogueRequired')),
   tracks: array().when('kind', {
     is: 'development',

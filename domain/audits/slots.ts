@@ -8,6 +8,7 @@ import {
   type Track,
 } from '@/domain/catalogues/catalogue';
 import type { Language } from '@/types/language';
+import { remembered } from '@/utils/remember';
 
 import { elementsInScope, type AuditScope } from './scope';
 
@@ -75,3 +76,12 @@ export function guidanceOf({ question, scope }: Slot, language: Language): Guida
   const wording = worded(question, language);
   return (isTrack(scope) && wording.byTrack?.[scope]) || wording;
 }
+
+const numbersRestart = remembered(({ elements }: Catalogue): boolean => {
+  const numbers = elements.flatMap(({ questions }) => questions.map(({ number }) => number));
+  return new Set(numbers).size < numbers.length;
+});
+
+/** The question's number, after its element's code where the catalogue uses a number more than once: "B/1". */
+export const distinctNumber = ({ element, question }: Slot, catalogue: Catalogue): string =>
+  numbersRestart(catalogue) ? `${element.code}/${question.number}` : question.number;

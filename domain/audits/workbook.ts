@@ -6,7 +6,7 @@ import { isBlank } from '@/utils/text';
 
 import { BLANK_ANSWER, isAnswered, type Answer, type AnswerChange, type EarlierAnswer } from './answer';
 import type { Audit, Outcome, StoredResult } from './audit';
-import { listSlots, type Slot } from './slots';
+import { distinctNumber, listSlots, type Slot } from './slots';
 
 interface WorkbookParts {
   audit: Audit;
@@ -33,14 +33,15 @@ export const answerOf = ({ answers }: Pick<Workbook, 'answers'>, key: string): A
 
 /** The result of the workbook's answers under its own rule set, or under another. */
 export function score(workbook: Omit<Workbook, 'result'>, ruleSet = workbook.audit.ruleSet): AuditResult {
-  const items = workbook.slots.map(({ key, scope, element, question, questionId }): ScoredItem => {
+  const items = workbook.slots.map((slot): ScoredItem => {
+    const { key, scope, element, question, questionId } = slot;
     const { rating, notEvaluated, notYetDue } = answerOf(workbook, key);
     return {
       element: element.code,
       group: element.group?.code ?? null,
       scope,
       questionId,
-      question: question.number,
+      question: distinctNumber(slot, workbook.catalogue),
       isStar: question.isStar,
       rating,
       notEvaluated,

@@ -16,6 +16,7 @@ const KINDS = {
   documents: 'documents',
   documentLinks: 'citations',
   signatures: 'signatures',
+  reportVersions: 'versions',
 } as const;
 
 export type Verdict = 'same' | 'packageNewer' | 'deviceNewer' | 'both' | 'unknown';

@@ -1,6 +1,6 @@
 import type { Translate } from '@/config/texts';
 import { isMilestone, MILESTONES, type AuditHead, type EarlierMilestone } from '@/domain/audits/audit';
-import { tidyHead } from '@/domain/audits/head';
+import { NO_VISIT, tidyHead } from '@/domain/audits/head';
 import { milestoneLabel } from '@/domain/audits/labels';
 import { outcomeOf, storedResult, type Workbook } from '@/domain/audits/workbook';
 import type { Day } from '@/types/time';
@@ -18,7 +18,7 @@ export function nextHead(earlier: AuditHead, date: Day, t: Translate): AuditHead
   const title = milestone
     ? retitle(earlier.title, milestoneLabel(earlier.milestone, t), milestoneLabel(milestone, t))
     : earlier.title;
-  return tidyHead({ ...earlier, title, date, milestone });
+  return tidyHead({ ...earlier, ...NO_VISIT, title, date, milestone });
 }
 
 export function asEarlierMilestone({ audit, result }: Workbook): EarlierMilestone {

@@ -1,10 +1,10 @@
 import { turnSize, wholeOf, type Size } from '@/domain/drawing/geometry';
 import type { Scene, ScenePicture } from '@/domain/drawing/scene';
-import { isUnedited, keptRect, pictureRect, type PhotoEdits } from '@/domain/photos/edits';
+import { isBlackout, isUnedited, keptRect, pictureRect, type PhotoEdits } from '@/domain/photos/edits';
 
 import { figuresOf } from './figures';
 import { burntMarks, inPaintOrder } from './layers';
-import { shownMarks } from './marks';
+import { shownMarks, turnEdits } from './marks';
 
 export type BasePicture = Omit<ScenePicture, 'quarterTurns'>;
 
@@ -36,4 +36,10 @@ export function lastingEdits(edits: PhotoEdits, base: Size): PhotoEdits | null {
   const burnt = burntMarks(shown);
   const lasting = { ...edits, marks: edits.marks.filter((_, at) => !burnt.includes(shown[at]!)) };
   return isUnedited(lasting) ? null : lasting;
+}
+
+/** A photo's earlier edits under the black-outs of its later ones, which may be turned another way. */
+export function underBlackouts(earlier: PhotoEdits, later: PhotoEdits, base: Size): PhotoEdits {
+  if (later.quarterTurns !== earlier.quarterTurns) return underBlackouts(earlier, turnEdits(later, base), base);
+  return { ...earlier, marks: [...earlier.marks, ...later.marks.filter(isBlackout)] };
 }

@@ -1,6 +1,6 @@
 import { slotKey, type Slot } from '@/domain/audits/slots';
 import { answerOf, type Workbook } from '@/domain/audits/workbook';
-import { severity } from '@/domain/scoring/ratings';
+import { isDeviation } from '@/domain/scoring/ratings';
 
 import { isUnfinished, type ListedPoint } from './point';
 
@@ -10,8 +10,5 @@ const isCurrent = (point: ListedPoint): boolean => point.originId === point.audi
 /** The slots with a score below 10, a yellow or a red, and no open point. */
 export function deviationsWithoutPoint(workbook: Workbook, points: ListedPoint[]): Slot[] {
   const covered = new Set(points.filter(isCurrent).map(slotKey));
-  return workbook.slots.filter(({ key }) => {
-    const { rating } = answerOf(workbook, key);
-    return rating !== null && severity(rating) > 0 && !covered.has(key);
-  });
+  return workbook.slots.filter(({ key }) => isDeviation(answerOf(workbook, key).rating) && !covered.has(key));
 }

@@ -1,7 +1,10 @@
 import type { Explanation } from '@/domain/scoring/describe';
 import type { StoredImage } from '@/types/storedImage';
 
-/** What a report is made of. All text is final: the preview and the PDF only lay it out. */
+/**
+ * What a report is made of. All text is final: the preview and the PDF only lay it out. Signed reports are
+ * stored in this form, so a block may gain optional parts and lose none.
+ */
 
 export interface Paint {
   fill: string;
@@ -38,6 +41,8 @@ export interface Picture extends StoredImage {
   /** "Photo 3". */
   label: string;
   caption: string;
+  /** A photo in full size, for a report that has room to print it sharper. */
+  largeFile?: string;
 }
 
 export interface Bar {
@@ -94,6 +99,14 @@ export interface TableBlock {
   rows: Cell[][];
 }
 
+/** An open point, as it is printed with its deviation. */
+export interface PrintedPoint {
+  label: string;
+  text: string;
+  facts: Fact[];
+  photos: Picture[];
+}
+
 export interface FindingBlock {
   kind: 'finding';
   mark: Mark;
@@ -105,6 +118,7 @@ export interface FindingBlock {
   inks: Picture[];
   references: Fact[];
   photos: Picture[];
+  points: PrintedPoint[];
   morePhotos: string;
 }
 
@@ -125,8 +139,10 @@ export interface SignatureLine {
 }
 
 export type Block =
+  | { kind: 'letterhead'; name: string; address: string; logo: Picture | null }
   | { kind: 'banner'; kicker: string; title: string; subtitle: string; state: string; stateNote: string }
   | { kind: 'facts'; facts: Fact[] }
+  | { kind: 'keyFacts'; facts: Fact[] }
   | VerdictBlock
   | { kind: 'counts'; counts: (Mark & { count: number })[] }
   | { kind: 'summary'; parts: Fact[] }

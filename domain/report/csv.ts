@@ -1,5 +1,5 @@
 import type { TextKey } from '@/config/texts';
-import { missingEvidence } from '@/domain/audits/answer';
+import { evidenceTicked } from '@/domain/audits/answer';
 import { skipReason } from '@/domain/audits/labels';
 import { hasGroupMean } from '@/domain/audits/scope';
 import { headingLabel, worded } from '@/domain/catalogues/catalogue';
@@ -33,7 +33,10 @@ function answerColumns({ t, language, workbook }: Source): CsvColumn[] {
     ['report.column.points', ({ points }) => points.map(({ seq }) => seq).join(', ')],
     ['scoring.keyQuestion', ({ slot }) => (slot.question.isStar ? t('report.yes') : '')],
     ['report.column.reason', ({ answer }) => (answer.notEvaluated ? skipReason(answer, t) : '')],
-    ['report.section.missingEvidence', ({ slot, answer }) => missingEvidence(slot, answer, language).join('\n')],
+    [
+      'report.section.missingEvidence',
+      ({ slot, answer }) => evidenceTicked('missing', slot, answer, language).join('\n'),
+    ],
   ];
 }
 

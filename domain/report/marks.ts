@@ -23,9 +23,10 @@ export const RATING_PAINTS: Record<Rating, Paint> = {
   red: solid(ratingColors.red.text),
 };
 
-export function ratingMark({ rating, notEvaluated }: Rated, t: Translate): Mark {
+export function ratingMark({ rating, notEvaluated, notYetDue }: Rated & { notYetDue?: boolean }, t: Translate): Mark {
   if (rating !== null) return { label: ratingLabel(rating, t), paint: RATING_PAINTS[rating] };
-  return { label: notEvaluated ? t('scoring.notEvaluatedShort') : '–', paint: PLAIN };
+  const skipped = t(notYetDue ? 'scoring.notYetDueShort' : 'scoring.notEvaluatedShort');
+  return { label: notEvaluated ? skipped : '–', paint: PLAIN };
 }
 
 export function gradeMark(grade: Grade | null, t: Translate): Mark {

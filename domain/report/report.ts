@@ -7,7 +7,7 @@ import { joinFilled, shorten } from '@/utils/text';
 
 import type { Printable } from './paper/paper';
 import { elementsSection } from './sections/charts';
-import { rulesSection, signaturesSection } from './sections/closing';
+import { closingSection, rulesSection, signaturesSection } from './sections/closing';
 import { coverSection, isProvisional, reasonsSection, summarySection } from './sections/cover';
 import { findingSections, mainFindingsSection } from './sections/findings';
 import { documentsSection, gapSections, pointsSection } from './sections/lists';
@@ -26,10 +26,13 @@ export interface Report extends Printable {
 }
 
 function nameOf(source: Source): string {
-  const { t, workbook } = source;
+  const { t, workbook, version } = source;
   const { organisation, title, date } = workbook.audit;
   const parts = [t('report.name'), shorten(organisation, NAME_PART_LENGTH), shorten(title, NAME_PART_LENGTH), date];
-  return joinFilled([parts.join(' - '), isProvisional(source) && `(${t('scoring.provisional')})`], ' ');
+  return joinFilled(
+    [parts.join(' - '), version > 1 && `v${version}`, isProvisional(source) && `(${t('scoring.provisional')})`],
+    ' ',
+  );
 }
 
 export function buildReport(workbook: Workbook, attachments: Attachments, language: Language, today: Day): Report {
@@ -45,11 +48,12 @@ export function buildReport(workbook: Workbook, attachments: Attachments, langua
     matrixSection(source),
     ...trendSections(source),
     ...findingSections(source),
-    ...gapSections(source),
     pointsSection(source),
+    ...gapSections(source),
     documentsSection(source),
     questionsSection(source),
     rulesSection(source),
+    closingSection(source),
     signaturesSection(source),
   ];
   return { source, language, name: nameOf(source), sections: sections.filter(({ blocks }) => blocks.length > 0) };

@@ -20,3 +20,10 @@ export function isLow(rating: Rating | null): boolean {
   if (rating === null) return false;
   return typeof rating === 'number' ? rating <= 6 : rating !== 'green';
 }
+
+/** A score below 10, a yellow or a red. */
+export const isDeviation = (rating: Rating | null): boolean => rating !== null && severity(rating) > 0;
+
+/** For putting the worst first: by rating, and of equally low ones the key question. */
+export const gravity = (rating: Rating | null, isStar: boolean): number =>
+  rating === null ? -1 : severity(rating) * 2 + Number(isStar && isLow(rating));

@@ -48,7 +48,6 @@ export async function insertAudit(sql: Sql, given: AuditHead, extra: Partial<Aud
     history: [],
     lastSlot: '',
     pointCounter: 0,
-    changedAfterSigning: false,
     searchText: searchTextOf(head),
     createdAt,
     updatedAt: createdAt,

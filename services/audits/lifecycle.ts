@@ -5,7 +5,8 @@ import { hasSignatures, requireWorkbook, touchAudit } from '@/services/db/auditR
 import { write } from '@/services/db/database';
 import { writeToFreeSpace } from '@/services/db/reserve';
 import { dropUnshownPoints } from '@/services/db/pointRows';
-import { audits, signatures } from '@/services/db/tables';
+import { supersedeReport } from '@/services/db/reportRows';
+import { audits } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
 
@@ -31,18 +32,15 @@ export async function completeAudit(auditId: string): Promise<Gap[]> {
   });
 }
 
-/** Also removes the signatures, since what they were given for can now change. */
-export async function reopenAudit(auditId: string): Promise<void> {
-  const removed = await write(async (sql) => {
-    if ((await audits.get(sql, auditId)).state !== 'Completed') return [];
-    const signed = await signatures.select(sql, 'WHERE auditId = ?', auditId);
-    await sql.run('DELETE FROM signatures WHERE auditId = ?', auditId);
+/** A signed report becomes an earlier version. */
+export function reopenAudit(auditId: string): Promise<void> {
+  return write(async (sql) => {
+    if ((await audits.get(sql, auditId)).state !== 'Completed') return;
+    await supersedeReport(sql, auditId);
     await audits.update(sql, auditId, { state: 'InProgress', completedAt: null });
     await alignSeries(sql, auditId);
     await touchAudit(sql, auditId);
-    return signed;
   });
-  await discardFiles(removed.map(({ file }) => file));
 }
 
 export async function deleteAudit(auditId: string): Promise<void> {

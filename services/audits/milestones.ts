@@ -1,5 +1,6 @@
 import type { Translate } from '@/config/texts';
 import type { Audit } from '@/domain/audits/audit';
+import { nextReportNumber } from '@/domain/audits/proposals';
 import { asEarlierMilestone, nextHead } from '@/domain/development/milestones';
 import { AppError } from '@/domain/errors';
 import { requireWorkbook } from '@/services/db/auditRows';
@@ -9,6 +10,7 @@ import type { Sql } from '@/services/db/sql';
 import { today } from '@/utils/dates';
 
 import { insertAudit } from './createAudit';
+import { readEarlierHeads } from './earlierHeads';
 import { alignSeries, isLater, seriesOf } from './series';
 
 const SUMMARY = 'id, title, date, milestone, state, grade, percent, ruleSet, evaluated, total';
@@ -34,7 +36,9 @@ export function startNextMilestone(auditId: string, t: Translate): Promise<strin
     if (audit.kind !== 'development' || audit.state !== 'Completed')
       throw new AppError('development.errors.notCompleted');
     const history = [...audit.history, asEarlierMilestone(workbook)];
-    const nextId = await insertAudit(sql, nextHead(audit, today(), t), { seriesId: audit.seriesId, history });
+    const reportNumber = audit.reportNumber && nextReportNumber(await readEarlierHeads(sql), today());
+    const head = { ...nextHead(audit, today(), t), reportNumber };
+    const nextId = await insertAudit(sql, head, { seriesId: audit.seriesId, history });
     await alignSeries(sql, nextId);
     return nextId;
   });

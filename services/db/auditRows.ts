@@ -49,15 +49,9 @@ export async function requireEditable(sql: Sql, auditId: string): Promise<Audit>
 }
 
 export const hasSignatures = async (sql: Sql, auditId: string): Promise<boolean> =>
-  (await sql.first('SELECT 1 FROM signatures WHERE auditId = ?', auditId)) !== null;
+  (await sql.first('SELECT 1 FROM reportVersions WHERE auditId = ? AND supersededOn IS NULL', auditId)) !== null;
 
 /** Part of every change to something that belongs to an audit. */
 export async function touchAudit(sql: Sql, auditId: string): Promise<void> {
-  await sql.run(
-    `UPDATE audits SET updatedAt = ?,
-       changedAfterSigning = EXISTS (SELECT 1 FROM signatures WHERE auditId = audits.id)
-     WHERE id = ?`,
-    now(),
-    auditId,
-  );
+  await sql.run('UPDATE audits SET updatedAt = ? WHERE id = ?', now(), auditId);
 }

@@ -1,7 +1,9 @@
 import { AppError } from '@/domain/errors';
 
 import { startRecording } from './changes/triggers';
+import { fixMigratedReports } from './reportRows';
 import { answerSchema } from './schema/answers';
+import { auditPlanSchema } from './schema/auditPlans';
 import { auditSchema, renewSearchTexts } from './schema/audits';
 import { catalogueSchema } from './schema/catalogues';
 import { changeSchema } from './schema/changes';
@@ -25,6 +27,7 @@ const SUBJECTS = [
   catalogueSchema,
   productGroupSchema,
   auditSchema,
+  auditPlanSchema,
   answerSchema,
   pointSchema,
   noteSchema,
@@ -51,6 +54,8 @@ async function takeSteps(sql: Sql, from: number): Promise<void> {
     for (const { [version]: step } of SUBJECTS) await (typeof step === 'string' ? sql.script(step) : step?.(sql));
   }
   await renewSearchTexts(sql);
+  // After all steps, since it reads the audits as today's code does.
+  if (from === 1) await fixMigratedReports(sql);
   // They hold rows of the earlier schema.
   await sql.script('DELETE FROM auditUndoFiles; DELETE FROM auditUndos');
   await startRecording(sql);

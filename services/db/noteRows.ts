@@ -1,13 +1,12 @@
 import { slotKey, WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import type { Ink } from '@/domain/ink/ink';
-import type { Signature } from '@/domain/ink/signature';
 import type { InkedNote, Note, NoteRef } from '@/domain/notes/note';
 import { groupBy } from '@/utils/collections';
 import { isBlank } from '@/utils/text';
 
 import { hasPlace } from './auditRows';
 import type { Sql } from './sql';
-import { audits, inks, notes, signatures } from './tables';
+import { audits, inks, notes } from './tables';
 
 const OLDEST_FIRST = 'ORDER BY createdAt, rowid';
 
@@ -61,6 +60,3 @@ export async function dropNoteIfEmpty(sql: Sql, note: NoteRef): Promise<void> {
 /** The handwriting of an audit's findings, by slot key. */
 export const inksBySlot = async (sql: Sql, auditId: string): Promise<Map<string, Ink[]>> =>
   groupBy(await inks.select(sql, `WHERE auditId = ? AND noteId IS NULL ${OLDEST_FIRST}`, auditId), slotKey);
-
-export const signaturesOfAudit = (sql: Sql, auditId: string): Promise<Signature[]> =>
-  signatures.select(sql, 'WHERE auditId = ?', auditId);

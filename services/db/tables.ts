@@ -12,7 +12,9 @@ import type { Tag } from '@/domain/keywords/keywordIndex';
 import type { Evidence, PointPhoto } from '@/domain/points/attachments';
 import type { PointEvent } from '@/domain/points/history';
 import type { OpenPoint, ShownPoint } from '@/domain/points/point';
+import type { ReportPicture, ReportVersion } from '@/domain/report/signed/version';
 import type { ProcessStep, ProductGroup } from '@/domain/steps/productGroup';
+import type { StoredImage } from '@/types/storedImage';
 import type { Instant } from '@/types/time';
 
 import { table } from './table';
@@ -45,8 +47,10 @@ export const processSteps = table<ProcessStep & { groupId: string; position: num
 
 export const audits = table<Audit>('audits', {
   json: ['elements', 'tracks', 'steps', 'onlySlots', 'history', 'scopeResults'],
-  flags: ['incomplete', 'changedAfterSigning'],
+  flags: ['incomplete'],
 });
+
+export const auditPlans = table<{ auditId: string; timetable: string }>('auditPlans', { key: ['auditId'] });
 
 export const answers = table<AnswerRow>('answers', {
   json: ['evidence'],
@@ -63,6 +67,9 @@ export const pointPhotos = table<PointPhoto>('pointPhotos', { key: ['photoId'] }
 export const notes = table<Note>('notes');
 export const inks = table<Ink>('inks');
 export const signatures = table<Signature>('signatures');
+export const logos = table<StoredImage & { id: string }>('logos');
+export const reportVersions = table<ReportVersion>('reportVersions');
+export const reportPictures = table<ReportPicture>('reportPictures', { json: ['edits'] });
 export const photos = table<Photo>('photos', { json: ['edits'], flags: ['inReport'] });
 export const shots = table<Shot>('shots', { flags: ['cleaned'] });
 export const documents = table<AuditDocument>('documents', { flags: ['inReport'] });

@@ -1,19 +1,36 @@
 import { pixelSize, type Scene } from '@/domain/drawing/scene';
-import { burntScene, flattenedScene, lastingEdits, turnedBackScene, type BasePicture } from '@/domain/editor/flatten';
+import {
+  burntScene,
+  flattenedScene,
+  lastingEdits,
+  turnedBackScene,
+  underBlackouts,
+  type BasePicture,
+} from '@/domain/editor/flatten';
 import { AppError } from '@/domain/errors';
-import { areValidEdits, type PhotoEdits } from '@/domain/photos/edits';
-import type { Photo } from '@/domain/photos/photo';
+import { areValidEdits, NO_EDITS, type PhotoEdits } from '@/domain/photos/edits';
+import { filesOf, type Photo } from '@/domain/photos/photo';
+import type { ReportPicture } from '@/domain/report/signed/version';
 import { requireEditable, touchAudit } from '@/services/db/auditRows';
 import { read, write } from '@/services/db/database';
+import { signedPicturesOf } from '@/services/db/reportRows';
 import type { Sql } from '@/services/db/sql';
-import { photos } from '@/services/db/tables';
+import { photos, reportPictures } from '@/services/db/tables';
 import { fileStore } from '@/services/device/fileStore';
 import { rasteriser } from '@/services/device/rasteriser';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
-import { addReducedCopies, FLATTENED_QUALITY, keepJpeg, type AddFile } from '@/services/photos/reducedCopies';
+import {
+  addReducedCopies,
+  FLATTENED_QUALITY,
+  keepJpeg,
+  reportCopyOf,
+  withPicture,
+  type AddFile,
+} from '@/services/photos/reducedCopies';
 import { reportProblem } from '@/services/problems';
 import { keepPictureInUndo } from '@/services/transfer/auditUndo';
 import { keptFiles, readRestoreUndo } from '@/services/transfer/restoreUndo';
+import { today } from '@/utils/dates';
 
 /** A black-out replaces the base, which later edits start from. */
 const BASE_QUALITY = 1;
@@ -47,9 +64,15 @@ async function editablePhoto(sql: Sql, photoId: string): Promise<Photo> {
   return photo;
 }
 
+const baseOf = async ({ baseFile, baseWidth, baseHeight }: Photo): Promise<BasePicture> => ({
+  uri: await fileStore.uri(baseFile),
+  width: baseWidth,
+  height: baseHeight,
+});
+
 /** Makes the photo's files for these edits, and returns what changes in its row. */
 async function develop(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<Partial<Photo>> {
-  const base = { uri: await fileStore.uri(photo.baseFile), width: photo.baseWidth, height: photo.baseHeight };
+  const base = await baseOf(photo);
   if (!areValidEdits(edits, base)) throw new AppError('editor.errors.invalid');
   const [flattened, lasting] = [flattenedScene(edits, base), lastingEdits(edits, base)];
   const baseFile = (await addBurntBase(edits, base, add)) ?? photo.baseFile;
@@ -58,20 +81,41 @@ async function develop(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<P
   return { baseFile, file, edits: lasting, ...pixelSize(flattened), ...copies };
 }
 
+/** The photo as each signed version shows it, drawn again from the base that has the black-outs. */
+async function redrawSigned(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<ReportPicture[]> {
+  const base = await baseOf(photo);
+  const redrawn: ReportPicture[] = [];
+  for (const picture of await read((sql) => signedPicturesOf(sql, photo.auditId, [photo.id]))) {
+    const covered = underBlackouts(picture.edits ?? NO_EDITS, edits, base);
+    const largeFile = await addScene(flattenedScene(covered, base), FLATTENED_QUALITY, add);
+    const file = await keepJpeg(await withPicture(await fileStore.uri(largeFile), reportCopyOf), add);
+    redrawn.push({ ...picture, file, largeFile, edits: lastingEdits(covered, base), blackedOutOn: today() });
+  }
+  return redrawn;
+}
+
 /** Stores the edits, with black-outs burnt into the base, and removes every earlier file of the photo. */
 export async function saveEdits(photoId: string, edits: PhotoEdits): Promise<void> {
   const photo = await read((sql) => editablePhoto(sql, photoId));
   const replaced = await withNewFiles(async (add) => {
     const change = await develop(photo, edits, add);
+    const hasBlackout = change.baseFile !== photo.baseFile;
+    const redrawn = hasBlackout ? await redrawSigned({ ...photo, ...change }, edits, add) : [];
     return write(async (sql) => {
       const current = await editablePhoto(sql, photoId);
       // Files made from an older base would bring back what was blacked out since.
       if (current.baseFile !== photo.baseFile) throw new AppError('editor.errors.changedMeanwhile');
       await photos.update(sql, photoId, change);
       await touchAudit(sql, photo.auditId);
-      const keptForUndo =
-        change.baseFile === current.baseFile ? [] : await keepPictureInUndo(sql, photo.auditId, photoId);
-      return [current.baseFile, current.file, current.reportFile, current.thumbFile, ...keptForUndo];
+      if (!hasBlackout) return filesOf(current);
+      const signed = await signedPicturesOf(sql, photo.auditId, [photoId]);
+      await reportPictures.upsert(sql, redrawn);
+      const keptForUndo = await keepPictureInUndo(sql, photo.auditId, photoId);
+      return [
+        ...filesOf(current),
+        ...signed.flatMap(({ file, largeFile }) => [file, largeFile ?? file]),
+        ...keptForUndo,
+      ];
     });
   });
   // The edits are saved by now. What cannot be removed is reported, and goes with the next sweep.

@@ -78,6 +78,20 @@ export async function withNewFiles<Result>(
   }
 }
 
+/** Like `withNewFiles`, for files that no row will name: they go when the work ends. */
+export const withPassingFiles: typeof withNewFiles = async (work) => {
+  const files: string[] = [];
+  const result = await withNewFiles((add) =>
+    work(async (...source) => {
+      const added = await add(...source);
+      files.push(added.file);
+      return added;
+    }),
+  );
+  await ignoreFailure(discardFiles(files));
+  return result;
+};
+
 /** A change that can be taken back until it is settled. */
 export interface Undoable {
   undo: () => Promise<void>;

@@ -4,7 +4,8 @@ import { placementOf } from '@/domain/photos/album';
 import { filesOf, type Destination, type Photo } from '@/domain/photos/photo';
 import { draftValue, flushDrafts } from '@/services/autosave';
 import { hasPlace, requireEditable, touchAudit } from '@/services/db/auditRows';
-import { write } from '@/services/db/database';
+import { read, write } from '@/services/db/database';
+import { signedPicturesOf } from '@/services/db/reportRows';
 import type { Sql } from '@/services/db/sql';
 import { photos, pointPhotos } from '@/services/db/tables';
 import { undoableDeletion, type Undoable } from '@/services/media/mediaFiles';
@@ -118,3 +119,7 @@ export const setCaption = (auditId: string, id: string, caption: string): Promis
 
 export const setInReport = (auditId: string, id: string, inReport: boolean): Promise<void> =>
   change(auditId, (sql) => photos.update(sql, id, { inReport }));
+
+/** Whether a signed version of the report shows one of these photos. */
+export const isAnySigned = async (auditId: string, ids: string[]): Promise<boolean> =>
+  (await read((sql) => signedPicturesOf(sql, auditId, ids))).length > 0;

@@ -13,7 +13,13 @@ export interface Speaker {
 
 export const AUDITOR: Speaker = { party: 'auditor' };
 
-export async function addToHistory(sql: Sql, pointId: string, changes: FieldChange[], speaker: Speaker): Promise<void> {
+export async function addToHistory(
+  sql: Sql,
+  pointId: string,
+  changes: FieldChange[],
+  speaker: Speaker,
+  id = newId(),
+): Promise<void> {
   const { party, source = party === 'auditor' ? (await readPreferences(sql)).auditorName : '' } = speaker;
-  await pointEvents.insert(sql, { id: newId(), pointId, at: now(), party, source, changes });
+  await pointEvents.insert(sql, { id, pointId, at: now(), party, source, changes });
 }

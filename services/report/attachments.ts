@@ -1,19 +1,50 @@
-import type { Attachments } from '@/domain/report/source';
-import { pointsOfAudit } from '@/services/db/pointRows';
+import type { Audit } from '@/domain/audits/audit';
+import { nameKey } from '@/domain/audits/proposals';
+import { comparisonKey } from '@/domain/audits/scope';
+import type { Attachments, Circumstances, LastAudit, Letterhead } from '@/domain/report/source';
+import { readExhibits, versionsOfAudit } from '@/services/db/reportRows';
 import type { Sql } from '@/services/db/sql';
-import { documentLinks, documents, inks, photos, signatures } from '@/services/db/tables';
+import { audits, catalogues, logos } from '@/services/db/tables';
+import { readPreferences } from '@/services/settings';
 
-const OF_AUDIT = 'WHERE auditId = ?';
-const CITED = `id IN (SELECT documentId FROM documentLinks ${OF_AUDIT})`;
+export async function readLetterhead(sql: Sql): Promise<Letterhead> {
+  const { companyName, companyAddress, closingText } = await readPreferences(sql);
+  const [logo] = await logos.select(sql);
+  return { companyName, companyAddress, closingText, logo: logo ?? null };
+}
 
-/** Never notes, nor their handwriting, nor a document that is neither cited nor marked for the report. */
-export async function readAttachments(sql: Sql, auditId: string): Promise<Attachments> {
+const keyOf = async (sql: Sql, audit: Audit): Promise<string> =>
+  comparisonKey(audit, (await catalogues.get(sql, audit.catalogueId)).familyId);
+
+/** The latest completed audit of the same organisation and site before this one. A series has its own history. */
+async function readLastAudit(sql: Sql, audit: Audit): Promise<LastAudit | null> {
+  if (audit.history.length > 0) return null;
+  const earlier = await sql.all<Pick<Audit, 'id' | 'organisation' | 'site'>>(
+    `SELECT id, organisation, site FROM audits
+     WHERE state = 'Completed' AND grade IS NOT NULL AND (date, createdAt) < (?, ?) ORDER BY date DESC, createdAt DESC`,
+    audit.date,
+    audit.createdAt,
+  );
+  const [organisation, site] = [nameKey(audit.organisation), nameKey(audit.site)];
+  const found = earlier.find((other) => nameKey(other.site) === site && nameKey(other.organisation) === organisation);
+  if (!found) return null;
+  const last = await audits.get(sql, found.id);
+  const { kind, date, ruleSet, grade, percent, evaluated, total } = last;
+  const isAlike = (await keyOf(sql, last)) === (await keyOf(sql, audit));
+  return { kind, date, ruleSet, grade, percent, evaluated, total, isAlike };
+}
+
+export async function readCircumstances(sql: Sql, auditId: string): Promise<Circumstances> {
+  const audit = await audits.find(sql, auditId);
+  const [latest] = await versionsOfAudit(sql, auditId);
   return {
-    points: await pointsOfAudit(sql, auditId),
-    photos: await photos.select(sql, `${OF_AUDIT} ORDER BY position, takenAt`, auditId),
-    inks: await inks.select(sql, `${OF_AUDIT} AND noteId IS NULL ORDER BY createdAt, rowid`, auditId),
-    documents: await documents.select(sql, `${OF_AUDIT} AND inReport OR ${CITED}`, auditId, auditId),
-    links: await documentLinks.select(sql, `${OF_AUDIT} ORDER BY rowid`, auditId),
-    signatures: await signatures.select(sql, OF_AUDIT, auditId),
+    letterhead: await readLetterhead(sql),
+    lastAudit: audit && (await readLastAudit(sql, audit)),
+    version: (latest?.number ?? 0) + 1,
   };
 }
+
+export const readAttachments = async (sql: Sql, auditId: string): Promise<Attachments> => ({
+  ...(await readExhibits(sql, auditId)),
+  ...(await readCircumstances(sql, auditId)),
+});

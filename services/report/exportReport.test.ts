@@ -10,7 +10,7 @@ import { completeAudit, saveSummary } from '@/services/audits/lifecycle';
 import { deletePhotos, setCaption } from '@/services/photos/arrange';
 import { disk } from '@/tests/standIns/disk';
 import { printer } from '@/tests/standIns/printer';
-import { addAudit, freshDevice, rateAll } from '@/tests/support/device';
+import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
 import {
   addCustomAudit,
@@ -125,7 +125,7 @@ describe.each(['generic', 'development', 'processStep'])('in a %s audit, text in
     const auditId = await (kind === 'generic'
       ? addCustomAudit(2, { word: TEXT, head })
       : addAudit({ ...head, kind, steps }));
-    const [first, second] = (await loadReport(auditId, 'en')).source.workbook.slots;
+    const [first, second] = (await workbookOf(auditId)).slots;
     changeAnswer(auditId, first.key, { ...rate(0), finding: `${said('finding')}\nSecond line` });
     changeAnswer(auditId, second.key, { ...NOT_EVALUATED, reason: said('skipped') });
     await setCaption(auditId, (await addTestPhoto(auditId, first)).id, said('caption'));
@@ -157,7 +157,7 @@ describe.each(['generic', 'development', 'processStep'])('in a %s audit, text in
 
 test.each(['de', 'en'])('the app’s own %s text needs no font of the device', async (language) => {
   for (const auditId of [await addAudit(), await addAudit({ kind: 'development' }), await addStepAudit(1)]) {
-    const { slots } = (await loadReport(auditId, language)).source.workbook;
+    const { slots } = await workbookOf(auditId);
     const evidence = Object.fromEntries(Array.from({ length: 12 }, (_, position) => [position, 'missing']));
     for (const { key } of slots) changeAnswer(auditId, key, { ...rate(4), evidence });
     const { pages } = layOutPages(paperOf(await loadReport(auditId, language)));

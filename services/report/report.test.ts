@@ -5,22 +5,12 @@ import { completeAudit, saveSummary } from '@/services/audits/lifecycle';
 import { startNextMilestone } from '@/services/audits/milestones';
 import { newNote, saveNoteText } from '@/services/notes/notes';
 import { placePhoto, setCaption, setInReport } from '@/services/photos/arrange';
-import { loadReport, releasedPhotos } from '@/services/report/exportReport';
+import { loadReport } from '@/services/report/exportReport';
 import { addAudit, freshDevice, rateAll } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
-import {
-  addCustomAudit,
-  addStepAudit,
-  answerAt,
-  documentAt,
-  inkAt,
-  pointAt,
-  sign,
-  slotAt,
-} from '@/tests/support/reports';
+import { addCustomAudit, addStepAudit, answerAt, documentAt, inkAt, pointAt, slotAt } from '@/tests/support/reports';
 
 import { previewItems } from '@/domain/report/previewItems';
-import { reportMail } from '@/domain/report/report';
 
 beforeEach(freshDevice);
 
@@ -53,7 +43,7 @@ describe('page one', () => {
       basis: 'Workbook rules · All 60 questions evaluated',
       explanation: { headline: 'Lowered from A to C:', reasons: ['Key question 3.2 scored 0.'] },
     });
-    expect(ofKind(cover, 'counts').counts.map(({ count }) => count)).toEqual([59, 0, 0, 0, 1, 0]);
+    expect(ofKind(cover, 'counts').counts.map(({ count }) => count)).toEqual([59, 0, 0, 0, 1]);
     expect(summary[0].parts).toEqual([{ label: 'Strengths', value: 'Tidy plant' }]);
     expect(JSON.stringify(cover)).not.toMatch(/provisional/i);
   });
@@ -65,7 +55,7 @@ describe('page one', () => {
       headline: '80,0 % · Bedingt qualitätsfähig',
       basis: 'Arbeitsbuch-Regeln · 3 von 60 bewertet · vorläufig',
     });
-    expect(reportMail(await loadReport(auditId, 'en'))).toEqual({
+    expect((await loadReport(auditId, 'en')).mail).toEqual({
       subject: 'Audit report - Example Tubes - Brake line series audit - 2027-01-06 (provisional)',
       body: expect.stringContaining('Result: B · 80.0\u00a0%, 3 of 60 evaluated, provisional'),
     });
@@ -90,20 +80,20 @@ test('chart and matrix hold every figure and score, with key questions marked', 
   const row = matrix[0].rows.find(({ label }) => label.text.startsWith('P6.3'));
   expect(row.scores.map(({ number, label }) => `${number} ${label}`)).toEqual(['6.3.1 8', '6.3.2* 8', '6.3.3 n/e']);
   expect(row.figure).toMatchObject({ text: '80.0 %', note: '2 of 3 evaluated' });
-  expect(rowsOf(notEvaluated)).toEqual([['6.3.3 Shift staffing and cover', 'One shift only']]);
+  expect(rowsOf(notEvaluated)).toEqual([['One shift only', '6.3.3 Shift staffing and cover']]);
 });
 
 describe('findings', () => {
   test('come worst first, key questions first among equals, and remarks apart', async () => {
     const auditId = await addAudit();
-    await rateAll(auditId, ({ question }) => ({ '2.1': 6, '2.2': 6, '5.3': 0, '7.2': 4 })[question.number]);
+    await rateAll(auditId, ({ question }) => ({ '2.1': 6, '2.2': 6, '5.3': 0, '7.2': 4, '2.3': 8 })[question.number]);
     await answerAt(auditId, '4.4', rate(4));
     await answerAt(auditId, '3.1', { ...rate(10), finding: 'Exemplary' });
     await answerAt(auditId, '3.3', { finding: 'Seen in passing' });
-    const { findings, remarks, mainFindings } = await blocksOf(auditId);
-    expect(findings.map(({ title }) => title.split(' ')[0])).toEqual(['5.3', '4.4', '7.2', '2.2', '2.1']);
+    const { findings, goodPractice, remarks, mainFindings } = await blocksOf(auditId);
+    expect(findings.map(({ title }) => title.split(' ')[0])).toEqual(['5.3', '4.4', '7.2', '2.2', '2.1', '2.3']);
     expect(findings[1].text).toBe('No finding has been recorded yet.');
-    expect(textsOf(remarks)).toEqual(['Exemplary', 'Seen in passing']);
+    expect([textsOf(goodPractice), textsOf(remarks)]).toEqual([['Exemplary'], ['Seen in passing']]);
     expect(rowsOf(mainFindings).map(([score]) => score)).toEqual(['0', '4', '4']);
   });
 
@@ -126,9 +116,9 @@ describe('findings', () => {
     expect(all.findings[0].morePhotos).toBe('2 more photos are not shown.');
     expect(all.photos[0].photos).toMatchObject([{ label: 'Photo 5', file: ticked.reportFile }]);
     expect(JSON.stringify(all)).not.toContain(unticked.reportFile);
-    expect(releasedPhotos(await loadReport(auditId, 'en')).map(({ photo, number }) => [photo.id, number])).toEqual([
-      ...inOrder.map(({ id }, index) => [id, index < 4 ? index + 1 : null]),
-      [ticked.id, 5],
+    expect((await loadReport(auditId, 'en')).handOver.photos.map(({ largeFile, name }) => [largeFile, name])).toEqual([
+      ...inOrder.map(({ file }, index) => [file, `P5 5.3 - ${index < 4 ? `Photo ${index + 1}` : 'further photo'}.jpg`]),
+      [ticked.file, 'Audit - Photo 5.jpg'],
     ]);
   });
 
@@ -151,10 +141,8 @@ describe('findings', () => {
     expect(all.findings[0]).toMatchObject({
       text: '',
       inks: [{ file: ink }],
-      references: [
-        { label: 'Open points', value: 'No. 1' },
-        { label: 'Documents', value: 'Ratings.xlsx, Agreement.pdf' },
-      ],
+      points: [{ label: 'Open point 1', text: 'Rate the suppliers' }],
+      references: [{ label: 'Documents', value: 'Ratings.xlsx, Agreement.pdf' }],
     });
     expect(rowsOf(all.documents)).toEqual([
       ['Agreement.pdf', '5.3'],
@@ -188,15 +176,13 @@ test('a development audit has its tracks, its gaps, and from the second mileston
   expect(rowsOf(all.missingEvidence)).toEqual([
     ['4.1 FMEA and its actions / Product development', expect.stringMatching(/^Design FMEA[^\n]*$/)],
   ]);
-  expect(rowsOf(all.notYetDue)).toEqual([['4.9 Handover for launch / Process development', 'Not yet due']]);
+  expect(rowsOf(all.notYetDue)).toEqual([['Not yet due', '4.9 Handover for launch / Process development']]);
   expect(
     ofKind(all.cover, 'counts')
       .counts.slice(5)
       .map(({ label, count }) => [label, count]),
-  ).toEqual([
-    ['Not yet due', 1],
-    ['Open points', 1],
-  ]);
+  ).toEqual([['Not yet due', 1]]);
+  expect(ofKind(all.cover, 'keyFacts').facts[0].value).toMatch(/^1\D+1 overdue$/);
   expect(rowsOf(all.trend).map((row) => row.at(-1))).toEqual(['B · 80.0 %', 'C · 86.3 % / 32 of 33 evaluated']);
   expect(rowsOf(all.changes)[0]).toEqual(['3.2 Feasibility reviewed / Process development', '8', '4', 'Worse']);
   expect(textsOf(all.cover)).toContain('Last milestone, Concept: B · 80.0 %. Scores since then: 12 better, 1 worse.');
@@ -261,26 +247,4 @@ test('under traffic lights the chart counts the lights', async () => {
   const { cover, elements } = await blocksOf(auditId);
   expect(ofKind(cover, 'verdict')).toMatchObject({ grade: { label: 'Yellow' }, headline: 'Approved with conditions' });
   expect(elements[0]).toMatchObject({ scale: 'count', rows: [{ lines: [{ bars: [{ value: 3 }, { value: 1 }] }] }] });
-});
-
-test('a signed report has name and time, and says so if its points changed afterwards', async () => {
-  const auditId = await addAudit();
-  await rateAll(auditId);
-  await completeAudit(auditId);
-  const file = await sign(auditId, 'auditee', 'Plant manager');
-  const signed = await blocksOf(auditId);
-  expect(signed.signatures[0].lines).toMatchObject([
-    { role: 'Lead auditor', picture: null },
-    { role: 'Co-auditor', picture: null },
-    {
-      role: 'Audited organisation',
-      picture: { file },
-      caption: expect.stringMatching(/^Plant manager\n\d Jan 2027, \d\d:\d\d$/),
-    },
-  ]);
-  expect(textsOf(signed.cover)).toEqual([]);
-  await pointAt(auditId, null, 'One more thing');
-  expect(textsOf((await blocksOf(auditId)).cover)).toEqual([
-    'Open points or documents were changed after this report was signed.',
-  ]);
 });

@@ -22,11 +22,16 @@ import { previewArchive } from './preview';
 import { forgetAuditUndo } from './undoExpiry';
 
 const t = translator('en');
-const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(-\d+)?/g;
 
-/** The device's one point is shown by both milestones. */
-const isOf = (auditId) => (row) =>
-  row.auditId === auditId || row.id === auditId || 'originId' in row || ('pointId' in row && !('auditId' in row));
+function isOf(auditId, { shownPoints } = storedState().rows) {
+  const owners = [auditId, ...shownPoints.filter((shown) => shown.auditId === auditId).map(({ pointId }) => pointId)];
+  return (row) => owners.includes(row.auditId ?? row.pointId ?? row.id);
+}
+const isNotOf =
+  (auditId, isOwn = isOf(auditId)) =>
+  (row) =>
+    !isOwn(row);
 const filtered = (rows, keep) =>
   Object.fromEntries(Object.entries(rows).map(([table, own]) => [table, own.filter(keep)]));
 const filledTables = (rows) => Object.keys(rows).filter((table) => rows[table].length > 0);
@@ -48,11 +53,11 @@ test('every table is either part of an audit or known to stay behind, and every 
   const { rows, files } = storedState();
   const others = Object.keys(rows).filter((table) => !filledTables(filtered(rows, isOf(ids.freeze))).includes(table));
   expect(others.join(' ')).toBe(
-    'auditUndoFiles auditUndos catalogues elements keptFiles processSteps productGroups questions settings shots tags unsavedWork',
+    'auditUndoFiles auditUndos catalogues elements keptFiles logos processSteps productGroups questions settings shots tags unsavedWork',
   );
   const cells = Object.values(rows).flat().flatMap(Object.entries);
   const naming = cells.filter(([, value]) => Object.keys(files).some((file) => String(value).includes(file)));
-  expect(naming).toEqual(cells.filter(([column]) => isFileColumn(column)));
+  expect(naming).toEqual(cells.filter(([column, value]) => isFileColumn(column) && value !== null));
 });
 
 test('a package is labelled private, and holds one audit with its catalogue and nothing else', async () => {
@@ -63,14 +68,11 @@ test('a package is labelled private, and holds one audit with its catalogue and 
   const bytes = bytesOf(file);
   const files = await unzipped(bytes);
   const rows = rowsOf(files['audits.db']);
-  expect(filledTables(filtered(rows, (row) => !isOf(ids.freeze)(row)))).toEqual([
-    'catalogues',
-    'elements',
-    'questions',
-  ]);
+  expect(filledTables(filtered(rows, isNotOf(ids.freeze)))).toEqual(['catalogues', 'elements', 'questions']);
   expect(rows.catalogues.map(({ id }) => id)).toEqual(['process-2']);
   expect(rows.documents.map(({ name }) => name)).toEqual(['Prüfplan.txt', 'Customer requirements.txt']);
-  expect(Object.keys(files)).toHaveLength(2 + 10 + 3 + 2);
+  // Manifest and database, photos, drawings, documents, evidence, and the logo of the signed report.
+  expect(Object.keys(files)).toHaveLength(2 + 10 + 3 + 2 + 3 + 1);
   expect(['Bending', 'Workplace check', 'Travel plan', 'Tidiness'].filter((word) => bytes.includes(word))).toEqual([]);
 });
 
@@ -88,7 +90,7 @@ test('importing adds that audit complete, and touches nothing else', async () =>
   expect(await importFrom(bytes)).toBe(ids.freeze);
   const cited = expect.objectContaining({ name: 'Customer requirements.txt' });
   expect(contentOf(ids.freeze)).toEqual({ ...original, documents: [...original.documents, cited] });
-  expect(filtered(storedState().rows, (row) => !isOf(ids.freeze)(row))).toEqual(before.rows);
+  expect(filtered(storedState().rows, isNotOf(ids.freeze))).toEqual(before.rows);
 
   await deleteAudit(ids.freeze);
   expect(storedState()).toEqual(before);
@@ -127,7 +129,6 @@ test.each(['concept', 'freeze'])('keeping both of the %s milestone leaves the pr
   expect(await standing()).toEqual(project);
   expect(await read((sql) => pointsOfAudit(sql, copyId))).toMatchObject([{ seq: 1, carriedTo: null }]);
   const [original, copy] = [contentOf(auditId), contentOf(copyId)];
-  [original.openPoints, copy.openPoints] = original.openPoints.map((point) => [point]);
   expect(copy.audits[0]).toMatchObject({ title: `${original.audits[0].title} (copy)`, seriesId: copyId });
   const plain = (content) => JSON.stringify(content).replace(UUID, 'id').replaceAll(' (copy)', '');
   expect(plain(copy)).toBe(plain(original));

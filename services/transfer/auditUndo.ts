@@ -7,12 +7,13 @@ import { changesMadeBy, fingerprint, readEntries, recordAnew, takeTheirs } from 
 import { read, write } from '@/services/db/database';
 import { touchPoint } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
+import { photos } from '@/services/db/tables';
 import { discardFiles, surrenderFilesOf } from '@/services/media/mediaFiles';
 import { resumeShots } from '@/services/photos/resume';
 import { reportProblem } from '@/services/problems';
-import { now } from '@/utils/dates';
+import { now, today } from '@/utils/dates';
 
-import type { AuditRecords } from './auditRecords';
+import type { AuditRecords, Row } from './auditRecords';
 import { readAuditUndo, readUndoContent, writeAuditUndo, type UndoKind } from './auditUndoRows';
 import { putAudit, readWholeAudit } from './putAudit';
 import { weekAfter } from './restoreUndo';
@@ -89,11 +90,24 @@ export async function undoInAudit(auditId: string): Promise<void> {
 /** Within the transaction that stores a black-out, which no undo may take back. Returns the files to discard. */
 export async function keepPictureInUndo(sql: Sql, auditId: string, photoId: string): Promise<string[]> {
   const [undo, content] = [await readAuditUndo(sql, auditId), await readUndoContent(sql, auditId)];
-  const kept = content?.earlier.records.get('photos')?.find(({ id }) => id === photoId);
-  if (!undo || !content || !kept) return [];
-  const [photo] = (await readEntries(sql, [{ tableName: 'photos', rowKey: JSON.stringify([photoId]) }])).values();
-  const { values, changes } = sideOf(photo as Entry, 'picture');
-  Object.assign(kept, values);
-  content.earlier.changes.push(...changes);
+  if (!undo || !content) return [];
+  const { records, changes } = content.earlier;
+
+  async function takePresent(tableName: string, kept: Row): Promise<boolean> {
+    const [entry] = (await readEntries(sql, [{ tableName, rowKey: JSON.stringify([kept.id]) }])).values();
+    if (!entry?.values) return false;
+    const present = sideOf(entry, 'picture');
+    Object.assign(kept, present.values);
+    changes.push(...present.changes);
+    return true;
+  }
+
+  for (const kept of records.get('photos') ?? []) if (kept.id === photoId) await takePresent('photos', kept);
+  const { file, reportFile } = await photos.get(sql, photoId);
+  for (const kept of records.get('reportPictures') ?? []) {
+    if (kept.photoId !== photoId || (await takePresent('reportPictures', kept))) continue;
+    // A signed version that only the undo still has shows the photo as it is now.
+    Object.assign(kept, { file: reportFile, largeFile: file, blackedOutOn: today() });
+  }
   return writeAuditUndo(sql, undo, content);
 }

@@ -73,7 +73,7 @@ test('it holds the moment at which it began, although the user deletes an audit 
   });
   const bytes = await backupBytes();
   // the deleted audit's files go as soon as the backup has let go of them.
-  expect(await fileStore.list()).toHaveLength(3 + 2 + 3);
+  expect(await fileStore.list()).toHaveLength(3 + 2 + 3 + 1);
 
   await freshDevice();
   await restoreFrom(bytes);

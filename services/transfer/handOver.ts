@@ -1,6 +1,5 @@
 import { translator, type Translate } from '@/config/texts';
-import type { Photo } from '@/domain/photos/photo';
-import { photoName, zipNameOf } from '@/domain/transfer/names';
+import type { HandedPhoto } from '@/domain/report/edition';
 import { read } from '@/services/db/database';
 import type { ArchiveSource, Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
@@ -9,7 +8,7 @@ import { partOf } from '@/services/jobs';
 import { holdFiles } from '@/services/media/mediaFiles';
 import { findLostPictures } from '@/services/photos/lostPictures';
 import { reportProblem } from '@/services/problems';
-import { loadReport, releasedPhotos, reportFiles } from '@/services/report/exportReport';
+import { loadReport, reportFiles } from '@/services/report/exportReport';
 import type { Language } from '@/types/language';
 import { safeFileName, uniqueNamer } from '@/utils/fileNames';
 
@@ -26,14 +25,14 @@ export interface HandOverOrder {
 
 /** A lost photo goes as its report copy or, failing that, as a note of the same name, whose URI joins `notes`. */
 async function photoEntries(
-  shown: { path: string; photo: Photo }[],
+  shown: { path: string; photo: HandedPhoto }[],
   t: Translate,
   notes: string[],
 ): Promise<ArchiveSource[]> {
-  const lost = await findLostPictures(shown.flatMap(({ photo }) => [photo.file, photo.reportFile]));
+  const lost = await findLostPictures(shown.flatMap(({ photo }) => [photo.largeFile, photo.file]));
   const entries: ArchiveSource[] = [];
   for (const { path, photo } of shown) {
-    const mediaFile = [photo.file, photo.reportFile].find((file) => !lost.has(file));
+    const mediaFile = [photo.largeFile, photo.file].find((file) => !lost.has(file));
     if (mediaFile) entries.push({ path, mediaFile });
     else {
       const uri = await fileStore.scratch('lost.txt', t('report.lostPicture', { name: path }), 'text/plain');
@@ -51,20 +50,19 @@ export async function makeHandOver(
 ): Promise<LabelledFile> {
   const t = translator(language);
   const report = await loadReport(auditId, language);
-  const { audit } = report.source.workbook;
   const chosen = (await read((sql) => handOverDocuments(sql, auditId))).filter(({ id }) => documentIds.includes(id));
 
   const freePath = uniqueNamer();
-  const shown = releasedPhotos(report).map((released) => ({
-    path: freePath(`${t('common.places.photos')}/${photoName(audit, released, t)}`),
-    photo: released.photo,
+  const shown = report.handOver.photos.map((photo) => ({
+    path: freePath(`${t('common.places.photos')}/${photo.name}`),
+    photo,
   }));
   const documents = chosen.map(({ name, file }) => ({
     path: freePath(`${t('common.places.documents')}/${safeFileName(name)}`),
     mediaFile: file,
   }));
   const release = holdFiles([
-    ...shown.flatMap(({ photo }) => [photo.file, photo.reportFile]),
+    ...shown.flatMap(({ photo }) => [photo.largeFile, photo.file]),
     ...chosen.map(({ file }) => file),
   ]);
   const notes: string[] = [];
@@ -73,7 +71,7 @@ export async function makeHandOver(
     papers = await reportFiles(report, partOf(job, 0, SHARE_OF_REPORT));
     const pictures = await photoEntries(shown, t, notes);
     const entries = [...papers.map(({ name, uri }) => ({ path: name, uri })), ...pictures, ...documents];
-    return await zipFiles(zipNameOf(t('transfer.names.handOver'), audit), entries, partOf(job, SHARE_OF_REPORT, 1));
+    return await zipFiles(report.handOver.name, entries, partOf(job, SHARE_OF_REPORT, 1));
   } finally {
     await Promise.all([
       release(),

@@ -39,7 +39,12 @@ export async function renewIds(live: Sql, records: AuditRecords, all: boolean): 
     renewed.set(table, new Map(stale.map((id) => [id, newId()])));
   }
   for (const [table, rows] of records) {
-    for (const { column, target } of [{ column: 'id', target: table }, ...(await readReferences(live, table))]) {
+    // A signed version names its photos without a foreign key, since it outlives them.
+    const unlisted = [
+      { column: 'id', target: table },
+      { column: 'photoId', target: 'photos' },
+    ];
+    for (const { column, target } of [...unlisted, ...(await readReferences(live, table))]) {
       for (const row of rows) {
         const id = renewed.get(target)?.get(row[column]);
         if (id) row[column] = id;

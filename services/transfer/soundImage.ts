@@ -4,6 +4,7 @@ import { bundledCatalogues } from '@/services/catalogues/bundled';
 import { requireWorkbook } from '@/services/db/auditRows';
 import { insertCatalogue } from '@/services/db/catalogueRows';
 import { imageOf, withImage } from '@/services/db/copies';
+import { supersedeReport } from '@/services/db/reportRows';
 import { isSound, withSalvaged } from '@/services/db/salvage';
 import type { Sql } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
@@ -19,7 +20,7 @@ async function scoreAgain(sql: Sql): Promise<void> {
     const workbook = await requireWorkbook(sql, id);
     await audits.update(sql, id, storedResult(workbook.result));
     if (workbook.audit.state !== 'Completed' || listGaps(workbook).length === 0) continue;
-    await sql.run('DELETE FROM signatures WHERE auditId = ?', id);
+    await supersedeReport(sql, id);
     await audits.update(sql, id, { state: 'InProgress', completedAt: null });
   }
 }

@@ -61,7 +61,11 @@ function auditOf(rows, audit, documentOf) {
       inReport: photo.inReport === 1,
       marks: JSON.parse(photo.edits)?.marks.length ?? 0,
     })),
-    signatures: own('signatures').map((signature) => ({ id: signature.id, role: signature.role, by: signature.name })),
+    signatures: own('signatures')
+      .filter(({ versionId }) => !byId(rows.reportVersions, versionId).supersededOn)
+      .map((signature) => ({ id: signature.id, role: signature.role, by: signature.name })),
+    versions: own('reportVersions').length,
+    timetable: own('auditPlans')[0]?.timetable ?? '',
     documents: own('documents').map(documentOf),
     links: own('documentLinks').map((link) => ({ slot: slotOf(link), documentId: link.documentId })),
   };

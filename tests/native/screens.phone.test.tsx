@@ -66,6 +66,8 @@ test(
       ['Overview', { auditId }, 'Start'],
       ['Question', { auditId }, 'Next'],
       ['Report', { auditId }, 'Signatures'],
+      ['AuditPlan', { auditId }, 'Timetable'],
+      ['Meeting', { auditId }, 'Next'],
       ['OpenPoints', { auditId }, 'Add open point'],
       ['EvidenceCamera', { pointId: 'gone' }, /no longer/],
       ['Notes', { auditId }, 'Notes'],
@@ -110,9 +112,9 @@ test(
     const family = { familyId: await idOf(`SELECT familyId AS id FROM catalogues WHERE NOT builtIn`) };
     const documentIn = async (name) => ({ documentId: await idOf(`SELECT id FROM documents WHERE name = '${name}'`) });
     const stops = [
-      ['Home', undefined, 'Bending cell'],
-      ['Home', undefined, 'Bending cell', /^Date/],
-      ['Home', undefined, 'Bending cell', /^Delete audit/],
+      ['Home', undefined, 'Brake line series audit'],
+      ['Home', undefined, 'Brake line series audit', /^Date/],
+      ['Home', undefined, 'Brake line series audit', /^Delete audit/],
       ['AuditForm', project, 'Part number'],
       ['AuditForm', steps, 'Brake lines'],
       ['AuditForm', mixed, 'Title', /^Scope and rules/, 'New product group'],
@@ -129,6 +131,8 @@ test(
       ['Report', signed, 'Signatures'],
       ['Report', signed, 'Signatures', /^Hand.over/],
       ['Report', signed, 'Signatures', /^Sign: /],
+      ['AuditPlan', signed, 'Timetable'],
+      ['Meeting', signed, 'Next'],
       ['OpenPoints', signed, 'Name a project lead'],
       ['OpenPoints', signed, 'Name a project lead', /^Edit open point/],
       ['OpenPoints', signed, 'Name a project lead', 'Reject'],

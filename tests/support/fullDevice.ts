@@ -4,6 +4,7 @@ import { translator } from '@/config/texts';
 import { rate } from '@/domain/audits/answer';
 import { WHOLE_AUDIT } from '@/domain/audits/slots';
 import { NO_EDITS } from '@/domain/photos/edits';
+import { saveTimetable } from '@/services/auditPlan/auditPlan';
 import { completeAudit } from '@/services/audits/lifecycle';
 import { startNextMilestone } from '@/services/audits/milestones';
 import { read, write } from '@/services/db/database';
@@ -16,6 +17,7 @@ import { newNote, saveNoteText } from '@/services/notes/notes';
 import { setInReport } from '@/services/photos/arrange';
 import { addEvidence } from '@/services/points/evidence';
 import { changePoint, revisePoint } from '@/services/points/points';
+import { setLogo } from '@/services/report/logo';
 import { setPreference } from '@/services/settings';
 import { saveGroup } from '@/services/steps/productGroups';
 
@@ -66,6 +68,7 @@ async function addProject() {
   await inkAt(freeze, { noteId: note.id });
   await documentAt(freeze, 'Prüfplan.txt', [slot], freeze, true);
   await documentAt(freeze, 'Customer requirements.txt', [slot], null);
+  await saveTimetable(freeze, '8:30 Opening meeting');
   await completeAudit(freeze);
   await sign(freeze, 'leadAuditor', 'Lead auditor');
   return { concept, freeze };
@@ -81,6 +84,7 @@ async function addStepAudit() {
 /** Work of every kind, made by the real services. Returns the audits' ids. */
 export async function fillDevice() {
   await setPreference('auditorName', 'Lead auditor');
+  await setLogo(await incomingFile('Logo.jpg', await plainPicture('#004488', 120, 40)));
   const project = await addProject();
   const custom = await addCustomAudit(3);
   await rateAll(custom, (_slot, index) => [10, 8, 6][index]);

@@ -6,7 +6,8 @@ import { changeAnswer } from '@/services/audits/answers';
 import { flushDrafts } from '@/services/autosave';
 import { saveCatalogue } from '@/services/catalogues/customCatalogues';
 import { write } from '@/services/db/database';
-import { documentLinks, documents, inks, signatures } from '@/services/db/tables';
+import { audits, documentLinks, documents, inks } from '@/services/db/tables';
+import { addSignature } from '@/services/ink/signatures';
 import { withNewFiles } from '@/services/media/mediaFiles';
 import { addPoint } from '@/services/points/points';
 
@@ -81,8 +82,12 @@ async function storeDrawing(
 export const inkAt = (auditId, { questionId = null, scope = '', noteId = null }) =>
   storeDrawing((sql, image) => inks.insert(sql, { ...image, auditId, questionId, scope, noteId, createdAt: AT }));
 
+/** Also marks the audit as completed, whatever it lacks. Returns the signature's file. */
 export const sign = (auditId, role, name, svg?) =>
-  storeDrawing((sql, image) => signatures.insert(sql, { ...image, auditId, role, name, signedAt: AT }), svg);
+  storeDrawing(async (sql, image) => {
+    await audits.update(sql, auditId, { state: 'Completed' });
+    await addSignature(sql, { ...image, auditId, role, name, signedAt: AT });
+  }, svg);
 
 /** A document of `ownerId`, or a global one for null, that the audit cites at these slots. */
 export function documentAt(auditId, name, slots = [], ownerId = auditId, inReport = false) {

@@ -26,13 +26,13 @@ function shapeSvg(shape: Shape, dataUris: ReadonlyMap<string, string>): string {
   const width = rounded(shape.width);
   switch (shape.kind) {
     case 'text': {
-      const look = `font-size="${shape.size}"${shape.bold ? ' font-weight="600"' : ''} fill="${shape.color}"`;
+      const look = `font-size="${shape.size}"${shape.bold ? ' font-weight="600"' : ''} fill="${escaped(shape.color)}"`;
       const fit = `textLength="${width}" lengthAdjust="spacingAndGlyphs"`;
       return `<text ${place} ${fit} ${look}>${escaped(directedText(shape))}</text>`;
     }
     case 'fill':
     case 'rule':
-      return `<rect ${place} width="${width}" height="${rounded(shape.height)}" fill="${shape.color}"/>`;
+      return `<rect ${place} width="${width}" height="${rounded(shape.height)}" fill="${escaped(shape.color)}"/>`;
     case 'picture':
       return `<image ${place} width="${width}" height="${rounded(shape.height)}" href="${dataUris.get(shape.file) ?? ''}"/>`;
   }

@@ -3,12 +3,22 @@ import { chunk } from '@/utils/collections';
 
 import type { BlockOf, Fact, VerdictBlock } from '../blocks';
 import { PLAIN, solid } from '../marks';
-import { evenly, grid, keep, lead, line, padded, SMALL, td, type Child, type GridCell } from './boxes';
+import { evenly, fitted, grid, keep, lead, line, padded, picture, SMALL, td, type Child, type GridCell } from './boxes';
+import { CONTENT_WIDTH } from './sheet';
 
 const FACT_COLUMNS = 3;
 /** A longer value gets a row to itself. */
 const SHORT_FACT_LENGTH = 110;
 const SHORT_SUMMARY_LENGTH = 800;
+
+const LOGO_BOX = { width: 130, height: 38 };
+
+export function letterheadBoxes({ name, address, logo }: BlockOf<'letterhead'>): Child {
+  const logoWidth = logo ? (fitted(logo, LOGO_BOX).width / CONTENT_WIDTH) * 100 : 0;
+  const words = td({ middle: true }, line(name, { size: 11, bold: true }), line(address, { ...SMALL, right: 12 }));
+  const mark = td({}, logo && picture(logo, logo.label, LOGO_BOX));
+  return [grid({ look: 'bare', widths: [100 - logoWidth, logoWidth] }, [[words, mark]]), line('\u00a0', { size: 5 })];
+}
 
 export function bannerBoxes({ kicker, title, subtitle, state, stateNote }: BlockOf<'banner'>): Child {
   const paint = solid(colors.brand);
@@ -54,6 +64,18 @@ export function countsBoxes({ counts }: BlockOf<'counts'>): Child {
     td({ paint, align: 'center' }, line(String(count), { size: 13, bold: true }), line(label, { size: 7.5 })),
   );
   return keep(grid({ look: 'tiles', widths: evenly(tiles.length), top: 4 }, [tiles]));
+}
+
+export function keyFactsBoxes({ facts }: BlockOf<'keyFacts'>): Child {
+  const paint = { fill: colors.page, text: colors.title };
+  const tiles = facts.map(({ label, value }) =>
+    td(
+      { paint },
+      line(label, { ...SMALL, left: 6, top: 2 }),
+      line(value, { size: 10, bold: true, left: 6, bottom: 2 }),
+    ),
+  );
+  return keep(grid({ look: 'tiles', widths: evenly(tiles.length), top: 5 }, [tiles]));
 }
 
 /** Side by side while that is short enough to stay on one page, else one part below the other. */

@@ -3,7 +3,7 @@ import type { Size } from '@/domain/drawing/geometry';
 import { chunk } from '@/utils/collections';
 import { joinFilled, shorten } from '@/utils/text';
 
-import type { BlockOf, FindingBlock, Picture, SignatureLine } from '../blocks';
+import type { BlockOf, Fact, FindingBlock, Picture, PrintedPoint, SignatureLine } from '../blocks';
 import { PHOTOS_PER_ROW } from '../sections/findings';
 import {
   evenly,
@@ -20,6 +20,7 @@ import {
   type Child,
   type GridCell,
   type Look,
+  type Span,
 } from './boxes';
 import { CONTENT_WIDTH, TABLE_LOOKS } from './sheet';
 
@@ -72,16 +73,40 @@ function findingHead({ mark, title, tags, question }: FindingBlock): Child {
   ]);
 }
 
-export function findingBoxes(finding: FindingBlock, title: Child): Child {
-  const { text, inks, references, photos, morePhotos } = finding;
+const inLine = (facts: Fact[]): (string | false | Span)[][] =>
+  facts.map(({ label, value }, index) => [index > 0 && ' · ', strong(`${label}: `), value]);
+
+/** It stays with its first photos. A point that only repeats the finding is not printed twice. */
+function pointBoxes({ label, text, facts, photos }: PrintedPoint, finding: FindingBlock): Child {
+  const margin = (INDENT / CONTENT_WIDTH) * 100;
+  const words = td(
+    { paint: { fill: colors.page, text: colors.title } },
+    line([strong(label), text !== finding.text && `: ${text}`], { left: 3 }),
+    line(inLine(facts), { size: 8, color: colors.body, left: 3 }),
+  );
+  const box = grid({ look: 'tiles', widths: [margin, 100 - margin], top: 4 }, [[td({}), words]]);
+  const [firstRow, secondRow] = chunk(photos, PHOTOS_PER_ROW).map(photoRow);
+  return [text.length <= KEPT_TEXT ? keep(box, firstRow) : [box, firstRow], secondRow];
+}
+
+export const findingBoxes = (finding: FindingBlock, title: Child): Child => [
+  accountBoxes(finding, title),
+  finding.points.map((point) => pointBoxes(point, finding)),
+  line(finding.morePhotos, { ...SMALL, top: 3, left: INDENT }),
+];
+
+function accountBoxes(finding: FindingBlock, title: Child): Child {
+  const { text, inks, references, photos, points } = finding;
   const head = lead(title, findingHead(finding));
-  const cited = references.map(({ label, value }, index) => [index > 0 && ' · ', strong(`${label}: `), value]);
+  const cited = inLine(references);
+  // A short account goes to the next page with its first point.
+  const together = points.length > 0 && photos.length <= PHOTOS_PER_ROW ? lead : keep;
   const words = (look: Look): Child => line(text, { size: 9.5, ...look });
   const citations = (look: Look): Child =>
     cited.length > 0 && line(cited, { size: 8, color: colors.body, top: 4, ...look });
   const isShort = text.length <= SHORT_TEXT && inks.length <= 1;
   if (isShort && text && inks.length === 0 && photos.length === 1) {
-    return keep(head, indented([[words({ right: 12 }), citations({ right: 12 })], photos.map(captioned)]));
+    return together(head, indented([[words({ right: 12 }), citations({ right: 12 })], photos.map(captioned)]));
   }
   const [firstRow, secondRow] = chunk(photos, PHOTOS_PER_ROW).map(photoRow);
   const handwriting = inks.map((ink) => indented([picture(ink, ink.label, inkBox(ink))]));
@@ -96,9 +121,9 @@ export function findingBoxes(finding: FindingBlock, title: Child): Child {
   const opening = [head, words({ top: 5, left: INDENT }), handwriting, citations({ left: INDENT })];
   return [
     isShort
-      ? keep(opening, firstRow)
+      ? together(opening, firstRow)
       : [text.length <= KEPT_TEXT ? keep(opening) : opening, firstRow && keep(reminder, firstRow)],
-    secondRow && keep(reminder, secondRow, line(morePhotos, { ...SMALL, top: 3, left: INDENT })),
+    secondRow && keep(reminder, secondRow),
   ];
 }
 

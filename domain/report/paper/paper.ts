@@ -6,7 +6,15 @@ import { shorten } from '@/utils/text';
 import type { Block, Section } from '../blocks';
 import { boxes, grid, keep, lead, leavesOf, line, td, type Box, type Child } from './boxes';
 import { chartBoxes } from './chart';
-import { bannerBoxes, countsBoxes, factsBoxes, summaryBoxes, verdictBoxes } from './cover';
+import {
+  bannerBoxes,
+  countsBoxes,
+  factsBoxes,
+  keyFactsBoxes,
+  letterheadBoxes,
+  summaryBoxes,
+  verdictBoxes,
+} from './cover';
 import { findingBoxes, photosBoxes, signaturesBoxes } from './findings';
 import { printable } from './printable';
 import { TABLE_LOOKS } from './sheet';
@@ -55,6 +63,10 @@ const warningBoxes = (text: string): Child =>
 function blockBoxes(block: Block, opens: Section | null): Child {
   const title = (outdent?: number): Child => opens && heading(opens, outdent);
   switch (block.kind) {
+    case 'letterhead':
+      return [title(), letterheadBoxes(block)];
+    case 'keyFacts':
+      return [title(), keyFactsBoxes(block)];
     case 'banner':
       return [title(), bannerBoxes(block)];
     case 'facts':

@@ -12,10 +12,8 @@ import {
   RULE_SETS,
 } from '@/domain/scoring/ruleSets';
 import { yellowLimit } from '@/domain/scoring/tally';
-import { formatInstant } from '@/utils/dates';
-import { joinFilled } from '@/utils/text';
 
-import type { Section, SignatureLine } from '../blocks';
+import type { Section } from '../blocks';
 import type { Source } from '../source';
 import { paragraphs, section } from './parts';
 
@@ -62,19 +60,23 @@ export function rulesSection(source: Source): Section {
   return section(source, 'rules', paragraphs(rules), t(`scoring.ruleSet.${workbook.audit.ruleSet}`));
 }
 
+export function closingSection(source: Source): Section {
+  const text = source.letterhead.closingText ?? source.t('report.closing');
+  return section(source, 'closing', paragraphs([text.trim()]));
+}
+
+/** Empty lines. A signed report fills them in. */
 export function signaturesSection(source: Source): Section {
-  const { t, language, signatures, workbook } = source;
-  const lines = SIGNER_ROLES.map((signer): SignatureLine => {
-    const role = t(`ink.role.${signer}`);
-    const given = signatures.find((signature) => signature.role === signer);
-    if (!given) return { role, picture: null, caption: t('report.signHere') };
-    const { file, width, height, name, signedAt } = given;
-    return {
-      role,
-      picture: { file, width, height },
-      caption: joinFilled([name, formatInstant(signedAt, language)], '\n'),
-    };
-  });
-  const intro = workbook.audit.changedAfterSigning ? t('report.changedAfterSigning') : '';
-  return section(source, 'signatures', [{ kind: 'signatures', lines }], intro);
+  const { t } = source;
+  const lines = SIGNER_ROLES.map((role) => ({
+    role: t(`ink.role.${role}`),
+    picture: null,
+    caption: t('report.signHere'),
+  }));
+  return section(
+    source,
+    'signatures',
+    [{ kind: 'signatures', lines }],
+    source.changedAfterSigning ? t('report.changedAfterSigning') : '',
+  );
 }

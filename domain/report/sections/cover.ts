@@ -1,10 +1,5 @@
-import type { TextKey, Translate } from '@/config/texts';
-import { toneColors } from '@/config/tokens';
-import { describeScope } from '@/domain/audits/describeScope';
-import { milestoneLabel } from '@/domain/audits/labels';
+import type { Translate } from '@/config/texts';
 import { hasGroupMean } from '@/domain/audits/scope';
-import { worded } from '@/domain/catalogues/catalogue';
-import { isUnfinished } from '@/domain/points/point';
 import {
   coverageLabel,
   describeIncomplete,
@@ -16,34 +11,33 @@ import {
 } from '@/domain/scoring/describe';
 import { RATINGS } from '@/domain/scoring/ratings';
 import { formatDay } from '@/utils/dates';
-import { isBlank, joinFilled } from '@/utils/text';
+import { joinFilled } from '@/utils/text';
 
-import type { Block, Fact, Section, VerdictBlock } from '../blocks';
+import type { Block, Section, VerdictBlock } from '../blocks';
 import { gradeMark, PLAIN, RATING_PAINTS } from '../marks';
 import type { Source } from '../source';
-import { paragraphs, section, untitled } from './parts';
-import { sinceLastMilestone } from './trend';
+import { headBlocks, letterheadBlocks } from './head';
+import { lastResult, nextSteps } from './outlook';
+import { filled, paragraphs, section, untitled } from './parts';
 
 /** More reasons than this would push the summary off page one. */
 const REASONS_ON_COVER = 6;
 
 export const isProvisional = ({ workbook }: Source): boolean => workbook.audit.state !== 'Completed';
 
-const filled = (facts: Fact[]): Fact[] => facts.filter(({ value }) => !isBlank(value));
-
-type HeadField<Key = TextKey> = Key extends `audits.field.${infer Name}` ? Name : never;
-
-function headFacts({ t }: Source, values: Partial<Record<HeadField, string>>): Fact[] {
-  const fields = Object.keys(values) as (keyof typeof values)[];
-  return filled(fields.map((field) => ({ label: t(`audits.field.${field}`), value: values[field] ?? '' })));
-}
-
 function banner(source: Source): Block {
-  const { t, language, today, workbook } = source;
+  const { t, language, today, workbook, version } = source;
   const { kind, title, organisation, site, completedAt } = workbook.audit;
   return {
     kind: 'banner',
-    kicker: joinFilled([t('report.name'), kind !== 'generic' && t(`audits.kind.${kind}`)], ' · '),
+    kicker: joinFilled(
+      [
+        t('report.name'),
+        kind !== 'generic' && t(`audits.kind.${kind}`),
+        version > 1 && t('report.version', { number: version }),
+      ],
+      ' · ',
+    ),
     title,
     subtitle: joinFilled([organisation, site], ', '),
     state: t(isProvisional(source) ? 'report.provisional' : 'report.final'),
@@ -51,38 +45,6 @@ function banner(source: Source): Block {
       day: formatDay(completedAt ?? today, language),
     }),
   };
-}
-
-function auditFacts(source: Source): Block {
-  const { t, language, workbook } = source;
-  const { organisation, site, date, auditors, supplierNumber, product, productGroupName } = workbook.audit;
-  const { reason, participants, distribution } = workbook.audit;
-  const { audit, catalogue, slots } = workbook;
-  const { builtIn, version } = catalogue;
-  const { name } = worded(catalogue, language);
-  const who = { organisation, site, date: formatDay(date, language), auditors, supplierNumber };
-  return {
-    kind: 'facts',
-    facts: [
-      ...headFacts(source, { ...who, product, productGroupName, reason, participants, distribution }),
-      ...(builtIn ? [] : [{ label: t('report.catalogue'), value: t('report.catalogueVersion', { name, version }) }]),
-      { label: t('scope.name'), value: describeScope(slots, catalogue, audit.onlySlots !== null, t) },
-    ],
-  };
-}
-
-function projectFacts(source: Source): Block[] {
-  const { t, language, workbook } = source;
-  const { project, partNumber, partName, customer, milestone, productionStart } = workbook.audit;
-  const facts = headFacts(source, {
-    project,
-    partNumber,
-    partName,
-    customer,
-    milestone: milestoneLabel(milestone, t),
-    productionStart: productionStart ? formatDay(productionStart, language) : '',
-  });
-  return facts.length > 0 ? [{ kind: 'facts', facts }] : [];
 }
 
 const explanationOf = ({ workbook, t, language }: Source): VerdictBlock['explanation'] =>
@@ -126,7 +88,7 @@ function verdict(source: Source): VerdictBlock {
   };
 }
 
-function counts({ t, workbook, entries, points }: Source): Block {
+function counts({ t, workbook, entries }: Source): Block {
   const { total, answered, evaluated } = workbook.result.overall;
   const rated = RATINGS[workbook.catalogue.scheme].map((rating) => ({
     label: typeof rating === 'number' ? `${t('report.column.score')} ${rating}` : ratingLabel(rating, t),
@@ -139,36 +101,33 @@ function counts({ t, workbook, entries, points }: Source): Block {
     { label: t('scoring.notEvaluated'), paint: PLAIN, count: answered - evaluated - notYetDue },
     { label: t('scoring.unanswered'), paint: PLAIN, count: total - answered },
   ];
-  const open = {
-    label: t('report.column.points'),
-    paint: toneColors.active,
-    count: points.filter(isUnfinished).length,
-  };
   return {
     kind: 'counts',
     counts: [
       ...rated.map((tile) => (tile.count > 0 ? tile : { ...tile, paint: PLAIN })),
       ...unrated.filter(({ count }) => count > 0),
-      open,
     ],
   };
 }
 
 export function coverSection(source: Source): Section {
   const { t, workbook } = source;
-  const warnings = [
-    isProvisional(source) && t('report.provisionalNote'),
-    workbook.audit.changedAfterSigning && t('report.changedAfterSigning'),
-  ];
   return untitled('cover', [
+    ...letterheadBlocks(source),
     banner(source),
-    ...paragraphs(warnings, true),
-    auditFacts(source),
-    ...projectFacts(source),
+    ...paragraphs(
+      [
+        isProvisional(source) && t('report.provisionalNote'),
+        source.changedAfterSigning === true && t('report.changedAfterSigning'),
+      ],
+      true,
+    ),
+    ...headBlocks(source),
     verdict(source),
     ...paragraphs([describeIncomplete(workbook.result.overall, workbook.audit, t)], true),
     counts(source),
-    ...paragraphs([sinceLastMilestone(source)]),
+    ...paragraphs([lastResult(source)]),
+    nextSteps(source),
   ]);
 }
 

@@ -1,25 +1,28 @@
-import { limits } from '@/config/limits';
+import { evidenceTicked } from '@/domain/audits/answer';
 import { lacksFinding } from '@/domain/audits/workbook';
 import { worded } from '@/domain/catalogues/catalogue';
 import type { Photo } from '@/domain/photos/photo';
+import { statusLabel } from '@/domain/points/labels';
+import { isOverdue, type ListedPoint } from '@/domain/points/point';
 import { ratingLabel } from '@/domain/scoring/describe';
-import { isLow } from '@/domain/scoring/ratings';
+import { isDeviation } from '@/domain/scoring/ratings';
 import { chunk } from '@/utils/collections';
+import { formatDay } from '@/utils/dates';
 import { joinFilled, shorten } from '@/utils/text';
 
-import type { Block, Fact, FindingBlock, Picture, Section } from '../blocks';
+import type { Block, Fact, FindingBlock, Picture, PrintedPoint, Section } from '../blocks';
 import { markCell, ratingMark } from '../marks';
 import type { Entry, Source } from '../source';
-import { paragraphs, questionCell, section, table } from './parts';
+import { filled, paragraphs, questionCell, section, table } from './parts';
 
 export const PHOTOS_PER_ROW = 2;
 const FINDINGS_ON_COVER = 3;
 const EXCERPT_LENGTH = 240;
 
-/** Only the reduced copy of the flattened photo, never its base. */
-function pictureOf({ id, reportFile, width, height, caption }: Photo, { t, released }: Source): Picture {
+/** The flattened photo and its reduced copy, never its base. */
+function pictureOf({ id, file, reportFile, width, height, caption }: Photo, { t, released }: Source): Picture {
   const label = t('report.photo', { number: released.get(id)?.number });
-  return { file: reportFile, width, height, label, caption: caption.trim() };
+  return { file: reportFile, largeFile: file, width, height, label, caption: caption.trim() };
 }
 
 function lastTime({ slot }: Entry, { t, workbook }: Source): string {
@@ -31,39 +34,55 @@ function lastTime({ slot }: Entry, { t, workbook }: Source): string {
 }
 
 function referencesOf(entry: Entry, source: Source, documentNames: Map<string, string>): Fact[] {
-  const { t } = source;
-  const references = [
-    { label: t('report.column.points'), value: entry.points.map(({ seq }) => t('points.number', { seq })).join(', ') },
+  const { t, language } = source;
+  const seen = evidenceTicked('seen', entry.slot, entry.answer, language);
+  return filled([
+    { label: t('report.evidenceSeen'), value: seen.join('; ') },
     { label: t('report.documents'), value: entry.documentIds.map((id) => documentNames.get(id)).join(', ') },
     { label: t('report.lastTime'), value: lastTime(entry, source) },
-  ];
-  return references.filter(({ value }) => value);
+  ]);
 }
 
-const findingText = ({ slot, answer }: Entry, { t, workbook }: Source): string =>
-  lacksFinding(workbook, slot.key) ? t('report.findingMissing') : answer.finding.trim();
+function printedPoint(point: ListedPoint, photos: Picture[], { t, language, today }: Source): PrintedPoint {
+  const status = [statusLabel(point.status, t), isOverdue(point, today) && t('points.overdue')];
+  const facts = [
+    { label: t('points.field.owner'), value: point.owner.trim() || '–' },
+    { label: t('points.field.dueDate'), value: point.dueDate ? formatDay(point.dueDate, language) : '–' },
+    { label: t('points.field.status'), value: joinFilled(status, ', ') },
+  ];
+  return { label: t('points.numbered', { seq: point.seq }), text: point.description.trim(), facts, photos };
+}
+
+function findingText({ slot, answer, inks }: Entry, { t, workbook }: Source): string {
+  if (lacksFinding(workbook, slot.key)) return t('report.findingMissing');
+  return answer.finding.trim() || (isDeviation(answer.rating) && inks.length === 0 ? t('report.noRemark') : '');
+}
 
 function findingBlock(entry: Entry, source: Source, documentNames: Map<string, string>): FindingBlock {
-  const { t, language } = source;
-  const { slot, answer, scope, inks, photos } = entry;
+  const { t, language, released, pointOfPhoto } = source;
+  const { slot, number, answer, scope, inks, photos, points } = entry;
   const { title, text } = worded(slot.question, language);
-  const more = photos.length - limits.reportPhotosPerSlot;
+  const printed = photos.filter(({ id }) => released.get(id)?.number);
+  const picturesOf = (pointId?: string): Picture[] =>
+    printed.filter(({ id }) => pointOfPhoto.get(id) === pointId).map((photo) => pictureOf(photo, source));
+  const more = photos.length - printed.length;
   const element = title ? '' : joinFilled([slot.element.code, worded(slot.element, language).title], ' ');
   return {
     kind: 'finding',
     mark: ratingMark(answer, t),
-    title: `${slot.question.number} ${title || text}`,
+    title: `${number} ${title || text}`,
     tags: joinFilled([element, scope, slot.question.isStar && t('scoring.keyQuestion')], ' · '),
     question: title ? text : '',
     text: findingText(entry, source),
     inks: inks.map(({ file, width, height }) => ({ file, width, height, label: t('report.handwriting'), caption: '' })),
     references: referencesOf(entry, source, documentNames),
-    photos: photos.slice(0, limits.reportPhotosPerSlot).map((photo) => pictureOf(photo, source)),
+    photos: picturesOf(),
+    points: points.map((point) => printedPoint(point, picturesOf(point.id), source)),
     morePhotos: more > 0 ? t('report.morePhotos', { count: more }) : '',
   };
 }
 
-const lowFindings = ({ findings }: Source): Entry[] => findings.filter(({ answer }) => isLow(answer.rating));
+const deviationsOf = ({ findings }: Source): Entry[] => findings.filter(({ answer }) => isDeviation(answer.rating));
 
 export function mainFindingsSection(source: Source): Section {
   const { t } = source;
@@ -72,7 +91,7 @@ export function mainFindingsSection(source: Source): Section {
     { label: t('report.column.question'), width: 27 },
     { label: t('report.column.finding'), width: 61 },
   ];
-  const rows = lowFindings(source)
+  const rows = deviationsOf(source)
     .slice(0, FINDINGS_ON_COVER)
     .map((entry) => {
       const question = questionCell(entry, source);
@@ -88,14 +107,16 @@ export function mainFindingsSection(source: Source): Section {
 export function findingSections(source: Source): Section[] {
   const { t, findings, documents, released } = source;
   const documentNames = new Map(documents.map(({ id, name }) => [id, name]));
-  const blocks = findings.map((entry) => findingBlock(entry, source, documentNames));
-  const low = blocks.slice(0, lowFindings(source).length);
+  const blocksOf = (entries: Entry[]): Block[] => entries.map((entry) => findingBlock(entry, source, documentNames));
+  const deviations = deviationsOf(source);
+  const others = findings.slice(deviations.length);
   const ofAudit = [...released.values()].filter(({ slot }) => !slot).map(({ photo }) => pictureOf(photo, source));
   return [
-    low.length > 0
-      ? section(source, 'findings', low, t('report.worstFirst'))
+    deviations.length > 0
+      ? section(source, 'findings', blocksOf(deviations), t('report.worstFirst'))
       : section(source, 'findings', paragraphs([t('report.noFindings')])),
-    section(source, 'remarks', blocks.slice(low.length)),
+    section(source, 'goodPractice', blocksOf(others.filter(({ answer }) => answer.rating !== null))),
+    section(source, 'remarks', blocksOf(others.filter(({ answer }) => answer.rating === null))),
     section(
       source,
       'photos',

@@ -1,6 +1,7 @@
 import { toneColors } from '@/config/tokens';
-import { missingEvidence } from '@/domain/audits/answer';
+import { evidenceTicked, type EvidenceTick } from '@/domain/audits/answer';
 import { slotKey } from '@/domain/audits/slots';
+import { identity } from '@/domain/catalogues/draft';
 import { carriedLabel, formerLabel, originLabel, statusLabel } from '@/domain/points/labels';
 import { isOverdue, type ListedPoint } from '@/domain/points/point';
 import { groupBy } from '@/utils/collections';
@@ -24,21 +25,41 @@ function questionTable(source: Source, label: string, textOf: (entry: Entry) => 
   return table(columns, rows);
 }
 
+/** A row for each reason, with all the questions that it was given for. */
+function skippedTable(source: Source, notYetDue: boolean, fallback: string): Block[] {
+  const { t, entries } = source;
+  const skipped = entries.filter(({ answer }) => answer.notEvaluated && answer.notYetDue === notYetDue);
+  const reasonOf = ({ answer }: Entry): string => answer.reason.trim() || fallback;
+  const columns = [
+    { label: t('report.column.reason'), width: 45 },
+    { label: t('report.column.question'), width: 55 },
+  ];
+  const rows = [...groupBy(skipped, (entry) => identity(reasonOf(entry))).values()].map((own) => {
+    const first = own[0] as Entry;
+    const questions = own.length > 1 ? { text: own.map(shortReference).join(', ') } : questionCell(first, source);
+    return [{ text: reasonOf(first) }, questions];
+  });
+  return table(columns, rows);
+}
+
 export function gapSections(source: Source): Section[] {
   const { t, language } = source;
-  const missing = questionTable(source, t('report.section.missingEvidence'), ({ slot, answer }) =>
-    missingEvidence(slot, answer, language).join('\n'),
+  const printed = new Set(source.findings);
+  const ticked = (tick: EvidenceTick, { slot, answer }: Entry): string[] =>
+    evidenceTicked(tick, slot, answer, language);
+  const missing = questionTable(source, t('report.section.missingEvidence'), (entry) =>
+    ticked('missing', entry).join('\n'),
   );
-  const skipped = (notYetDue: boolean, fallback: string): Block[] =>
-    questionTable(
-      source,
-      t('report.column.reason'),
-      ({ answer }) => answer.notEvaluated && answer.notYetDue === notYetDue && (answer.reason.trim() || fallback),
-    );
+  const seen = questionTable(
+    source,
+    t('report.evidenceSeen'),
+    (entry) => !printed.has(entry) && ticked('seen', entry).join('; '),
+  );
   return [
     section(source, 'missingEvidence', missing),
-    section(source, 'notYetDue', skipped(true, t('scoring.notYetDue'))),
-    section(source, 'notEvaluated', skipped(false, t('report.noReason'))),
+    section(source, 'notYetDue', skippedTable(source, true, t('scoring.notYetDue'))),
+    section(source, 'notEvaluated', skippedTable(source, false, t('report.noReason'))),
+    section(source, 'evidenceSeen', seen),
   ];
 }
 
@@ -70,7 +91,7 @@ export function pointsSection(source: Source): Section {
           '\n',
         ),
       },
-      { text: entry?.slot.question.number ?? '–', note: entry?.scope },
+      { text: entry?.number ?? '–', note: entry?.scope },
       { text: point.owner.trim() || '–' },
       { text: point.dueDate ? formatDay(point.dueDate, language) : '–' },
       statusCell(point, source),

@@ -1,5 +1,6 @@
+import { colors } from '@/config/tokens';
 import { isStep } from '@/domain/audits/slots';
-import { headingLabel, shortTitle } from '@/domain/catalogues/catalogue';
+import { headingLabel, shortTitle, type Question } from '@/domain/catalogues/catalogue';
 import { coverageLabel, figureLabel } from '@/domain/scoring/describe';
 import { chunk, groupBy } from '@/utils/collections';
 import { joinFilled } from '@/utils/text';
@@ -12,18 +13,26 @@ import { section, starredNumber } from './parts';
 const SCORES_PER_ROW = 10;
 const INDEX_ENTRIES_PER_BLOCK = 60;
 
-/** The rows of one element in one scope. */
-function elementRows(entries: Entry[], showsScope: boolean, { t, language, workbook }: Source): MatrixRow[] {
+const NOT_ASKED = { number: '', label: '', paint: { fill: colors.card, text: colors.body } };
+
+/** The rows of one element in one scope. `questions` are its columns, so that both tracks have a question in the same. */
+function elementRows(entries: Entry[], questions: Question[], showsScope: boolean, source: Source): MatrixRow[] {
+  const { t, language, workbook } = source;
   const { slot, scope } = entries[0] as Entry;
   const tally = workbook.result.elements.get(slot.element.code)?.byScope.get(slot.scope);
   const label = { text: headingLabel(slot.element, language), note: showsScope ? scope : '' };
   const figure = tally && { text: figureLabel(tally, t, language), note: coverageLabel(tally, t), strong: true };
-  return chunk(entries, SCORES_PER_ROW).map((some, index) => ({
+  const byQuestion = new Map(entries.map((entry) => [entry.slot.question, entry]));
+  // The row names the element, so the bare number is enough.
+  const scores = questions.map((question) => {
+    const entry = byQuestion.get(question);
+    return entry
+      ? { ...ratingMark(entry.answer, t), number: starredNumber({ ...entry, number: question.number }) }
+      : NOT_ASKED;
+  });
+  return chunk(scores, SCORES_PER_ROW).map((some, index) => ({
     label: index === 0 ? label : { text: '' },
-    scores: some.map(({ slot: { question }, answer }) => ({
-      ...ratingMark(answer, t),
-      number: starredNumber(question),
-    })),
+    scores: some,
     figure: index === 0 && figure ? figure : { text: '' },
   }));
 }
@@ -36,14 +45,21 @@ export function matrixSection(source: Source): Section {
     .sort(([a], [b]) => Number(Boolean(a)) - Number(Boolean(b)))
     .map(([step, some]): Block => {
       const elements = groupBy(some, ({ slot }) => `${slot.element.id}@${slot.scope}`);
-      const rows = [...elements.values()].flatMap((own) => elementRows(own, !step, source));
+      const asked = new Set(some.map(({ slot }) => slot.question));
+      const rows = [...elements.values()].flatMap((own) => {
+        const questions = (own[0] as Entry).slot.element.questions.filter((question) => asked.has(question));
+        return elementRows(own, questions, !step, source);
+      });
       const width = Math.max(...rows.map(({ scores }) => scores.length));
       return { kind: 'matrix', caption: (step && some[0]?.scope) || '', width, rows };
     });
-  const { total, answered, evaluated } = workbook.result.overall;
+  const { total, answered } = workbook.result.overall;
+  const skips = (notYetDue: boolean): boolean =>
+    entries.some(({ answer }) => answer.notEvaluated && answer.notYetDue === notYetDue);
   const legend = [
     entries.some(({ slot }) => slot.question.isStar) && t('report.keyMark'),
-    evaluated < answered && `${t('scoring.notEvaluatedShort')} ${t('scoring.notEvaluated').toLowerCase()}`,
+    skips(true) && `${t('scoring.notYetDueShort')} ${t('scoring.notYetDue').toLowerCase()}`,
+    skips(false) && `${t('scoring.notEvaluatedShort')} ${t('scoring.notEvaluated').toLowerCase()}`,
     answered < total && `– ${t('scoring.unanswered').toLowerCase()}`,
   ];
   return section(source, 'matrix', blocks, joinFilled(legend, ' · '));
@@ -51,9 +67,9 @@ export function matrixSection(source: Source): Section {
 
 /** What the matrix's numbers stand for. */
 export function questionsSection(source: Source): Section {
-  const asked = [...new Set(source.entries.map(({ slot }) => slot.question))];
-  const entries = asked.map((question) => ({
-    label: starredNumber(question),
+  const asked = new Map(source.entries.map((entry) => [entry.slot.question, entry]));
+  const entries = [...asked].map(([question, entry]) => ({
+    label: starredNumber(entry),
     value: shortTitle(question, source.language),
   }));
   const blocks = chunk(entries, INDEX_ENTRIES_PER_BLOCK).map((some): Block => ({ kind: 'index', entries: some }));

@@ -1,10 +1,10 @@
 import type { TextKey } from '@/config/texts';
 import { milestoneLabel } from '@/domain/audits/labels';
-import { shortTitle, type Question } from '@/domain/catalogues/catalogue';
+import { shortTitle } from '@/domain/catalogues/catalogue';
 import type { MilestoneRef } from '@/domain/points/point';
-import { joinFilled } from '@/utils/text';
+import { isBlank, joinFilled } from '@/utils/text';
 
-import type { Block, Cell, Column, Section } from '../blocks';
+import type { Block, Cell, Column, Fact, Section } from '../blocks';
 import type { Entry, Source } from '../source';
 
 type SectionId<Key = TextKey> = Key extends `report.section.${infer Id}` ? Id : never;
@@ -25,16 +25,17 @@ export const table = (columns: Column[], rows: Cell[][], whenEmpty = ''): Block[
 export const paragraphs = (texts: (string | false)[], warning = false): Block[] =>
   texts.flatMap((text) => (text ? [{ kind: 'text' as const, text, warning }] : []));
 
-export const starredNumber = ({ number, isStar }: Question): string => (isStar ? `${number}*` : number);
+export const filled = (facts: Fact[]): Fact[] => facts.filter(({ value }) => !isBlank(value));
 
-export const questionCell = ({ slot, scope }: Entry, { language }: Source): Cell => ({
-  text: `${slot.question.number} ${shortTitle(slot.question, language)}`,
+export const starredNumber = ({ number, slot }: Entry): string => (slot.question.isStar ? `${number}*` : number);
+
+export const questionCell = ({ slot, number, scope }: Entry, { language }: Source): Cell => ({
+  text: `${number} ${shortTitle(slot.question, language)}`,
   note: scope,
 });
 
 /** "3.2 (Process development)". */
-export const shortReference = ({ slot, scope }: Entry): string =>
-  joinFilled([slot.question.number, scope && `(${scope})`], ' ');
+export const shortReference = ({ number, scope }: Entry): string => joinFilled([number, scope && `(${scope})`], ' ');
 
 export const milestoneName = ({ milestone, title }: MilestoneRef, { t }: Source): string =>
   milestoneLabel(milestone, t) || title;

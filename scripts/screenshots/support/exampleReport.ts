@@ -1,8 +1,13 @@
+import sharp from 'sharp';
+
 import { NOT_EVALUATED, rate } from '@/domain/audits/answer';
 import { WHOLE_AUDIT, type Placement } from '@/domain/audits/slots';
 import type { Score } from '@/domain/scoring/ratings';
 import { completeAudit, saveSummary } from '@/services/audits/lifecycle';
 import { setCaption, setInReport } from '@/services/photos/arrange';
+import { setLogo } from '@/services/report/logo';
+import { setPreference } from '@/services/settings';
+import { incomingFile } from '@/tests/standIns/picker';
 import { addAudit, rateAll } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
 import { answerAt, documentAt, pointAt, sign } from '@/tests/support/reports';
@@ -86,11 +91,21 @@ const FINDINGS: Example[] = [
   {
     number: '7.4',
     score: 10,
-    finding: 'Good practice: every complaint is reviewed at the press with the shift that made the part.',
+    finding: 'Every complaint is reviewed at the press with the shift that made the part.',
   },
 ];
 
-const MOSTLY_MET = ['2.4', '3.5', '5.3', '6.1.3', '6.2.1', '6.4.4', '6.5.2', '6.5.3', '7.3'];
+const MOSTLY_MET = {
+  '2.4': 'One of nine changes reached the customer a week after it was decided.',
+  '3.5': 'The plan for bought-in parts has no date for the clip supplier’s trial run.',
+  '5.3': 'Suppliers are rated every quarter, but two have not been told their rating.',
+  '6.1.3': 'A pallet of felt stood uncovered beside the loading door.',
+  '6.2.1': 'The instruction at press 5 still shows the earlier packaging.',
+  '6.4.4': 'Two moulds in the store have no status label.',
+  '6.5.2': 'Scrap is recorded per day, so the shifts cannot be compared.',
+  '6.5.3': 'One of five actions was closed with no check that it worked.',
+  '7.3': 'The contingency plan for a failed dryer has not been tried.',
+};
 
 const SIGNATURES = {
   leadAuditor: [
@@ -100,6 +115,9 @@ const SIGNATURES = {
   auditee: ['Plant manager', 'M20 30c60-30 60 40 0 30l15-40-10 70c50-60 50-20 70-25s15-30 30-5 30-25 45-5 50 0 90-15'],
 };
 
+const LOGO = `<svg width="420" height="160" fill="none" stroke="#1e3a8a" stroke-width="22">
+  <path d="M150 20H30v120h120M30 80h100M200 150V30l95 100 95-100v120" stroke-linejoin="round"/></svg>`;
+
 async function addPhoto(auditId: string, placement: Placement, scene: Scene, caption: string): Promise<string> {
   const { id } = await addTestPhoto(auditId, placement, await drawScene(scene));
   await setCaption(auditId, id, caption);
@@ -108,7 +126,18 @@ async function addPhoto(auditId: string, placement: Placement, scene: Scene, cap
 
 /** A process audit of an invented supplier, completed and signed. */
 export async function addExampleAudit(): Promise<string> {
+  await setPreference('companyName', 'Example Motors, Supplier Quality');
+  await setPreference('companyAddress', '1 Example Road\n12345 Example Town');
+  await setLogo(await incomingFile('Logo.png', await sharp(Buffer.from(LOGO)).png().toBuffer()));
+  const lastYear = await addAudit({ organisation: 'Example Plastics', site: 'Plant 2', date: '2026-01-14' });
+  await rateAll(lastYear, (_slot, index) => (index % 4 === 0 ? 8 : 10));
+  await completeAudit(lastYear);
+
   const auditId = await addAudit({
+    reportNumber: '2027-001',
+    shifts: 'Early and late',
+    certificates: 'IATF 16949, valid until May 2028',
+    actionPlanDue: '2027-01-20',
     title: 'Door trim series audit',
     organisation: 'Example Plastics',
     site: 'Plant 2',
@@ -119,7 +148,9 @@ export async function addExampleAudit(): Promise<string> {
     participants: 'Plant manager, quality manager, production manager',
     distribution: 'Participants, purchasing',
   });
-  await rateAll(auditId, ({ question }) => (MOSTLY_MET.includes(question.number) ? 8 : 10));
+  await rateAll(auditId);
+  for (const [number, finding] of Object.entries(MOSTLY_MET)) await answerAt(auditId, number, { ...rate(8), finding });
+  for (const number of ['2.2', '4.5', '6.3.2']) await answerAt(auditId, number, { evidence: { 0: 'seen', 1: 'seen' } });
   await answerAt(auditId, '7.5', { ...NOT_EVALUATED, reason: 'No parts have come back from the field so far.' });
   for (const { number, score, finding, photos = [], point, document } of FINDINGS) {
     const slot = await answerAt(auditId, number, { ...rate(score), finding });

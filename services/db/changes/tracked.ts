@@ -5,7 +5,7 @@ import { readColumns } from '../structure';
 
 /** Tables that stay on the device, hold copies, or change only together with a row of another table. */
 const UNTRACKED_TABLES = [
-  ...['changes', 'device', 'settings', 'keptFiles', 'unsavedWork', 'auditUndos', 'auditUndoFiles'],
+  ...['changes', 'device', 'settings', 'logos', 'keptFiles', 'unsavedWork', 'auditUndos', 'auditUndoFiles'],
   ...['earlierAnswers', 'elements', 'questions'],
 ];
 
@@ -13,7 +13,7 @@ const UNTRACKED_TABLES = [
 const UNTRACKED_COLUMNS: Partial<Record<string, string[]>> = {
   audits: [
     ...['percent', 'grade', 'band', 'answered', 'evaluated', 'total', 'scopeResults', 'incomplete'],
-    ...['history', 'searchText', 'lastSlot', 'pointCounter', 'changedAfterSigning', 'updatedAt'],
+    ...['history', 'searchText', 'lastSlot', 'pointCounter', 'updatedAt'],
   ],
   answers: ['updatedAt'],
   openPoints: ['origin'],
@@ -28,6 +28,7 @@ const JOINT_COLUMNS: Partial<Record<string, Record<string, string[]>>> = {
     place: ['questionId', 'scope'],
     picture: ['baseFile', 'baseWidth', 'baseHeight', 'edits', 'file', 'width', 'height', 'reportFile', 'thumbFile'],
   },
+  reportPictures: { picture: ['file', 'largeFile', 'edits', 'blackedOutOn'] },
   shownPoints: { place: ['questionId', 'scope'] },
   notes: { place: ['questionId', 'scope'] },
   documents: { content: ['file', 'mime', 'sizeBytes', 'addedAt'] },

@@ -61,6 +61,11 @@ ALTER TABLE audits ADD COLUMN ruleSet TEXT NOT NULL DEFAULT 'workbook' CHECK (ru
 ALTER TABLE audits ADD COLUMN elements TEXT;
 ALTER TABLE audits ADD COLUMN onlySlots TEXT;
 ALTER TABLE audits ADD COLUMN incomplete INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE audits ADD COLUMN reportNumber TEXT NOT NULL DEFAULT '';
+ALTER TABLE audits ADD COLUMN lastDay TEXT;
+ALTER TABLE audits ADD COLUMN shifts TEXT NOT NULL DEFAULT '';
+ALTER TABLE audits ADD COLUMN certificates TEXT NOT NULL DEFAULT '';
+ALTER TABLE audits ADD COLUMN actionPlanDue TEXT;
 UPDATE audits SET history = (SELECT json_group_array(json_set(value, '$.ruleSet', 'workbook')) FROM json_each(history))
 WHERE history <> '[]';
 `,

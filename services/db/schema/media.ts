@@ -21,6 +21,9 @@ CREATE VIEW mediaFiles (auditId, file) AS
   UNION ALL SELECT auditId, file FROM signatures
   UNION ALL SELECT auditId, file FROM pointEvidence JOIN shownPoints USING (pointId)
   UNION ALL SELECT auditId, thumbFile FROM pointEvidence JOIN shownPoints USING (pointId) WHERE thumbFile IS NOT NULL
+  UNION ALL SELECT auditId, file FROM reportPictures
+  UNION ALL SELECT auditId, largeFile FROM reportPictures WHERE largeFile IS NOT NULL
+  UNION ALL SELECT NULL, file FROM logos
   UNION ALL SELECT withinAudit, file FROM auditUndoFiles
   UNION ALL SELECT auditId, file FROM documents;
 `;

@@ -7,4 +7,13 @@ CREATE TABLE settings (
   value TEXT
 );
 `,
+  2: `
+-- At most one row.
+CREATE TABLE logos (
+  id TEXT PRIMARY KEY NOT NULL,
+  file TEXT NOT NULL,
+  width INTEGER NOT NULL,
+  height INTEGER NOT NULL
+);
+`,
 };

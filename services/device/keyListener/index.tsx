@@ -30,7 +30,7 @@ export function KeyListener({ onKey, onFieldFocus, onSubmit }: KeyListenerProps)
       autoCorrect={false}
       submitBehavior="submit"
       onChangeText={(typed) => void onKey([...typed].at(-1) ?? '')}
-      onBlur={() => onFieldFocus()}
+      onBlur={() => onFieldFocus?.()}
       onSubmitEditing={() => onSubmit()}
       style={{ position: 'absolute', width: 1, height: 1, opacity: 0 }}
     />

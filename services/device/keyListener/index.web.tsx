@@ -21,7 +21,7 @@ export function KeyListener({ onKey, onCommand, onFieldFocus, onSubmit }: KeyLis
       return false;
     }
     if (event.altKey && !event.ctrlKey) {
-      if (onCommand(letterOf(event))) return true;
+      if (onCommand?.(letterOf(event))) return true;
       // A sign such as @ is text. All else with Alt is the browser's.
       if (/^[a-z\d]/i.test(event.key)) return false;
     }
@@ -29,7 +29,7 @@ export function KeyListener({ onKey, onCommand, onFieldFocus, onSubmit }: KeyLis
     return (event.key !== 'Enter' || target.tabIndex < 0) && onKey(event.key);
   });
 
-  const tellOfFocus = useEffectEvent(onFieldFocus);
+  const tellOfFocus = useEffectEvent(() => onFieldFocus?.());
 
   useLayoutEffect(() => {
     const focusListener = (): void => tellOfFocus();

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { greyPicture } from '../../support/pixels';
 import { downloadOf } from './downloads';
-import { button, createAudit, field, radio } from './flows';
+import { button, createAudit, field } from './flows';
 import { middleOf } from './layout';
 
 export const jpegFile = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
@@ -11,7 +11,7 @@ export const smallJpeg = async (name) => jpegFile(name, await greyPicture(64, 48
 export async function startAudit(page, options = {}) {
   await createAudit(page, options);
   await button(page, 'Start').click();
-  await expect(radio(page, 10)).toBeVisible();
+  await expect(button(page, 'Next')).toBeVisible();
 }
 
 /** The thumbnails on the screen in front. */

@@ -59,6 +59,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await peek('type filter', tap('home.filter.kind'));
     await peek('delete audit', tap('audits.deleteAudit'));
     await page.goto('/settings');
+    await tap('settings.letterhead');
     await stop('settings', button(page, t('transfer.undo.action')));
   }
 
@@ -81,6 +82,9 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await peek('discard form', back());
     await tap('common.save');
     await stop('draft overview', button(page, t('audits.start')));
+    await tap('auditPlan.name');
+    await stop('audit plan', field(page, t('auditPlan.timetable')));
+    await back();
     await peek('gaps', tap('audits.complete'));
     await tap('common.places.photos');
     await stop('no photos', t('photos.grid.empty'));
@@ -110,6 +114,11 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await signatures.scrollIntoViewIfNeeded();
     await peek('signing', tap('ink.sign'));
     await stop('signatures', signatures);
+    await back();
+    await tap('meeting.name');
+    await stop('meeting, result', button(page, t('question.next')));
+    await tap('question.next');
+    await stop('meeting, deviation', t('meeting.deviation', { index: 1, total: 1 }));
     await back();
     await tap('audits.reopen');
     await stop('reopen');

@@ -27,7 +27,16 @@ function choose({ dice, world }, kind, own?) {
 }
 
 const emptyAudit = () => ({
-  ...{ state: 'Draft', strengths: '', pointCounter: 0, history: [], earlier: {}, answers: {} },
+  ...{
+    state: 'Draft',
+    strengths: '',
+    versions: 0,
+    timetable: '',
+    pointCounter: 0,
+    history: [],
+    earlier: {},
+    answers: {},
+  },
   ...{ inks: [], notes: [], points: [], photos: [], signatures: [], documents: [], links: [] },
 });
 
@@ -84,9 +93,17 @@ function sign({ audit, dice }) {
   return {
     run: (app) =>
       given ? app.removeSignature(given.id) : app.signReport(audit.id, { role, name: by }, handwritten('L')),
-    effect: (_world, own) =>
-      given ? takeOut(own.signatures, ({ id }) => id === given.id) : own.signatures.push({ role, by }),
+    effect(_world, own) {
+      if (given) return takeOut(own.signatures, ({ id }) => id === given.id);
+      if (own.signatures.length === 0) own.versions += 1;
+      own.signatures.push({ role, by });
+    },
   };
+}
+
+function timetable({ audit, dice }) {
+  const text = dice.text();
+  return audit && { run: (app) => app.saveTimetable(audit.id, text), effect: (_world, own) => (own.timetable = text) };
 }
 
 const nextMilestone = ({ audit }) =>
@@ -108,4 +125,4 @@ const deleteAudit = ({ audit, world: { audits } }) =>
     effect: (world) => takeOut(world.audits, ({ id }) => id === audit.id),
   };
 
-export const auditActions = { create, editHead, complete, reopen, sign, nextMilestone, deleteAudit };
+export const auditActions = { create, editHead, complete, reopen, sign, timetable, nextMilestone, deleteAudit };
