@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Routes, ScreenProps } from '@/types/routes';
 
+import AllPointsScreen from './screens/AllPointsScreen';
 import AuditFormScreen from './screens/AuditFormScreen';
 import AuditPlanScreen from './screens/AuditPlanScreen';
 import CameraScreen from './screens/CameraScreen';
@@ -24,6 +25,8 @@ import ProductGroupsScreen from './screens/ProductGroupsScreen';
 import QuestionScreen from './screens/QuestionScreen';
 import ReportScreen from './screens/ReportScreen';
 import SettingsScreen from './screens/SettingsScreen';
+import SupplierScreen from './screens/SupplierScreen';
+import SuppliersScreen from './screens/SuppliersScreen';
 
 /** Functions, so that a screen's modules run when it first opens and not at the start. */
 export const screens = {
@@ -43,6 +46,9 @@ export const screens = {
   PhotoEditor: () => PhotoEditorScreen,
   Documents: () => DocumentsScreen,
   DocumentViewer: () => DocumentViewerScreen,
+  Suppliers: () => SuppliersScreen,
+  Supplier: () => SupplierScreen,
+  AllPoints: () => AllPointsScreen,
   Catalogues: () => CataloguesScreen,
   Catalogue: () => CatalogueScreen,
   CatalogueEditor: () => CatalogueEditorScreen,

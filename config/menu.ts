@@ -5,6 +5,8 @@ import type { TextKey } from './texts';
 
 export const MENU = [
   { route: 'Home', label: 'common.places.audits', icon: 'clipboard' },
+  { route: 'Suppliers', label: 'suppliers.title', icon: 'truck' },
+  { route: 'AllPoints', label: 'suppliers.allPoints', icon: 'flag' },
   { route: 'Catalogues', label: 'common.places.catalogues', icon: 'book-open' },
   { route: 'ProductGroups', label: 'common.places.productGroups', icon: 'layers' },
   { route: 'Keywords', label: 'common.places.keywords', icon: 'hash' },

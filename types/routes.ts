@@ -24,6 +24,10 @@ export type Routes = {
   /** A document, or a point's evidence. */
   DocumentViewer: { documentId: string };
 
+  Suppliers: undefined;
+  Supplier: { supplierId: string };
+  AllPoints: { only?: 'overdue' } | undefined;
+
   Catalogues: undefined;
   Catalogue: { familyId: string };
   CatalogueEditor: { familyId?: string } | undefined;

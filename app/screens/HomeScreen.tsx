@@ -22,8 +22,9 @@ const FIRST_PAGE = 30;
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTexts();
   const [{ filter, limit }, setQuery] = useState({ filter: NO_FILTER, limit: FIRST_PAGE });
-  const totals = useLatest(useLive(auditTotals, useToday()));
-  const audits = useLatest(useLive(listAudits, filter, limit));
+  const today = useToday();
+  const totals = useLatest(useLive(auditTotals, today));
+  const audits = useLatest(useLive(listAudits, filter, limit, today));
   if (!totals || !audits) return <Screen body="fill" />;
 
   const setFilter = (next: AuditFilter): void => setQuery({ filter: next, limit: FIRST_PAGE });

@@ -16,8 +16,15 @@ function lastKnown(live: LiveQuery<Workbook | null>): () => Workbook {
   return () => (last = live.get().value ?? last);
 }
 
+interface WorkbookGateProps {
+  auditId: string;
+  /** For a dialog over another screen: without the audit, nothing is shown in its place. */
+  quiet?: boolean;
+  children: ReactNode;
+}
+
 /** Shows its children once the audit is read, and gives them `useWorkbook`. */
-export function WorkbookGate({ auditId, children }: { auditId: string; children: ReactNode }): ReactNode {
+export function WorkbookGate({ auditId, quiet, children }: WorkbookGateProps): ReactNode {
   const { t } = useTexts();
   const live = useMemo(() => liveWorkbook(auditId), [auditId]);
   const subscribe = useLiveSubscription(live);
@@ -25,6 +32,7 @@ export function WorkbookGate({ auditId, children }: { auditId: string; children:
   const error = useSyncExternalStore(subscribe, () => live.get().error);
   const exists = useSyncExternalStore(subscribe, () => live.get().value && true);
   if (error) throw error;
+  if (!exists && quiet) return null;
   if (!exists)
     return <Screen title="">{exists === null && <EmptyCard icon="slash" title={t('audits.gone')} />}</Screen>;
   return (

@@ -13,7 +13,7 @@ interface AuditGridProps {
   audits: AuditSummary[];
   header: ReactElement;
   empty: ReactElement;
-  onEndReached: () => void;
+  onEndReached?: () => void;
 }
 
 export function AuditGrid({ audits, header, empty, onEndReached }: AuditGridProps): ReactNode {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { Select } from '@/components/ui/Select';
 import { AUDIT_KINDS, AUDIT_STATES } from '@/domain/audits/audit';
@@ -57,14 +56,6 @@ export function FilterRow({ filter, totals, onFilter }: FilterRowProps): ReactNo
         onChange={(result) => change({ result })}
         className={chip}
       />
-      {filter.overdueOn && (
-        <Button
-          variant="selected"
-          trailingIcon="x"
-          label={t('home.filter.overdue')}
-          onPress={() => change({ overdueOn: null })}
-        />
-      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { confirmDeletion } from '@/components/audits/confirmDeletion';
 import { StateBadge } from '@/components/audits/StateBadge';
+import { OverdueCount } from '@/components/points/OverdueCount';
 import { OutcomeBadge } from '@/components/results/OutcomeBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +31,7 @@ export function SummaryCard({ audit }: { audit: AuditSummary }): ReactNode {
   const navigation = useNavigate();
   const { id: auditId, title, state, grade, band } = audit;
   const step = NEXT_STEPS[state];
-  const coverage = coverageLabel(audit, t);
+  const coverage = joinFilled([audit.onlySlots && t('scope.narrowed'), coverageLabel(audit, t)], ', ');
 
   function takeStep(): void {
     navigation.navigate('Overview', { auditId });
@@ -60,7 +61,8 @@ export function SummaryCard({ audit }: { audit: AuditSummary }): ReactNode {
           {audit.milestone !== '' && <Badge icon="flag" label={milestoneLabel(audit.milestone, t)} />}
           <OutcomeBadge outcome={audit} provisional={state !== 'Completed'} />
           {grade !== band && <Badge icon="corner-right-down" label={t('audits.loweredFrom', { grade: band })} />}
-          {coverage !== '' && <Caption>{coverage}</Caption>}
+          {coverage !== '' && <Caption className="max-w-full">{coverage}</Caption>}
+          <OverdueCount count={audit.overduePoints} />
         </View>
       </Touch>
       <View className="gap-3 px-4 pb-4">

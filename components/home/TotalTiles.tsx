@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Tile } from '@/components/ui/Tile';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { useToday } from '@/hooks/useToday';
 import { NO_FILTER, type AuditFilter, type AuditTotals } from '@/services/audits/auditList';
 
 interface TotalTilesProps {
@@ -11,10 +11,10 @@ interface TotalTilesProps {
   onFilter: (filter: AuditFilter) => void;
 }
 
-/** Each figure leads to the audits that it counts. */
+/** Each figure leads to what it counts. */
 export function TotalTiles({ totals, onFilter }: TotalTilesProps): ReactNode {
   const { t } = useTexts();
-  const today = useToday();
+  const navigation = useNavigate();
   const tiles = [
     { icon: 'clipboard', count: totals.all, caption: t('home.allAudits'), filter: {} },
     {
@@ -29,12 +29,6 @@ export function TotalTiles({ totals, onFilter }: TotalTilesProps): ReactNode {
       caption: t('audits.state.Completed'),
       filter: { state: 'Completed' },
     },
-    {
-      icon: 'alert-circle',
-      count: totals.overduePoints,
-      caption: t('home.overduePoints'),
-      filter: { overdueOn: today },
-    },
   ] as const;
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -47,6 +41,12 @@ export function TotalTiles({ totals, onFilter }: TotalTilesProps): ReactNode {
           onPress={() => onFilter({ ...NO_FILTER, ...filter })}
         />
       ))}
+      <Tile
+        icon="alert-circle"
+        title={String(totals.overduePoints)}
+        caption={t('home.overduePoints')}
+        onPress={() => navigation.navigate('AllPoints', { only: 'overdue' })}
+      />
     </View>
   );
 }

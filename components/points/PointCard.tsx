@@ -5,36 +5,36 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ask, confirmAction } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
-import { Body, Caption } from '@/components/ui/Type';
+import { Body, Caption, Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import { slotKey } from '@/domain/audits/slots';
 import { auditLabel, formerLabel, statusLabel } from '@/domain/points/labels';
 import { POINT_STATUSES, type ListedPoint, type PointStatus } from '@/domain/points/point';
 import { useCommand } from '@/hooks/useCommand';
-import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { auditsLosing, deletePoint } from '@/services/points/deletePoint';
 import { setPointStatus } from '@/services/points/points';
 import type { Day } from '@/types/time';
+import { joinFilled } from '@/utils/text';
 
 import { ClaimNotice } from './ClaimNotice';
 import { OwnPhotos } from './OwnPhotos';
 import { PointDetails } from './PointDetails';
 import { PointFacts } from './PointFacts';
 import { StatusSwipe } from './StatusSwipe';
-import { usePlaceLabel } from './usePlaceLabel';
 
 interface PointCardProps {
   point: ListedPoint;
   today: Day;
+  /** Says whose point it is, in a list over several audits. */
+  heading?: string;
+  /** The button that leads to its place. */
+  link: ReactNode;
   onEdit: (point: ListedPoint) => void;
 }
 
-export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
+export function PointCard({ point, today, heading, link, onEdit }: PointCardProps): ReactNode {
   const { t, language } = useTexts();
-  const { id, auditId, seq, status } = point;
-  const place = usePlaceLabel(point);
-  const openQuestion = useOpenQuestion();
+  const { id, seq, status } = point;
 
   const [changeStatus] = useCommand(async (chosen: PointStatus) => {
     notify(t('points.changed', { seq, status: statusLabel(chosen, t) }), await setPointStatus(id, chosen));
@@ -60,7 +60,8 @@ export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
 
   return (
     <StatusSwipe status={status} onChange={changeStatus}>
-      <Card role="group" aria-label={t('points.numbered', { seq })}>
+      <Card role="group" aria-label={joinFilled([t('points.numbered', { seq }), heading], ', ')}>
+        {heading ? <Strong numberOfLines={2}>{heading}</Strong> : null}
         <PointFacts point={point} today={today} />
         <Body color={colors.title}>{point.description}</Body>
         {point.former.length > 0 && <Caption>{formerLabel(point, t, language)}</Caption>}
@@ -68,9 +69,7 @@ export function PointCard({ point, today, onEdit }: PointCardProps): ReactNode {
         <ClaimNotice point={point} />
         <PointDetails point={point} />
         <View className="flex-row flex-wrap gap-2">
-          {place !== '' && (
-            <Button trailingIcon="chevron-right" label={place} onPress={() => openQuestion(auditId, slotKey(point))} />
-          )}
+          {link}
           <View className="grow flex-row justify-end gap-2">
             <Button
               trailingIcon="chevron-down"

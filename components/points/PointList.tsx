@@ -1,66 +1,36 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { PageHead } from '@/components/frame/PageHead';
 import { Button } from '@/components/ui/Button';
-import { EmptyCard } from '@/components/ui/EmptyCard';
-import { Option } from '@/components/ui/Option';
-import { PagedList, usePaging } from '@/components/ui/PagedList';
-import { Select } from '@/components/ui/Select';
-import { Caption } from '@/components/ui/Type';
-import { WHOLE_AUDIT } from '@/domain/audits/slots';
-import { statusLabel } from '@/domain/points/labels';
-import { POINT_STATUSES, type PointStatus } from '@/domain/points/point';
+import { slotKey, WHOLE_AUDIT } from '@/domain/audits/slots';
+import type { ListedPoint } from '@/domain/points/point';
 import { useLatest } from '@/hooks/useLatest';
 import { useLive } from '@/hooks/useLive';
+import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { useToday } from '@/hooks/useToday';
 import { useAuditId } from '@/hooks/useWorkbook';
 import { matchingPoints } from '@/services/db/pointRows';
 
 import { DraftPoints } from './DraftPoints';
+import { FilteredPoints, usePointFilters } from './FilteredPoints';
 import { PointCard } from './PointCard';
 import { PointDialog, type PointTarget } from './PointDialog';
+import { usePlaceLabel } from './usePlaceLabel';
 
-interface Filters {
-  status: PointStatus | null;
-  overdue: boolean;
-}
-
-const NO_FILTERS: Filters = { status: null, overdue: false };
-
-function FilterBar({ filters, onChange }: { filters: Filters; onChange: (filters: Filters) => void }): ReactNode {
-  const { t } = useTexts();
-  const statuses = POINT_STATUSES.map((value) => ({ value, label: statusLabel(value, t) }));
+function QuestionButton({ point }: { point: ListedPoint }): ReactNode {
+  const place = usePlaceLabel(point);
+  const openQuestion = useOpenQuestion();
+  if (place === '') return null;
   return (
-    <View className="flex-row flex-wrap items-center gap-2">
-      <Select<PointStatus | null>
-        icon="filter"
-        label={t('points.field.status')}
-        options={[{ value: null, label: t('common.all') }, ...statuses]}
-        value={filters.status}
-        onChange={(status) => onChange({ ...filters, status })}
-      />
-      <Option
-        role="checkbox"
-        label={t('points.overdue')}
-        checked={filters.overdue}
-        onPress={() => onChange({ ...filters, overdue: !filters.overdue })}
-      />
-      <Caption className="max-w-full grow basis-72">{t('points.swipeHint')}</Caption>
-    </View>
+    <Button trailingIcon="chevron-right" label={place} onPress={() => openQuestion(point.auditId, slotKey(point))} />
   );
 }
 
 export function PointList(): ReactNode {
   const { t } = useTexts();
-  const today = useToday();
-  const paging = usePaging();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const filters = usePointFilters();
   const [target, setTarget] = useState<PointTarget | null>(null);
-  const filter = { status: filters.status, overdueOn: filters.overdue ? today : null };
-  const points = useLatest(useLive(matchingPoints, useAuditId(), filter, paging.limit));
-  const isFiltered = filters.status !== null || filters.overdue;
+  const points = useLatest(useLive(matchingPoints, useAuditId(), filters.query, filters.paging.limit));
 
   const head = (
     <>
@@ -73,26 +43,19 @@ export function PointList(): ReactNode {
         />
       </PageHead>
       <DraftPoints />
-      {(isFiltered || Boolean(points?.length)) && <FilterBar filters={filters} onChange={setFilters} />}
     </>
-  );
-
-  const empty = isFiltered ? (
-    <EmptyCard icon="filter" title={t('points.noMatch')}>
-      <Button label={t('points.showAll')} onPress={() => setFilters(NO_FILTERS)} />
-    </EmptyCard>
-  ) : (
-    <EmptyCard icon="flag" title={t('points.empty')} message={t('points.emptyHint')} />
   );
 
   return (
     <>
-      <PagedList
-        items={points}
-        paging={paging}
+      <FilteredPoints
+        points={points}
+        filters={filters}
         head={head}
-        empty={empty}
-        renderItem={(point) => <PointCard point={point} today={today} onEdit={setTarget} />}
+        emptyHint={t('points.emptyHint')}
+        renderItem={(point) => (
+          <PointCard point={point} today={filters.today} link={<QuestionButton point={point} />} onEdit={setTarget} />
+        )}
       />
       {target && <PointDialog target={target} onClose={() => setTarget(null)} />}
     </>

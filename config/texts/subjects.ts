@@ -22,6 +22,7 @@ import { scoring } from './scoring';
 import { settings } from './settings';
 import { spreadsheets } from './spreadsheets';
 import { steps } from './steps';
+import { suppliers } from './suppliers';
 import { transfer } from './transfer';
 import { unsaved } from './unsaved';
 
@@ -50,6 +51,7 @@ export const subjects = {
   settings,
   spreadsheets,
   steps,
+  suppliers,
   transfer,
   unsaved,
 };

@@ -1,9 +1,10 @@
 import type { Audit, AuditKind, AuditState } from '@/domain/audits/audit';
 import type { Grade } from '@/domain/scoring/ratings';
-import { COUNTS_HERE, SHOWN, UNFINISHED } from '@/services/db/pointRows';
+import { countUnfinished, UNFINISHED } from '@/services/db/pointRows';
 import type { Sql, SqlValue } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
 import type { Day } from '@/types/time';
+import { today } from '@/utils/dates';
 import { searchWords } from '@/utils/search';
 
 export interface AuditFilter {
@@ -13,8 +14,7 @@ export interface AuditFilter {
   from: Day | null;
   to: Day | null;
   result: Grade | 'none' | null;
-  /** Only audits with a point that is overdue on this day. */
-  overdueOn: Day | null;
+  ids: string[] | null;
 }
 
 export const NO_FILTER: AuditFilter = {
@@ -24,25 +24,30 @@ export const NO_FILTER: AuditFilter = {
   from: null,
   to: null,
   result: null,
-  overdueOn: null,
+  ids: null,
 };
 
 const CARD_COLUMNS = [
-  ...['id', 'title', 'organisation', 'site', 'kind', 'date', 'state', 'milestone'],
+  ...['id', 'title', 'organisation', 'site', 'kind', 'date', 'state', 'milestone', 'onlySlots'],
   ...['grade', 'band', 'percent', 'ruleSet', 'incomplete', 'answered', 'evaluated', 'total'],
 ] as const satisfies (keyof Audit)[];
 
-export type AuditSummary = Pick<Audit, (typeof CARD_COLUMNS)[number]>;
+export type AuditSummary = Pick<Audit, (typeof CARD_COLUMNS)[number]> & { overduePoints: number };
 
 /** Newest first. */
-export async function listAudits(sql: Sql, filter: AuditFilter, limit: number): Promise<AuditSummary[]> {
+export async function listAudits(
+  sql: Sql,
+  filter: AuditFilter,
+  limit: number,
+  day: Day = today(),
+): Promise<AuditSummary[]> {
   const conditions: [string, SqlValue][] = [
     ['kind = ?', filter.kind],
     ['state = ?', filter.state],
     ['date >= ?', filter.from],
     ['date <= ?', filter.to],
     [`coalesce(grade, 'none') = ?`, filter.result],
-    [`id IN (SELECT auditId FROM ${SHOWN} WHERE dueDate < ? AND ${UNFINISHED} AND ${COUNTS_HERE})`, filter.overdueOn],
+    ['id IN (SELECT value FROM json_each(?))', filter.ids && JSON.stringify(filter.ids)],
     ...searchWords(filter.search).map((word): [string, string] => [
       'EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value))',
       JSON.stringify(word),
@@ -50,8 +55,10 @@ export async function listAudits(sql: Sql, filter: AuditFilter, limit: number): 
   ];
   const used = conditions.filter(([, value]) => value !== null);
   const rows = await sql.all<object>(
-    `SELECT ${CARD_COLUMNS.join()} FROM audits WHERE ${['true', ...used.map(([condition]) => condition)].join(' AND ')}
+    `SELECT ${CARD_COLUMNS.join()}, ${countUnfinished('listed.id', 'dueDate < ?')} AS overduePoints
+     FROM audits listed WHERE ${['true', ...used.map(([condition]) => condition)].join(' AND ')}
      ORDER BY date DESC, createdAt DESC LIMIT ?`,
+    day,
     ...used.map(([, value]) => value),
     limit,
   );
@@ -60,12 +67,12 @@ export async function listAudits(sql: Sql, filter: AuditFilter, limit: number): 
 
 export type AuditTotals = Record<AuditState | 'all' | 'overduePoints', number>;
 
-export async function auditTotals(sql: Sql, today: Day): Promise<AuditTotals> {
+export async function auditTotals(sql: Sql, day: Day): Promise<AuditTotals> {
   const rows = await sql.all<{ name: keyof AuditTotals; count: number }>(
     `SELECT state AS name, count(*) AS count FROM audits GROUP BY state
      UNION ALL SELECT 'all', count(*) FROM audits
      UNION ALL SELECT 'overduePoints', count(*) FROM openPoints WHERE dueDate < ? AND ${UNFINISHED}`,
-    today,
+    day,
   );
   const totals = { all: 0, Draft: 0, InProgress: 0, Completed: 0, overduePoints: 0 };
   for (const { name, count } of rows) totals[name] = count;

@@ -1,3 +1,4 @@
+import type { Audit } from '@/domain/audits/audit';
 import { slotKey } from '@/domain/audits/slots';
 import type { ListedPoint, MilestoneRef, PointStatus } from '@/domain/points/point';
 import type { Day } from '@/types/time';
@@ -23,6 +24,10 @@ const LATER_AUDITS = `FROM audits
 /** Over `SHOWN`. A point counts once, in the latest audit that shows it. */
 export const COUNTS_HERE = `NOT EXISTS (SELECT 1 ${LATER_AUDITS})`;
 
+/** A column: how many of the unfinished points that count in an audit meet the condition. Both arguments are SQL. */
+export const countUnfinished = (auditId: string, condition = 'true'): string =>
+  `(SELECT count(*) FROM ${SHOWN} WHERE auditId = ${auditId} AND ${UNFINISHED} AND ${condition} AND ${COUNTS_HERE})`;
+
 export interface PointFilter {
   status: PointStatus | null;
   /** Keeps only what is overdue on this day. */
@@ -31,13 +36,19 @@ export interface PointFilter {
 
 const { decode } = table<ListedPoint>('openPoints', { json: ['origin', 'former', 'carriedTo'] });
 
-async function selectPoints(sql: Sql, where: string, values: SqlValue[], limit = -1): Promise<ListedPoint[]> {
+async function selectPoints(
+  sql: Sql,
+  where: string,
+  values: SqlValue[],
+  limit = -1,
+  order = 'seq, createdAt, id',
+): Promise<ListedPoint[]> {
   const rows = await sql.all<object>(
     `SELECT point.*, auditId, questionId, scope, former, (
        SELECT json_object('title', title, 'milestone', milestone, 'date', date) ${LATER_AUDITS}
        ORDER BY ${SERIES_ORDER} LIMIT 1
      ) AS carriedTo
-     FROM ${SHOWN} WHERE ${where} ORDER BY seq, createdAt, id LIMIT ?`,
+     FROM ${SHOWN} WHERE ${where} ORDER BY ${order} LIMIT ?`,
     ...values,
     limit,
   );
@@ -52,13 +63,37 @@ export const pointsOfAudit = (sql: Sql, auditId: string): Promise<ListedPoint[]>
 export const pointsBySlot = async (sql: Sql, auditId: string): Promise<Map<string, ListedPoint[]>> =>
   groupBy(await selectPoints(sql, 'auditId = ? AND questionId IS NOT NULL', [auditId]), slotKey);
 
-export function matchingPoints(sql: Sql, auditId: string, filter: PointFilter, limit: number): Promise<ListedPoint[]> {
-  return selectPoints(
+const MATCHES = `(? IS NULL OR status = ?) AND (? IS NULL OR (dueDate < ? AND ${UNFINISHED}))`;
+const valuesOf = ({ status, overdueOn }: PointFilter): SqlValue[] => [status, status, overdueOn, overdueOn];
+
+export const matchingPoints = (sql: Sql, auditId: string, filter: PointFilter, limit: number): Promise<ListedPoint[]> =>
+  selectPoints(sql, `auditId = ? AND ${MATCHES}`, [auditId, ...valuesOf(filter)], limit);
+
+/** As the index `openPointsByUrgency` has it. */
+const URGENCY = `status = 'Done', dueDate IS NULL, dueDate, originId, seq`;
+
+type AuditName = Pick<Audit, 'id' | 'title' | 'organisation' | 'site'>;
+
+/** Each point once, in the audit where it counts: the unfinished ones first, and those by their due date. */
+export async function pointsOfAllAudits(
+  sql: Sql,
+  filter: PointFilter,
+  limit: number,
+): Promise<(ListedPoint & { audit: AuditName })[]> {
+  const page = `SELECT id FROM openPoints WHERE ${MATCHES} ORDER BY ${URGENCY} LIMIT ?`;
+  const points = await selectPoints(
     sql,
-    `auditId = ? AND (? IS NULL OR status = ?) AND (? IS NULL OR (dueDate < ? AND ${UNFINISHED}))`,
-    [auditId, filter.status, filter.status, filter.overdueOn, filter.overdueOn],
+    `pointId IN (${page}) AND ${COUNTS_HERE}`,
+    [...valuesOf(filter), limit],
     limit,
+    URGENCY,
   );
+  const names = await sql.all<AuditName>(
+    'SELECT id, title, organisation, site FROM audits WHERE id IN (SELECT value FROM json_each(?))',
+    JSON.stringify(points.map(({ auditId }) => auditId)),
+  );
+  const byId = new Map(names.map((audit) => [audit.id, audit]));
+  return points.map((point) => ({ ...point, audit: byId.get(point.auditId) as AuditName }));
 }
 
 /** Earliest first. */

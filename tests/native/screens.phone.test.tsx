@@ -7,6 +7,7 @@ import { Dimensions, Platform } from 'react-native';
 
 import { screens } from '@/app/screenTable';
 import { toasts } from '@/components/ui/toasts';
+import { supplierKey } from '@/domain/suppliers/names';
 import { ARCHIVE_FORMAT } from '@/domain/transfer/manifest';
 import { read } from '@/services/db/database';
 import { SCHEMA_VERSION } from '@/services/db/migrations';
@@ -77,6 +78,9 @@ test(
       ['PhotoEditor', { auditId, photoId: 'gone' }, /no longer/],
       ['Documents', undefined, 'Import files'],
       ['DocumentViewer', { documentId: 'gone' }, /no longer/],
+      ['Suppliers', undefined, 'No final grade yet'],
+      ['Supplier', { supplierId: 'gone' }, 'No audit is left under this name'],
+      ['AllPoints', undefined, 'No open points yet'],
       ['Catalogues', undefined, 'Import CSV'],
       ['Catalogue', { familyId: 'gone' }, /no longer/],
       ['CatalogueEditor', undefined, 'Add element'],
@@ -150,6 +154,9 @@ test(
       ['Documents', signed, 'Prüfplan.txt'],
       ['DocumentViewer', await documentIn('Plan.pdf'), /of 3/],
       ['DocumentViewer', await documentIn('Sizes.csv'), 'Tube'],
+      ['Suppliers', undefined, /^Example Plastics/, 'Sort'],
+      ['Supplier', { supplierId: supplierKey({ organisation: 'Example Plastics', site: '' }) }, /^Door module/],
+      ['AllPoints', undefined, 'Name a project lead'],
       ['Catalogues', undefined, /^Workplace check/],
       ['Catalogue', family, /^Is workstation 1 /],
       ['CatalogueEditor', family, /^E1 Area 1/],

@@ -91,6 +91,7 @@ CREATE TABLE openPoints (
   createdAt TEXT NOT NULL
 );
 CREATE INDEX openPointsByDueDate ON openPoints (dueDate, id, status) WHERE status <> 'Done';
+CREATE INDEX openPointsByUrgency ON openPoints (status = 'Done', dueDate IS NULL, dueDate, originId, seq);
 
 CREATE TABLE shownPoints (
   auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,

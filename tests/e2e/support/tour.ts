@@ -63,6 +63,15 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await stop('settings', button(page, t('transfer.undo.action')));
   }
 
+  async function acrossAudits() {
+    await page.goto('/suppliers');
+    await stop('suppliers', 'Example Plastics');
+    await press(named(/^Example Plastics/));
+    await stop('audits of a supplier', 'Door module');
+    await page.goto('/all-points');
+    await stop('all open points', 'Name a project lead');
+  }
+
   async function newAudit() {
     await page.goto('/audit-form');
     await choose('audits.kind.processStep');
@@ -304,6 +313,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
   page.on('dialog', (leaving) => leaving.accept());
   const legs = [
     firstStart,
+    acrossAudits,
     newAudit,
     completedAudit,
     questions,
