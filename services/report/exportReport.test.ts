@@ -1,17 +1,20 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { parse } from 'papaparse';
+import sharp from 'sharp';
 
 import { NOT_EVALUATED, NOT_YET_DUE, rate } from '@/domain/audits/answer';
 import { layOutPages } from '@/domain/report/pages/pages';
 import { paperOf } from '@/domain/report/paper/paper';
 import { changeAnswer } from '@/services/audits/answers';
 import { completeAudit, saveSummary } from '@/services/audits/lifecycle';
+import { fileStore } from '@/services/device/fileStore';
 import { deletePhotos, setCaption } from '@/services/photos/arrange';
 import { disk } from '@/tests/standIns/disk';
 import { printer } from '@/tests/standIns/printer';
 import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
+import { detailedPicture } from '@/tests/support/pixels';
 import {
   addCustomAudit,
   addStepAudit,
@@ -220,3 +223,21 @@ test('photos that may open a page name their question and its step', async () =>
   for (let count = 0; count < 3; count += 1) await addTestPhoto(auditId, slot);
   expect(printedText(await htmlOf(auditId))).toMatch(/Photo 2 .*6\.1\.2 Material supply to the line · Step 2 Photo 3/);
 });
+
+test('few photos are printed sharper than many, within the same size and leaving no file behind', async () => {
+  const auditId = await addAudit();
+  const { slots } = await workbookOf(auditId);
+  const picture = await detailedPicture(1800, 1350);
+  const widths = [];
+  for (const [index, slot] of slots.slice(0, 13).entries()) {
+    await addTestPhoto(auditId, slot, picture);
+    if (![1, 12, 13].includes(index + 1)) continue;
+    const files = await fileStore.list();
+    const jpegs = [...(await htmlOf(auditId)).matchAll(/jpeg;base64,([^"]+)/g)].map(([, data]) => Buffer.from(data, 'base64'));
+    widths.push((await sharp(jpegs[0]).metadata()).width);
+    expect(Buffer.concat(jpegs).length).toBeLessThan(5_000_000);
+    expect(await fileStore.list()).toEqual(files);
+  }
+  expect(widths.slice(0, 2)).toEqual([1800, 1400]);
+  expect(widths[2]).toBeLessThanOrEqual(800);
+}, 120_000);

@@ -46,7 +46,7 @@ test('a completed audit exports as a PDF and as a CSV with one row per answer', 
   ]) {
     expect(pages[0]).toContain(text);
   }
-  expect(pages.join(' ')).toMatch(/Findings.*Maß zu groß, Öl prüfen.*Rules applied.*Lead auditor.*Co-auditor/);
+  expect(pages.join(' ')).toMatch(/Deviations.*Maß zu groß, Öl prüfen.*Rules applied.*Lead auditor.*Co-auditor/);
   expect(pages.join(' ')).not.toMatch(/provisional/i);
 
   const csv = await exported(page, 'Export CSV');

@@ -29,7 +29,7 @@ test('from the audit plan through the closing meeting to a report that stays as 
   await button(page, 'Start').click();
   await score(page, 4, 'Complaints are answered late');
   await button(page, 'Next').click();
-  await scoreAll(page, [10, 10, 10, 10]);
+  await scoreAll(page, [10, 10, 10, 10, 10]);
 
   await button(page, 'Closing meeting').click();
   await button(page, 'Next').press('Enter');

@@ -12,6 +12,12 @@ Object.hasOwn = (object, key) => Object.prototype.hasOwnProperty.call(object, ke
 
 globalThis.queueMicrotask = (task) => void Promise.resolve().then(task);
 
+globalThis.btoa = (bytes) =>
+  bytes.replace(/[^]{1,3}/g, (group) => {
+    const bits = (group.charCodeAt(0) << 16) | (group.charCodeAt(1) << 8) | group.charCodeAt(2);
+    return [18, 12, 6, 0].map((shift, at) => (at > group.length ? '=' : BASE64[(bits >> shift) & 63])).join('');
+  });
+
 globalThis.atob = (base64) => {
   const bytes = [];
   let [bits, count] = [0, 0];

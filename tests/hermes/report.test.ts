@@ -9,6 +9,7 @@ import { toJson } from './json';
 import { reportInput } from './reportInput';
 import reportJob from './reportJob';
 import { hasHermes, onHermes } from './runOnHermes';
+import signingJob from './signingJob';
 
 const FINDINGS = [
   'Maß ⌀ 12 ± 0,1 → „gesperrt“ ✗; Cafe\u0301 \u200e<b> & 👩‍🔧 🇩🇪\n\uf0b7\tÖl',
@@ -24,8 +25,8 @@ const AUDITS = {
 };
 
 (hasHermes || process.env.CI ? describe : describe.skip)('on Hermes, the phone’s engine', () => {
-  let run;
-  beforeAll(() => void (run = onHermes(require.resolve('./reportJob'))));
+  let run, runSigning;
+  beforeAll(() => void ([run, runSigning] = ['./reportJob', './signingJob'].map((job) => onHermes(require.resolve(job)))));
   beforeEach(freshDevice);
 
   test.each(Object.keys(AUDITS))('a %s audit gives the result, pages and CSV that it gives on Node', async (kind) => {
@@ -46,5 +47,7 @@ const AUDITS = {
       expect(here.pageCount).toBeGreaterThan(3);
       for (const part of Object.keys(here)) expect(toJson(there[part])).toBe(toJson(here[part]));
     }
+    const input = await reportInput(auditId, 'en');
+    expect(toJson(runSigning(input).result)).toBe(toJson(signingJob(input)));
   });
 });
