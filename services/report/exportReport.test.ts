@@ -233,7 +233,9 @@ test('few photos are printed sharper than many, within the same size and leaving
     await addTestPhoto(auditId, slot, picture);
     if (![1, 12, 13].includes(index + 1)) continue;
     const files = await fileStore.list();
-    const jpegs = [...(await htmlOf(auditId)).matchAll(/jpeg;base64,([^"]+)/g)].map(([, data]) => Buffer.from(data, 'base64'));
+    const jpegs = [...(await htmlOf(auditId)).matchAll(/jpeg;base64,([^"]+)/g)].map(([, data]) =>
+      Buffer.from(data, 'base64'),
+    );
     widths.push((await sharp(jpegs[0]).metadata()).width);
     expect(Buffer.concat(jpegs).length).toBeLessThan(5_000_000);
     expect(await fileStore.list()).toEqual(files);

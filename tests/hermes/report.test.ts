@@ -26,7 +26,9 @@ const AUDITS = {
 
 (hasHermes || process.env.CI ? describe : describe.skip)('on Hermes, the phone’s engine', () => {
   let run, runSigning;
-  beforeAll(() => void ([run, runSigning] = ['./reportJob', './signingJob'].map((job) => onHermes(require.resolve(job)))));
+  beforeAll(
+    () => void ([run, runSigning] = ['./reportJob', './signingJob'].map((job) => onHermes(require.resolve(job)))),
+  );
   beforeEach(freshDevice);
 
   test.each(Object.keys(AUDITS))('a %s audit gives the result, pages and CSV that it gives on Node', async (kind) => {

@@ -141,7 +141,11 @@ test(
       ['OpenPoints', signed, 'Name a project lead', /^Edit open point/],
       ['OpenPoints', signed, 'Name a project lead', 'Reject'],
       ['EvidenceCamera', { pointId: await idOf('SELECT id FROM openPoints') }, 'Done'],
-      ['DocumentViewer', { documentId: await idOf('SELECT id FROM pointEvidence') }, 'Appointment.txt'],
+      [
+        'DocumentViewer',
+        { documentId: await idOf(`SELECT id FROM pointEvidence WHERE name = 'Appointment.txt'`) },
+        'Appointment.txt',
+      ],
       ['Overview', custom, 'Resume', 'Draft points'],
       ['Overview', custom, 'Resume', 'Complete'],
       ['Notes', signed, /night shift/],
