@@ -51,4 +51,12 @@ export const gradeTones = {
   Red: 'bad',
 } as const satisfies Record<string, Tone>;
 
-export const breakpoints = { cramped: 280, tablet: 768, wide: 1024 } as const;
+export const breakpoints = {
+  cramped: 280,
+  /** Narrower than this, a window only lies because its keyboard is open. */
+  lying: 560,
+  tablet: 768,
+  wide: 1024,
+  /** A height. */
+  low: 540,
+} as const;

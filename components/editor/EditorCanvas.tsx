@@ -44,8 +44,9 @@ function useRestingFigures(): Figure[] {
   const edits = useSession((session) => session.edits);
   const base = useSession((session) => session.base);
   const lifted = useSession(({ drag }) => (drag?.moved && drag.grip.on === 'mark' ? drag.grip.index : -1));
+  const area = useSession(({ lens }) => lens.subject);
   const marks = shownMarks(edits, base);
-  return inPaintOrder(marks).flatMap((mark) =>
+  return inPaintOrder(marks, area).flatMap((mark) =>
     mark === marks[lifted] ? figuresOf(mark).map(() => NOTHING) : figuresOf(mark),
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '@/components/ui/Type';
-import { colors } from '@/config/tokens';
+import { breakpoints, colors } from '@/config/tokens';
 import { selectedMark, type Session } from '@/domain/editor/session';
 import { keptRect } from '@/domain/photos/edits';
 import { useIsCramped, useLayout } from '@/hooks/useLayout';
@@ -12,10 +12,6 @@ import { HistoryActions, SubjectActions } from './EditorActions';
 import { ToolOptions } from './ToolOptions';
 import { ToolPicker } from './ToolPicker';
 import { useSession } from './useEditor';
-
-/** Narrower than this, a window only lies because its keyboard is open. */
-const LEAST_LYING_WIDTH = 560;
-const TALL_PANEL_HEIGHT = 540;
 
 function savedSize({ drag, edits, base }: Session): string {
   const { width, height } = drag?.crop ?? keptRect(edits, base);
@@ -69,7 +65,7 @@ function FlatPanel({
       <View className="gap-1 p-1">
         <ToolOptions />
         <View className="h-px bg-line" />
-        <ToolPicker columns={isNarrow ? 5 : 9} />
+        <ToolPicker columns={isNarrow ? 5 : 10} />
       </View>
       <View className={`flex-row flex-wrap border-t border-line p-2 ${isNarrow ? 'gap-1' : 'gap-2'}`}>
         <HistoryActions />
@@ -84,11 +80,11 @@ function FlatPanel({
 export function WithPanel({ save, children }: PanelProps & { children: ReactNode }): ReactNode {
   const { width, height } = useWindowDimensions();
   const isPhone = useLayout() === 'phone';
-  const isLying = width > height && width >= LEAST_LYING_WIDTH;
+  const isLying = width > height && width >= breakpoints.lying;
   return (
     <View className={`flex-1 ${isLying ? 'flex-row' : ''}`}>
       {children}
-      {isLying && height >= TALL_PANEL_HEIGHT ? (
+      {isLying && height >= breakpoints.low ? (
         <TallPanel save={save} />
       ) : (
         <FlatPanel save={save} isNarrow={isPhone || isLying} className={isLying ? 'w-[352px]' : ''} />

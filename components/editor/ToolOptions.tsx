@@ -7,7 +7,7 @@ import { colors, toneColors } from '@/config/tokens';
 import { CROP_RATIOS, type CropRatio } from '@/domain/editor/crop';
 import { chooseColor, chooseRatio, chooseWeight, selectedMark, type Session } from '@/domain/editor/session';
 import { INKS, weightOf, WEIGHTS, type Weight } from '@/domain/editor/style';
-import { keptRect, MARK_COLORS } from '@/domain/photos/edits';
+import { isUpright, keptRect, MARK_COLORS } from '@/domain/photos/edits';
 import { useIsCramped } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -121,7 +121,7 @@ export function ToolOptions({ stacked = false }: { stacked?: boolean }): ReactNo
       {subject !== 'crop' && subject !== 'blackout' && (
         <>
           <Colors />
-          <Weights forText={subject === 'label'} />
+          <Weights forText={isUpright(subject)} />
         </>
       )}
     </View>

@@ -17,13 +17,16 @@ const KEYS: [Tool | 'rotate', IconName][] = [
   ['ellipse', 'circle'],
   ['freehand', 'edit-2'],
   ['label', 'type'],
+  ['marker', 'hash'],
   ['blackout', 'eye-off'],
   ['select', 'mouse-pointer'],
   ['crop', 'crop'],
   ['rotate', 'rotate-cw'],
 ];
 
-const WIDTHS = { 3: 'basis-[30%]', 5: 'basis-[18%]', 9: 'basis-[10%]' };
+const WIDTHS = { 3: 'basis-[30%]', 5: 'basis-[18%]', 10: 'basis-[9%]' };
+/** In three columns the last four stand in pairs, so that none is alone in its row. */
+const FIRST_PAIRED = KEYS.length - 4;
 
 export function ToolPicker({ columns }: { columns: keyof typeof WIDTHS }): ReactNode {
   const { t } = useTexts();
@@ -33,7 +36,8 @@ export function ToolPicker({ columns }: { columns: keyof typeof WIDTHS }): React
   const named = !useIsCramped();
   return (
     <View role="toolbar" aria-label={t('editor.tools')} className="flex-row flex-wrap">
-      {KEYS.map(([key, icon]) => {
+      {KEYS.map(([key, icon], at) => {
+        const width = columns === 3 && at >= FIRST_PAIRED ? 'basis-[45%]' : WIDTHS[columns];
         const color = key === tool ? colors.brand : colors.label;
         return (
           <Pad
@@ -41,7 +45,7 @@ export function ToolPicker({ columns }: { columns: keyof typeof WIDTHS }): React
             label={t(`editor.tool.${key}`)}
             checked={key === 'rotate' ? undefined : key === tool}
             onPress={() => (key === 'rotate' ? act(rotate) : act(chooseTool, key))}
-            className={`gap-0.5 ${columns === 5 ? 'py-1' : 'py-2.5'} ${WIDTHS[columns]}`}
+            className={`gap-0.5 ${columns === 5 ? 'py-1' : 'py-2.5'} ${width}`}
           >
             <Icon name={icon} size={22} color={color} />
             {named && (

@@ -1,13 +1,15 @@
 import { limits } from '@/config/limits';
-import { boundsOf, centreOf, distance, distanceToRect, minus, nearestIn, type Point } from '@/domain/drawing/geometry';
+import { boundsOf, centreOf, cornersOf, distance, distanceToRect, longSide, minus, nearestIn, rectAround, type Point } from '@/domain/drawing/geometry';
 import { extendStroke } from '@/domain/drawing/stroke';
-import { keptRect, pictureRect, type Mark } from '@/domain/photos/edits';
+import { isUpright, keptRect, pictureRect, type Mark } from '@/domain/photos/edits';
 
 import { cropHandles, drawCrop, moveCrop, resizeCrop } from './crop';
-import { aimLens, toPicture } from './lens';
+import { isCroppedAway } from './layers';
+import { aimLens, toPicture, type Lens } from './lens';
 import { handleAt, handlesOf, markAt, markBounds, moveMark, resizeMark, shownMarks } from './marks';
 import {
   addMark,
+  addMarker,
   newMark,
   replaceMark,
   requireRoomForMark,
@@ -23,6 +25,7 @@ const HANDLE_REACH = 24;
 const MARK_REACH = 16;
 const TAP_SLACK = 6;
 const LEAST_SIDE = 3;
+const BAR_WIDTH = 20;
 const STROKE_STEP = 1.5;
 
 function cropGrip({ edits, base, lens }: Session, spot: Point): Grip {
@@ -31,7 +34,14 @@ function cropGrip({ edits, base, lens }: Session, spot: Point): Grip {
   return handle !== null || distanceToRect(spot, crop) === 0 ? { on: 'crop', handle } : { on: 'blank', draws: null };
 }
 
-/** The selected mark can be taken with any tool. Select takes any mark, and Text any label. */
+/** The index of the mark at a spot, among those in view that `accepts` lets through. */
+function pick(marks: Mark[], spot: Point, lens: Lens, accepts: (mark: Mark) => boolean = () => true): number | null {
+  const takeable = marks.filter((mark) => accepts(mark) && !isCroppedAway(mark, lens.subject));
+  const mark = takeable[markAt(takeable, spot, MARK_REACH / lens.scale) ?? -1];
+  return mark ? marks.indexOf(mark) : null;
+}
+
+/** The selected mark can be taken with any tool. Select takes any mark, Text any label, and Number any marker. */
 function gripAt(session: Session, spot: Point): Grip {
   const { tool, selected, lens } = session;
   if (tool === 'crop') return cropGrip(session, spot);
@@ -40,12 +50,10 @@ function gripAt(session: Session, spot: Point): Grip {
   const handle = held ? handleAt(handlesOf(held), centreOf(markBounds(held)), spot, HANDLE_REACH / lens.scale) : null;
   if (held && handle !== null) return { on: 'mark', index: selected!, mark: held, handle };
 
-  const takeable = marks.filter(
-    (mark) => mark === held || tool === 'select' || (tool === 'label' && mark.kind === tool),
-  );
-  const mark = takeable[markAt(takeable, spot, MARK_REACH / lens.scale) ?? -1];
-  if (mark) return { on: 'mark', index: marks.indexOf(mark), mark, handle: null };
-  return { on: 'blank', draws: tool === 'select' || tool === 'label' ? null : tool };
+  const isTakeable = (mark: Mark): boolean => mark === held || tool === 'select' || (isUpright(tool) && mark.kind === tool);
+  const index = pick(marks, spot, lens, isTakeable);
+  if (index !== null) return { on: 'mark', index, mark: marks[index]!, handle: null };
+  return { on: 'blank', draws: tool === 'select' || isUpright(tool) ? null : tool };
 }
 
 export function press(session: Session, point: Point): Session {
@@ -70,6 +78,16 @@ function extendFreehand(mark: Mark, spot: Point, leastStep: number): Mark {
   return points === mark.points ? mark : { ...mark, points };
 }
 
+/** A straight swipe spans no area, so it blacks out a bar as wide as a fingertip. */
+function blackoutCorners(from: Point, to: Point, { scale, subject }: Lens): Point[] {
+  const box = boundsOf([from, to]);
+  const least = BAR_WIDTH / scale;
+  if (longSide(box) < least || Math.min(box.width, box.height) >= least) return [from, to];
+  const bar = rectAround(centreOf(box), { width: Math.max(box.width, least), height: Math.max(box.height, least) });
+  const [topLeft, , bottomRight] = cornersOf(bar);
+  return [nearestIn(subject, topLeft), nearestIn(subject, bottomRight)];
+}
+
 function preview(session: Session, drag: Drag, spot: Point): Pick<Drag, 'mark' | 'crop'> {
   const { edits, base, lens, ratio } = session;
   const { grip, start } = drag;
@@ -84,9 +102,10 @@ function preview(session: Session, drag: Drag, spot: Point): Pick<Drag, 'mark' |
   if (grip.on === 'mark') {
     const { mark, handle } = grip;
     if (handle !== null) return { mark: resizeMark(mark, handle, minus(spot, start), picture) };
-    return { mark: moveMark(mark, minus(to, from), picture) };
+    return { mark: moveMark(mark, minus(to, from), isUpright(mark.kind) ? lens.subject : picture) };
   }
   if (drag.mark?.kind === 'freehand') return { mark: extendFreehand(drag.mark, to, STROKE_STEP / lens.scale) };
+  if (grip.draws === 'blackout') return { mark: newMark(session, 'blackout', blackoutCorners(from, to, lens)) };
   return grip.draws ? { mark: newMark(session, grip.draws, [from, to]) } : {};
 }
 
@@ -108,12 +127,12 @@ export const cancelDrag = (session: Session): Session => (session.drag ? { ...se
 
 /** A slip of the finger leaves no sliver that could not be seen or picked again. */
 function isSliver(mark: Mark, scale: number): boolean {
-  if (mark.kind === 'freehand' || mark.kind === 'label') return false;
+  if (mark.kind === 'freehand' || isUpright(mark.kind)) return false;
   const { width, height } = boundsOf(mark.points);
   return (mark.kind === 'arrow' ? Math.hypot(width, height) : Math.min(width, height)) * scale < LEAST_SIDE;
 }
 
-/** A tap selects what it hits, with any tool. On a selected label, or with Text, it asks for the text. */
+/** A tap selects what it hits. On a selected label, or with Text, it asks for the text. Number sets a marker. */
 function tap(session: Session, { grip, start }: Drag): Session {
   const { tool, lens, edits, base } = session;
   if (tool === 'crop') return session;
@@ -121,12 +140,12 @@ function tap(session: Session, { grip, start }: Drag): Session {
     const taken = { ...session, selected: grip.index };
     return tool === 'label' || grip.index === session.selected ? retypeSelected(taken) : taken;
   }
-  const reach = MARK_REACH / lens.scale;
-  if (tool !== 'label') return { ...session, selected: markAt(shownMarks(edits, base), start, reach) };
-  if (distanceToRect(start, lens.subject) > reach) return { ...session, selected: null };
+  if (!isUpright(tool)) return { ...session, selected: pick(shownMarks(edits, base), start, lens) };
+  const unselected = { ...session, selected: null };
+  if (distanceToRect(start, lens.subject) > MARK_REACH / lens.scale) return unselected;
   requireRoomForMark(session);
-  const mark = newMark(session, 'label', [nearestIn(lens.subject, start)]);
-  return { ...session, selected: null, typing: { mark, index: null } };
+  const mark = newMark(session, tool, [nearestIn(lens.subject, start)]);
+  return tool === 'marker' ? addMarker(unselected, mark) : { ...unselected, typing: { mark, index: null } };
 }
 
 export function release(pressed: Session): Session {

@@ -2,7 +2,7 @@ import { boundsOf, centreOf, distance, minus, plus, times, type Rect } from '@/d
 import { ellipsePath, linePath, polygonPath, rectPath } from '@/domain/drawing/paths';
 import type { Figure, PathFigure } from '@/domain/drawing/scene';
 import { strokeFigure } from '@/domain/drawing/stroke';
-import { isBlackout, type Mark } from '@/domain/photos/edits';
+import { isBlackout, isUpright, type Mark } from '@/domain/photos/edits';
 import { remembered } from '@/utils/remember';
 
 import { layOutLabel } from './label';
@@ -45,9 +45,10 @@ function labelFigures(mark: Mark): Figure[] {
   const { main, edge } = INKS[mark.color];
   const { plate, lines } = layOutLabel(mark);
   const { x } = centreOf(plate);
+  const path = (mark.kind === 'marker' ? ellipsePath : rectPath)(plate);
   return [
-    { path: rectPath(plate), stroke: edge, strokeWidth: mark.size / 4 },
-    { path: rectPath(plate), fill: main, stroke: main, strokeWidth: mark.size / 8 },
+    { path, stroke: edge, strokeWidth: mark.size / 4 },
+    { path, fill: main, stroke: main, strokeWidth: mark.size / 8 },
     ...lines.map(({ text, baseline }) => ({ text, at: { x, y: baseline }, fontSize: mark.size, fill: edge })),
   ];
 }
@@ -55,7 +56,7 @@ function labelFigures(mark: Mark): Figure[] {
 /** The same mark gives the same figures, so that a layer redraws only what changed. */
 export const figuresOf = remembered((mark: Mark): Figure[] => {
   if (isBlackout(mark)) return [{ path: rectPath(blackoutRect(mark)), fill: '#000000' }];
-  if (mark.kind === 'label') return labelFigures(mark);
+  if (isUpright(mark.kind)) return labelFigures(mark);
   const line = lineOf(mark);
   return [{ path: line.path, stroke: INKS[mark.color].edge, strokeWidth: mark.size * EDGED_WIDTH }, line];
 });

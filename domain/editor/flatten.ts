@@ -10,11 +10,12 @@ export type BasePicture = Omit<ScenePicture, 'quarterTurns'>;
 
 /** The photo as others get it, one pixel for each pixel of the base. */
 export function flattenedScene(edits: PhotoEdits, base: BasePicture): Scene {
+  const area = keptRect(edits, base);
   return {
-    area: keptRect(edits, base),
+    area,
     scale: 1,
     picture: { ...base, quarterTurns: edits.quarterTurns },
-    figures: inPaintOrder(shownMarks(edits, base)).flatMap(figuresOf),
+    figures: inPaintOrder(shownMarks(edits, base), area).flatMap(figuresOf),
   };
 }
 

@@ -52,7 +52,16 @@ export interface LabelLayout {
   lines: { text: string; baseline: number }[];
 }
 
-export const layOutLabel = remembered(({ text = '', size, points }: Mark): LabelLayout => {
+/** Its plate is the square around its disc. */
+function layOutMarker({ text = '', size, points }: Mark): LabelLayout {
+  const side = (Math.max(widthOf(text), 1) + 2 * PADDING.x) * size;
+  const baseline = points[0]!.y + (BASELINE - LINE_HEIGHT / 2) * size;
+  return { plate: rectAround(points[0]!, { width: side, height: side }), lines: [{ text, baseline }] };
+}
+
+export const layOutLabel = remembered((mark: Mark): LabelLayout => {
+  if (mark.kind === 'marker') return layOutMarker(mark);
+  const { text = '', size, points } = mark;
   const lines = wrap(text);
   const plate = rectAround(points[0]!, {
     width: (Math.max(...lines.map(widthOf)) + 2 * PADDING.x) * size,

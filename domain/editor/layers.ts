@@ -1,5 +1,5 @@
-import { boundsOf, withMargin, type Rect } from '@/domain/drawing/geometry';
-import { isBlackout, type Mark } from '@/domain/photos/edits';
+import { boundsOf, distanceToRect, withMargin, type Rect } from '@/domain/drawing/geometry';
+import { isBlackout, isUpright, type Mark } from '@/domain/photos/edits';
 
 import { layOutLabel } from './label';
 
@@ -25,8 +25,12 @@ export function burntMarks(marks: readonly Mark[]): Mark[] {
   );
 }
 
-/** As they will lie after saving. */
-export function inPaintOrder(marks: readonly Mark[]): Mark[] {
+/** A label or marker goes with its spot: what would still reach into the picture would name the wrong part. */
+export const isCroppedAway = ({ kind, points }: Mark, area: Rect): boolean =>
+  isUpright(kind) && distanceToRect(points[0]!, area) > 0;
+
+/** Those that show in `area`, as they will lie after saving. */
+export function inPaintOrder(marks: readonly Mark[], area?: Rect): Mark[] {
   const burnt = burntMarks(marks);
-  return [...burnt, ...marks.filter((mark) => !burnt.includes(mark))];
+  return [...burnt, ...marks.filter((mark) => !burnt.includes(mark) && !(area && isCroppedAway(mark, area)))];
 }

@@ -11,53 +11,40 @@ import {
   plus,
   rounded,
   tenth,
-  turnPoint,
-  turnRect,
   withMargin,
   type Point,
   type Rect,
   type Size,
 } from '@/domain/drawing/geometry';
 import { distanceToStroke } from '@/domain/drawing/stroke';
-import { isBlackout, keptRect, pictureRect, type Mark, type PhotoEdits } from '@/domain/photos/edits';
+import { isBlackout, isUpright, keptRect, type Mark, type PhotoEdits } from '@/domain/photos/edits';
 
 import { layOutLabel } from './label';
-import { burntMarks } from './layers';
+import { burntMarks, isCroppedAway } from './layers';
 
 const ELLIPSE_SIDES = 48;
 const LEAST_FONT_SHARE = 0.012;
 
 export const markBounds = (mark: Mark): Rect =>
-  mark.kind === 'label' ? layOutLabel(mark).plate : boundsOf(mark.points);
+  isUpright(mark.kind) ? layOutLabel(mark).plate : boundsOf(mark.points);
 
-const mapPoints = (mark: Mark, change: (point: Point) => Point): Mark => ({
+export const mapPoints = (mark: Mark, change: (point: Point) => Point): Mark => ({
   ...mark,
   points: mark.points.map((point) => rounded(change(point))),
 });
 
-/** Moves as far as it can with all its points on the picture. */
-export function moveMark(mark: Mark, by: Point, picture: Rect): Mark {
+/** Moves as far as it can with all its points in `area`. */
+export function moveMark(mark: Mark, by: Point, area: Rect): Mark {
   const { x, y, width, height } = boundsOf(mark.points);
-  const room = { x: -x, y: -y, width: picture.width - width, height: picture.height - height };
+  const room = { x: area.x - x, y: area.y - y, width: area.width - width, height: area.height - height };
   return mapPoints(mark, (point) => plus(point, nearestIn(room, by)));
 }
 
-/** One quarter turn clockwise. Crop and marks keep their spot, and labels stay upright. */
-export function turnEdits(edits: PhotoEdits, base: Size): PhotoEdits {
-  const picture = pictureRect(edits, base);
-  return {
-    quarterTurns: (edits.quarterTurns + 1) % 4,
-    crop: edits.crop && turnRect(edits.crop, picture, 1),
-    marks: edits.marks.map((mark) => mapPoints(mark, (point) => turnPoint(point, picture, 1))),
-  };
-}
-
-/** A label is shown whole or not at all: it is pushed in from the edge that would cut it, and shrunk if it must be. */
+/** A label or marker whose spot is kept is shown whole: pushed in from the edge that would cut it, or even shrunk. */
 export function shownMark(mark: Mark, kept: Rect): Mark {
-  if (mark.kind !== 'label') return mark;
+  if (!isUpright(mark.kind) || isCroppedAway(mark, kept)) return mark;
   const spot = mark.points[0]!;
   const plate = withMargin(markBounds(mark), mark.size / 8);
-  if (distanceToRect(nearestIn(kept, spot), plate) > 0) return mark;
   const shrink = Math.min(1, kept.width / plate.width, kept.height / plate.height);
   const [width, height] = [plate.width * shrink, plate.height * shrink];
   const room = {
@@ -80,14 +67,14 @@ export function shownMarks(edits: PhotoEdits, base: Size): Mark[] {
 export function handlesOf(mark: Mark): readonly Point[] {
   if (mark.kind === 'arrow') return mark.points;
   const corners = cornersOf(markBounds(mark));
-  return mark.kind === 'label' ? [corners[2]] : corners;
+  return isUpright(mark.kind) ? [corners[2]] : corners;
 }
 
 /** Drags a handle. The other end or the opposite corner stays; a label grows about its centre. */
 export function resizeMark(mark: Mark, handle: number, by: Point, picture: Rect): Mark {
   const handles = handlesOf(mark);
   const from = handles[handle]!;
-  if (mark.kind === 'label') {
+  if (isUpright(mark.kind)) {
     const centre = mark.points[0]!;
     const size = (mark.size * distance(centre, plus(from, by))) / distance(centre, from);
     return { ...mark, size: tenth(clamp(size, Math.max(1, LEAST_FONT_SHARE * picture.width), limits.photoLongSide)) };
@@ -117,7 +104,7 @@ function outlineOf(mark: Mark): readonly Point[] {
 /** How far a point is from what the mark paints. */
 function distanceToMark(point: Point, mark: Mark, reach: number): number {
   const toBounds = distanceToRect(point, markBounds(mark));
-  if (mark.kind === 'label') return toBounds;
+  if (isUpright(mark.kind)) return toBounds;
   // The marks that lie on a black-out are picked before it.
   if (isBlackout(mark)) return toBounds <= reach ? reach : Infinity;
   if (toBounds > reach + mark.size) return Infinity;

@@ -60,6 +60,13 @@ describe('drawing', () => {
     expect(spots(drag(open(NO_EDITS, 'freehand'), 500, 500))).toEqual([500, 500]);
   });
 
+  it('blacks out a bar along a straight swipe, within the picture', () => {
+    const swipe = (...ends) => spots(drag(open(NO_EDITS, 'blackout'), ...ends));
+    expect(swipe(100, 500, 900, 500)).toEqual([100, 480, 900, 520]);
+    expect(swipe(504, 900, 500, 100)).toEqual([482, 100, 522, 900]);
+    expect(swipe(100, 4, 900, 4)).toEqual([100, 0, 900, 24]);
+  });
+
   it('follows an endless stroke to its end within the limit', () => {
     const zigzag = Array.from({ length: 4500 }, (_, step) => [(step % 2) * 100, step / 5]).flat();
     const { points } = drag(open(NO_EDITS, 'freehand'), ...zigzag).edits.marks[0];
@@ -116,6 +123,29 @@ describe('a label', () => {
   });
 });
 
+describe('a marker', () => {
+  const numbers = ({ edits }) => edits.marks.map(({ text }) => text);
+  const three = () => [300, 600, 900].reduce((session, x) => drag(session, x, 500), open(NO_EDITS, 'marker'));
+
+  it('is set by a tap, and keeps its number when another is deleted', () => {
+    expect(numbers(three())).toEqual(['1', '2', '3']);
+    const without = deleteSelected(drag(three(), 600, 500));
+    expect(numbers(without)).toEqual(['1', '3']);
+    expect(numbers(drag(without, 1200, 500))).toEqual(['1', '3', '2']);
+  });
+
+  it('is stored only with a number', () => {
+    const isValid = (text) => areValidEdits(editsWith(mark('marker', [5, 5], { text })), BASE);
+    expect(['1', '1000', '0', 'A', '', 1, undefined].filter(isValid)).toEqual(['1', '1000']);
+  });
+
+  it('cannot be dragged out of the crop, nor picked once it is cropped away', () => {
+    const cropped = open({ ...three().edits, crop: { x: 310, y: 0, width: 1000, height: 1000 } }, 'select');
+    expect(spots(drag(cropped, 640, 500, 0, 500), 1)).toEqual([310, 500]);
+    expect(drag(cropped, 320, 500).selected).toBeNull();
+  });
+});
+
 describe('cropping', () => {
   const cropped = () => drag(open(editsWith(box), 'crop'), 300, 200, 1100, 800);
 
@@ -145,6 +175,7 @@ describe('any sitting', () => {
         'ellipse',
         'freehand',
         'label',
+        'marker',
         'blackout',
         'select',
         'crop',

@@ -15,14 +15,14 @@ import { isSameData } from '@/utils/sameData';
 import { cropToRatio, turnRatio, type CropRatio } from './crop';
 import { tidyLabel } from './label';
 import { fitLens, reframeLens, zoomLens, type Lens } from './lens';
-import { turnEdits } from './marks';
 import { markSize, type Weight } from './style';
+import { turnEdits } from './turning';
 
 export type Tool = MarkKind | 'select' | 'crop';
 
 /** What a finger has hold of. Without a handle, it moves the whole. */
 export type Grip =
-  | { on: 'blank'; draws: Exclude<MarkKind, 'label'> | null }
+  | { on: 'blank'; draws: Exclude<MarkKind, 'label' | 'marker'> | null }
   | { on: 'mark'; index: number; mark: Mark; handle: number | null }
   | { on: 'crop'; handle: number | null };
 
@@ -149,6 +149,14 @@ export function requireRoomForMark({ edits }: Session): void {
 
 export const addMark = (session: Session, mark: Mark): Session =>
   commit(session, { marks: [...session.edits.marks, mark] });
+
+/** It takes the lowest free number. The others keep theirs, since a finding may name them. */
+export function addMarker(session: Session, marker: Mark): Session {
+  const taken = new Set(session.edits.marks.map(({ kind, text }) => kind === 'marker' && text));
+  let number = 1;
+  while (taken.has(String(number))) number += 1;
+  return addMark(session, { ...marker, text: String(number) });
+}
 
 export function replaceMark(session: Session, index: number, mark: Mark): Session {
   const { marks } = session.edits;

@@ -1,5 +1,5 @@
 import { longSide, tenth, type Size } from '@/domain/drawing/geometry';
-import type { Mark, MarkColor, MarkKind } from '@/domain/photos/edits';
+import { isUpright, type Mark, type MarkColor, type MarkKind } from '@/domain/photos/edits';
 
 /** Each colour is edged with its opposite in brightness, so that one of the two stands out on any ground. */
 export const INKS: Record<MarkColor, { main: string; edge: string }> = {
@@ -19,7 +19,7 @@ const SHARES = {
 };
 
 export function markSize(kind: MarkKind, weight: Weight, kept: Size): number {
-  return Math.max(1, tenth(SHARES[kind === 'label' ? 'font' : 'line'][weight] * longSide(kept)));
+  return Math.max(1, tenth(SHARES[isUpright(kind) ? 'font' : 'line'][weight] * longSide(kept)));
 }
 
 /** The weight that comes closest to a mark's size. */

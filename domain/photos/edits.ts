@@ -12,7 +12,10 @@ const POINT_COUNTS = {
   freehand: [1, limits.pointsPerMark],
   /** Its centre. */
   label: [1, 1],
+  marker: [1, 1],
 } as const;
+
+const MARKER_NUMBER = /^[1-9]\d{0,3}$/;
 
 export const MARK_COLORS = ['red', 'yellow', 'green', 'blue'] as const;
 
@@ -23,9 +26,9 @@ export interface Mark {
   kind: MarkKind;
   points: readonly Point[];
   color: MarkColor;
-  /** The line's width, or a label's font size. */
+  /** The line's width, or the font size of a label or marker. */
   size: number;
-  /** Labels only. */
+  /** A label's words, or a marker's number. */
   text?: string;
 }
 
@@ -45,6 +48,9 @@ export const isUnedited = ({ quarterTurns, crop, marks }: PhotoEdits): boolean =
   quarterTurns === 0 && !crop && marks.length === 0;
 
 export const isBlackout = ({ kind }: Mark): boolean => kind === 'blackout';
+
+/** Labels and markers: each stands on one spot, and does not turn with the picture. */
+export const isUpright = (kind: string): kind is 'label' | 'marker' => kind === 'label' || kind === 'marker';
 
 /** The turned picture. */
 export const pictureRect = (edits: PhotoEdits, base: Size): Rect => wholeOf(turnSize(base, edits.quarterTurns));
@@ -69,6 +75,12 @@ function isCrop(crop: Unchecked<Rect>, picture: Size): boolean {
   );
 }
 
+function hasFittingText({ kind, text }: NonNullable<Unchecked<Mark>>): boolean {
+  if (kind === 'marker') return typeof text === 'string' && MARKER_NUMBER.test(text);
+  if (kind === 'label') return typeof text === 'string' && text.trim() !== '' && text.length <= limits.labelLength;
+  return text === undefined;
+}
+
 function isMark(mark: Unchecked<Mark>, picture: Size): boolean {
   const counts = Object.entries(POINT_COUNTS).find(([kind]) => kind === mark?.kind)?.[1];
   if (!mark || !counts || !Array.isArray(mark.points)) return false;
@@ -79,9 +91,7 @@ function isMark(mark: Unchecked<Mark>, picture: Size): boolean {
     mark.points.every(isInside) &&
     MARK_COLORS.some((color) => color === mark.color) &&
     isBetween(mark.size, 1, limits.photoLongSide) &&
-    (mark.kind === 'label'
-      ? typeof mark.text === 'string' && mark.text.trim() !== '' && mark.text.length <= limits.labelLength
-      : mark.text === undefined)
+    hasFittingText(mark)
   );
 }
 
