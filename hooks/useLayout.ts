@@ -25,3 +25,11 @@ export const useTextScale = (): number => useSyncExternalStore(subscribe, textSc
 
 /** A phone with large text, where a line holds about one German word. */
 export const useIsCramped = (): boolean => useSyncExternalStore(subscribe, () => room() < breakpoints.cramped);
+
+function isLow(): boolean {
+  const { width, height } = Dimensions.get('window');
+  return width >= breakpoints.lying && height < breakpoints.low;
+}
+
+/** A phone held sideways. */
+export const useIsLow = (): boolean => useSyncExternalStore(subscribe, isLow);

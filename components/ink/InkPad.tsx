@@ -8,6 +8,7 @@ import { nearestIn, times, wholeOf, type Point, type Size } from '@/domain/drawi
 import type { PathFigure, Scene } from '@/domain/drawing/scene';
 import { extendStroke, type Stroke } from '@/domain/drawing/stroke';
 import { inkFigure, padScale } from '@/domain/ink/inkScene';
+import { useIsLow } from '@/hooks/useLayout';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 import { observable, type Observable } from '@/utils/observable';
@@ -37,13 +38,14 @@ interface InkPadProps {
   onChange: (change: (strokes: readonly Stroke[]) => readonly Stroke[]) => void;
   /** While the strokes are being saved. */
   locked: boolean;
-  /** Beside Undo and Clear, so that a low screen keeps room for the pad. */
+  /** Goes with Undo and Clear: above the pad, or beside it on a low screen. */
   children: ReactNode;
 }
 
 /** Fills the room that it is given. */
 export function InkPad({ strokes, onChange, locked, children }: InkPadProps): ReactNode {
   const { t } = useTexts();
+  const isLow = useIsLow();
   const [pen] = useState(() => observable(NO_STROKE));
   const [size, setSize] = useState(UNMEASURED);
   const scale = padScale(strokes, size);
@@ -61,16 +63,17 @@ export function InkPad({ strokes, onChange, locked, children }: InkPadProps): Re
   }
 
   return (
-    <>
-      <View className="flex-row flex-wrap items-end justify-end gap-2">
+    <View className={`flex-1 gap-3 ${isLow ? 'flex-row' : ''}`}>
+      <View className={`flex-row flex-wrap items-end gap-2 ${isLow ? 'w-1/4 content-between' : 'justify-end'}`}>
         <View className="min-h-12 max-w-full grow basis-64 justify-center">{children}</View>
         <Button
+          iconOnly={isLow}
           icon="corner-up-left"
           label={t('common.undo')}
           disabled={frozen}
           onPress={() => onChange((before) => before.slice(0, -1))}
         />
-        <Button icon="trash" label={t('common.clear')} disabled={frozen} onPress={() => onChange(() => [])} />
+        <Button iconOnly={isLow} icon="trash" label={t('common.clear')} disabled={frozen} onPress={() => onChange(() => [])} />
       </View>
       <View
         pointerEvents={size === UNMEASURED ? 'none' : 'auto'}
@@ -89,6 +92,6 @@ export function InkPad({ strokes, onChange, locked, children }: InkPadProps): Re
           <PenLayer area={area} scale={scale} pen={pen} />
         </StrokeSurface>
       </View>
-    </>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Platform, Pressable, View, type ScrollViewProps }
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '@/hooks/useLayout';
+import { useIsLow, useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
@@ -59,6 +59,9 @@ export function Sheet({
   const { t } = useTexts();
   const insets = useSafeAreaInsets();
   const isPhone = useLayout() === 'phone';
+  const isLow = useIsLow();
+  // Content that fills the height needs all that a low screen has.
+  const buttonsOnTop = isLow && size === 'tall';
   useEffect(endConfirmations, []);
   const content = <ButtonsStretch value={false}>{children}</ButtonsStretch>;
   return (
@@ -66,7 +69,7 @@ export function Sheet({
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.5)' }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
-            className={`flex-1 items-center ${isPhone ? 'm-2 justify-end' : 'm-6 justify-center'}`}
+            className={`flex-1 items-center ${isPhone || buttonsOnTop ? 'm-2 justify-end' : 'm-6 justify-center'}`}
             style={{
               paddingTop: insets.top,
               paddingBottom: insets.bottom,
@@ -76,9 +79,10 @@ export function Sheet({
           >
             <View className={`z-10 shrink overflow-hidden bg-card ${PANELS[size]}`}>
               <View className="min-h-14 flex-row items-center gap-2 py-1 pl-4 pr-1">
-                <Subtitle className="flex-1 py-2" numberOfLines={3}>
+                <Subtitle className="flex-1 py-2" numberOfLines={buttonsOnTop ? 2 : 3}>
                   {title}
                 </Subtitle>
+                {footer && buttonsOnTop && <ButtonRow className="max-w-[80%] justify-end pr-2">{footer}</ButtonRow>}
                 {!footer && <Button iconOnly variant="quiet" icon="x" label={t('common.close')} onPress={onClose} />}
               </View>
               {size === 'tall' || size === 'drawer' ? (
@@ -86,7 +90,7 @@ export function Sheet({
               ) : (
                 <Content>{content}</Content>
               )}
-              {footer && <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>}
+              {footer && !buttonsOnTop && <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>}
             </View>
             <Pressable
               aria-hidden

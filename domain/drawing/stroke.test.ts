@@ -76,6 +76,31 @@ describe('sorting touches', () => {
     expect(log).toEqual(['start 0', 'move 2', 'move 3', 'end']);
   });
 
+  it.each([
+    ['on a pad', false],
+    ['where two fingers zoom', true],
+  ])('lets a stylus draw after the hand has come down %s', (_, pinches) => {
+    const { touches, log } = sorter({ pinches });
+    touches.down([...finger(0, 90), ...finger(1, 95)]);
+    for (const x of [1, 5]) {
+      touches.down(finger(2, x), true);
+      touches.move(finger(0, 120 + x));
+      touches.cancel([1]);
+      touches.up(finger(2, x + 1));
+    }
+    touches.up(finger(0, 130));
+    expect(log).toEqual(['start 90', 'cancel', 'start 1', 'move 2', 'end', 'start 5', 'move 6', 'end']);
+  });
+
+  it('follows the touch that moves first, where a stylus counts as a finger', () => {
+    const { touches, log } = sorter({ pinches: false });
+    touches.down([...finger(0, 90), ...finger(1, 0), ...finger(2, 70)]);
+    touches.move([...finger(0, 93), ...finger(1, 20)]);
+    touches.move([...finger(0, 150), ...finger(2, 150)]);
+    touches.up(finger(1, 30));
+    expect(log).toEqual(['start 90', 'move 93', 'cancel', 'start 0', 'move 20', 'move 30', 'end']);
+  });
+
   it('ends a stroke whose lifting was not reported, and drops one that the system took', () => {
     const { touches, log } = sorter();
     touches.down(finger(0, 1));
