@@ -21,7 +21,8 @@ export function ResultSummary(): ReactNode {
   const { grade, percent, lights, ruleSet } = overall;
   const { fill, border, text } = toneColors[grade ? gradeTones[grade] : 'neutral'];
   const isLight = grade !== null && percent === null;
-  const incomplete = useWorkbook(({ audit, result }) => describeIncomplete(result.overall, audit, t));
+  const audit = useWorkbook((workbook) => workbook.audit);
+  const incomplete = describeIncomplete(overall, audit, t);
   const basis = joinFilled([!completed && t('scoring.provisional'), coverageLabel(overall, t)], ', ');
   return (
     <>
@@ -45,7 +46,7 @@ export function ResultSummary(): ReactNode {
         </View>
       </View>
       <Caption>{t(`scoring.ruleSet.${ruleSet}`)}</Caption>
-      <VerdictNote verdict={overall} />
+      <VerdictNote audit={audit} verdict={overall} />
       {incomplete !== '' && <Notice tone={completed ? 'warning' : 'neutral'} icon="pie-chart" message={incomplete} />}
     </>
   );

@@ -77,7 +77,7 @@ export function ScopeResults({ onOpenStep }: { onOpenStep?: (stepId: string) => 
             verdict={verdict}
             onPress={onOpenStep && isStep(scope) ? () => onOpenStep(scope) : undefined}
           />
-          <VerdictNote verdict={verdict} />
+          <VerdictNote audit={audit} verdict={verdict} />
         </View>
       ))}
     </>

@@ -13,6 +13,7 @@ export const steps = defineTexts({
     emptyTitle: 'No product groups yet',
     empty: 'A product group lists the process steps that its parts go through. An audit can rate each of them.',
     noSteps: 'This group has no process steps yet. Edit it to add some.',
+    rated: '{{rated}} of {{total}} steps rated',
     notAudited: 'No completed audit yet',
     deleteMessage: 'Its process steps are deleted with it. This cannot be undone.',
     inUseTitle: 'Audits use this product group',
@@ -35,6 +36,7 @@ export const steps = defineTexts({
     empty:
       'Eine Produktgruppe nennt die Prozessschritte, die ihre Teile durchlaufen. Ein Audit kann jeden davon bewerten.',
     noSteps: 'Diese Gruppe hat noch keine Prozessschritte. Bearbeiten Sie sie, um welche anzulegen.',
+    rated: '{{rated}} von {{total}} Schritten bewertet',
     notAudited: 'Noch kein abgeschlossenes Audit',
     deleteMessage: 'Ihre Prozessschritte werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
     inUseTitle: 'Audits verwenden diese Produktgruppe',

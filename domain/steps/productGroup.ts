@@ -4,6 +4,8 @@ import type { Audit, AuditHead, AuditStep, Outcome } from '@/domain/audits/audit
 import { distinctText } from '@/domain/catalogues/draftRules';
 import { identity } from '@/domain/catalogues/draft';
 import type { ErrorCode } from '@/domain/errors';
+import type { RuleSetId } from '@/domain/scoring/ruleSets';
+import { meanPercent, type Tally } from '@/domain/scoring/tally';
 
 export interface ProcessStep extends AuditStep {
   archived: boolean;
@@ -22,8 +24,19 @@ export interface GroupDraft extends Pick<ProductGroup, 'id' | 'name' | 'note'> {
   steps: AuditStep[];
 }
 
-/** A step's result in the latest completed audit that covered it. */
-export interface StepResult extends Outcome, Pick<Audit, 'title' | 'date' | 'ruleSet'> {}
+/** A step's result in the latest completed audit that rated it. */
+export interface StepResult extends Outcome, Pick<Audit, 'title' | 'date' | 'ruleSet'> {
+  auditId: string;
+}
+
+/** The mean of steps that may come from different audits. Under mixed rules it has the workbook's decimal. */
+export function groupMean(steps: Tally[]): { percent: number; ruleSet: RuleSetId; rated: number } | null {
+  const rated = steps.filter(({ percent }) => percent !== null);
+  const [first, ...others] = new Set(rated.map((step) => step.ruleSet));
+  const ruleSet = first && others.length === 0 ? first : 'workbook';
+  const percent = meanPercent(rated, ruleSet);
+  return percent === null ? null : { percent, ruleSet, rated: rated.length };
+}
 
 export type StepChoice = Pick<AuditHead, 'productGroupId' | 'productGroupName' | 'steps'>;
 

@@ -1,9 +1,11 @@
-import { activeSteps, offeredChoices } from '@/domain/steps/productGroup';
+import { NOT_EVALUATED } from '@/domain/audits/answer';
+import { activeSteps, groupMean, offeredChoices } from '@/domain/steps/productGroup';
+import { changeAnswers } from '@/services/audits/answers';
 import { completeAudit, reopenAudit } from '@/services/audits/lifecycle';
 import { read } from '@/services/db/database';
 import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
 
-import { deleteGroup, lastStepResults, listGroups, saveGroup, unarchiveGroup } from './productGroups';
+import { deleteGroup, lastStepResults, listGroups, readStepVerdicts, saveGroup, unarchiveGroup } from './productGroups';
 
 const [MOULD, PAINT, PACK] = ['Moulding', 'Painting', 'Packing'].map((name) => ({ id: name.toLowerCase(), name }));
 const GROUP = { id: 'g', name: 'Door trims', note: '', steps: [MOULD, PAINT, PACK] };
@@ -51,6 +53,36 @@ test('each step shows its result in the latest completed audit that covered it',
 
   await reopenAudit(later);
   expect((await read(lastStepResults)).get('moulding')).toMatchObject({ percent: 100, title: 'January' });
+});
+
+test('a later audit that rated nothing at a step leaves its result', async () => {
+  await completed({ moulding: 8 }, [MOULD], { date: '2027-01-01' });
+  const later = await stepAudit([MOULD, PAINT], { date: '2027-03-01' });
+  changeAnswers(later, new Map((await workbookOf(later)).slots.map(({ key }) => [key, NOT_EVALUATED])));
+  await rateAll(later, ({ scope }) => ({ painting: 10 })[scope]);
+  expect(await completeAudit(later)).toEqual([]);
+  expect(Object.fromEntries(await read(lastStepResults))).toMatchObject({
+    moulding: { percent: 80, date: '2027-01-01' },
+    painting: { percent: 100, date: '2027-03-01' },
+  });
+});
+
+test('the average and the reasons come from each step’s last result', async () => {
+  await completed({ moulding: 4, painting: 8 }, [MOULD, PAINT], { date: '2027-01-01' });
+  const later = await stepAudit([MOULD], { date: '2027-03-01' });
+  const { slots } = await workbookOf(later);
+  const failed = slots.find(({ question }) => question.isStar);
+  await rateAll(later, ({ key }) => (key === failed.key ? 0 : 10));
+  await completeAudit(later);
+
+  const sources = [...(await read(lastStepResults))].map(([stepId, { auditId }]) => ({ stepId, auditId }));
+  const verdicts = await read((sql) => readStepVerdicts(sql, sources));
+  expect(verdicts.get('moulding')).toMatchObject({ band: 'A', grade: 'C', points: 250, evaluated: 26 });
+  expect(verdicts.get('moulding').reasons).toContainEqual(
+    expect.objectContaining({ question: failed.question.number }),
+  );
+  expect(groupMean([...verdicts.values()])).toEqual({ percent: 88.1, ruleSet: 'workbook', rated: 2 });
+  expect(groupMean([])).toBeNull();
 });
 
 test('a used step is archived, and returns when its name is added again', async () => {

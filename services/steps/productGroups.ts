@@ -1,6 +1,8 @@
 import { identity } from '@/domain/catalogues/draft';
 import { assertFits } from '@/domain/catalogues/draftRules';
+import type { Verdict } from '@/domain/scoring/verdict';
 import { groupRules, type GroupDraft, type ProductGroup, type StepResult } from '@/domain/steps/productGroup';
+import { readWorkbook } from '@/services/db/auditRows';
 import { read, write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { processSteps, productGroups } from '@/services/db/tables';
@@ -22,15 +24,29 @@ export async function listGroups(sql: Sql, language: Language): Promise<ProductG
 
 /** By step id. The audit's date decides which is the last, not when it was completed. */
 export async function lastStepResults(sql: Sql): Promise<Map<string, StepResult>> {
-  const rows = await sql.all<{ stepId: string; outcome: string; title: string; date: string; ruleSet: string }>(
-    `SELECT stepId, outcome, title, date, ruleSet FROM (
-       SELECT step.key AS stepId, step.value AS outcome, title, date, ruleSet,
+  const rows = await sql.all<Record<'stepId' | 'outcome' | 'auditId' | 'title' | 'date' | 'ruleSet', string>>(
+    `SELECT stepId, outcome, auditId, title, date, ruleSet FROM (
+       SELECT step.key AS stepId, step.value AS outcome, audits.id AS auditId, title, date, ruleSet,
          ROW_NUMBER() OVER (PARTITION BY step.key ORDER BY date DESC, completedAt DESC) AS recency
        FROM audits, json_each(scopeResults) AS step
-       WHERE productGroupId IS NOT NULL AND state = 'Completed')
+       WHERE productGroupId IS NOT NULL AND state = 'Completed' AND step.value ->> 'evaluated' > 0)
      WHERE recency = 1`,
   );
   return new Map(rows.map(({ stepId, outcome, ...audit }) => [stepId, { ...JSON.parse(outcome), ...audit }]));
+}
+
+/** By step id. A stored result has neither the unrounded figure nor the reasons for its grade. */
+export async function readStepVerdicts(
+  sql: Sql,
+  steps: { stepId: string; auditId: string }[],
+): Promise<Map<string, Verdict>> {
+  const verdicts = new Map<string, Verdict>();
+  for (const [auditId, own] of groupBy(steps, (step) => step.auditId)) {
+    for (const [scope, verdict] of (await readWorkbook(sql, auditId))?.result.scopes ?? []) {
+      if (own.some(({ stepId }) => stepId === scope)) verdicts.set(scope, verdict);
+    }
+  }
+  return verdicts;
 }
 
 /** A step that an audit has is archived when it is removed, and comes back with its results if added again. */
