@@ -6,6 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { notify } from '@/components/ui/toasts';
 import { Body, Strong } from '@/components/ui/Type';
+import type { TextKey } from '@/config/texts';
 import { colors } from '@/config/tokens';
 import { describeError } from '@/domain/errors';
 import { useObservable } from '@/hooks/useObservable';
@@ -34,18 +35,18 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
   useEffect(() => visit.begin(), [visit]);
   const state = useObservable(visit.state);
 
-  async function apply(work: (archive: IncomingArchive) => Promise<string | void>, done: string): Promise<void> {
+  async function apply(work: (archive: IncomingArchive) => Promise<string | void>, done: TextKey): Promise<void> {
     dataSwitch.before();
     const applied = await visit.apply(work);
     if (!applied) return;
     onClose();
     dataSwitch.after(applied.result ?? undefined);
-    notify(done);
+    notify((translate) => translate(done));
   }
 
-  const restore = (): Promise<void> => apply(restoreBackup, t('transfer.restore.done'));
+  const restore = (): Promise<void> => apply(restoreBackup, 'transfer.restore.done');
   const importAs = (choice: ImportChoice) => (): Promise<void> =>
-    apply((archive) => importPackage(archive, choice, t), t('transfer.package.done'));
+    apply((archive) => importPackage(archive, choice, t), 'transfer.package.done');
   const cancel = <Button label={t('common.cancel')} onPress={onClose} />;
 
   if (state.step === 'checking') {

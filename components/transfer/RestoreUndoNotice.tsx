@@ -27,7 +27,7 @@ export function RestoreUndoNotice(): ReactNode {
     dataSwitch.before();
     await undoRestore();
     dataSwitch.after();
-    notify(t('transfer.undo.done'));
+    notify((translate) => translate('transfer.undo.done'));
   }
 
   async function forget(): Promise<void> {

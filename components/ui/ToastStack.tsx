@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Translate } from '@/config/texts';
 import { colors } from '@/config/tokens';
 import { describeError } from '@/domain/errors';
 import { useObservable } from '@/hooks/useObservable';
@@ -16,6 +17,9 @@ const TOP_BAR = 60;
 
 const announced = new WeakSet<Toast>();
 
+const wordsOf = ({ message, error }: Toast, t: Translate): string =>
+  typeof message === 'function' ? message(t) : (message ?? describeError(error, t));
+
 function ToastRow({ toast, children }: { toast: Toast; children?: ReactNode }): ReactNode {
   const { t } = useTexts();
   return (
@@ -24,7 +28,7 @@ function ToastRow({ toast, children }: { toast: Toast; children?: ReactNode }): 
       className={`flex-row items-center rounded-control pl-4 ${toast.message ? 'bg-title' : 'bg-bad-text'}`}
     >
       <Body color={colors.card} className="flex-1 py-2">
-        {toast.message ?? describeError(toast.error, t)}
+        {wordsOf(toast, t)}
       </Body>
       {children}
       {toast.undoable && (
@@ -101,7 +105,7 @@ export function ToastStack({ overDialog }: { overDialog: boolean }): ReactNode {
     // iOS has no live regions.
     if (Platform.OS !== 'ios' || !latest || announced.has(latest)) return;
     announced.add(latest);
-    AccessibilityInfo.announceForAccessibility(latest.message ?? describeError(latest.error, t));
+    AccessibilityInfo.announceForAccessibility(wordsOf(latest, t));
   }, [latest, t]);
   const lasting = shown.filter((toast) => !isConfirmation(toast));
   const onScreen = above === 'top' ? { top: top + TOP_BAR + MARGIN, left } : { bottom: bottom + above + MARGIN, right };

@@ -1,3 +1,4 @@
+import type { Translate } from '@/config/texts';
 import type { Undoable } from '@/services/media/mediaFiles';
 import { latestProblem, reportProblem } from '@/services/problems';
 import { observable } from '@/utils/observable';
@@ -5,9 +6,12 @@ import { observable } from '@/utils/observable';
 const SHOWN_MS = { plain: 4000, undo: 10_000, error: 12_000 };
 const MOST_ERRORS = 2;
 
+/** A function is put into words when it is drawn, for an action that can change the language. */
+type Message = string | ((t: Translate) => string);
+
 export interface Toast {
   id: number;
-  message?: string;
+  message?: Message;
   /** Put into words when it is drawn. */
   error?: unknown;
   undoable?: Undoable;
@@ -76,7 +80,7 @@ export const endLocalToasts = (): void => endAll(({ local }) => local);
 export const withdrawUndo = (): void => endAll(({ undoable }) => undoable);
 
 /** Confirms something, with Undo where it can be taken back. No toast ends another's Undo. */
-export function notify(message: string, undoable?: Undoable, { local = false } = {}): void {
+export function notify(message: Message, undoable?: Undoable, { local = false } = {}): void {
   endConfirmations();
   show({ message, undoable, local });
 }
