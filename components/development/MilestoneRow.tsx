@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { OutcomeBadge } from '@/components/results/OutcomeBadge';
@@ -17,6 +17,9 @@ import { milestonesOf, startNextMilestone, type MilestoneSummary } from '@/servi
 import { formatDay } from '@/utils/dates';
 import { joinFilled } from '@/utils/text';
 
+/** What stays in view of the milestone before the current one. */
+const GLIMPSE = 32;
+
 function MilestoneStop({
   audit,
   current,
@@ -31,7 +34,7 @@ function MilestoneStop({
     <Touch
       aria-current={current}
       onPress={onPress}
-      className={`max-w-72 items-start gap-1 rounded-control border p-3 ${current ? 'border-brand bg-page' : 'border-line'}`}
+      className={`max-w-64 items-start gap-1 rounded-control border p-3 ${current ? 'border-brand bg-page' : 'border-line'}`}
     >
       <Strong numberOfLines={1} className="max-w-full">
         {milestoneLabel(audit.milestone, t) || audit.title}
@@ -39,6 +42,35 @@ function MilestoneStop({
       <OutcomeBadge outcome={audit} provisional={audit.state !== 'Completed'} />
       <Caption>{joinFilled([formatDay(audit.date, language), coverageLabel(audit, t)], '\n')}</Caption>
     </Touch>
+  );
+}
+
+/** Scrolls to the current one. */
+function Stops({ milestones }: { milestones: MilestoneSummary[] }): ReactNode {
+  const navigation = useNavigate();
+  const auditId = useAuditId();
+  const row = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Partial<Record<string, number>>>({});
+  const start = starts[auditId];
+  useEffect(() => {
+    if (start !== undefined) row.current?.scrollTo({ x: Math.max(0, start - GLIMPSE), animated: false });
+  }, [start]);
+  return (
+    <ScrollView ref={row} horizontal contentContainerClassName="gap-2">
+      {milestones.map((audit) => (
+        <View
+          key={audit.id}
+          className="flex-row"
+          onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [audit.id]: layout.x }))}
+        >
+          <MilestoneStop
+            audit={audit}
+            current={audit.id === auditId}
+            onPress={() => navigation.setParams({ auditId: audit.id })}
+          />
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
@@ -67,16 +99,7 @@ export function MilestoneRow(): ReactNode {
           <Button icon="skip-forward" label={t('development.nextMilestone')} onPress={startNext} />
         )}
       </View>
-      <ScrollView horizontal contentContainerClassName="gap-2">
-        {milestones.map((audit) => (
-          <MilestoneStop
-            key={audit.id}
-            audit={audit}
-            current={audit.id === auditId}
-            onPress={() => navigation.setParams({ auditId: audit.id })}
-          />
-        ))}
-      </ScrollView>
+      <Stops milestones={milestones} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -79,21 +79,25 @@ function EvidenceTicks({ find }: { find: SlotFinder }): ReactNode {
   );
 }
 
-/** The expected evidence to tick off, under a track's own guidance. It stays open from question to question. */
-export function EvidenceList({ find }: { find: SlotFinder }): ReactNode {
+interface EvidenceListProps {
+  find: SlotFinder;
+  open: boolean;
+  onToggle: (open: boolean) => void;
+}
+
+/** The expected evidence to tick off, under a track's own guidance. */
+export function EvidenceList({ find, open, onToggle }: EvidenceListProps): ReactNode {
   const { t, language } = useTexts();
-  const [open, setOpen] = useState(false);
   const total = useWorkbook((workbook) => guidanceOf(find(workbook), language).evidence.length);
   const inTrack = useWorkbook((workbook) => isTrack(find(workbook).scope));
   const seen = Object.values(useAnswerField(find, 'evidence')).filter((tick) => tick === 'seen').length;
-  if (total === 0) return null;
   return (
     <Disclosure
       icon="list"
       label={t(inTrack ? 'question.trackGuidance' : 'question.evidence')}
       note={t('question.seenCount', { seen, total })}
       open={open}
-      onToggle={setOpen}
+      onToggle={onToggle}
     >
       <EvidenceTicks find={find} />
     </Disclosure>

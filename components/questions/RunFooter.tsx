@@ -49,6 +49,7 @@ export function RunFooter({ onStep, ...run }: Run & { onStep: (direction: 1 | -1
     <>
       {isPhone && <Progress className="-mt-1 w-full" />}
       <Button
+        once="ifQuick"
         icon="chevron-left"
         iconOnly={isCramped}
         label={t('question.previous')}
@@ -59,6 +60,7 @@ export function RunFooter({ onStep, ...run }: Run & { onStep: (direction: 1 | -1
       {!isPhone && <Progress className="flex-1 px-3" />}
       {!isPhone && <ShortcutHelp />}
       <Button
+        once="ifQuick"
         variant="primary"
         trailingIcon={atEnd ? 'check' : 'chevron-right'}
         label={t(atEnd ? 'question.toOverview' : 'question.next')}

@@ -23,16 +23,19 @@ export function RunningResult(): ReactNode {
   const provisional = grade !== null && !completed && t('scoring.provisional');
   const coverage = coverageLabel(overall, t);
   const basis = joinFilled([provisional, coverage && isPhone ? `${evaluated}/${total}` : coverage], ' · ');
+  const figure = grade === band ? result : `↓ ${result}`;
   const title = t(completed ? 'audits.result' : 'question.runningResult');
   return (
     <>
       <Touch
-        aria-label={`${title}: ${joinFilled([result, provisional, coverage], ', ')}`}
+        aria-label={`${title}: ${joinFilled([figure, basis], ' ')}`}
         onPress={() => setOpen(true)}
         className="my-1 shrink items-center justify-center rounded-control bg-card px-3"
       >
-        <Text className="text-center text-control font-bold text-brand">{grade === band ? result : `↓ ${result}`}</Text>
-        {basis !== '' && <Text className="text-center text-xs text-body">{basis}</Text>}
+        <Text className="text-center text-control font-bold text-brand">
+          {figure}
+          {basis !== '' && <Text className="text-xs font-normal text-body">{`\n${basis}`}</Text>}
+        </Text>
       </Touch>
       {open && (
         <Dialog title={title} onClose={() => setOpen(false)}>

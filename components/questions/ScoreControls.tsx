@@ -57,24 +57,26 @@ export function ScoreControls({ find }: { find: SlotFinder }): ReactNode {
       <RatingTiles value={rating} onRate={onRate} />
       {(!completed || notEvaluated) && (
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            icon="slash"
-            label={t('scoring.notEvaluated')}
-            variant={notEvaluated ? 'selected' : 'secondary'}
-            aria-pressed={notEvaluated}
-            disabled={completed}
-            className="grow"
-            onPress={() => notEvaluated || change(NOT_EVALUATED)}
-          />
+          <View className="max-w-full grow flex-row gap-2">
+            <Button
+              icon="slash"
+              label={t('scoring.notEvaluated')}
+              variant={notEvaluated ? 'selected' : 'secondary'}
+              aria-pressed={notEvaluated}
+              disabled={completed}
+              className="shrink grow"
+              onPress={() => notEvaluated || change(NOT_EVALUATED)}
+            />
+            <Button
+              iconOnly
+              icon="delete"
+              label={t('question.clearScore')}
+              disabled={completed || (rating === null && !notEvaluated)}
+              onPress={() => change(rate(null))}
+            />
+          </View>
           {inTrack && !completed && <SameAsOtherButton find={find} />}
           {inStep && !completed && <SameForAllButton find={find} />}
-          <Button
-            iconOnly
-            icon="delete"
-            label={t('question.clearScore')}
-            disabled={completed || (rating === null && !notEvaluated)}
-            onPress={() => change(rate(null))}
-          />
         </View>
       )}
       {notEvaluated && <SkipReason find={find} />}

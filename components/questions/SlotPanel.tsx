@@ -13,16 +13,15 @@ import { SlotPoints } from '@/components/points/SlotPoints';
 import { Strong } from '@/components/ui/Type';
 import { currentSlot, otherTrack, type SlotFinder } from '@/domain/audits/run';
 import { isTrack, type Slot } from '@/domain/audits/slots';
-import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 
-import { EvidenceList } from './EvidenceList';
 import { FindingField } from './FindingField';
 import { FlagButton } from './FlagButton';
 import { ScoreControls } from './ScoreControls';
 import { useSlotAtTap } from './useAnswer';
 import type { FindingRequest } from './useRun';
+import { WithEvidence } from './WithEvidence';
 
 interface SlotPanelProps {
   find: SlotFinder;
@@ -44,7 +43,6 @@ export function SlotPanel({ find, sideBySide, request, onTouch, onOpenDocument }
   const highlighted = useWorkbook((workbook) => find(workbook) === currentSlot(workbook)) && paired && sideBySide;
   // Otherwise a tab names the track.
   const named = track !== undefined && (sideBySide || !paired);
-  const isPhone = useLayout() === 'phone';
   const hasEarlier = useWorkbook((workbook) => workbook.earlier.has(find(workbook).key));
   const slotAtTap = useSlotAtTap(find);
   const touch = (): void => onTouch(slotAtTap());
@@ -62,22 +60,21 @@ export function SlotPanel({ find, sideBySide, request, onTouch, onOpenDocument }
           <EarlierScore find={find} />
         </View>
       )}
-      {/* On a phone the score and the finding come first, to be in reach without scrolling. */}
-      {!isPhone && <EvidenceList find={find} />}
-      <ScoreControls find={find} />
-      <EarlierFinding find={find} />
-      <FindingField find={find} request={request} onFocus={touch} />
-      <SlotInks find={find} />
-      <View className="flex-row flex-wrap gap-2">
-        <SlotPhotoButtons find={find} />
-        <SlotInkButton find={find} />
-        <SlotDocumentButton find={find} />
-        <SlotNoteButton find={find} />
-        <FlagButton find={find} />
-      </View>
-      <SlotPhotos find={find} />
-      <SlotDocuments find={find} onOpen={onOpenDocument} />
-      {isPhone && <EvidenceList find={find} />}
+      <WithEvidence find={find} isWide={sideBySide && !paired}>
+        <ScoreControls find={find} />
+        <EarlierFinding find={find} />
+        <FindingField find={find} request={request} onFocus={touch} />
+        <SlotInks find={find} />
+        <View className="flex-row flex-wrap gap-1">
+          <SlotPhotoButtons find={find} />
+          <SlotInkButton find={find} />
+          <SlotDocumentButton find={find} />
+          <SlotNoteButton find={find} />
+          <FlagButton find={find} />
+        </View>
+        <SlotPhotos find={find} />
+        <SlotDocuments find={find} onOpen={onOpenDocument} />
+      </WithEvidence>
       <SlotPoints find={find} />
     </View>
   );

@@ -61,12 +61,17 @@ export function buildWorkbook(parts: WorkbookParts): Workbook {
 export const changesResult = (changes: AnswerChanges): boolean =>
   [...changes.values()].some((change) => 'rating' in change || 'notEvaluated' in change || 'notYetDue' in change);
 
-/** The workbook after the changes. The first one moves a Draft to InProgress. Unchanged parts stay the same objects. */
+/** A bookmark is no work on the audit yet. */
+const startsWork = (changes: AnswerChanges): boolean =>
+  [...changes.values()].some((change) => Object.keys(change).some((field) => field !== 'flagged'));
+
+/** The workbook after the changes. The first entry moves a Draft to InProgress. Unchanged parts stay the same objects. */
 export function withChanges(workbook: Workbook, changes: AnswerChanges): Workbook {
   if (changes.size === 0) return workbook;
   const answers = new Map(workbook.answers);
   for (const [key, change] of changes) answers.set(key, { ...answerOf(workbook, key), ...change });
-  const audit: Audit = workbook.audit.state === 'Draft' ? { ...workbook.audit, state: 'InProgress' } : workbook.audit;
+  const starts = workbook.audit.state === 'Draft' && startsWork(changes);
+  const audit: Audit = starts ? { ...workbook.audit, state: 'InProgress' } : workbook.audit;
   const next = { ...workbook, audit, answers };
   return changesResult(changes) ? { ...next, result: score(next) } : next;
 }

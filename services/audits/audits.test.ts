@@ -35,6 +35,17 @@ test('the first answer starts the audit, and its result is stored with it', asyn
   expect(await storedAudit(id)).toMatchObject({ state: 'InProgress', percent: 80, grade: 'B', evaluated: 3 });
 });
 
+test('a bookmark is kept, and leaves a Draft a Draft', async () => {
+  const id = await addAudit();
+  changeAnswer(id, '2.1@', { flagged: true });
+  await flushDrafts();
+  const { audit, answers } = await workbookOf(id);
+  expect([audit.state, answers.get('2.1@').flagged]).toEqual(['Draft', true]);
+  changeAnswer(id, '2.1@', { finding: 'No budget' });
+  await flushDrafts();
+  expect((await storedAudit(id)).state).toBe('InProgress');
+});
+
 test('Complete lists what is missing, then freezes the answers until Reopen', async () => {
   const id = await addAudit();
   await rateAll(id, (_, index) => (index > 1 ? 10 : undefined));

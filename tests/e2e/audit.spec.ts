@@ -39,7 +39,7 @@ test('10, 8 and 6 make 80.0 % and a provisional B; a low score needs a finding',
     await expect(heading(page)).toHaveText(third);
   }
   await score(page, 6);
-  await expect(runningResult(page)).toHaveAccessibleName(/B · 80\.0\s%, provisional, 3 of 60 evaluated/);
+  await expect(runningResult(page)).toHaveAccessibleName(/B · 80\.0\s% provisional · 3 of 60 evaluated/);
   await button(page, 'Next').click();
   await expect(field(page, 'Finding')).toHaveValue('');
 
@@ -112,7 +112,7 @@ test('a potential analysis turns yellow above 20 %, and filters keep a question 
   await createAudit(page, { kind: 'Potential analysis' });
   await button(page, 'Start').click();
   await scoreAll(page, ['Yellow', 'Green', 'Green', 'Green', 'Green']);
-  await expect(runningResult(page)).toHaveAccessibleName(/Green, provisional, 5 of 35/);
+  await expect(runningResult(page)).toHaveAccessibleName(/Green provisional · 5 of 35/);
   await button(page, 'Previous').click();
   await button(page, 'Not evaluated').click();
   await page.getByRole('checkbox', { name: 'Come back to this' }).click();
