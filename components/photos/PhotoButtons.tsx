@@ -8,37 +8,28 @@ import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted } from '@/hooks/useWorkbook';
 
 import { PlacementPicker } from './PlacementPicker';
-import { usePhotoActions } from './usePhotoActions';
+import { usePhotoActions, type PhotoEvents } from './usePhotoActions';
 
-interface PhotoButtonsProps {
+interface PhotoButtonsProps extends PhotoEvents {
   ids: string[];
   /** Where the photos are now, if in one place. */
   current?: Placement;
-  onMoved?: () => void;
-  onDeleted?: () => void;
 }
 
 /** Assign, Share and Delete, for one photo or several. */
-export function PhotoButtons({ ids, current, onMoved, onDeleted }: PhotoButtonsProps): ReactNode {
+export function PhotoButtons({ ids, current, ...events }: PhotoButtonsProps): ReactNode {
   const { t } = useTexts();
   const editable = !useIsCompleted();
   const look = { iconOnly: useLayout() === 'phone', disabled: ids.length === 0 };
-  const { move, remove, share } = usePhotoActions();
+  const { move, remove, share } = usePhotoActions(events);
   const [assigning, setAssigning] = useState(false);
-  const [moveTo] = useCommand((target: Placement) => move(ids, target).then(onMoved));
+  const [moveTo] = useCommand((target: Placement) => move(ids, target));
   return (
     <>
       {editable && <Button {...look} icon="link" label={t('photos.assign')} onPress={() => setAssigning(true)} />}
       <Button {...look} icon="share-2" label={t('common.share')} onPress={() => share(ids)} />
       {editable && (
-        <Button
-          {...look}
-          once
-          variant="danger"
-          icon="trash-2"
-          label={t('common.delete')}
-          onPress={() => remove(ids).then((deleted) => deleted && onDeleted?.())}
-        />
+        <Button {...look} once variant="danger" icon="trash-2" label={t('common.delete')} onPress={() => remove(ids)} />
       )}
       {assigning && (
         <PlacementPicker

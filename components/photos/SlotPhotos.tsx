@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 
+import { ScrollerContext } from '@/components/ui/FormScroll';
 import { Touch } from '@/components/ui/Touch';
 import { Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
@@ -10,7 +12,7 @@ import { useTexts } from '@/hooks/useTexts';
 import { useAuditId, useWorkbook } from '@/hooks/useWorkbook';
 
 import { PhotoTile, ShotTile, STRIP_BOX } from './StripTiles';
-import { usePhotosAt } from './useAlbum';
+import { useAlbum, usePhotosAt } from './useAlbum';
 
 const MOST_SHOWN = 5;
 
@@ -29,14 +31,32 @@ function FurtherTile({ count, photoId }: { count: number; photoId: string }): Re
   );
 }
 
+/** Scrolls to the strip when the slot in view gains photos, also if that was behind the camera's screen. */
+function useRevealOnArrival(slotKey: string, count: number): RefObject<View | null> {
+  const strip = useRef<View>(null);
+  const scroller = useContext(ScrollerContext);
+  const isRead = useAlbum() !== undefined;
+  const seen = useRef({ slotKey: '', count: 0 });
+  useFocusEffect(
+    useCallback(() => {
+      if (seen.current.slotKey === slotKey && count > seen.current.count) scroller?.reveal(strip.current);
+      if (isRead) seen.current = { slotKey, count };
+    }, [slotKey, count, isRead, scroller]),
+  );
+  return strip;
+}
+
 /** A slot's thumbnails; nothing where it has none. */
 export function SlotPhotos({ find }: { find: SlotFinder }): ReactNode {
-  const { photos, shots } = usePhotosAt(useWorkbook(find));
-  if (photos.length + shots.length === 0) return null;
+  const slot = useWorkbook(find);
+  const { photos, shots } = usePhotosAt(slot);
+  const count = photos.length + shots.length;
+  const strip = useRevealOnArrival(slot.key, count);
+  if (count === 0) return null;
   const shown = photos.length > MOST_SHOWN + 1 ? photos.slice(0, MOST_SHOWN) : photos;
   const firstHidden = photos[shown.length];
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View ref={strip} collapsable={false} className="flex-row flex-wrap gap-2">
       {shown.map((photo, index) => (
         <PhotoTile key={photo.id} photo={photo} index={index} />
       ))}

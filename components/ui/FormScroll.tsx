@@ -1,28 +1,36 @@
-import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 
-import { useStableHandler } from '@/hooks/useStableHandler';
+import { scrollIntoView, useFieldReveal } from './keyboard';
 
-import { useFieldReveal } from './keyboard';
+interface Scroller {
+  toTop: () => void;
+  /** Scrolls down just far enough to show it. */
+  reveal: (view: View | null) => void;
+}
 
-const ScrollToTop = createContext<(() => void) | null>(null);
+/** Moves the `FormScroll` around the caller. */
+export const ScrollerContext = createContext<Scroller | null>(null);
 
-/** Scrolls the `FormScroll` around the caller to its top whenever `page` changes. */
+/** Scrolls to the top whenever `page` changes. */
 export function useScrollToTopOn(page: string): void {
-  const scrollToTop = useContext(ScrollToTop);
-  useEffect(() => scrollToTop?.(), [page, scrollToTop]);
+  const scroller = useContext(ScrollerContext);
+  useEffect(() => scroller?.toTop(), [page, scroller]);
 }
 
 /** Scrolls, and brings the field being typed in above the phone's keyboard. */
 export function FormScroll(props: ScrollViewProps): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const [reveal, offset] = useFieldReveal(() => scroll.current);
-  const scrollToTop = useStableHandler(() => {
-    if (offset.current > 0) scroll.current?.scrollTo({ y: 0, animated: false });
-  });
+  const [scroller] = useState<Scroller>(() => ({
+    toTop() {
+      if (offset.current > 0) scroll.current?.scrollTo({ y: 0, animated: false });
+    },
+    reveal: (view) => scrollIntoView(scroll.current, offset, view),
+  }));
   return (
-    <ScrollToTop value={scrollToTop}>
+    <ScrollerContext value={scroller}>
       <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" scrollEventThrottle={50} {...reveal} {...props} />
-    </ScrollToTop>
+    </ScrollerContext>
   );
 }

@@ -1,9 +1,31 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import { DeviceEventEmitter, Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
+import {
+  DeviceEventEmitter,
+  Keyboard,
+  TextInput,
+  type ScrollView,
+  type ScrollViewProps,
+  type View,
+} from 'react-native';
 
 const MARGIN = 16;
 
 type Reveal = Required<Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>>;
+
+/** Scrolls down until the view's end shows, or its start is at the top. `offset` is how far it is scrolled now. */
+export function scrollIntoView(
+  scroll: ScrollView | null | undefined,
+  offset: RefObject<number>,
+  view: Pick<View, 'measureInWindow'> | null,
+  isWanted: (viewHeight: number) => boolean = () => true,
+): void {
+  scroll?.getNativeScrollRef()?.measureInWindow((_x, top, _width, height) => {
+    view?.measureInWindow((_left, viewTop, _viewWidth, viewHeight) => {
+      const hidden = Math.min(viewTop + viewHeight + MARGIN - (top + height), viewTop - top);
+      if (isWanted(viewHeight) && hidden > 0) scroll.scrollTo({ y: offset.current + hidden });
+    });
+  });
+}
 
 /** Properties for a scroll view that keep the field being typed in above the keyboard, and how far it is scrolled. */
 export function useFieldReveal(scrollView: () => ScrollView | null | undefined): [Reveal, RefObject<number>] {
@@ -12,14 +34,10 @@ export function useFieldReveal(scrollView: () => ScrollView | null | undefined):
 
   function reveal({ onlyIfGrown = false } = {}): void {
     if (!Keyboard.isVisible()) return;
-    const scroll = scrollView();
-    scroll?.getNativeScrollRef()?.measureInWindow((_x, top, _width, height) => {
-      TextInput.State.currentlyFocusedInput()?.measureInWindow((_left, fieldTop, _fieldWidth, fieldHeight) => {
-        const isWanted = !onlyIfGrown || fieldHeight > lastFieldHeight.current;
-        lastFieldHeight.current = fieldHeight;
-        const hidden = Math.min(fieldTop + fieldHeight + MARGIN - (top + height), fieldTop - top);
-        if (isWanted && hidden > 0) scroll.scrollTo({ y: offset.current + hidden });
-      });
+    scrollIntoView(scrollView(), offset, TextInput.State.currentlyFocusedInput(), (fieldHeight) => {
+      const hasGrown = fieldHeight > lastFieldHeight.current;
+      lastFieldHeight.current = fieldHeight;
+      return hasGrown || !onlyIfGrown;
     });
   }
 

@@ -29,6 +29,8 @@ export const photos = defineTexts({
     added_other: '{{count}} photos added to: {{place}}',
     moved_one: '{{count}} photo moved to: {{place}}',
     moved_other: '{{count}} photos moved to: {{place}}',
+    alreadyThere_one: 'The photo is already at: {{place}}',
+    alreadyThere_other: 'The photos are already at: {{place}}',
     deleted_one: '{{count}} photo deleted',
     deleted_other: '{{count}} photos deleted',
     deleteTitle_one: 'Delete this photo?',
@@ -82,6 +84,7 @@ export const photos = defineTexts({
       next: 'Next photo',
       caption: 'Caption',
       picture: 'Photo',
+      proposals: 'Assign with one tap',
       makeFirst: 'Move to the front',
     },
     errors: {
@@ -128,6 +131,8 @@ export const photos = defineTexts({
     added_other: '{{count}} Fotos hinzugefügt: {{place}}',
     moved_one: '{{count}} Foto verschoben nach: {{place}}',
     moved_other: '{{count}} Fotos verschoben nach: {{place}}',
+    alreadyThere_one: 'Das Foto gehört bereits zu: {{place}}',
+    alreadyThere_other: 'Die Fotos gehören bereits zu: {{place}}',
     deleted_one: '{{count}} Foto gelöscht',
     deleted_other: '{{count}} Fotos gelöscht',
     deleteTitle_one: 'Dieses Foto löschen?',
@@ -181,6 +186,7 @@ export const photos = defineTexts({
       next: 'Nächstes Foto',
       caption: 'Bildunterschrift',
       picture: 'Foto',
+      proposals: 'Mit einem Tipp zuordnen',
       makeFirst: 'An den Anfang',
     },
     errors: {

@@ -25,6 +25,8 @@ export interface Photo extends Placement {
   /** Whether a photo that belongs to no question may leave the device in a report or hand-over. */
   inReport: boolean;
   takenAt: Instant;
+  /** The audit's `lastSlot` at that time; null if it is not known. */
+  openSlot: string | null;
 }
 
 export interface PhotoPlace extends Placement {
@@ -38,7 +40,7 @@ export interface Destination extends PhotoPlace {
 }
 
 /** A picture as it arrived: safe, but not yet processed. Its photo will have the same id. */
-export interface Shot extends Destination {
+export interface Shot extends Destination, Pick<Photo, 'takenAt' | 'openSlot'> {
   id: string;
   file: string;
   /** The name of the user's file; empty for the camera's. */
@@ -47,7 +49,6 @@ export interface Shot extends Destination {
   resumptions: number;
   /** Its file's metadata has been removed. Only then may a file of the user's enter an archive. */
   cleaned: boolean;
-  takenAt: Instant;
 }
 
 export const filesOf = ({ baseFile, file, reportFile, thumbFile }: Photo): string[] => [

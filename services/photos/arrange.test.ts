@@ -4,9 +4,10 @@ import { translator } from '@/config/texts';
 import { slotKey, slotRef, WHOLE_AUDIT } from '@/domain/audits/slots';
 import { goesIntoReport, gridRows, groupPhotos } from '@/domain/photos/album';
 import { filesOf } from '@/domain/photos/photo';
+import { afterAssigning, proposedSlots } from '@/domain/photos/sorting';
 import { completeAudit, deleteAudit } from '@/services/audits/lifecycle';
 import { read, write } from '@/services/db/database';
-import { photos } from '@/services/db/tables';
+import { audits, photos } from '@/services/db/tables';
 import { fileStore } from '@/services/device/fileStore';
 import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
 import { addTestPhoto, photosOf } from '@/tests/support/photos';
@@ -129,4 +130,31 @@ test('sharing hands out the flattened copy under a safe name of its own', async 
     'Door_module - 3.2 - Process development - A (2).jpg',
   ]);
   expect(files[0].uri).toBe(await fileStore.uri(thumbFile));
+});
+
+test('a move counts only the photos that were elsewhere', async () => {
+  const [[there], [elsewhere]] = [await add(product, 'AB'), await add(WHOLE_AUDIT, 'C')];
+  expect((await movePhotos(auditId, [there], product)).count).toBe(0);
+  expect((await movePhotos(auditId, [there, elsewhere], product)).count).toBe(1);
+  expect(await layout()).toEqual(['ABC']);
+});
+
+test('sorting goes on with the next unsorted photo, past ticked ones and round to the first', async () => {
+  const [, ticked] = await add(WHOLE_AUDIT, 'ABC');
+  await add(product, 'D');
+  await setInReport(auditId, ticked, true);
+  const all = (await groups()).flatMap((group) => group.photos);
+  expect(all.map((photo) => afterAssigning(all, photo).caption)).toEqual(['C', 'C', 'A', 'D']);
+  expect(afterAssigning(all.slice(1), all[2])).toBe(all[2]);
+});
+
+test('the question that was open at the shot is proposed first, then the last ones used', async () => {
+  const turnTo = (lastSlot) => write((sql) => audits.update(sql, auditId, { lastSlot }));
+  await turnTo('3.2@process');
+  const { openSlot } = await addTestPhoto(auditId, WHOLE_AUDIT);
+  await turnTo('2.5@');
+  const workbook = await workbookOf(auditId);
+  const proposed = (...given) => proposedSlots(workbook, ...given).map(({ key }) => key);
+  expect(proposed(openSlot, ['2.2@', '3.2@process', '9.9@', '2.3@', '2.4@'])).toEqual(['3.2@process', '2.2@', '2.3@']);
+  expect([proposed('', []), proposed(null, [])]).toEqual([['2.1@'], []]);
 });

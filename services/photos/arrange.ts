@@ -54,8 +54,15 @@ async function putBack(sql: Sql, earlier: Photo[], put: (photo: Photo) => Promis
   }
 }
 
-/** Moves photos to the end of a slot's, or of the audit's own, where they start without the tick for the report. */
-export async function movePhotos(auditId: string, ids: string[], target: Placement): Promise<Undoable> {
+/**
+ * Moves photos to the end of a slot's, or of the audit's own, where they start without the tick for the report. Those
+ * that are there already stay as they are, and are not counted.
+ */
+export async function movePhotos(
+  auditId: string,
+  ids: string[],
+  target: Placement,
+): Promise<Undoable & { count: number }> {
   const moved = await change(auditId, async (sql) => {
     if (!(await hasPlace(sql, auditId, target))) throw new AppError('common.errors.gone');
     const leaving = (await readPhotos(sql, auditId, ids)).filter((photo) => slotKey(photo) !== slotKey(target));
@@ -74,7 +81,10 @@ export async function movePhotos(auditId: string, ids: string[], target: Placeme
       'UPDATE photos SET questionId = ?, scope = ?, position = ?, inReport = ? WHERE id = ?',
       ...[questionId, scope, position, Number(inReport), id],
     );
-  return { undo: () => change(auditId, (sql) => putBack(sql, moved, (photo) => moveBack(sql, photo))) };
+  return {
+    count: moved.length,
+    undo: () => change(auditId, (sql) => putBack(sql, moved, (photo) => moveBack(sql, photo))),
+  };
 }
 
 /** Puts a photo at `index` among those of its slot. */

@@ -14,7 +14,7 @@ import { nextPosition } from './arrange';
 import { addCopiesOf, keepJpeg, PHOTO_QUALITY, withPicture } from './reducedCopies';
 
 /** Turns a raw shot into a photo. One transaction swaps their rows, so a kill leaves exactly one of the two. */
-export async function developShot({ id, file: shotFile, takenAt }: Shot): Promise<void> {
+export async function developShot({ id, file: shotFile, takenAt, openSlot }: Shot): Promise<void> {
   const uri = await fileStore.uri(shotFile);
   await withNewFiles(async (add) => {
     const [{ file, width, height }, copies] = await withPicture(uri, (picture) =>
@@ -44,6 +44,7 @@ export async function developShot({ id, file: shotFile, takenAt }: Shot): Promis
         position: await nextPosition(sql, destination),
         inReport: false,
         takenAt,
+        openSlot,
       });
       if (shot.pointId) await linkPhotos(sql, [{ photoId: id, auditId, pointId: shot.pointId }]);
       await shots.remove(sql, id);

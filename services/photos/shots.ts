@@ -72,7 +72,7 @@ async function secure(destination: Destination, { uri, name }: Arrival): Promise
   if (size > limits.imageBytes) throw new AppError('photos.errors.tooLarge', { limit: limits.imageBytes / MEGABYTE });
   return withNewFiles(async (add) => {
     const { file } = await add(uri, 'shot');
-    const shot = {
+    const arrived = {
       id: newId(),
       auditId,
       questionId,
@@ -84,11 +84,11 @@ async function secure(destination: Destination, { uri, name }: Arrival): Promise
       cleaned: false,
       takenAt: now(),
     };
-    await write(async (sql) => {
-      await requireEditable(sql, auditId);
+    return write(async (sql) => {
+      const shot = { ...arrived, openSlot: (await requireEditable(sql, auditId)).lastSlot };
       await shots.insert(sql, shot);
+      return shot;
     });
-    return shot;
   });
 }
 

@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import { middleOf } from './layout';
 
 export const pad = (page: Page) => page.getByRole('img', { name: /^(Handwriting pad|Schreibfläche)$/ });
 
@@ -12,6 +14,23 @@ export async function drawStrokes(page: Page, strokes) {
     for (const point of rest) await page.mouse.move(x + point.x, y + point.y);
     await page.mouse.up();
   }
+}
+
+/** Rests a hand on the surface, then draws 100 points to the right from its middle with a stylus. */
+export async function writeBesideHand(page: Page, surface: Locator) {
+  await surface.hover();
+  const { x, y } = await middleOf(surface);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 150, y: y + 80 }] });
+  for (const [type, right] of [
+    ['mousePressed', 0],
+    ['mouseMoved', 50],
+    ['mouseReleased', 100],
+  ]) {
+    await devTools.send('Input.dispatchMouseEvent', { type, pointerType: 'pen', button: 'left', x: x + right, y });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await devTools.detach();
 }
 
 /** Serves, in place of Tesseract's worker, one that reads the same text in every picture. */
