@@ -15,6 +15,7 @@ import { EmptyCard } from '@/components/ui/EmptyCard';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { placementOf } from '@/domain/photos/album';
 import { afterAssigning } from '@/domain/photos/sorting';
+import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { useIsCompleted } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
@@ -24,6 +25,7 @@ function Viewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
   useToastsAbove('top');
   const { auditId, photoId } = route.params;
   const completed = useIsCompleted();
+  const isPhone = useLayout() === 'phone';
   const { width, height } = useWindowDimensions();
   const all = usePhotoGroups()?.flatMap(({ photos }) => photos.map((photo, index) => ({ photo, index })));
   const ids = all?.map(({ photo }) => photo.id) ?? [];
@@ -79,7 +81,7 @@ function Viewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactNode {
           <FormScroll>
             <PhotoDetails {...shown} />
             {!completed && photo.questionId === null && <Proposals photoId={photo.id} {...events} />}
-            <View className={`gap-2 px-3 pb-3 ${sideways ? '' : 'flex-row flex-wrap'}`}>
+            <View className={`gap-2 px-3 pb-3 ${sideways && !isPhone ? '' : 'flex-row flex-wrap'}`}>
               {!completed && (
                 <Button variant="primary" icon="edit-2" className="grow" label={t('common.edit')} onPress={edit} />
               )}

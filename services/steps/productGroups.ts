@@ -22,14 +22,15 @@ export async function listGroups(sql: Sql, language: Language): Promise<ProductG
   }));
 }
 
-/** By step id. The audit's date decides which is the last, not when it was completed. */
+/** By step id. The audit's date decides which is the last, not when it was completed. "Not rated" hides no result. */
 export async function lastStepResults(sql: Sql): Promise<Map<string, StepResult>> {
   const rows = await sql.all<Record<'stepId' | 'outcome' | 'auditId' | 'title' | 'date' | 'ruleSet', string>>(
     `SELECT stepId, outcome, auditId, title, date, ruleSet FROM (
        SELECT step.key AS stepId, step.value AS outcome, audits.id AS auditId, title, date, ruleSet,
-         ROW_NUMBER() OVER (PARTITION BY step.key ORDER BY date DESC, completedAt DESC) AS recency
+         ROW_NUMBER() OVER (
+           PARTITION BY step.key ORDER BY step.value ->> 'evaluated' = 0, date DESC, completedAt DESC) AS recency
        FROM audits, json_each(scopeResults) AS step
-       WHERE productGroupId IS NOT NULL AND state = 'Completed' AND step.value ->> 'evaluated' > 0)
+       WHERE productGroupId IS NOT NULL AND state = 'Completed')
      WHERE recency = 1`,
   );
   return new Map(rows.map(({ stepId, outcome, ...audit }) => [stepId, { ...JSON.parse(outcome), ...audit }]));

@@ -119,6 +119,11 @@ test('one project through two milestones to both PDFs', async ({ page }) => {
   for (const part of ['93.3 %', '98.3 %', '87.1 %', '91.8 %', 'Concept', 'Design freeze'])
     expect(designFreeze).toContain(part);
 
+  await page.setViewportSize({ width: 360, height: 1600 });
+  await button(page, 'Start next milestone').click();
+  await expect(button(page, 'Prototype')).toBeInViewport({ ratio: 0.99 });
+  await page.setViewportSize({ width: 1280, height: 800 });
+
   await button(page, 'Concept').click();
   await expect(button(page, 'Open points')).toHaveAccessibleName(/0 open/);
   await button(page, 'Open points').click();

@@ -15,7 +15,7 @@ import {
   savedPhoto,
   SMALL,
 } from './support/editor';
-import { button, field, radio, shown } from './support/flows';
+import { button, createAudit, field, radio, shown } from './support/flows';
 import { pad, writeBesideHand } from './support/pen';
 import { chooseFromLibrary, jpegFile, pressShutter, smallJpeg, startAudit, tiles } from './support/photos';
 
@@ -132,4 +132,17 @@ test('a restore is confirmed in the language that it brings', async ({ page }) =
   await pickWith(page, 'Restore', backup);
   await button(page, 'Restore and replace').click();
   await expect(shown(page, 'Sicherung wiederhergestellt')).toBeVisible();
+});
+
+test('no tile or small button stands alone in a row', async ({ page }) => {
+  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  const expectOneRow = (a, b) => expect.poll(async () => (await topOf(a)) - (await topOf(b))).toBe(0);
+  await page.setViewportSize(PHONE);
+  await createAudit(page, { kind: 'Development audit' });
+  await button(page, 'P3 Planning').click();
+  await expectOneRow('Not evaluated', 'Clear score');
+  await expectOneRow('Take photo', 'Come back to this');
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.goto('/');
+  await expectOneRow('0, Completed', '0, Overdue points');
 });
