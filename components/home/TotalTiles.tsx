@@ -23,11 +23,26 @@ export function TotalTiles({ totals, onFilter }: TotalTilesProps): ReactNode {
     <View className="flex-row flex-wrap gap-3">
       <View className={pair}>
         <Tile icon="clipboard" title={String(totals.all)} caption={t('home.allAudits')} onPress={show({})} />
-        <Tile icon="edit-3" title={String(totals.InProgress)} caption={t('audits.state.InProgress')} onPress={show({ state: 'InProgress' })} />
+        <Tile
+          icon="edit-3"
+          title={String(totals.InProgress)}
+          caption={t('audits.state.InProgress')}
+          onPress={show({ state: 'InProgress' })}
+        />
       </View>
       <View className={pair}>
-        <Tile icon="check-circle" title={String(totals.Completed)} caption={t('audits.state.Completed')} onPress={show({ state: 'Completed' })} />
-        <Tile icon="alert-circle" title={String(totals.overduePoints)} caption={t('home.overduePoints')} onPress={() => navigation.navigate('AllPoints', { only: 'overdue' })} />
+        <Tile
+          icon="check-circle"
+          title={String(totals.Completed)}
+          caption={t('audits.state.Completed')}
+          onPress={show({ state: 'Completed' })}
+        />
+        <Tile
+          icon="alert-circle"
+          title={String(totals.overduePoints)}
+          caption={t('home.overduePoints')}
+          onPress={() => navigation.navigate('AllPoints', { only: 'overdue' })}
+        />
       </View>
     </View>
   );

@@ -73,7 +73,13 @@ export function InkPad({ strokes, onChange, locked, children }: InkPadProps): Re
           disabled={frozen}
           onPress={() => onChange((before) => before.slice(0, -1))}
         />
-        <Button iconOnly={isLow} icon="trash" label={t('common.clear')} disabled={frozen} onPress={() => onChange(() => [])} />
+        <Button
+          iconOnly={isLow}
+          icon="trash"
+          label={t('common.clear')}
+          disabled={frozen}
+          onPress={() => onChange(() => [])}
+        />
       </View>
       <View
         pointerEvents={size === UNMEASURED ? 'none' : 'auto'}

@@ -90,7 +90,9 @@ export function Sheet({
               ) : (
                 <Content>{content}</Content>
               )}
-              {footer && !buttonsOnTop && <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>}
+              {footer && !buttonsOnTop && (
+                <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>
+              )}
             </View>
             <Pressable
               aria-hidden

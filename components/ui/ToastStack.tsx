@@ -27,7 +27,8 @@ function ToastRow({ toast, children }: { toast: Toast; children?: ReactNode }): 
       role={toast.message ? 'status' : 'alert'}
       className={`flex-row items-center rounded-control pl-4 ${toast.message ? 'bg-title' : 'bg-bad-text'}`}
     >
-      <Body color={colors.card} className="flex-1 py-2">
+      {/* Beside three buttons a phone has room for one word a line. */}
+      <Body color={colors.card} className="my-2 flex-1" numberOfLines={children ? 2 : undefined}>
         {wordsOf(toast, t)}
       </Body>
       {children}

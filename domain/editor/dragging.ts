@@ -1,5 +1,16 @@
 import { limits } from '@/config/limits';
-import { boundsOf, centreOf, cornersOf, distance, distanceToRect, longSide, minus, nearestIn, rectAround, type Point } from '@/domain/drawing/geometry';
+import {
+  boundsOf,
+  centreOf,
+  cornersOf,
+  distance,
+  distanceToRect,
+  longSide,
+  minus,
+  nearestIn,
+  rectAround,
+  type Point,
+} from '@/domain/drawing/geometry';
 import { extendStroke } from '@/domain/drawing/stroke';
 import { isUpright, keptRect, pictureRect, type Mark } from '@/domain/photos/edits';
 
@@ -50,7 +61,8 @@ function gripAt(session: Session, spot: Point): Grip {
   const handle = held ? handleAt(handlesOf(held), centreOf(markBounds(held)), spot, HANDLE_REACH / lens.scale) : null;
   if (held && handle !== null) return { on: 'mark', index: selected!, mark: held, handle };
 
-  const isTakeable = (mark: Mark): boolean => mark === held || tool === 'select' || (isUpright(tool) && mark.kind === tool);
+  const isTakeable = (mark: Mark): boolean =>
+    mark === held || tool === 'select' || (isUpright(tool) && mark.kind === tool);
   const index = pick(marks, spot, lens, isTakeable);
   if (index !== null) return { on: 'mark', index, mark: marks[index]!, handle: null };
   return { on: 'blank', draws: tool === 'select' || isUpright(tool) ? null : tool };

@@ -1,6 +1,17 @@
 import fc from 'fast-check';
 
-import { boundsOf, cornersOf, distance, distanceToRect, minus, plus, times, turnPoint, turnSize, wholeOf } from '@/domain/drawing/geometry';
+import {
+  boundsOf,
+  cornersOf,
+  distance,
+  distanceToRect,
+  minus,
+  plus,
+  times,
+  turnPoint,
+  turnSize,
+  wholeOf,
+} from '@/domain/drawing/geometry';
 import { editsWith, mark } from '@/tests/support/marks';
 
 import { CROP_RATIOS, cropHandles, cropToRatio, drawCrop, moveCrop, resizeCrop } from './crop';
@@ -163,7 +174,8 @@ describe('a label', () => {
   it.each(['label', 'marker'])('is left out whole by a crop that just misses its spot: %s', (kind) => {
     const edits = editsWith(mark(kind, [500, 520], { text: '12', size: 60 }));
     const figures = (height) =>
-      flattenedScene({ ...edits, crop: wholeOf({ width: 1000, height }) }, { uri: '', width: 1000, height: 800 }).figures;
+      flattenedScene({ ...edits, crop: wholeOf({ width: 1000, height }) }, { uri: '', width: 1000, height: 800 })
+        .figures;
     expect(figures(515)).toEqual([]);
     expect(figures(525).at(-1)).toMatchObject({ text: '12' });
   });
@@ -193,7 +205,11 @@ describe('a label', () => {
 
   it.each([
     ['far from any arrow', [crack(1000, 300), mark('arrow', [1000, 700, 1000, 900])], 1200],
-    ['under a black-out', [crack(1000, 640), mark('arrow', [1000, 700, 1000, 900]), mark('blackout', [700, 590, 1300, 690])], 860],
+    [
+      'under a black-out',
+      [crack(1000, 640), mark('arrow', [1000, 700, 1000, 900]), mark('blackout', [700, 590, 1300, 690])],
+      860,
+    ],
   ])('keeps its spot in a turn when it is %s', (_, marks, x) => {
     expect(turnEdits(editsWith(...marks), photo).marks[0].points).toEqual([{ x, y: 1000 }]);
   });

@@ -38,7 +38,10 @@ function turnLabel(label: Mark, arrows: Mark[], kept: Rect, picture: Size): Mark
   const shown = shownMark(label, kept);
   const plate = markBounds(shown);
   const gapTo = (spot: Point): number => distanceToRect(spot, plate);
-  const visible = arrows.filter(({ points }) => distanceToStroke(shown.points[0]!, points) < 2 * longSide(plate)).flatMap(spotsAlong).filter((spot) => gapTo(spot) > 0);
+  const visible = arrows
+    .filter(({ points }) => distanceToStroke(shown.points[0]!, points) < 2 * longSide(plate))
+    .flatMap(spotsAlong)
+    .filter((spot) => gapTo(spot) > 0);
   if (visible.length === 0 || isCroppedAway(label, kept)) return onItsSpot;
 
   const area = turnRect(kept, picture, 1);

@@ -103,6 +103,7 @@ test('a whole audit by keyboard: the Complete gate, a key question at 0, and Reo
   await expect(field(page, 'Finding')).toHaveValue('No budget 4 0');
   await expect(field(page, 'Finding')).not.toBeEditable();
   await expect(radio(page, 10)).toBeDisabled();
+  await expect(button(page, 'Result:')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Reopen').click();
   await expect(result(page)).toContainText('provisional');

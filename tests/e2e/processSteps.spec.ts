@@ -55,7 +55,8 @@ test('each step has its result, and the group their average, in overview, PDF, C
 
   await page.goto('/product-groups');
   await expect(stepRow(page, 'Moulding')).toContainText(/Trim line.*24 of 26 evaluated.*A · 100\.0\s%/);
-  await expect(stepRow(page, 'Painting')).toContainText('B · 94.6 %');
+  await expect(stepRow(page, 'Painting')).toContainText(/B · 94\.6\s%.*Lowered from A to B/);
+  await expect(page.getByRole('main')).toContainText(/Product group average2 of 3 steps rated97\.3\s%/);
   await expect(stepRow(page, 'Packing')).toContainText('No completed audit yet');
 });
 

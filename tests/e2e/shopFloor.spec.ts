@@ -135,7 +135,7 @@ test('a restore is confirmed in the language that it brings', async ({ page }) =
 });
 
 test('no tile or small button stands alone in a row', async ({ page }) => {
-  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  const topOf = async (name) => (await page.getByLabel(name, { exact: true }).boundingBox()).y;
   const expectOneRow = (a, b) => expect.poll(async () => (await topOf(a)) - (await topOf(b))).toBe(0);
   await page.setViewportSize(PHONE);
   await createAudit(page, { kind: 'Development audit' });
