@@ -4,7 +4,8 @@ import { isBlackout, isUnedited, keptRect, pictureRect, type PhotoEdits } from '
 
 import { figuresOf } from './figures';
 import { burntMarks, inPaintOrder } from './layers';
-import { shownMarks, turnEdits } from './marks';
+import { shownMarks } from './marks';
+import { turnEdits } from './turning';
 
 export type BasePicture = Omit<ScenePicture, 'quarterTurns'>;
 
