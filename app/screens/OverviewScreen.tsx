@@ -18,7 +18,7 @@ import { AuditUndoNotice } from '@/components/transfer/AuditUndoNotice';
 import { Card } from '@/components/ui/Card';
 import { UnsavedOffers } from '@/components/unsaved/UnsavedOffers';
 import { useLayout } from '@/hooks/useLayout';
-import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
+import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
 import type { ScreenProps } from '@/types/routes';
 
 function Overview(): ReactNode {
@@ -28,7 +28,6 @@ function Overview(): ReactNode {
   // On a phone, the result would push the way to the final report out of sight.
   const tilesFirst = (completed && layout === 'phone') || isWide;
   const open = useOpenFirst();
-  const kind = useWorkbook(({ audit }) => audit.kind);
   return (
     <AuditFrame actions={<AuditMenu />}>
       <OverviewHead />
@@ -46,7 +45,7 @@ function Overview(): ReactNode {
           <OtherRulesNotice />
           {!tilesFirst && <SubjectTiles />}
           <ElementTree />
-          {kind === 'development' && <MilestoneRow />}
+          <MilestoneRow />
         </View>
       </View>
     </AuditFrame>

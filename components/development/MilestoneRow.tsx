@@ -1,13 +1,16 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { StartFollowUpButton } from '@/components/followUps/StartFollowUpButton';
 import { OutcomeBadge } from '@/components/results/OutcomeBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { notify } from '@/components/ui/toasts';
 import { Touch } from '@/components/ui/Touch';
 import { Caption, Strong, Subtitle } from '@/components/ui/Type';
-import { milestoneLabel } from '@/domain/audits/labels';
+import { describeDifference } from '@/domain/audits/comparison';
+import { asEarlierMilestone } from '@/domain/development/milestones';
+import { nameInSeries } from '@/domain/followUps/followUp';
 import { coverageLabel } from '@/domain/scoring/describe';
 import { useLive } from '@/hooks/useLive';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -30,6 +33,8 @@ function MilestoneStop({
   onPress: () => void;
 }): ReactNode {
   const { t, language } = useTexts();
+  const difference = useWorkbook((workbook) => describeDifference(audit, asEarlierMilestone(workbook), t));
+  const caveat = difference && t('followUps.notComparable', { difference });
   return (
     <Touch
       aria-current={current}
@@ -37,10 +42,10 @@ function MilestoneStop({
       className={`max-w-64 items-start gap-1 rounded-control border p-3 ${current ? 'border-brand bg-page' : 'border-line'}`}
     >
       <Strong numberOfLines={1} className="max-w-full">
-        {milestoneLabel(audit.milestone, t) || audit.title}
+        {nameInSeries(audit, t)}
       </Strong>
       <OutcomeBadge outcome={audit} provisional={audit.state !== 'Completed'} />
-      <Caption>{joinFilled([formatDay(audit.date, language), coverageLabel(audit, t)], '\n')}</Caption>
+      <Caption>{joinFilled([formatDay(audit.date, language), coverageLabel(audit, t), caveat], '\n')}</Caption>
     </Touch>
   );
 }
@@ -80,11 +85,15 @@ export function MilestoneRow(): ReactNode {
   const navigation = useNavigate();
   const auditId = useAuditId();
   const completed = useIsCompleted();
+  const kind = useWorkbook(({ audit }) => audit.kind);
   const milestones = useLive(
     milestonesOf,
     useWorkbook(({ audit }) => audit.seriesId),
+    kind,
   );
-  if (!milestones) return null;
+  const isProject = kind === 'development';
+  if (!milestones || (milestones.length < 2 && !completed && !isProject)) return null;
+  const title = t(isProject ? 'development.milestones' : 'followUps.series');
 
   async function startNext(): Promise<void> {
     navigation.setParams({ auditId: await startNextMilestone(auditId, t) });
@@ -92,11 +101,14 @@ export function MilestoneRow(): ReactNode {
   }
 
   return (
-    <Card role="group" aria-label={t('development.milestones')}>
+    <Card role="group" aria-label={title}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Subtitle className="shrink">{t('development.milestones')}</Subtitle>
+        <Subtitle className="shrink">{title}</Subtitle>
         {completed && milestones.at(-1)?.id === auditId && (
-          <Button icon="skip-forward" label={t('development.nextMilestone')} onPress={startNext} />
+          <View className="max-w-full flex-row flex-wrap gap-2">
+            <StartFollowUpButton />
+            {isProject && <Button icon="skip-forward" label={t('development.nextMilestone')} onPress={startNext} />}
+          </View>
         )}
       </View>
       <Stops milestones={milestones} />

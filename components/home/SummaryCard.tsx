@@ -39,7 +39,7 @@ export function SummaryCard({ audit }: { audit: AuditSummary }): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    if (await confirmDeletion(title, t)) await deleteAudit(auditId);
+    if (await confirmDeletion(auditId, title, t)) await deleteAudit(auditId);
   }
 
   return (

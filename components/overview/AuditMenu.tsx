@@ -22,7 +22,7 @@ export function AuditMenu(): ReactNode {
     const editable = state !== 'Completed';
 
     async function remove(): Promise<void> {
-      if (!(await confirmDeletion(title, t))) return;
+      if (!(await confirmDeletion(auditId, title, t))) return;
       await deleteAudit(auditId);
       navigation.popTo('Home');
     }

@@ -29,10 +29,11 @@ interface PointCardProps {
   heading?: string;
   /** The button that leads to its place. */
   link: ReactNode;
+  duringAudit?: boolean;
   onEdit: (point: ListedPoint) => void;
 }
 
-export function PointCard({ point, today, heading, link, onEdit }: PointCardProps): ReactNode {
+export function PointCard({ point, today, heading, link, duringAudit, onEdit }: PointCardProps): ReactNode {
   const { t, language } = useTexts();
   const { id, seq, status } = point;
 
@@ -67,7 +68,7 @@ export function PointCard({ point, today, heading, link, onEdit }: PointCardProp
         {point.former.length > 0 && <Caption>{formerLabel(point, t, language)}</Caption>}
         <OwnPhotos point={point} />
         <ClaimNotice point={point} />
-        <PointDetails point={point} />
+        <PointDetails point={point} duringAudit={duringAudit} />
         <View className="flex-row flex-wrap gap-2">
           {link}
           <View className="grow flex-row justify-end gap-2">

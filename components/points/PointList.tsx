@@ -8,7 +8,7 @@ import { useLatest } from '@/hooks/useLatest';
 import { useLive } from '@/hooks/useLive';
 import { useOpenQuestion } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
-import { useAuditId } from '@/hooks/useWorkbook';
+import { useAuditId, useIsCompleted } from '@/hooks/useWorkbook';
 import { matchingPoints } from '@/services/db/pointRows';
 
 import { DraftPoints } from './DraftPoints';
@@ -29,6 +29,7 @@ function QuestionButton({ point }: { point: ListedPoint }): ReactNode {
 export function PointList(): ReactNode {
   const { t } = useTexts();
   const filters = usePointFilters();
+  const completed = useIsCompleted();
   const [target, setTarget] = useState<PointTarget | null>(null);
   const points = useLatest(useLive(matchingPoints, useAuditId(), filters.query, filters.paging.limit));
 
@@ -54,7 +55,13 @@ export function PointList(): ReactNode {
         head={head}
         emptyHint={t('points.emptyHint')}
         renderItem={(point) => (
-          <PointCard point={point} today={filters.today} link={<QuestionButton point={point} />} onEdit={setTarget} />
+          <PointCard
+            point={point}
+            today={filters.today}
+            link={<QuestionButton point={point} />}
+            duringAudit={!completed}
+            onEdit={setTarget}
+          />
         )}
       />
       {target && <PointDialog target={target} onClose={() => setTarget(null)} />}

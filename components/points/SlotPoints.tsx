@@ -7,6 +7,7 @@ import { Body } from '@/components/ui/Type';
 import type { SlotFinder } from '@/domain/audits/run';
 import { slotRef } from '@/domain/audits/slots';
 import { answerOf } from '@/domain/audits/workbook';
+import { isCurrent } from '@/domain/points/drafts';
 import type { ListedPoint } from '@/domain/points/point';
 import { isLow } from '@/domain/scoring/ratings';
 import { useLive } from '@/hooks/useLive';
@@ -24,6 +25,7 @@ import { PointFacts } from './PointFacts';
 function PointSummary({ point, onEdit }: { point: ListedPoint; onEdit: () => void }): ReactNode {
   const { t } = useTexts();
   const { id, seq, description, questionId, scope } = point;
+  const duringAudit = !useIsCompleted();
   const photoTarget = { questionId, scope, pointId: id };
   return (
     <View
@@ -36,14 +38,14 @@ function PointSummary({ point, onEdit }: { point: ListedPoint; onEdit: () => voi
           <Body numberOfLines={3}>{description}</Body>
           <PointFacts point={point} today={useToday()} />
         </View>
-        {!useIsCompleted() && (
+        {duringAudit && (
           <CameraButton iconOnly variant="quiet" placement={photoTarget} label={t('points.photos.take', { seq })} />
         )}
         <Button iconOnly variant="quiet" icon="edit-2" label={t('points.edit', { seq })} onPress={onEdit} />
       </View>
       <OwnPhotos point={point} />
       <ClaimNotice point={point} />
-      <PointDetails point={point} />
+      <PointDetails point={point} duringAudit={duringAudit} />
     </View>
   );
 }
@@ -55,7 +57,9 @@ export function SlotPoints({ find }: { find: SlotFinder }): ReactNode {
   const bySlot = useLive(pointsBySlot, useAuditId());
   const points = useWorkbook((workbook) => bySlot?.get(find(workbook).key));
   const suggested =
-    useWorkbook((workbook) => isLow(answerOf(workbook, find(workbook).key).rating)) && bySlot && !points;
+    useWorkbook((workbook) => isLow(answerOf(workbook, find(workbook).key).rating)) &&
+    bySlot &&
+    !points?.some(isCurrent);
   const [target, setTarget] = useState<PointTarget | null>(null);
 
   function add(): void {

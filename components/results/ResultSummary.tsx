@@ -23,7 +23,10 @@ export function ResultSummary(): ReactNode {
   const isLight = grade !== null && percent === null;
   const audit = useWorkbook((workbook) => workbook.audit);
   const incomplete = describeIncomplete(overall, audit, t);
-  const basis = joinFilled([!completed && t('scoring.provisional'), coverageLabel(overall, t)], ', ');
+  const basis = joinFilled(
+    [!completed && t('scoring.provisional'), audit.onlySlots && t('scope.narrowed'), coverageLabel(overall, t)],
+    ', ',
+  );
   return (
     <>
       <View role="group" aria-label={t('audits.result')} className="flex-row flex-wrap items-center gap-4">

@@ -8,6 +8,7 @@ import { crashes } from './crashes';
 import { development } from './development';
 import { documents } from './documents';
 import { editor } from './editor';
+import { followUps } from './followUps';
 import { home } from './home';
 import { ink } from './ink';
 import { keywords } from './keywords';
@@ -37,6 +38,7 @@ export const subjects = {
   development,
   documents,
   editor,
+  followUps,
   home,
   ink,
   keywords,

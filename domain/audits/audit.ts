@@ -2,6 +2,7 @@ import type { Track } from '@/domain/catalogues/catalogue';
 import { AppError } from '@/domain/errors';
 import type { Grade } from '@/domain/scoring/ratings';
 import type { RuleSetId } from '@/domain/scoring/ruleSets';
+import type { DowngradeReason } from '@/domain/scoring/verdict';
 import type { Day, Instant } from '@/types/time';
 
 export const AUDIT_KINDS = ['process', 'potential', 'development', 'processStep', 'generic'] as const;
@@ -76,16 +77,28 @@ export interface StoredResult extends Outcome {
   scopeResults: Record<string, Outcome>;
 }
 
-/** An earlier audit of the same project, copied so that the later one needs nothing else. */
+/** What a result rests on. Copies that database version 1 made lack it. */
+interface ResultBasis extends Pick<Audit, 'band' | 'incomplete' | 'steps' | 'onlySlots'> {
+  reasons: DowngradeReason[];
+  comparisonKey: string;
+}
+
+/** An earlier audit of the same series, copied so that the later one needs nothing else. */
 export interface EarlierMilestone
-  extends Outcome, Pick<Audit, 'id' | 'title' | 'date' | 'milestone' | 'ruleSet' | 'scopeResults'> {}
+  extends
+    Outcome,
+    Pick<Audit, 'id' | 'title' | 'date' | 'milestone' | 'ruleSet' | 'scopeResults'>,
+    Partial<ResultBasis> {
+  /** Set where the audit after it is its follow-up, and not the next milestone. */
+  followedUp?: true;
+}
 
 export interface Audit extends AuditHead, StoredResult {
   id: string;
   state: AuditState;
   strengths: string;
   improvements: string;
-  /** Shared by the audits of one development project. */
+  /** Shared by an audit and its later milestones and follow-ups. */
   seriesId: string;
   /** Oldest first. */
   history: EarlierMilestone[];

@@ -1,6 +1,7 @@
+import { nameKey } from '@/domain/suppliers/names';
 import type { Day } from '@/types/time';
 import { holdsWords, searchable, searchWords } from '@/utils/search';
-import { fold, isBlank } from '@/utils/text';
+import { isBlank } from '@/utils/text';
 
 import type { AuditHead } from './audit';
 
@@ -20,9 +21,6 @@ export interface Proposal {
 }
 
 const MOST_PROPOSALS = 4;
-
-/** Spellings that differ only in case, spacing or accents are the same name. */
-export const nameKey = (name: string): string => fold(name).replace(/\s+/g, '');
 
 /** Counts up the last figure of the latest number, keeping its zeros. A year in it turns with the year, and restarts the count. */
 export function nextReportNumber(earlier: EarlierHead[], today: Day): string {

@@ -45,13 +45,6 @@ export function fitScope(head: AuditHead, catalogue: Catalogue): AuditHead {
   };
 }
 
-/** Two stored audits' results can be compared only if their keys are equal. `familyId` is their catalogue's. */
-export function comparisonKey(audit: AuditScope & Pick<AuditHead, 'ruleSet'>, familyId: string): string {
-  const { ruleSet, kind, elements, tracks, steps, onlySlots } = audit;
-  const stepIds = steps.map(({ id }) => id).sort();
-  return JSON.stringify([familyId, ruleSet, elements ?? kind, tracks, stepIds, onlySlots && [...onlySlots].sort()]);
-}
-
 /** Whether the mean of the steps is the figure of a product group. */
 export const hasGroupMean = ({ kind, productGroupId }: Pick<AuditHead, 'kind' | 'productGroupId'>): boolean =>
   kind === 'processStep' || productGroupId !== null;

@@ -2,10 +2,10 @@ import { slotKey, type Slot } from '@/domain/audits/slots';
 import { answerOf, type Workbook } from '@/domain/audits/workbook';
 import { isDeviation } from '@/domain/scoring/ratings';
 
-import { isUnfinished, type ListedPoint } from './point';
+import { isCarried, isUnfinished, type ListedPoint } from './point';
 
 /** A point that an earlier audit raised and that is done says nothing about what was found this time. */
-const isCurrent = (point: ListedPoint): boolean => point.originId === point.auditId || isUnfinished(point);
+export const isCurrent = (point: ListedPoint): boolean => !isCarried(point) || isUnfinished(point);
 
 /** The slots with a score below 10, a yellow or a red, and no open point. */
 export function deviationsWithoutPoint(workbook: Workbook, points: ListedPoint[]): Slot[] {

@@ -64,6 +64,9 @@ export const milestoneRef = ({ title, milestone, date }: MilestoneRef): Mileston
 
 export const isUnfinished = ({ status }: OpenPoint): boolean => status !== 'Done';
 
+/** Whether an earlier audit raised it. */
+export const isCarried = ({ originId, auditId }: ListedPoint): boolean => originId !== auditId;
+
 /** Whether the supplier's "done" waits for the auditor. */
 export const claimsDone = (point: OpenPoint): boolean => isUnfinished(point) && point.claim === 'pending';
 

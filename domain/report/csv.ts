@@ -56,7 +56,12 @@ function resultColumns(source: Source): CsvColumn[] {
   const auditGrade = gradeLabel(result.overall.grade, t);
   const stage = t(isProvisional(source) ? 'report.provisional' : 'report.final');
   const state = joinFilled(
-    [stage, coverageLabel(result.overall, t), result.overall.incomplete && t('scoring.incomplete')],
+    [
+      stage,
+      audit.onlySlots && t('scope.narrowed'),
+      coverageLabel(result.overall, t),
+      result.overall.incomplete && t('scoring.incomplete'),
+    ],
     ', ',
   );
   const lowered = result.overall.reasons.length > 0 ? explainVerdict(result.overall, audit, t, language) : null;

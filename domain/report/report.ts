@@ -65,6 +65,7 @@ export function reportMail({ name, source }: Report): { subject: string; body: s
   const { overall } = workbook.result;
   const result = [
     resultLabel(overall, t, language),
+    workbook.audit.onlySlots && t('scope.narrowed'),
     coverageLabel(overall, t),
     isProvisional(source) && t('scoring.provisional'),
   ];

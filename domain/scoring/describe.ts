@@ -87,15 +87,26 @@ export function describeLights(verdict: Verdict, t: Translate): string {
   return among === 'evaluated' ? t('scoring.yellowBecause', { ...values, share }) : t('scoring.manyYellows', values);
 }
 
-/** Why the grade is what it is, where the percentage alone does not say: a downgrade, or the lights behind it. */
-export function explainVerdict(verdict: Verdict, audit: Named, t: Translate, language: Language): Explanation | null {
+/** Null where the grade was not lowered. */
+export function explainLowering(
+  verdict: Pick<Verdict, 'band' | 'grade' | 'ruleSet' | 'reasons'>,
+  audit: Named,
+  t: Translate,
+  language: Language,
+): Explanation | null {
   const { band, grade, ruleSet } = verdict;
-  if (grade === 'Red' || grade === 'Yellow') return { headline: describeLights(verdict, t), reasons: [] };
   if (verdict.reasons.length === 0) return null;
   return {
     headline: t('scoring.lowered', { from: band, to: grade }),
     reasons: verdict.reasons.map((reason) => describeReason(reason, ruleSet, audit, t, language)),
   };
+}
+
+/** Why the grade is what it is, where the percentage alone does not say: a downgrade, or the lights behind it. */
+export function explainVerdict(verdict: Verdict, audit: Named, t: Translate, language: Language): Explanation | null {
+  const { grade } = verdict;
+  if (grade === 'Red' || grade === 'Yellow') return { headline: describeLights(verdict, t), reasons: [] };
+  return explainLowering(verdict, audit, t, language);
 }
 
 export const explanationText = (explanation: Explanation | null, separator = ' '): string =>

@@ -29,7 +29,7 @@ export interface Supplier extends PointCounts {
   audits: number;
   /** In whatever state. Its spelling names the supplier. */
   latest: Visit;
-  /** The latest completed audit that has a grade. */
+  /** The latest completed audit that has a grade. One of only selected questions counts only where there is no other. */
   graded: Visit | null;
   /** The latest such audit before that one with the same scope and rules. */
   before: Visit | null;
@@ -50,7 +50,9 @@ function trendBetween(before: Visit, after: Visit): Trend {
 /** `visits` are all audits of one supplier, the latest first. */
 export function summarise(visits: Visit[]): Supplier {
   const latest = visits[0] as Visit;
-  const [graded = null, ...earlier] = visits.filter(({ state, grade }) => state === 'Completed' && grade !== null);
+  const results = visits.filter(({ state, grade }) => state === 'Completed' && grade !== null);
+  const whole = results.filter(({ onlySlots }) => !onlySlots);
+  const [graded = null, ...earlier] = whole.length > 0 ? whole : results;
   const before = earlier.find(({ comparisonKey }) => comparisonKey === graded?.comparisonKey) ?? null;
   const sum = (field: keyof PointCounts): number => visits.reduce((count, visit) => count + visit[field], 0);
   return {

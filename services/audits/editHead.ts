@@ -13,7 +13,7 @@ import { discardFiles } from '@/services/media/mediaFiles';
 
 import { catchUp } from './catchUp';
 import { refreshResult, settleHead } from './createAudit';
-import { alignPoints, assertStaysInSeries } from './series';
+import { alignPoints, assertStaysInSeries, returnPoints } from './series';
 import { countAt, vacate } from './vacate';
 
 interface HeadChange {
@@ -49,10 +49,12 @@ export async function previewLoss(auditId: string, given: AuditHead): Promise<Lo
 export async function updateHead(auditId: string, given: AuditHead): Promise<void> {
   await flushDrafts();
   const files = await write(async (sql) => {
-    const { head, dropped } = await planChange(sql, auditId, given);
+    const { workbook, head, after, dropped } = await planChange(sql, auditId, given);
     const orphaned = await vacate(sql, auditId, dropped);
     await audits.update(sql, auditId, { ...head, searchText: searchTextOf(head) });
     await refreshResult(sql, auditId);
+    const gained = after.filter(({ key }) => !workbook.slotByKey.has(key));
+    await returnPoints(sql, auditId, gained);
     await alignPoints(sql, auditId);
     await dropUnusedVersions(sql);
     await touchAudit(sql, auditId);

@@ -1,7 +1,7 @@
 import { translator } from '@/config/texts';
 import { rate } from '@/domain/audits/answer';
 import { describeLoss, hasWords } from '@/domain/audits/loss';
-import { comparisonKey } from '@/domain/audits/scope';
+import { comparisonKey } from '@/domain/audits/comparison';
 import { answerOf } from '@/domain/audits/workbook';
 import { draftOf } from '@/domain/catalogues/draft';
 import { underOtherRules } from '@/domain/scoring/otherRules';
@@ -53,7 +53,10 @@ describe('a scope', () => {
   });
 
   test('is comparable only with the same questions under the same rules', async () => {
-    const keyOf = async (head) => comparisonKey(await headOf(await addMixed(head)), 'process');
+    const keyOf = (head) =>
+      addMixed(head)
+        .then(workbookOf)
+        .then(({ audit, catalogue }) => comparisonKey(audit, catalogue));
     const renamed = steps.map(({ id }) => ({ id, name: id })).reverse();
     expect(await keyOf({ elements: [...SERIES].reverse(), steps: renamed })).toBe(await keyOf({}));
     const others = [{}, { ruleSet: 'vda' }, { steps: steps.slice(1) }, { elements: null }, { onlySlots: ['5.1@'] }];

@@ -7,12 +7,14 @@ import { read } from '@/services/db/database';
 import { pointsOfAudit } from '@/services/db/pointRows';
 import { deletePoint } from '@/services/points/deletePoint';
 import { addPoint, changePoint, setPointStatus } from '@/services/points/points';
+import { verifyPoint } from '@/services/points/verify';
 import { importFrom, packageBytes, storedState } from '@/tests/support/archives';
 import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/device';
 
 import { auditCounts } from './auditCounts';
 import { auditTotals } from './auditList';
 import { updateHead } from './editHead';
+import { startFollowUp } from './followUps';
 import { completeAudit, deleteAudit, reopenAudit } from './lifecycle';
 import { startNextMilestone } from './milestones';
 
@@ -28,11 +30,14 @@ const listOf = async (id) =>
 const overdue = () => read(async (sql) => (await auditTotals(sql, TODAY)).overduePoints);
 const changeHead = async (id, change) => updateHead(id, { ...(await workbookOf(id)).audit, ...change });
 
-async function next(id) {
-  if ((await workbookOf(id)).audit.state !== 'Completed') await rateAll(id);
+/** Leaves a deviation for a follow-up to ask. */
+async function finish(id) {
+  if ((await workbookOf(id)).audit.state !== 'Completed') await rateAll(id, (_, index) => (index === 0 ? 8 : 10));
   await completeAudit(id);
-  return startNextMilestone(id, t);
+  return id;
 }
+
+const next = async (id) => startNextMilestone(await finish(id), t);
 
 let concept;
 async function startProject() {
@@ -104,16 +109,20 @@ test('a package opens alone, and its points join those of a package that comes l
   await freshDevice();
   await importFrom(late);
   expect(originLabel((await pointsOf(freeze))[0], t, 'en')).toBe('From Concept (6 Jan 2027), no. 1');
-  expect((await workbookOf(freeze)).audit.history).toMatchObject([{ percent: 100 }]);
+  expect((await workbookOf(freeze)).audit.history).toMatchObject([{ percent: 99.4 }]);
 });
 
 const STATUSES = ['Open', 'InProgress', 'Done'];
+const PLACES = [WHOLE_AUDIT, PROCESS_SLOT, { questionId: '2.1', scope: '' }];
 const ACTIONS = {
-  raise: (id, _point, roll) => raise(id, `Point ${roll}`, STATUSES[roll % 3]),
+  raise: (id, _point, roll) => raise(id, `Point ${roll}`, STATUSES[roll % 3], PLACES[roll % 4]),
   status: (_id, point, roll) => point && setPointStatus(point.id, STATUSES[roll % 3]),
   remove: (_id, point) => point && deletePoint(point.id),
   removeAndUndo: async (_id, point) => point && (await deletePoint(point.id)).undo(),
   next,
+  followUp: async (id, _point, roll) => startFollowUp(await finish(id), roll % 3 ? 'deviations' : 'whole', t),
+  verify: (id, point) => point && verifyPoint(point.id, id, 'effective', t),
+  askAll: (id) => reopenAudit(id).then(() => changeHead(id, { onlySlots: null })),
   reopen: reopenAudit,
   deleteAudit,
   replace: async (id) => importFrom(await packageBytes(id), 'replace'),
@@ -139,7 +148,7 @@ async function expectAligned() {
 }
 
 test('nothing done to one audit loses, doubles or revives a point that another shows', async () => {
-  const names = [...Object.keys(ACTIONS), 'raise', 'raise', 'next', 'next', 'status'];
+  const names = [...Object.keys(ACTIONS), 'raise', 'raise', 'next', 'followUp', 'followUp', 'status'];
   const steps = fc.array(fc.tuple(fc.constantFrom(...names), fc.nat(999)), { minLength: 15, maxLength: 25 });
   const property = fc.asyncProperty(steps, async (chosen) => {
     await startProject();
@@ -156,10 +165,11 @@ test('nothing done to one audit loses, doubles or revives a point that another s
 
       await ACTIONS[name](id, point, roll);
 
+      const status = { status: STATUSES[roll % 3], verify: 'Done' }[name];
       for (const [at, audit] of others.entries()) {
         const kept = before[at]
           .filter((one) => name !== 'remove' || one.id !== point?.id)
-          .map((one) => (name === 'status' && one.id === point?.id ? { ...one, status: STATUSES[roll % 3] } : one));
+          .map((one) => (status && one.id === point?.id ? { ...one, status } : one));
         const found = await standing(audit.id);
         expect(found).toEqual(['raise', 'status'].includes(name) ? expect.arrayContaining(kept) : kept);
         expect(found.length).toBeLessThanOrEqual(shownPoints.filter((row) => row.auditId === audit.id).length + 1);
@@ -167,5 +177,5 @@ test('nothing done to one audit loses, doubles or revives a point that another s
       await expectAligned();
     }
   });
-  await fc.assert(property, { seed: 12, numRuns: 15 });
+  await fc.assert(property, { seed: 12, numRuns: 20 });
 }, 60_000);

@@ -1,10 +1,12 @@
 import type { Audit } from '@/domain/audits/audit';
-import { slotKey, slotRef, WHOLE_AUDIT } from '@/domain/audits/slots';
-import { answerOf, type Workbook } from '@/domain/audits/workbook';
+import { slotKey, WHOLE_AUDIT, type Slot } from '@/domain/audits/slots';
+import type { Workbook } from '@/domain/audits/workbook';
 import { asEarlierMilestone } from '@/domain/development/milestones';
 import { AppError } from '@/domain/errors';
+import { lastAnswers } from '@/domain/followUps/lastTime';
 import { milestoneRef, type ShownPoint } from '@/domain/points/point';
 import { requireWorkbook, touchAudit } from '@/services/db/auditRows';
+import { read } from '@/services/db/database';
 import { SERIES_ORDER, SHOWN, UNFINISHED } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
 import { audits, earlierAnswers, shownPoints } from '@/services/db/tables';
@@ -23,6 +25,13 @@ export const seriesOf = (sql: Sql, auditId: string): Promise<Audit[]> =>
 
 export const isLater = (audit: Audit, than: Audit): boolean => audit.history.length > than.history.length;
 
+/** The next audit of the series that this device has. */
+export const successorOf = async (sql: Sql, audit: Audit): Promise<Audit | undefined> =>
+  (await seriesOf(sql, audit.id)).find((other) => isLater(other, audit));
+
+export const hasSuccessor = (auditId: string): Promise<boolean> =>
+  read(async (sql) => (await successorOf(sql, await audits.get(sql, auditId))) !== undefined);
+
 export async function isInSeries(sql: Sql, auditId: string): Promise<boolean> {
   return (await seriesOf(sql, auditId)).some(({ history }) => history.length > 0);
 }
@@ -32,11 +41,19 @@ export async function assertStaysInSeries(sql: Sql, audit: Audit, { kind }: Pick
   if (kind !== audit.kind && (await isInSeries(sql, audit.id))) throw new AppError('development.errors.kindFixed');
 }
 
-async function showUnfinished(sql: Sql, { id: auditId }: Audit, earlier: Audit[]): Promise<void> {
+/** Makes the audit show those points of the earlier ones that meet the condition, each at its question if it asks that. */
+async function showPoints(
+  sql: Sql,
+  auditId: string,
+  earlier: Audit[],
+  condition: string,
+  ...values: string[]
+): Promise<void> {
   const missing = await sql.all<Omit<ShownPoint, 'auditId' | 'former'>>(
     `SELECT pointId, questionId, scope FROM ${SHOWN}
-     WHERE auditId ${IN_LIST} AND ${UNFINISHED} AND pointId NOT IN (SELECT pointId FROM shownPoints WHERE auditId = ?)`,
+     WHERE auditId ${IN_LIST} AND ${condition} AND pointId NOT IN (SELECT pointId FROM shownPoints WHERE auditId = ?)`,
     idsOf(earlier),
+    ...values,
     auditId,
   );
   if (missing.length === 0) return;
@@ -47,6 +64,23 @@ async function showUnfinished(sql: Sql, { id: auditId }: Audit, earlier: Audit[]
   });
   await shownPoints.insert(sql, shown);
   await touchAudit(sql, auditId);
+}
+
+/** A follow-up also shows finished points: all that the audit before raised, and older ones that are not yet found effective. */
+export async function showUnverified(sql: Sql, auditId: string, beforeId: string): Promise<void> {
+  const condition = `pointId IN (SELECT pointId FROM shownPoints WHERE auditId = ?) AND (originId = ? OR effect IS NOT 'effective')`;
+  await showPoints(sql, auditId, await seriesOf(sql, auditId), condition, beforeId, beforeId);
+}
+
+/** When an audit gains slots, its points without a question go to those at which other audits show them. */
+export async function returnPoints(sql: Sql, auditId: string, gained: Slot[]): Promise<void> {
+  await sql.run(
+    `UPDATE shownPoints AS own SET questionId = other.questionId, scope = other.scope FROM shownPoints other
+     WHERE own.auditId = ? AND own.questionId IS NULL AND other.pointId = own.pointId
+       AND other.questionId || '@' || other.scope ${IN_LIST}`,
+    auditId,
+    JSON.stringify(gained.map(({ key }) => key)),
+  );
 }
 
 async function renameOrigin(sql: Sql, audit: Audit, series: Audit[]): Promise<void> {
@@ -64,21 +98,10 @@ export async function alignPoints(sql: Sql, auditId: string): Promise<void> {
   const pointCounter = Math.max(...series.map((audit) => audit.pointCounter));
   for (const audit of series) {
     const earlier = series.filter((other) => isLater(audit, other));
-    if (earlier.length > 0) await showUnfinished(sql, audit, earlier);
+    if (earlier.length > 0) await showPoints(sql, audit.id, earlier, UNFINISHED);
     if (audit.pointCounter < pointCounter) await audits.update(sql, audit.id, { pointCounter });
     await renameOrigin(sql, audit, series);
   }
-}
-
-async function copyAnswers(sql: Sql, from: Workbook, auditId: string): Promise<void> {
-  await sql.run('DELETE FROM earlierAnswers WHERE auditId = ?', auditId);
-  await earlierAnswers.insert(
-    sql,
-    from.slots.map((slot) => {
-      const { rating, notEvaluated, notYetDue, finding } = answerOf(from, slot.key);
-      return { auditId, ...slotRef(slot), rating, notEvaluated, notYetDue, finding };
-    }),
-  );
 }
 
 /** An audit holds a copy of the earlier results, so that it can do without them. A completed one stays as reported. */
@@ -89,10 +112,16 @@ async function alignResults(sql: Sql, auditId: string): Promise<void> {
       completed.set(audit.id, await requireWorkbook(sql, audit.id));
     } else if (audit.history.length > 0) {
       const sources = audit.history.map(({ id }) => completed.get(id));
-      const history = audit.history.map((entry, at) => (sources[at] ? asEarlierMilestone(sources[at]) : entry));
+      const history = audit.history.map((entry, at) => ({
+        ...entry,
+        ...(sources[at] && asEarlierMilestone(sources[at])),
+      }));
       await audits.update(sql, audit.id, { history });
       const last = sources.at(-1);
-      if (last) await copyAnswers(sql, last, audit.id);
+      if (!last) continue;
+      const copies = lastAnswers(last, sources.slice(0, -1)).map((answer) => ({ auditId: audit.id, ...answer }));
+      await sql.run('DELETE FROM earlierAnswers WHERE auditId = ?', audit.id);
+      await earlierAnswers.insert(sql, copies);
     }
   }
 }

@@ -1,7 +1,7 @@
 import type { Audit } from '@/domain/audits/audit';
-import { nameKey } from '@/domain/audits/proposals';
-import { comparisonKey } from '@/domain/audits/scope';
+import { comparisonKey } from '@/domain/audits/comparison';
 import type { Attachments, Circumstances, LastAudit, Letterhead } from '@/domain/report/source';
+import { supplierKey } from '@/domain/suppliers/names';
 import { readExhibits, versionsOfAudit } from '@/services/db/reportRows';
 import type { Sql } from '@/services/db/sql';
 import { audits, catalogues, logos } from '@/services/db/tables';
@@ -14,19 +14,20 @@ export async function readLetterhead(sql: Sql): Promise<Letterhead> {
 }
 
 const keyOf = async (sql: Sql, audit: Audit): Promise<string> =>
-  comparisonKey(audit, (await catalogues.get(sql, audit.catalogueId)).familyId);
+  comparisonKey(audit, await catalogues.get(sql, audit.catalogueId));
 
 /** The latest completed audit of the same organisation and site before this one. A series has its own history. */
 async function readLastAudit(sql: Sql, audit: Audit): Promise<LastAudit | null> {
   if (audit.history.length > 0) return null;
   const earlier = await sql.all<Pick<Audit, 'id' | 'organisation' | 'site'>>(
     `SELECT id, organisation, site FROM audits
-     WHERE state = 'Completed' AND grade IS NOT NULL AND (date, createdAt) < (?, ?) ORDER BY date DESC, createdAt DESC`,
+     WHERE state = 'Completed' AND grade IS NOT NULL AND onlySlots IS NULL AND (date, createdAt) < (?, ?)
+     ORDER BY date DESC, createdAt DESC`,
     audit.date,
     audit.createdAt,
   );
-  const [organisation, site] = [nameKey(audit.organisation), nameKey(audit.site)];
-  const found = earlier.find((other) => nameKey(other.site) === site && nameKey(other.organisation) === organisation);
+  const supplier = supplierKey(audit);
+  const found = earlier.find((other) => supplierKey(other) === supplier);
   if (!found) return null;
   const last = await audits.get(sql, found.id);
   const { kind, date, ruleSet, grade, percent, evaluated, total } = last;

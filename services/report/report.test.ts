@@ -172,7 +172,7 @@ test('a development audit has its tracks, its gaps, and from the second mileston
     ['Process development', '76.9 % / 13 of 14 evaluated', 'C'],
   ]);
   expect(figuresOf(all.elements)).toEqual({ P2: ['80.0 %'], P3: ['100.0 %', '72.0 %'], P4: ['100.0 %', '80.0 %'] });
-  expect(all.findings[0].tags).toBe('Process development · Key question');
+  expect(all.findings[0].tags).toBe('Process development · Key question · Repeated deviation');
   expect(rowsOf(all.missingEvidence)).toEqual([
     ['4.1 FMEA and its actions / Product development', expect.stringMatching(/^Design FMEA[^\n]*$/)],
   ]);

@@ -111,6 +111,7 @@ test('one project through two milestones to both PDFs', async ({ page }) => {
   await complete(page);
   await expect(result(page)).toHaveText(/^A93\.3\s%Quality-capable$/);
   await expect(page.getByRole('group', { name: 'Milestones of this project' }).getByRole('button')).toHaveText([
+    /Start follow-up audit/,
     /Start next milestone/,
     /^ConceptB · 91\.8\s%/,
     /^Design freezeA · 93\.3\s%/,

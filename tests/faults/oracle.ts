@@ -12,12 +12,14 @@ function scopesOf({ kind, elements, tracks, steps }, question) {
 }
 
 export const slotsOf = (audit) =>
-  audit.catalogue.questions.flatMap((question) =>
-    scopesOf(audit, question).map((scope) => {
-      const key = `${question.name}@${scope}`;
-      return { ...question, scope, key, rating: null, ...audit.answers[key] };
-    }),
-  );
+  audit.catalogue.questions
+    .flatMap((question) =>
+      scopesOf(audit, question).map((scope) => {
+        const key = `${question.name}@${scope}`;
+        return { ...question, scope, key, rating: null, ...audit.answers[key] };
+      }),
+    )
+    .filter(({ key }) => !audit.onlySlots || audit.onlySlots.includes(key));
 
 export const hasSlot = (audit, key) => slotsOf(audit).some((slot) => slot.key === key);
 

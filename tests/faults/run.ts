@@ -38,6 +38,7 @@ const FAVOURED = [
   'reopen',
   'sign',
   'nextMilestone',
+  'followUpAudit',
   'takePhoto',
   'takePhoto',
   'addPoint',

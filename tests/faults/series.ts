@@ -2,11 +2,23 @@
 import { hasSlot, resultOf, slotsOf } from './oracle';
 import { byId, isOpen, WHOLE_AUDIT } from './world';
 
-const ratingsOf = (audit) => Object.fromEntries(slotsOf(audit).map(({ key, rating }) => [key, rating]));
+/** The last audit's ratings, and older ones for what it left out of its selection. */
+function lastRatings(sources) {
+  const last = sources.at(-1);
+  const older = sources.at(-2) ? lastRatings(sources.slice(0, -1)) : last.earlier;
+  const whole = slotsOf({ ...last, onlySlots: null }).map(({ key }) => key);
+  const kept = Object.entries(older).filter(([key]) => whole.includes(key));
+  return Object.fromEntries([...kept, ...slotsOf(last).map(({ key, rating }) => [key, rating])]);
+}
+
+/** The slot at which some audit shows the point, if that is one of those wanted. */
+export const slotElsewhere = (point, world, isWanted) =>
+  world.audits.flatMap(({ points }) => points).find(({ id, slot }) => id === point.id && isWanted(slot))?.slot ??
+  WHOLE_AUDIT;
 
 export function asMilestone(audit) {
   const { percent, grade } = resultOf(audit);
-  return { auditId: audit.id, percent, grade };
+  return { auditId: audit.id, title: audit.title, percent, grade };
 }
 
 const seriesOf = (own, world) =>
@@ -36,8 +48,8 @@ export function alignSeries(own, world) {
   const completed = seriesOf(own, world).filter((audit) => !isOpen(audit));
   for (const audit of seriesOf(own, world).filter(isOpen)) {
     const sources = audit.history.map(({ auditId }) => byId(completed, auditId));
-    audit.history = audit.history.map((entry, at) => (sources[at] ? asMilestone(sources[at]) : entry));
-    if (sources.at(-1)) audit.earlier = ratingsOf(sources.at(-1));
+    audit.history = audit.history.map((entry, at) => ({ ...entry, ...(sources[at] && asMilestone(sources[at])) }));
+    if (sources.at(-1)) audit.earlier = lastRatings(sources);
   }
   alignPoints(own, world);
 }

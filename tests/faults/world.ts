@@ -37,21 +37,36 @@ function auditOf(rows, audit, documentOf) {
     ...{ id, seriesId, kind, state, title, strengths, pointCounter },
     ruleSet: audit.ruleSet,
     elements: JSON.parse(audit.elements),
+    onlySlots: JSON.parse(audit.onlySlots),
     tracks: JSON.parse(audit.tracks),
     steps: JSON.parse(audit.steps),
     catalogue: catalogueOf(rows, those(rows.catalogues, 'id', audit.catalogueId)[0]),
-    history: JSON.parse(audit.history).map(({ id: auditId, percent, grade }) => ({ auditId, percent, grade })),
+    history: JSON.parse(audit.history).map(({ id: auditId, title, percent, grade, followedUp }) => ({
+      auditId,
+      title,
+      percent,
+      grade,
+      ...(followedUp && { followedUp }),
+    })),
     earlier: Object.fromEntries(own('earlierAnswers').map((row) => [slotOf(row), row.rating])),
     answers: Object.fromEntries(answers),
     inks: inksOf(null),
     notes: own('notes').map((note) => ({ id: note.id, slot: slotOf(note), text: note.text, inks: inksOf(note.id) })),
     points: own('shownPoints').map((shown) => {
-      const { id: pointId, seq, description, status, rootCause } = byId(rows.openPoints, shown.pointId);
+      const {
+        id: pointId,
+        originId,
+        seq,
+        description,
+        status,
+        rootCause,
+        effect,
+      } = byId(rows.openPoints, shown.pointId);
       const evidence = those(rows.pointEvidence, 'pointId', pointId).map((row) => ({
         id: row.id,
         content: documentOf(row).content,
       }));
-      return { id: pointId, slot: slotOf(shown), seq, description, status, rootCause, evidence };
+      return { id: pointId, originId, slot: slotOf(shown), seq, description, status, rootCause, effect, evidence };
     }),
     photos: own('photos').map((photo) => ({
       id: photo.id,

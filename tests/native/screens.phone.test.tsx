@@ -7,14 +7,18 @@ import { Dimensions, Platform } from 'react-native';
 
 import { screens } from '@/app/screenTable';
 import { toasts } from '@/components/ui/toasts';
+import { translator } from '@/config/texts';
 import { supplierKey } from '@/domain/suppliers/names';
 import { ARCHIVE_FORMAT } from '@/domain/transfer/manifest';
+import { startFollowUp } from '@/services/audits/followUps';
+import { completeAudit } from '@/services/audits/lifecycle';
 import { read } from '@/services/db/database';
 import { SCHEMA_VERSION } from '@/services/db/migrations';
 import { importFiles } from '@/services/documents/importFiles';
 import { finishShots } from '@/services/photos/shots';
 import { openArchive, restoreBackup } from '@/services/transfer/transfers';
-import { addAudit } from '@/tests/support/device';
+import { addAudit, rateAll } from '@/tests/support/device';
+import { pointAt } from '@/tests/support/reports';
 
 import { phoneDisk } from './expoFileSystem';
 import { layoutFaults } from './layoutFaults';
@@ -41,6 +45,14 @@ afterEach(() => {
 });
 
 const idOf = async (query) => (await read((sql) => sql.first(query))).id;
+
+async function addFollowUp() {
+  const id = await addAudit({ date: '2020-01-06' });
+  await rateAll(id, ({ questionId }) => (questionId === '5.1' ? 4 : 10));
+  await pointAt(id, { questionId: '5.1', scope: '' }, 'No approval', { correctiveAction: 'Approve each supplier' });
+  await completeAudit(id);
+  return startFollowUp(id, 'deviations', translator('en'));
+}
 
 /** Opens a screen over Home, taps its way to a dialog if asked to, and checks what shows. */
 async function visit([route, params, shown, ...buttons]) {
@@ -109,6 +121,7 @@ test(
     const signed = { auditId: await idOf(`SELECT id FROM audits WHERE milestone = 'designFreeze'`) };
     const custom = { auditId: await idOf(`SELECT id FROM audits WHERE kind = 'generic'`) };
     const steps = { auditId: await idOf(`SELECT id FROM audits WHERE kind = 'processStep'`) };
+    const followUp = { auditId: await act(addFollowUp) };
     const project = { auditId: await act(() => addAudit({ kind: 'development' })) };
     const stepsOf = ['Pressing', 'Laser welding', 'Painting'].map((name) => ({ id: name, name }));
     const mixed = { auditId: await act(() => addAudit({ ruleSet: 'vda', steps: stepsOf })) };
@@ -125,6 +138,9 @@ test(
       ['Overview', mixed, 'Laser welding'],
       ['Question', { ...mixed, slot: '6.1.1@Painting' }, 'Same for all steps', /^Order/],
       ['Overview', signed, 'Reopen'],
+      ['Overview', signed, 'Reopen', 'Start follow-up audit'],
+      ['Overview', followUp, 'Audit and follow-ups'],
+      ['Question', followUp, 'Did the action work?'],
       ['Overview', steps, 'Start', 'Complete'],
       ['Overview', custom, 'Resume', /^More/],
       ['Question', { ...signed, slot: '2.2@' }, /Maß zu groß|Handwriting 1/],

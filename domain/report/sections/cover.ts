@@ -16,6 +16,7 @@ import { joinFilled } from '@/utils/text';
 import type { Block, Section, VerdictBlock } from '../blocks';
 import { gradeMark, PLAIN, RATING_PAINTS } from '../marks';
 import type { Source } from '../source';
+import { followUpCounts } from './followUp';
 import { headBlocks, letterheadBlocks } from './head';
 import { lastResult, nextSteps } from './outlook';
 import { filled, paragraphs, section, untitled } from './parts';
@@ -82,7 +83,10 @@ function verdict(source: Source): VerdictBlock {
       ],
       ' · ',
     ),
-    advice: t(`report.advice.${grade ?? 'none'}`),
+    advice: joinFilled(
+      [t(`report.advice.${grade ?? 'none'}`), workbook.audit.onlySlots && t('followUps.partial')],
+      ' ',
+    ),
     basis: joinFilled(basis, ' · '),
     explanation: explanation && abridged(explanation, t),
   };
@@ -126,7 +130,7 @@ export function coverSection(source: Source): Section {
     verdict(source),
     ...paragraphs([describeIncomplete(workbook.result.overall, workbook.audit, t)], true),
     counts(source),
-    ...paragraphs([lastResult(source)]),
+    ...paragraphs([lastResult(source), followUpCounts(source)]),
     nextSteps(source),
   ]);
 }

@@ -1,6 +1,7 @@
 import { evidenceTicked } from '@/domain/audits/answer';
 import { lacksFinding } from '@/domain/audits/workbook';
 import { worded } from '@/domain/catalogues/catalogue';
+import { isFollowUp } from '@/domain/followUps/followUp';
 import type { Photo } from '@/domain/photos/photo';
 import { statusLabel } from '@/domain/points/labels';
 import { isOverdue, type ListedPoint } from '@/domain/points/point';
@@ -13,6 +14,7 @@ import { joinFilled, shorten } from '@/utils/text';
 import type { Block, Fact, FindingBlock, Picture, PrintedPoint, Section } from '../blocks';
 import { markCell, ratingMark } from '../marks';
 import type { Entry, Source } from '../source';
+import { isRepeated } from './followUp';
 import { filled, paragraphs, questionCell, section, table } from './parts';
 
 export const PHOTOS_PER_ROW = 2;
@@ -39,12 +41,19 @@ function referencesOf(entry: Entry, source: Source, documentNames: Map<string, s
   return filled([
     { label: t('report.evidenceSeen'), value: seen.join('; ') },
     { label: t('report.documents'), value: entry.documentIds.map((id) => documentNames.get(id)).join(', ') },
-    { label: t('report.lastTime'), value: lastTime(entry, source) },
+    {
+      label: t(isFollowUp(source.workbook.audit) ? 'followUps.lastTime' : 'report.lastTime'),
+      value: lastTime(entry, source),
+    },
   ]);
 }
 
 function printedPoint(point: ListedPoint, photos: Picture[], { t, language, today }: Source): PrintedPoint {
-  const status = [statusLabel(point.status, t), isOverdue(point, today) && t('points.overdue')];
+  const status = [
+    statusLabel(point.status, t),
+    isOverdue(point, today) && t('points.overdue'),
+    point.effect && t(`points.effect.${point.effect}`),
+  ];
   const facts = [
     { label: t('points.field.owner'), value: point.owner.trim() || '–' },
     { label: t('points.field.dueDate'), value: point.dueDate ? formatDay(point.dueDate, language) : '–' },
@@ -71,7 +80,15 @@ function findingBlock(entry: Entry, source: Source, documentNames: Map<string, s
     kind: 'finding',
     mark: ratingMark(answer, t),
     title: `${number} ${title || text}`,
-    tags: joinFilled([element, scope, slot.question.isStar && t('scoring.keyQuestion')], ' · '),
+    tags: joinFilled(
+      [
+        element,
+        scope,
+        slot.question.isStar && t('scoring.keyQuestion'),
+        isRepeated(entry, source) && t('followUps.repeated'),
+      ],
+      ' · ',
+    ),
     question: title ? text : '',
     text: findingText(entry, source),
     inks: inks.map(({ file, width, height }) => ({ file, width, height, label: t('report.handwriting'), caption: '' })),

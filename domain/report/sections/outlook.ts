@@ -7,12 +7,12 @@ import { joinFilled } from '@/utils/text';
 import type { Block } from '../blocks';
 import type { Source } from '../source';
 import { filled } from './parts';
-import { sinceLastMilestone } from './trend';
+import { sinceLastInSeries } from './trend';
 
 /** The result before this one: of its series, or else of the same organisation and site. */
 export function lastResult(source: Source): string {
   const { t, language, lastAudit: last } = source;
-  if (!last) return sinceLastMilestone(source);
+  if (!last) return sinceLastInSeries(source);
   const result = joinFilled([resultLabel(last, t, language), coverageLabel(last, t)], ', ');
   const audit = `${t(`audits.kind.${last.kind}`)}, ${formatDay(last.date, language)}`;
   return joinFilled([t('report.lastAudit', { result, audit }), !last.isAlike && t('report.notAlike')], ' ');

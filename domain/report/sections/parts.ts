@@ -1,10 +1,10 @@
 import type { TextKey } from '@/config/texts';
-import { milestoneLabel } from '@/domain/audits/labels';
+import { BLANK_ANSWER } from '@/domain/audits/answer';
 import { shortTitle } from '@/domain/catalogues/catalogue';
-import type { MilestoneRef } from '@/domain/points/point';
 import { isBlank, joinFilled } from '@/utils/text';
 
 import type { Block, Cell, Column, Fact, Section } from '../blocks';
+import { markCell, ratingMark } from '../marks';
 import type { Entry, Source } from '../source';
 
 type SectionId<Key = TextKey> = Key extends `report.section.${infer Id}` ? Id : never;
@@ -37,5 +37,11 @@ export const questionCell = ({ slot, number, scope }: Entry, { language }: Sourc
 /** "3.2 (Process development)". */
 export const shortReference = ({ number, scope }: Entry): string => joinFilled([number, scope && `(${scope})`], ' ');
 
-export const milestoneName = ({ milestone, title }: MilestoneRef, { t }: Source): string =>
-  milestoneLabel(milestone, t) || title;
+export const pairColumns = ({ t }: Source): Column[] => [
+  { label: t('report.column.before'), width: 10, centred: true },
+  { label: t('report.column.now'), width: 10, centred: true },
+];
+
+/** Last time's score and this time's. */
+export const pairCells = ({ slot, answer }: Entry, { t, workbook }: Source): Cell[] =>
+  [workbook.earlier.get(slot.key) ?? BLANK_ANSWER, answer].map((rated) => markCell(ratingMark(rated, t)));

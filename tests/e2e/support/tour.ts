@@ -107,6 +107,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
   async function completedAudit() {
     await openAudit('Door module, Design freeze');
     await stop('completed overview', t('development.milestones'));
+    await peek('follow-up audit', tap('followUps.start'));
     await peek('audit menu', tap('common.more'));
     await tap('common.more');
     await peek('package', tap('audits.auditPackage'), t('transfer.package.private'));

@@ -2,8 +2,8 @@ import { translator } from '@/config/texts';
 import { blankHead } from '@/domain/audits/head';
 
 import { handwritten } from '../../support/handwriting';
-import { hasSlot, mayComplete } from '../oracle';
-import { alignSeries, asMilestone, laterThan } from '../series';
+import { hasSlot, mayComplete, slotsOf } from '../oracle';
+import { alignSeries, asMilestone, laterThan, slotElsewhere } from '../series';
 import { byId, isOpen, takeOut, WHOLE_AUDIT } from '../world';
 
 const MOST_AUDITS = 4;
@@ -21,7 +21,15 @@ function choose({ dice, world }, kind, own?) {
   const tracks = kind === 'development' || isMixed ? dice.some(['product', 'process']) : [];
   const steps = kind === 'processStep' || isMixed ? dice.some(STEPS) : [];
   const elements = isMixed ? ['P3', ...dice.some(['P4', 'P5']).sort(), 'P6.2', 'P6.3'] : null;
-  const chosen = { kind, title: dice.text(), ruleSet: dice.pick(['workbook', 'vda']), elements, tracks, steps };
+  const chosen = {
+    kind,
+    title: dice.text(),
+    ruleSet: dice.pick(['workbook', 'vda']),
+    elements,
+    tracks,
+    steps,
+    onlySlots: null,
+  };
   const head = { ...blankHead('2027-01-06', catalogue.id), organisation: 'Example Tubes', ...chosen };
   return { head, chosen: { ...chosen, catalogue } };
 }
@@ -33,6 +41,7 @@ const emptyAudit = () => ({
     versions: 0,
     timetable: '',
     pointCounter: 0,
+    onlySlots: null,
     history: [],
     earlier: {},
     answers: {},
@@ -57,8 +66,9 @@ function editHead(scene) {
   if (!head) return null;
   return {
     run: (app) => app.updateHead(audit.id, head),
-    effect(_world, own) {
+    effect(world, own) {
       if (!isOpen(own)) return;
+      const had = slotsOf(own).map(({ key }) => key);
       const isOtherCatalogue = own.catalogue.id !== chosen.catalogue.id;
       Object.assign(own, chosen);
       const goes = ({ slot }) => slot !== WHOLE_AUDIT && (isOtherCatalogue || !hasSlot(own, slot));
@@ -66,6 +76,9 @@ function editHead(scene) {
       for (const list of [own.inks, own.links]) takeOut(list, goes);
       for (const photo of own.photos.filter(goes)) Object.assign(photo, { slot: WHOLE_AUDIT, inReport: false });
       for (const kept of [...own.points, ...own.notes].filter(goes)) kept.slot = WHOLE_AUDIT;
+      const isGained = (slot) => !isOtherCatalogue && hasSlot(own, slot) && !had.includes(slot);
+      for (const point of own.points)
+        if (point.slot === WHOLE_AUDIT) point.slot = slotElsewhere(point, world, isGained);
     },
   };
 }
@@ -106,18 +119,49 @@ function timetable({ audit, dice }) {
   return audit && { run: (app) => app.saveTimetable(audit.id, text), effect: (_world, own) => (own.timetable = text) };
 }
 
+const followUpsBefore = ({ history }) => history.length - 1 - history.findLastIndex(({ followedUp }) => !followedUp);
+
+function successorOf(own) {
+  const { seriesId, kind, ruleSet, elements, tracks, steps, catalogue } = own;
+  const history = [...own.history, asMilestone(own)];
+  const { title } = history.at(-1 - followUpsBefore(own));
+  return { ...emptyAudit(), seriesId, kind, title, ruleSet, elements, tracks, steps, catalogue, history };
+}
+
 const nextMilestone = ({ audit }) =>
   audit?.kind === 'development' && {
     run: (app) => app.startNextMilestone(audit.id, translator('en')),
     effect(world, own) {
       if (isOpen(own) || laterThan(own, world).length > 0) return;
-      const { seriesId, kind, title, ruleSet, elements, tracks, steps, catalogue } = own;
-      const scope = { ruleSet, elements, tracks, steps, catalogue };
-      const history = [...own.history, asMilestone(own)];
-      world.audits.push({ ...emptyAudit(), seriesId, kind, title, ...scope, history });
+      world.audits.push(successorOf(own));
       alignSeries(own, world);
     },
   };
+
+function followUpAudit({ audit, dice }) {
+  if (audit?.state !== 'Completed') return null;
+  const deviations = slotsOf(audit).filter(
+    ({ key, rating }) => ![10, 'green'].includes(rating ?? audit.earlier[key] ?? 10),
+  );
+  const scope = deviations.length > 0 && dice.oneIn(2) ? 'deviations' : 'whole';
+  const isNarrow = scope === 'deviations' && deviations.length < slotsOf({ ...audit, onlySlots: null }).length;
+  return {
+    run: (app) => app.startFollowUp(audit.id, scope, translator('en')),
+    effect(world, own) {
+      if (laterThan(own, world).length > 0) return;
+      const next = { ...successorOf(own), onlySlots: isNarrow ? deviations.map(({ key }) => key) : null };
+      const count = followUpsBefore(own) + 1;
+      next.title = `Follow-up audit${count > 1 ? ` ${count}` : ''}: ${next.title}`;
+      next.history.at(-1).followedUp = true;
+      next.documents = own.documents.map((document) => ({ ...document, id: 'new', inReport: false }));
+      next.points = own.points
+        .filter(({ originId, effect }) => originId === own.id || effect !== 'effective')
+        .map((point) => ({ ...point, slot: slotElsewhere(point, world, (slot) => hasSlot(next, slot)) }));
+      world.audits.push(next);
+      alignSeries(own, world);
+    },
+  };
+}
 
 const deleteAudit = ({ audit, world: { audits } }) =>
   audits.length >= MOST_AUDITS && {
@@ -125,4 +169,14 @@ const deleteAudit = ({ audit, world: { audits } }) =>
     effect: (world) => takeOut(world.audits, ({ id }) => id === audit.id),
   };
 
-export const auditActions = { create, editHead, complete, reopen, sign, timetable, nextMilestone, deleteAudit };
+export const auditActions = {
+  create,
+  editHead,
+  complete,
+  reopen,
+  sign,
+  timetable,
+  nextMilestone,
+  followUpAudit,
+  deleteAudit,
+};

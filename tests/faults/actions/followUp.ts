@@ -1,3 +1,6 @@
+import { translator } from '@/config/texts';
+
+import { alignPoints } from '../series';
 import { byId, showing, takeOut } from '../world';
 
 /** Applies `change` to the point wherever it is shown. */
@@ -11,6 +14,20 @@ function supplierAnswers({ audit, dice }) {
   return {
     run: (app) => app.write((sql) => app.revisePoint(sql, point.id, { rootCause }, { party: 'supplier' })),
     effect: inPoint(point, (own) => Object.assign(own, { rootCause })),
+  };
+}
+
+function verifyOnSite({ audit, dice }) {
+  const point = dice.pick(audit?.points ?? []);
+  if (!point) return null;
+  const effect = dice.pick(['effective', 'ineffective']);
+  const status = effect === 'effective' ? 'Done' : point.status.replace('Done', 'Open');
+  return {
+    run: async (app) => void (await app.verifyPoint(point.id, audit.id, effect, translator('en'))),
+    effect(world, own) {
+      inPoint(point, (shown) => Object.assign(shown, { effect, status }))(world);
+      if (status !== point.status) alignPoints(own, world);
+    },
   };
 }
 
@@ -35,4 +52,4 @@ function removeEvidence({ audit, dice }) {
   };
 }
 
-export const followUpActions = { supplierAnswers, addEvidence, removeEvidence };
+export const followUpActions = { supplierAnswers, verifyOnSite, addEvidence, removeEvidence };

@@ -12,7 +12,15 @@ function addPoint({ audit, place, dice }) {
   return {
     run: (app) => app.addPoint(audit.id, placementOf(place), { ...entry, owner: '', dueDate: '2027-02-01' }),
     effect(world, own) {
-      own.points.push({ ...entry, id: 'new', slot: place, seq: ++own.pointCounter, rootCause: '', evidence: [] });
+      own.points.push({
+        ...entry,
+        id: 'new',
+        slot: place,
+        seq: ++own.pointCounter,
+        rootCause: '',
+        effect: null,
+        evidence: [],
+      });
       alignPoints(own, world);
     },
   };
