@@ -141,7 +141,7 @@ test('no tile or small button stands alone in a row', async ({ page }) => {
   await createAudit(page, { kind: 'Development audit' });
   await button(page, 'P3 Planning').click();
   await expectOneRow('Not evaluated', 'Clear score');
-  await expectOneRow('Take photo', 'Come back to this');
+  await expectOneRow('Write by hand', 'Come back to this');
   await page.setViewportSize({ width: 1024, height: 768 });
   await page.goto('/');
   await expectOneRow('0, Completed', '0, Overdue points');
