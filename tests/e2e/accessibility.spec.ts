@@ -10,7 +10,7 @@ import { keepPicture } from './support/user';
 const PHONE = { width: 360, height: 740 };
 
 /** Each audit's card and each track has controls of its own. */
-const REPEATING = ['home', 'two tracks', 'question, unfolded'];
+const REPEATING = ['home', 'audits of a supplier', 'two tracks', 'question, unfolded'];
 
 const SETUPS = [
   { name: 'English on a tablet', language: 'en', viewport: { width: 1280, height: 800 }, textSize: 16, axe: true },
