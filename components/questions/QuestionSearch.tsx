@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { RatingMark } from '@/components/results/RatingMark';
+import { Button } from '@/components/ui/Button';
+import { FormScroll, useScrollToTopOn } from '@/components/ui/FormScroll';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Body } from '@/components/ui/Type';
-import { useResultList, VirtualList } from '@/components/ui/VirtualList';
 import { slotLabel } from '@/domain/audits/labels';
 import { currentSlot } from '@/domain/audits/run';
 import type { Slot } from '@/domain/audits/slots';
@@ -18,6 +19,8 @@ import { isBlank, shorten } from '@/utils/text';
 import { useRated } from './useAnswer';
 
 const LONGEST_TEXT = 110;
+const HITS_AT_FIRST = 6;
+const FURTHER_HITS = 30;
 
 function HitRow({ hit: { slot, reason }, onJump }: { hit: SlotHit; onJump: (slot: Slot) => void }): ReactNode {
   const { t, language } = useTexts();
@@ -32,15 +35,25 @@ function HitRow({ hit: { slot, reason }, onJump }: { hit: SlotHit; onJump: (slot
 function Hits({ query, onJump }: { query: string; onJump: (slot: Slot) => void }): ReactNode {
   const { t } = useTexts();
   const scope = useWorkbook((workbook) => currentSlot(workbook).scope);
-  const list = useResultList<SlotHit>(query);
+  const hits = bestPerQuestion(useSlotSearch(query), scope);
+  const [unfolded, setUnfolded] = useState({ query, count: HITS_AT_FIRST });
+  const count = unfolded.query === query ? unfolded.count : HITS_AT_FIRST;
+  useScrollToTopOn(query);
   return (
-    <VirtualList
-      ref={list}
-      data={bestPerQuestion(useSlotSearch(query), scope)}
-      keyExtractor={({ slot }) => slot.key}
-      renderItem={({ item }) => <HitRow hit={item} onJump={onJump} />}
-      ListEmptyComponent={<Body className="p-3">{t('photos.noQuestionFound')}</Body>}
-    />
+    <>
+      {/* By position, so that a keystroke changes the rows' texts and makes no new rows. */}
+      {hits.slice(0, count).map((hit, position) => (
+        <HitRow key={position} hit={hit} onJump={onJump} />
+      ))}
+      {hits.length === 0 && <Body className="p-3">{t('photos.noQuestionFound')}</Body>}
+      {hits.length > count && (
+        <Button
+          variant="quiet"
+          label={t('question.moreHits', { number: hits.length - count })}
+          onPress={() => setUnfolded({ query, count: count + FURTHER_HITS })}
+        />
+      )}
+    </>
   );
 }
 
@@ -65,7 +78,13 @@ export function QuestionSearch({ onJump, children }: QuestionSearchProps): React
   return (
     <>
       <SearchField label={t('photos.searchQuestions')} value={query} onChangeText={setQuery} />
-      {isBlank(query) ? children : <Hits query={query} onJump={jump} />}
+      {isBlank(query) ? (
+        children
+      ) : (
+        <FormScroll>
+          <Hits query={query} onJump={jump} />
+        </FormScroll>
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { defineTexts } from './defineTexts';
 
 export const question = defineTexts({
   en: {
+    moreHits: 'Further matches: {{number}}',
     previous: 'Previous',
     next: 'Next',
     toOverview: 'Overview',
@@ -52,6 +53,7 @@ export const question = defineTexts({
     },
   },
   de: {
+    moreHits: 'Weitere Treffer: {{number}}',
     previous: 'Vorherige',
     next: 'Weiter',
     toOverview: 'Übersicht',
