@@ -13,3 +13,22 @@ export async function bothFinished<First, Second>(
   await Promise.allSettled([first, second]);
   return Promise.all([first, second]);
 }
+
+/** A call on a small file mostly waits for its answer, so this many are under way at a time. */
+export const FILES_AT_ONCE = 8;
+
+/** Works on several files at a time. After a failure no more are begun, and those under way are waited for. */
+export async function forEachFile<Item>(
+  items: Item[] | AsyncIterator<Item>,
+  work: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  const waiting = Array.isArray(items) ? items.values() : items;
+  const failures: unknown[] = [];
+  async function workOn(): Promise<void> {
+    for (let next = await waiting.next(); !next.done && failures.length === 0; next = await waiting.next()) {
+      await work(next.value);
+    }
+  }
+  await Promise.all(Array.from({ length: FILES_AT_ONCE }, () => workOn().catch((error) => failures.push(error))));
+  if (failures.length > 0) throw failures[0];
+}

@@ -23,8 +23,7 @@ export function AuditMenu(): ReactNode {
 
     async function remove(): Promise<void> {
       if (!(await confirmDeletion(auditId, title, t))) return;
-      await deleteAudit(auditId);
-      navigation.popTo('Home');
+      await deleteAudit(auditId, () => navigation.popTo('Home'));
     }
 
     return showMenu(title, [

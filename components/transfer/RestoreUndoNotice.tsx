@@ -25,9 +25,10 @@ export function RestoreUndoNotice(): ReactNode {
     const question = { title: t('transfer.undo.title'), message: t('transfer.undo.warning', times) };
     if (!(await confirmAction({ ...question, action: t('transfer.undo.confirm'), destructive: true }))) return;
     dataSwitch.before();
-    await undoRestore();
-    dataSwitch.after();
-    notify((translate) => translate('transfer.undo.done'));
+    await undoRestore(() => {
+      dataSwitch.after();
+      notify((translate) => translate('transfer.undo.done'));
+    });
   }
 
   async function forget(): Promise<void> {

@@ -43,7 +43,8 @@ export function reopenAudit(auditId: string): Promise<void> {
   });
 }
 
-export async function deleteAudit(auditId: string): Promise<void> {
+/** `onGone` is called once its rows are, since its files can take seconds more. */
+export async function deleteAudit(auditId: string, onGone?: () => void): Promise<void> {
   const files = await writeToFreeSpace(async (sql) => {
     const owned = await surrenderFilesOf(sql, auditId);
     await alignPoints(sql, auditId);
@@ -52,6 +53,7 @@ export async function deleteAudit(auditId: string): Promise<void> {
     await dropUnusedVersions(sql);
     return owned;
   });
+  onGone?.();
   await discardFiles(files);
 }
 

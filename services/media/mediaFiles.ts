@@ -4,7 +4,7 @@ import type { Sql } from '@/services/db/sql';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
 import { jobQueue } from '@/utils/jobQueue';
-import { ignoreFailure } from '@/utils/promises';
+import { forEachFile, ignoreFailure } from '@/utils/promises';
 
 /** Files that must stay although no row may name them: on their way in, being exported, or awaiting an undo. */
 const holds = new Set<{ files: Set<string>; undoOf?: string | null }>();
@@ -18,20 +18,28 @@ const isHeld = (file: string): boolean =>
  */
 const removing = jobQueue();
 
-async function removeUnwanted(files: string[]): Promise<void> {
-  if (files.length === 0) return;
+/** Between two turns of a long removal, those of other work get theirs. */
+const FILES_PER_TURN = 200;
+
+async function unnamedAmong(files: string[]): Promise<string[]> {
   const unnamed = await read((sql) =>
     sql.all<{ file: string }>(
       `SELECT value AS file FROM json_each(?) EXCEPT SELECT file FROM mediaFiles EXCEPT SELECT file FROM keptFiles`,
       JSON.stringify(files.filter((file) => !isHeld(file))),
     ),
   );
-  for (const { file } of unnamed) if (!isHeld(file)) await fileStore.remove(file);
+  return unnamed.map(({ file }) => file);
 }
+
+const removeUnheld = (files: string[]): Promise<void> =>
+  forEachFile(files, async (file) => isHeld(file) || fileStore.remove(file));
 
 /** Removes those of the files that no row names and nothing holds. Call it after the rows are gone. */
 export async function discardFiles(files: string[]): Promise<void> {
-  if (files.length > 0) await removing.run(() => removeUnwanted(files));
+  const doubtful = files.length > FILES_PER_TURN ? await removing.run(() => unnamedAmong(files)) : files;
+  for (let start = 0; start < doubtful.length; start += FILES_PER_TURN) {
+    await removing.run(async () => removeUnheld(await unnamedAmong(doubtful.slice(start, start + FILES_PER_TURN))));
+  }
 }
 
 /** The media folder's files, none of which is just being removed. */
@@ -41,11 +49,10 @@ export const presentFiles = (): Promise<string[]> => removing.run(() => fileStor
 export function holdFiles(files: string[], undoOf?: string | null): () => Promise<void> {
   const hold = { files: new Set(files), undoOf };
   holds.add(hold);
-  return () =>
-    removing.run(() => {
-      holds.delete(hold);
-      return removeUnwanted(files);
-    });
+  return async () => {
+    await removing.run(async () => holds.delete(hold));
+    await discardFiles(files);
+  };
 }
 
 export interface NewFile {

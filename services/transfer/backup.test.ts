@@ -65,11 +65,11 @@ test('the last keystroke is in it', async () => {
 test('it holds the moment at which it began, although the user deletes an audit meanwhile', async () => {
   const { freeze } = await fillDevice();
   const before = storedState();
-  const { pack } = archive;
-  jest.spyOn(archive, 'pack').mockImplementation(async (...order) => {
+  const { packWithManifest } = archive;
+  jest.spyOn(archive, 'packWithManifest').mockImplementation(async (...order) => {
     await deleteAudit(freeze);
     await addAudit({ title: 'Begun meanwhile' });
-    return pack(...order);
+    return packWithManifest(...order);
   });
   const bytes = await backupBytes();
   // the deleted audit's files go as soon as the backup has let go of them.

@@ -3,9 +3,11 @@ import type { Sql } from '@/services/db/sql';
 import { isFileColumn, readColumns } from '@/services/db/structure';
 import { fileStore } from '@/services/device/fileStore';
 
-/** Every media file that a row names. */
-export const namedFiles = async (sql: Sql): Promise<string[]> =>
-  (await sql.all<{ file: string }>('SELECT DISTINCT file FROM mediaFiles')).map(({ file }) => file);
+/** Every media file that a row names. They come as one row, since thousands of rows are slow to hand over. */
+export async function namedFiles(sql: Sql): Promise<string[]> {
+  const found = await sql.first<{ files: string }>('SELECT json_group_array(DISTINCT file) AS files FROM mediaFiles');
+  return JSON.parse(found?.files ?? '[]') as string[];
+}
 
 /** Where damage hides which files are meant, all of them are. */
 export const orAllFiles = async (named: Promise<string[]>): Promise<string[]> =>

@@ -1,6 +1,6 @@
 import { limits } from '@/config/limits';
 import { AppError } from '@/domain/errors';
-import { DATABASE_PATH, MANIFEST_PATH, MEDIA_PATH } from '@/domain/transfer/layout';
+import { DATABASE_PATH, MEDIA_PATH } from '@/domain/transfer/layout';
 import { APP_MARK, ARCHIVE_FORMAT, type ArchiveKind, type Manifest } from '@/domain/transfer/manifest';
 import { flushDrafts } from '@/services/autosave';
 import { imageOf, withImage } from '@/services/db/copies';
@@ -9,9 +9,10 @@ import { withConnection } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { appVersion } from '@/services/device/appInfo';
 import { archive } from '@/services/device/archive';
-import type { ArchiveSource, Job } from '@/services/device/archive/types';
+import type { Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
+import { withRoomOfExportCopies } from '@/services/media/exportCopies';
 import { holdFiles } from '@/services/media/mediaFiles';
 import { dropRawShots } from '@/services/photos/archivedShots';
 import { reportProblem } from '@/services/problems';
@@ -20,7 +21,6 @@ import { now } from '@/utils/dates';
 
 import { namedFiles, orAllFiles } from './namedFiles';
 import { soundImage } from './soundImage';
-import { zipFiles } from './zipFiles';
 
 export interface MadeArchive {
   file: LabelledFile;
@@ -53,24 +53,11 @@ const narrowed = (image: Uint8Array, narrow: Order['narrow']): Promise<{ image: 
     return { image: await imageOf(copy), files: await namedFiles(copy) };
   });
 
-/** The part of a job's progress from `start` to `end`. */
-const partOf = (job: Job | undefined, start: number, end: number): Job => ({
-  signal: job?.signal,
-  onProgress: (done) => job?.onProgress?.(start + done * (end - start)),
-});
-
-const CHECKSUMS_SHARE = 0.4;
-
 /** Zips a manifest, the database and the files that it names. */
 export async function packArchive({ kind, name, narrow }: Order, job?: Job): Promise<MadeArchive> {
   await unlessDamaged(flushDrafts());
   const snapshot = await takeSnapshot();
-  const temporary: string[] = [];
-  async function addTemporary(path: string, content: Uint8Array | string): Promise<ArchiveSource> {
-    const uri = await fileStore.scratch(path, content, 'application/octet-stream');
-    temporary.push(uri);
-    return { path, uri };
-  }
+  let database: string | undefined;
   try {
     const sound = await soundImage(snapshot.image);
     const { image, files } = await narrowed(sound.image, narrow);
@@ -79,15 +66,6 @@ export async function packArchive({ kind, name, narrow }: Order, job?: Job): Pro
       throw new AppError('transfer.errors.tooMuchToPack');
     }
     const present = new Set(await fileStore.list());
-    const found = [
-      await addTemporary(DATABASE_PATH, image),
-      ...files.filter((file) => present.has(file)).map((file) => ({ path: MEDIA_PATH + file, mediaFile: file })),
-    ];
-    const fingerprints = await archive.fingerprints(found, partOf(job, 0, CHECKSUMS_SHARE));
-    // The app stores no empty file, so one has lost its content.
-    const entries = Object.fromEntries(
-      found.flatMap(({ path }, index) => (fingerprints[index]?.size ? [[path, fingerprints[index]]] : [])),
-    );
     const manifest: Manifest = {
       app: APP_MARK,
       kind,
@@ -95,16 +73,17 @@ export async function packArchive({ kind, name, narrow }: Order, job?: Job): Pro
       appVersion: appVersion(),
       createdAt: snapshot.createdAt,
       // One lost file must not stand between the user and a copy of all the others.
-      missingFiles: files.filter((file) => !entries[MEDIA_PATH + file]),
+      missingFiles: files.filter((file) => !present.has(file)),
       salvaged: sound.salvaged,
-      entries,
     };
+    database = await fileStore.scratch(DATABASE_PATH, image, 'application/octet-stream');
     const sources = [
-      await addTemporary(MANIFEST_PATH, JSON.stringify(manifest, null, 2)),
-      ...found.filter(({ path }) => entries[path]),
+      { path: DATABASE_PATH, uri: database },
+      ...files.filter((file) => present.has(file)).map((file) => ({ path: MEDIA_PATH + file, mediaFile: file })),
     ];
-    return { manifest, file: await zipFiles(name, sources, partOf(job, CHECKSUMS_SHARE, 1)) };
+    const packed = await withRoomOfExportCopies(() => archive.packWithManifest(name, sources, manifest, job));
+    return { manifest: packed.manifest, file: { name, mime: 'application/zip', uri: packed.uri } };
   } finally {
-    await Promise.all([snapshot.release(), ...temporary.map((uri) => fileStore.release(uri))]).catch(reportProblem);
+    await Promise.all([snapshot.release(), database && fileStore.release(database)]).catch(reportProblem);
   }
 }

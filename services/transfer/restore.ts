@@ -20,7 +20,10 @@ import { namedFiles, orAllFiles, renameFiles } from './namedFiles';
 import { keptFiles, readRestoreUndo, undoEnds, writeRestoreUndo } from './restoreUndo';
 
 /** No other write can fall between what `replace` reads and its switch. The rest is repeated at every start. */
-async function switchData(replace: (live: Connection, liveFiles: string[]) => Promise<void>): Promise<void> {
+async function switchData(
+  replace: (live: Connection, liveFiles: string[]) => Promise<void>,
+  onSwitched?: () => void,
+): Promise<void> {
   await flushDrafts();
   const earlierFiles = await withConnection(
     async (live) => {
@@ -31,6 +34,7 @@ async function switchData(replace: (live: Connection, liveFiles: string[]) => Pr
     },
     { replacesData: true },
   );
+  onSwitched?.();
   await Promise.all([seedCatalogues(), discardFiles(earlierFiles), dropUnconfirmedBackup()]).catch(reportProblem);
   resumeShots().catch(reportProblem);
 }
@@ -62,8 +66,8 @@ export function restoreBackup(backup: IncomingArchive): Promise<void> {
   );
 }
 
-/** Brings back the data from before the last restore. What was done since is lost. */
-export function undoRestore(): Promise<void> {
+/** Brings back the data from before the last restore. What was done since is lost; its files go after `onSwitched`. */
+export function undoRestore(onSwitched?: () => void): Promise<void> {
   return switchData(async (live) => {
     const undo = await readRestoreUndo(live);
     if (!undo || undoEnds(undo) <= now()) throw new AppError('transfer.errors.undoGone');
@@ -73,5 +77,5 @@ export function undoRestore(): Promise<void> {
       await adoptDeviceState(earlier, live);
       await copyOver(earlier, live);
     });
-  });
+  }, onSwitched);
 }

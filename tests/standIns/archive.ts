@@ -3,7 +3,7 @@ import * as fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { fingerprintOf, listZip, readZip, readZipEntry, writeZip } from '@/services/device/archive/web/zipStreams';
+import { listZip, readZip, readZipEntry, writeZip } from '@/services/device/archive/web/zipStreams';
 
 import { disk } from './disk';
 
@@ -35,15 +35,17 @@ async function inWorkFolder(work) {
   }
 }
 
+const packWithManifest = (name, sources, manifest, job) =>
+  inWorkFolder(async (place) => {
+    const inputs = sources.map((source) => ({ path: source.path, open: async () => blobOf(source) }));
+    const listed = await writeZip({ inputs, manifest }, sinkOf(place(name), 'pack'), job);
+    return { uri: pathToFileURL(place(name)).href, manifest: listed };
+  });
+
 /** The browser's zip code, on this machine's files. */
 export const archive = {
-  fingerprints: (sources, job) => Promise.all(sources.map((source) => fingerprintOf(blobOf(source), job?.signal))),
-  pack: (name, sources, job) =>
-    inWorkFolder(async (place) => {
-      const inputs = sources.map((source) => ({ path: source.path, open: async () => blobOf(source) }));
-      await writeZip(inputs, sinkOf(place(name), 'pack'), job);
-      return pathToFileURL(place(name)).href;
-    }),
+  pack: async (name, sources, job) => (await packWithManifest(name, sources, undefined, job)).uri,
+  packWithManifest,
   list: (uri) => listZip(sourceOf(fileURLToPath(uri))),
   read: (uri, entry) => readZipEntry(sourceOf(fileURLToPath(uri)), entry),
   unpack: (uri, folder, entries, job) =>

@@ -83,9 +83,11 @@ test('unpacks a folder below any root, compares with the media folder and moves 
 });
 
 test('gives sizes and checksums, and refuses an entry that has another', async () => {
-  const [, photo] = await archive.fingerprints(sources());
+  const made = await archive.packWithManifest('a.zip', sources().slice(1), { missingFiles: [] });
+  expect(JSON.parse((await unzipped(phoneDisk.read(made.uri)))['manifest.json'])).toEqual(made.manifest);
+  const photo = made.manifest.entries['media/a.jpg'];
   expect(photo).toEqual({ size: 11, sha256: sha256('first photo') });
-  const uri = picked(await packed());
+  const uri = picked(phoneDisk.read(made.uri));
   const entry = { path: 'media/a.jpg', ...photo };
   const unpacked = await archive.unpack(uri, 'media/', [entry]);
   expect(String(Buffer.from(await unpacked.readStart('a.jpg', 5)))).toBe('first');

@@ -5,16 +5,19 @@ import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-nativ
 
 import { limits } from '@/config/limits';
 import { AppError, toAppError, type ErrorCode } from '@/domain/errors';
-import { withSlashes } from '@/domain/transfer/layout';
+import { MANIFEST_PATH, withSlashes } from '@/domain/transfer/layout';
 import type { Fingerprint } from '@/domain/transfer/manifest';
+import { manifestText, withEntries } from '@/domain/transfer/writeManifest';
+import { partOf, stopIfCancelled } from '@/services/jobs';
 import { jobQueue } from '@/utils/jobQueue';
-import { ignoreFailure } from '@/utils/promises';
+import { forEachFile, ignoreFailure } from '@/utils/promises';
 
 import type { Archive, ArchiveEntry, ArchiveSource, Job } from './types';
 import { fileStore, scratchFile } from '../fileStore';
 import { mediaDirectory, plainPath } from '../files/folders';
 
 const PROGRESS_EVERY_MS = 200;
+const SHARE_OF_CHECKSUMS = 0.3;
 
 /** The library has one cancel switch and one progress event for all its work, so it gets one job at a time. */
 const library = jobQueue();
@@ -50,16 +53,6 @@ const unpackedFile = (folder: Directory, path: string): File =>
   fileBelow(folder, Platform.OS === 'android' ? withSlashes(path) : path);
 
 const hashOf = (file: File): Promise<string> => ReactNativeBlobUtil.fs.hash(plainPath(file.uri), 'sha256');
-
-async function fingerprints(sources: ArchiveSource[], { onProgress, signal }: Job = {}): Promise<Fingerprint[]> {
-  const found: Fingerprint[] = [];
-  for (const file of sources.map(fileOf)) {
-    if (signal?.aborted) throw new AppError('transfer.errors.cancelled');
-    found.push({ sha256: await hashOf(file), size: file.size });
-    onProgress?.(found.length / sources.length);
-  }
-  return found;
-}
 
 /** The library takes entries' names from a folder, so the files are first copied into one. */
 async function stage(sources: ArchiveSource[], folder: Directory, { onProgress, signal }: Job): Promise<void> {
@@ -101,6 +94,24 @@ async function pack(name: string, sources: ArchiveSource[], { onProgress, signal
   }
 }
 
+const packWithManifest: Archive['packWithManifest'] = async (name, sources, given, job = {}) => {
+  const found = new Map<string, Fingerprint>();
+  await forEachFile(sources, async (source) => {
+    stopIfCancelled(job);
+    const file = fileOf(source);
+    found.set(source.path, { size: file.size, sha256: await hashOf(file) });
+    job.onProgress?.((SHARE_OF_CHECKSUMS * found.size) / sources.length);
+  });
+  const manifest = withEntries(given, found);
+  const uri = await fileStore.scratch(MANIFEST_PATH, manifestText(manifest), 'application/json');
+  const listed = [{ path: MANIFEST_PATH, uri }, ...sources.filter(({ path }) => manifest.entries?.[path])];
+  try {
+    return { uri: await pack(name, listed, partOf(job, SHARE_OF_CHECKSUMS, 1)), manifest };
+  } finally {
+    await fileStore.release(uri);
+  }
+};
+
 async function list(uri: string): Promise<ArchiveEntry[]> {
   const entries = await library
     .run(() => listContents(plainPath(uri)))
@@ -121,12 +132,12 @@ async function extract(uri: string, selection: string, entries: ArchiveEntry[], 
       const options = { entries: [selection], signal: job.signal };
       return unzip(plainPath(uri), plainPath(folder.uri), options).finally(() => progress.remove());
     });
-    for (const { path, size, sha256 } of entries) {
-      if (job.signal?.aborted) throw new AppError('transfer.errors.cancelled');
+    await forEachFile(entries, async ({ path, size, sha256 }) => {
+      stopIfCancelled(job);
       const file = unpackedFile(folder, path);
       const isWhole = file.exists && file.size === size && (!sha256 || sha256 === (await hashOf(file)));
       if (!isWhole) throw new AppError('transfer.errors.changed', { file: path });
-    }
+    });
     return folder;
   } catch (cause) {
     await remove(folder);
@@ -135,8 +146,8 @@ async function extract(uri: string, selection: string, entries: ArchiveEntry[], 
 }
 
 export const archive: Archive = {
-  fingerprints,
   pack,
+  packWithManifest,
   list,
   async read(uri, entry) {
     const folder = await extract(uri, entry.path, [entry]);
@@ -155,14 +166,13 @@ export const archive: Archive = {
       readStart: (name, length) => fileStore.readBytes(unpacked(name).uri, length),
       async differing(names) {
         const differing: string[] = [];
-        for (const name of names) {
+        await forEachFile(names, async (name) => {
           if ((await hashOf(unpacked(name))) !== (await hashOf(new File(mediaDirectory(), name)))) differing.push(name);
-        }
+        });
         return differing;
       },
-      async keep(pairs) {
-        for (const [name, mediaFile] of pairs) await unpacked(name).move(new File(mediaDirectory(), mediaFile));
-      },
+      keep: (pairs) =>
+        forEachFile(pairs, ([name, mediaFile]) => unpacked(name).move(new File(mediaDirectory(), mediaFile))),
       discard: () => remove(folder),
     };
   },

@@ -26,11 +26,16 @@ const forWorker = (source: ArchiveSource): GivenSource =>
   'uri' in source ? { path: source.path, blob: blobOf(source.uri) } : source;
 
 export const archive: Archive = {
-  fingerprints: (sources, job) => inWorker('fingerprints', { sources: sources.map(forWorker) }, job),
   pack: (_name, sources, job) =>
-    inWorkFolder(async (work) =>
-      temporaryUrl(await inWorker('pack', { work, sources: sources.map(forWorker) }, job), work),
-    ),
+    inWorkFolder(async (work) => {
+      const { zip } = await inWorker('pack', { work, sources: sources.map(forWorker) }, job);
+      return temporaryUrl(zip, work);
+    }),
+  packWithManifest: (_name, sources, manifest, job) =>
+    inWorkFolder(async (work) => {
+      const packed = await inWorker('pack', { work, sources: sources.map(forWorker), manifest }, job);
+      return { uri: temporaryUrl(packed.zip, work), manifest: packed.manifest! };
+    }),
   list: (uri) => inWorker('list', { zip: blobOf(uri) }),
   read: (uri, entry) => inWorker('read', { zip: blobOf(uri), entry }),
   unpack: (uri, folder, entries, job) =>

@@ -1,4 +1,4 @@
-import type { Fingerprint } from '@/domain/transfer/manifest';
+import type { Manifest } from '@/domain/transfer/manifest';
 
 /** A file to pack under `path`: any file by its URI, or one of the media folder by its name. */
 export type ArchiveSource = { path: string; uri: string } | { path: string; mediaFile: string };
@@ -34,10 +34,15 @@ export interface Unpacked {
 
 /** Zip files of any size. Whatever is read has passed its checksums and has the size that it declares. */
 export interface Archive {
-  /** In the order of the sources. */
-  fingerprints(sources: ArchiveSource[], job?: Job): Promise<Fingerprint[]>;
   /** Returns the URI of a temporary zip, for `fileStore.release`. Entries are stored, since photos do not shrink. */
   pack(name: string, sources: ArchiveSource[], job?: Job): Promise<string>;
+  /** Like `pack`, and adds the manifest, completed by `withEntries`. Empty files are left out. */
+  packWithManifest(
+    name: string,
+    sources: ArchiveSource[],
+    manifest: Manifest,
+    job?: Job,
+  ): Promise<{ uri: string; manifest: Manifest }>;
   /** Refuses a zip of more than `limits.archiveEntries`. */
   list(uri: string): Promise<ArchiveEntry[]>;
   /** The whole of one entry. */

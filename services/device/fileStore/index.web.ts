@@ -32,6 +32,11 @@ export function temporaryUrl(file: File, workFolder: string): string {
   return url;
 }
 
+/** For a file that a download has taken over. One that lies in the storage is still being read from there. */
+export function releaseFromMemory(uri: string): void {
+  if (!openedUrls.has(uri) && !workFolders.has(uri)) releaseUrl(uri);
+}
+
 async function openUrl(name: string): Promise<string> {
   try {
     const url = urlFor(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());

@@ -1,10 +1,11 @@
 import { AppError } from '@/domain/errors';
-import type { Fingerprint } from '@/domain/transfer/manifest';
+import type { Manifest } from '@/domain/transfer/manifest';
+import { forEachFile } from '@/utils/promises';
 
 import type { ArchiveEntry, Job, MediaPair } from '../types';
 import { opfsFolder } from '../../fileStore/index.web';
 import { holding } from './holding';
-import { fingerprintOf, listZip, readZip, readZipEntry, writeZip, type ByteSink } from './zipStreams';
+import { haveSameBytes, listZip, readZip, readZipEntry, writeZip, type ByteSink } from './zipStreams';
 
 export type GivenSource = { path: string } & ({ blob: Blob } | { mediaFile: string });
 
@@ -35,22 +36,15 @@ async function fileSink(file: WorkerFileHandle): Promise<ByteSink> {
 
 /** The browser's archive work, which runs in a worker. `work` names a folder of the scratch folder. */
 export const archiveJobs = {
-  async fingerprints({ sources }: { sources: GivenSource[] }, { onProgress, signal }: Job): Promise<Fingerprint[]> {
-    const media = await opfsFolder('media');
-    const found: Fingerprint[] = [];
-    for (const source of sources) {
-      found.push(await fingerprintOf(await blobOf(source, media), signal));
-      onProgress?.(found.length / sources.length);
-    }
-    return found;
-  },
-
-  async pack({ work, sources }: { work: string; sources: GivenSource[] }, job: Job): Promise<File> {
+  async pack(
+    { work, sources, manifest }: { work: string; sources: GivenSource[]; manifest?: Manifest },
+    job: Job,
+  ): Promise<{ zip: File; manifest?: Manifest }> {
     const media = await opfsFolder('media');
     const target = await fileIn(await workFolder(work), 'archive.zip', true);
     const inputs = sources.map((source) => ({ path: source.path, open: () => blobOf(source, media) }));
-    await writeZip(inputs, await fileSink(target), job);
-    return contentOf(target);
+    const listed = await writeZip({ inputs, manifest }, await fileSink(target), job);
+    return { zip: await contentOf(target), manifest: listed };
   },
 
   list: ({ zip }: { zip: Blob }): Promise<ArchiveEntry[]> => listZip(zip),
@@ -66,19 +60,23 @@ export const archiveJobs = {
 
   async differing({ work, names }: { work: string; names: string[] }): Promise<string[]> {
     const [unpacked, media] = await Promise.all([workFolder(work), opfsFolder('media')]);
-    const hashIn = async (folder: FileSystemDirectoryHandle, name: string): Promise<string> =>
-      (await fingerprintOf(await contentOf(await fileIn(folder, name)))).sha256;
     const differing: string[] = [];
-    for (const name of names) if ((await hashIn(unpacked, name)) !== (await hashIn(media, name))) differing.push(name);
+    await forEachFile(names, async (name) => {
+      const [theirs, ours] = [
+        await contentOf(await fileIn(unpacked, name)),
+        await contentOf(await fileIn(media, name)),
+      ];
+      if (!(await haveSameBytes(theirs, ours))) differing.push(name);
+    });
     return differing;
   },
 
   async keep({ work, pairs }: { work: string; pairs: MediaPair[] }): Promise<void> {
     const [unpacked, media] = await Promise.all([workFolder(work), opfsFolder('media')]);
-    for (const [name, mediaFile] of pairs) {
+    await forEachFile(pairs, async ([name, mediaFile]) => {
       const file = await fileIn(unpacked, name);
       await holding(file, file.move(media, mediaFile));
-    }
+    });
   },
 };
 

@@ -9,7 +9,8 @@ import { freshDevice } from '@/tests/support/device';
 import { rezipped, sha256, unzipped, withByteChanged } from '@/tests/support/zips';
 import { zip4jShaped } from '@/tests/support/zipShapes';
 
-import { fingerprintOf, listZip, readZip, readZipEntry, writeZip } from './zipStreams';
+import { checksumFor, MOST_BYTES_IN_MEMORY } from './checksum';
+import { haveSameBytes, listZip, readZip, readZipEntry, writeZip } from './zipStreams';
 
 // Around the size of a chunk.
 const SIZES = [3 * MEGABYTE + 1, 0, 1, MEGABYTE - 1, MEGABYTE, MEGABYTE + 1, 2 * MEGABYTE, 5000];
@@ -30,10 +31,10 @@ function sinkTo(chunks, room = Infinity) {
   return { write, close: () => (open -= 1) };
 }
 
-async function packed({ job, room, blobOf = async (bytes) => new Blob([bytes]) } = {}) {
+async function packed({ job, room, manifest, blobOf = async (bytes) => new Blob([bytes]) } = {}) {
   const inputs = Object.entries(files).map(([name, bytes]) => ({ path: name, open: () => blobOf(bytes) }));
   const chunks = [];
-  await writeZip(inputs, sinkTo(chunks, room), job);
+  await writeZip({ inputs, manifest }, sinkTo(chunks, room), job);
   return Buffer.concat(chunks);
 }
 
@@ -69,11 +70,32 @@ describe('packing', () => {
   });
 });
 
-test('a fingerprint is a file’s size and SHA-256, and an entry that is read must have it', async () => {
-  const zip = new Blob([await packed()]);
-  for (const entry of await listZip(zip)) {
+test.each([0, 5, 2 * MEGABYTE + 1, MOST_BYTES_IN_MEMORY + 1])(
+  'the checksum of %i bytes is their SHA-256',
+  async (size) => {
+    const bytes = Buffer.alloc(size, 'seven b');
+    const checksum = checksumFor(size);
+    for (let start = 0; start < size; start += MEGABYTE) checksum.add(bytes.subarray(start, start + MEGABYTE));
+    expect(await checksum.hex()).toBe(sha256(bytes));
+  },
+);
+
+test('files differ by their last byte, or by their length', async () => {
+  const bytes = files['Prüfung/5'];
+  const others = [bytes, withByteChanged(bytes, MEGABYTE), bytes.subarray(0, -1)];
+  const same = await Promise.all(others.map((other) => haveSameBytes(new Blob([other]), new Blob([bytes]))));
+  expect(same).toEqual([true, false, false]);
+});
+
+test('a manifest gets each file’s size and SHA-256, and an entry that is read must have it', async () => {
+  const made = await packed({ manifest: { missingFiles: [] } });
+  const { 'manifest.json': manifest, ...others } = await unzipped(made);
+  const { entries, missingFiles } = JSON.parse(manifest);
+  expect([Object.keys(entries), missingFiles.length]).toEqual([Object.keys(others), 1]);
+  const zip = new Blob([made]);
+  for (const entry of (await listZip(zip)).slice(0, -1)) {
     const bytes = files[entry.path];
-    expect(await fingerprintOf(new Blob([bytes]))).toEqual({ size: bytes.length, sha256: sha256(bytes) });
+    expect(entries[entry.path]).toEqual({ size: bytes.length, sha256: sha256(bytes) });
     expect(await readZipEntry(zip, { ...entry, sha256: sha256(bytes) })).toHaveLength(bytes.length);
     await failsAs(readZipEntry(zip, { ...entry, sha256: sha256('other') }), 'transfer.errors.changed');
   }

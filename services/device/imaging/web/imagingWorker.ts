@@ -26,9 +26,20 @@ function paint(source: Picture, { width, height }: Size, onWhite: boolean): Offs
   return canvas;
 }
 
+/** Gives the pixels back without waiting for the collector. */
+function free(canvas: OffscreenCanvas): void {
+  canvas.width = 0;
+}
+
 function draw(source: Picture, size: Size, onWhite = false): OffscreenCanvas {
   const [first, ...rest] = stepsDown(source, size);
-  return rest.reduce<OffscreenCanvas>((larger, step) => paint(larger, step, false), paint(source, first!, onWhite));
+  let canvas = paint(source, first!, onWhite);
+  for (const step of rest) {
+    const larger = canvas;
+    canvas = paint(larger, step, false);
+    free(larger);
+  }
+  return canvas;
 }
 
 async function open({ blob, header, longSide }: Opening): Promise<OffscreenCanvas> {
@@ -56,7 +67,11 @@ const imagingJobs = {
     tasks.run(async () => void pictures.set(opening.picture, [await open(opening)])),
   jpeg: ({ picture, longSide, quality }: { picture: number; longSide: number; quality: number }): Promise<Encoded> =>
     tasks.run(() => encode(pictures.get(picture)!, longSide, quality)),
-  close: (picture: number): Promise<void> => tasks.run(async () => void pictures.delete(picture)),
+  close: (picture: number): Promise<void> =>
+    tasks.run(async () => {
+      pictures.get(picture)?.forEach(free);
+      pictures.delete(picture);
+    }),
 };
 
 export type ImagingJobs = typeof imagingJobs;
