@@ -54,6 +54,10 @@ async function tables(sql: Connection, statements: Statements, access: keyof Acc
 /** Whether `writes` can change a table that `reads` look at. */
 export async function affects(sql: Connection, writes: Statements, reads: Statements): Promise<boolean> {
   if (writes.has(ANY_STATEMENT) || reads.has(ANY_STATEMENT)) return true;
-  const written = new Set(await tables(sql, writes, 'written'));
-  return (await tables(sql, reads, 'read')).some((table) => written.has(table));
+  const wanted = new Set(await tables(sql, reads, 'read'));
+  // One by one, since the first that matches spares explaining the rest.
+  for (const statement of writes) {
+    if ((await tables(sql, new Map([statement]), 'written')).some((table) => wanted.has(table))) return true;
+  }
+  return false;
 }
