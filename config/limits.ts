@@ -3,7 +3,9 @@ export const MEGABYTE = 1024 * 1024;
 export const limits = {
   catalogueBytes: 5 * MEGABYTE,
   catalogueQuestions: 500,
+  checklistCells: 60_000,
   spreadsheetUnpackedBytes: 100 * MEGABYTE,
+  importedSheetCells: 200_000,
   documentBytes: 250 * MEGABYTE,
   imageBytes: 100 * MEGABYTE,
   imageMegapixels: 210,

@@ -14,3 +14,13 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
 export function chunk<Item>(items: readonly Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, run) => items.slice(run * size, (run + 1) * size));
 }
+
+/** The first item with the highest rating, if that is above 0. */
+export function best<Item>(items: readonly Item[], rate: (item: Item) => number): Item | undefined {
+  let [found, highest]: [Item | undefined, number] = [undefined, 0];
+  for (const item of items) {
+    const rating = rate(item);
+    if (rating > highest) [found, highest] = [item, rating];
+  }
+  return found;
+}

@@ -28,12 +28,12 @@ const isLoneSurrogate = (character: string): boolean => character.length === 1 &
 const withoutEdges = (name: string): string => /[^\s.](?:[^]*[^\s.])?/.exec(name)?.[0] ?? '';
 
 /** A name that every file system and zip tool takes. Umlauts, spaces and the ending stay. */
-export function safeFileName(name: string, fallback = 'file'): string {
+export function safeFileName(name: string, fallback = 'file', mostBytes = MOST_BYTES): string {
   const whole = [...name].filter((character) => !isLoneSurrogate(character)).join('');
   const plain = whole.replace(UNSAFE, '_').normalize('NFC');
   const [stem, ending] = splitEnding(withoutEdges(plain));
   const marked = WINDOWS_DEVICE.test(stem) ? `_${stem}` : stem;
-  const cut = cutToBytes(marked, MOST_BYTES - ending.length);
+  const cut = cutToBytes(marked, mostBytes - ending.length);
   return ((cut === marked ? cut : withoutEdges(cut)) || fallback) + ending;
 }
 

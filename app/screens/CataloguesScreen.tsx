@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { LongList } from '@/components/ui/LongList';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
-import { makeTemplate } from '@/services/catalogues/catalogueFiles';
+import { makeSpreadsheetTemplate, makeTemplate } from '@/services/catalogues/catalogueFiles';
 import { inListOrder, isCurrent, listVersions } from '@/services/catalogues/catalogueList';
 import type { ScreenProps } from '@/types/routes';
 
@@ -28,6 +28,11 @@ export default function CataloguesScreen({ navigation }: ScreenProps<'Catalogues
               icon="download"
               label={t('catalogues.template')}
               onPress={async () => send(await makeTemplate(language))}
+            />
+            <Button
+              icon="download"
+              label={t('catalogues.excelTemplate')}
+              onPress={async () => send(await makeSpreadsheetTemplate(language))}
             />
             <ImportButton />
             <Button

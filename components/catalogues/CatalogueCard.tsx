@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useSendFiles } from '@/components/documents/useSendFiles';
 import { CARD } from '@/components/ui/Card';
 import { confirmAction, showMenu } from '@/components/ui/questions';
 import { notify } from '@/components/ui/toasts';
@@ -9,6 +10,7 @@ import { Strong } from '@/components/ui/Type';
 import { worded } from '@/domain/catalogues/catalogue';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
+import { exportCatalogue } from '@/services/catalogues/catalogueFiles';
 import type { CatalogueSummary } from '@/services/catalogues/catalogueList';
 import { deleteCatalogue, duplicateCatalogue, setCatalogueArchived } from '@/services/catalogues/customCatalogues';
 
@@ -18,6 +20,7 @@ import { CatalogueFacts } from './CatalogueFacts';
 export function CatalogueCard({ catalogue }: { catalogue: CatalogueSummary }): ReactNode {
   const { t, language } = useTexts();
   const navigation = useNavigate();
+  const send = useSendFiles();
   const { id, familyId, builtIn, status, auditCount } = catalogue;
   const { name } = worded(catalogue, language);
   const isArchived = status === 'archived';
@@ -46,6 +49,8 @@ export function CatalogueCard({ catalogue }: { catalogue: CatalogueSummary }): R
         run: () => navigation.navigate('CatalogueEditor', { familyId }),
       },
       { label: t('catalogues.duplicate'), icon: 'copy', run: duplicate },
+      !builtIn && {
+ label: t('catalogues.export'), icon: 'download', run: async () => send(await exportCatalogue(familyId)) },
       !builtIn && {
         label: t(isArchived ? 'catalogues.unarchive' : 'catalogues.archive'),
         icon: 'archive',

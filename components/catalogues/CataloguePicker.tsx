@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,24 @@ export function CataloguePicker({ value, error, disabled, onChange }: CatalogueP
   const navigation = useNavigate();
   const [own] = useState(value);
   const versions = useLive(listVersions);
+  /** The catalogues that there were when "New catalogue" was tapped. */
+  const before = useRef<string[]>(null);
+
+  const selectNew = useEffectEvent(() => {
+    const made = versions?.find(({ familyId }) => before.current?.includes(familyId) === false);
+    if (!made) return;
+    before.current = null;
+    onChange(made.id);
+  });
+  useEffect(() => selectNew(), [versions]);
+
+  function writeNew(): void {
+    before.current = versions?.map(({ familyId }) => familyId) ?? null;
+    navigation.navigate('CatalogueEditor');
+  }
+
   if (!versions) return null;
+  const hasArchived = versions.some(({ builtIn, status }) => !builtIn && status === 'archived');
 
   const options = inListOrder(versions, language)
     .filter(({ id, builtIn, status }) => !builtIn && (id === own || id === value || (status === 'active' && !disabled)))
@@ -47,13 +64,13 @@ export function CataloguePicker({ value, error, disabled, onChange }: CatalogueP
     <View className="gap-2">
       <RadioGroup
         label={t('catalogues.catalogue')}
-        hint={options.length === 0 ? t('catalogues.noneYet') : undefined}
+        hint={options.length === 0 ? t(hasArchived ? 'catalogues.allArchived' : 'catalogues.noneYet') : undefined}
         {...{ options, value, error, disabled, onChange }}
       />
       {!disabled && (
         <ButtonRow>
           <ImportButton onImported={({ id }) => onChange(id)} />
-          <Button icon="plus" label={t('catalogues.new')} onPress={() => navigation.navigate('CatalogueEditor')} />
+          <Button icon="plus" label={t('catalogues.new')} onPress={writeNew} />
         </ButtonRow>
       )}
     </View>

@@ -1,18 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 
+import { ChecklistDialog } from '@/components/checklists/ChecklistDialog';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormDialog } from '@/components/ui/FormDialog';
-import { notify } from '@/components/ui/toasts';
 import { Body } from '@/components/ui/Type';
 import { Reopen } from '@/components/unsaved/Reopen';
 import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import { toneColors } from '@/config/tokens';
-import { worded, type CatalogueHead } from '@/domain/catalogues/catalogue';
 import { countQuestions, type CatalogueSettings, type ElementContent } from '@/domain/catalogues/draft';
 import { settingsRules } from '@/domain/catalogues/draftRules';
-import { describeProblem, type CsvProblem, type CsvReading } from '@/domain/catalogues/parseCatalogue';
+import type { CatalogueFile } from '@/domain/catalogues/openCatalogueFile';
+import { describeProblem, type FileProblem } from '@/domain/catalogues/problems';
 import { useTexts } from '@/hooks/useTexts';
 import { proposeSettings, readCatalogueFile } from '@/services/catalogues/catalogueFiles';
 import { pickFiles } from '@/services/device/picker';
@@ -20,11 +20,11 @@ import type { Work } from '@/services/unsaved/unsavedWork';
 import { splitEnding } from '@/utils/fileNames';
 
 import { SettingsFields } from './SettingsFields';
-import { storeImport } from './storeImport';
+import { useImport, type ImportProps } from './useImport';
 
 interface ProblemsProps {
   file: string;
-  problems: CsvProblem[];
+  problems: FileProblem[];
   onClose: () => void;
 }
 
@@ -42,19 +42,12 @@ function ProblemsDialog({ file, problems, onClose }: ProblemsProps): ReactNode {
   );
 }
 
-interface ImportProps {
-  onImported?: (catalogue: CatalogueHead) => void;
-}
-
-interface ImportDialogProps extends ImportProps {
-  elements: ElementContent[];
-  proposed: CatalogueSettings;
-  onClose: () => void;
-}
+type ImportDialogProps = ImportProps & { elements: ElementContent[] };
 
 function ImportDialog(props: ImportDialogProps): ReactNode {
-  const { elements, proposed, onClose, onImported } = props;
-  const { t, language } = useTexts();
+  const { elements, proposed, onClose } = props;
+  const { t } = useTexts();
+  const store = useImport(props);
   const work: Work = {
     id: `catalogueImport:${proposed.name}`,
     label: 'catalogues.importCsv',
@@ -65,20 +58,12 @@ function ImportDialog(props: ImportDialogProps): ReactNode {
     defaultValues: proposed,
   });
 
-  async function submit(settings: CatalogueSettings): Promise<false | void> {
-    const catalogue = await storeImport(elements, { settings, proposed }, t);
-    if (!catalogue) return false;
-    onClose();
-    notify(t('catalogues.import.done', worded(catalogue, language)));
-    onImported?.(catalogue);
-  }
-
   return (
     <FormDialog
       title={t('catalogues.importCsv')}
       action={t('catalogues.import.run')}
       form={form}
-      onSubmit={submit}
+      onSubmit={(settings) => store(elements, settings)}
       onClose={onClose}
     >
       <Body>{t('catalogues.import.found', { elements: elements.length, questions: countQuestions(elements) })}</Body>
@@ -87,9 +72,9 @@ function ImportDialog(props: ImportDialogProps): ReactNode {
   );
 }
 
-export function ImportButton({ onImported }: ImportProps): ReactNode {
+export function ImportButton({ onImported }: Pick<ImportProps, 'onImported'>): ReactNode {
   const { t, language } = useTexts();
-  const [picked, setPicked] = useState<(CsvReading & { file: string; proposed: CatalogueSettings }) | null>(null);
+  const [picked, setPicked] = useState<(CatalogueFile & { file: string; proposed: CatalogueSettings }) | null>(null);
   const close = (): void => setPicked(null);
 
   async function pick(): Promise<void> {
@@ -104,6 +89,7 @@ export function ImportButton({ onImported }: ImportProps): ReactNode {
       <Button icon="upload" label={t('catalogues.importCsv')} onPress={pick} />
       {picked && 'problems' in picked && <ProblemsDialog {...picked} onClose={close} />}
       {picked && 'elements' in picked && <ImportDialog {...picked} onClose={close} onImported={onImported} />}
+      {picked && 'sheets' in picked && <ChecklistDialog {...picked} onClose={close} onImported={onImported} />}
       <Reopen<Pick<ImportDialogProps, 'elements' | 'proposed'>> prefix="catalogueImport:">
         {(found, onClose) => <ImportDialog {...found} onClose={onClose} onImported={onImported} />}
       </Reopen>

@@ -5,12 +5,12 @@ import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 
 /** The footer of a screen that is a form. */
-export function FormButtons({ onSave }: { onSave: () => unknown }): ReactNode {
+export function FormButtons({ onSave, onCancel }: { onSave: () => unknown; onCancel?: () => unknown }): ReactNode {
   const { t } = useTexts();
   const navigation = useNavigate();
   return (
     <>
-      <Button label={t('common.cancel')} onPress={navigation.goBack} />
+      <Button label={t('common.cancel')} onPress={onCancel ?? navigation.goBack} />
       <Button variant="primary" icon="check" label={t('common.save')} onPress={onSave} />
     </>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/types/icons';
 
 import { Button } from './Button';
-import { ask } from './questions';
+import { choose } from './questions';
 import type { Alternative } from './RadioGroup';
 
 interface SelectProps<Value> {
@@ -21,8 +21,7 @@ export function Select<Value>({ label, options, value, onChange, ...button }: Se
   const chosen = options.slice(1).find((option) => option.value === value);
 
   async function open(): Promise<void> {
-    const choices = options.map((option) => ({ ...option, value: option, checked: option.value === value }));
-    const picked = await ask({ title: label, choices, layout: 'list' });
+    const picked = await choose(label, options, value);
     if (picked) onChange(picked.value);
   }
 

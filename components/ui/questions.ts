@@ -44,6 +44,16 @@ export async function ask<Value>(enquiry: Enquiry<Value>): Promise<Value | null>
   return value as Value | null;
 }
 
+/** Offers alternatives as radio buttons, with the present one ticked. */
+export function choose<Option extends Choice<unknown>>(
+  title: string,
+  options: readonly Option[],
+  present: Option['value'],
+): Promise<Option | null> {
+  const choices = options.map((option) => ({ ...option, value: option, checked: option.value === present }));
+  return ask({ title, choices, layout: 'list' });
+}
+
 interface Confirmation extends Pick<Enquiry<true>, 'title' | 'message' | 'cancelLabel'> {
   action: string;
   destructive?: boolean;

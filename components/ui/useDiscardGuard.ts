@@ -17,12 +17,16 @@ export const confirmDiscard = (t: Translate): Promise<boolean> =>
     destructive: true,
   });
 
-/** Asks before a screen with unsaved changes is left. Call the returned function once they are saved. */
-export function useDiscardGuard(hasChanges: boolean, kept?: Kept): () => void {
+/**
+ * Asks before a screen with unsaved changes is left. Call the returned function once they are saved. While there is a
+ * `stepBack`, Back does that in place of leaving.
+ */
+export function useDiscardGuard(hasChanges: boolean, kept?: Kept, stepBack?: () => void): () => void {
   const { t } = useTexts();
   const navigation = useNavigate();
   const saved = useRef(false);
-  usePreventRemove(hasChanges, async ({ data }) => {
+  usePreventRemove(hasChanges || stepBack !== undefined, async ({ data }) => {
+    if (!saved.current && stepBack) return stepBack();
     if (!saved.current && !(await confirmDiscard(t))) return;
     void kept?.end();
     navigation.dispatch(data.action);

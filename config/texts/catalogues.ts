@@ -3,9 +3,11 @@ import { defineTexts } from './defineTexts';
 export const catalogues = defineTexts({
   en: {
     new: 'New catalogue',
-    importCsv: 'Import CSV',
+    importCsv: 'Import CSV or Excel',
     template: 'Download CSV template',
-    templateFile: 'Catalogue template.csv',
+    excelTemplate: 'Download Excel template',
+    export: 'Export as Excel',
+    templateFile: 'Catalogue template',
     duplicate: 'Duplicate',
     copyOf: '{{name}} (copy)',
     created: '“{{name}}” added',
@@ -30,7 +32,8 @@ export const catalogues = defineTexts({
     evidence: 'Evidence',
     onlyInTrack: 'Development audits: {{track}} only',
     catalogue: 'Catalogue',
-    noneYet: 'You have no catalogue of your own yet. Import a CSV file or write one.',
+    noneYet: 'You have no catalogue of your own yet. Import a CSV or Excel file, or write one.',
+    allArchived: 'Your catalogues are all archived. Take one out of the archive under Catalogues, or add a new one.',
     languages: { de: 'German', en: 'English' },
     field: {
       name: 'Name',
@@ -109,7 +112,7 @@ export const catalogues = defineTexts({
       },
     },
     errors: {
-      notUtf8: 'This file is not UTF-8 text. Open it in your spreadsheet and save it as “CSV UTF-8”.',
+      notUtf8: 'This file is not UTF-8 text. Open it in your spreadsheet and save it as “CSV UTF-8”, or import the workbook itself.',
       fileTooLarge: 'A catalogue file may have at most 5 MB.',
       fileEmpty: 'The file is empty.',
       noRows: 'There is no question below the header.',
@@ -141,9 +144,11 @@ export const catalogues = defineTexts({
   },
   de: {
     new: 'Neuer Katalog',
-    importCsv: 'CSV importieren',
+    importCsv: 'CSV oder Excel importieren',
     template: 'CSV-Vorlage herunterladen',
-    templateFile: 'Katalogvorlage.csv',
+    excelTemplate: 'Excel-Vorlage herunterladen',
+    export: 'Als Excel exportieren',
+    templateFile: 'Katalogvorlage',
     duplicate: 'Duplizieren',
     copyOf: '{{name}} (Kopie)',
     created: '„{{name}}“ hinzugefügt',
@@ -169,7 +174,8 @@ export const catalogues = defineTexts({
     evidence: 'Nachweise',
     onlyInTrack: 'Entwicklungsaudits: nur {{track}}',
     catalogue: 'Katalog',
-    noneYet: 'Sie haben noch keinen eigenen Katalog. Importieren Sie eine CSV-Datei oder legen Sie einen an.',
+    noneYet: 'Sie haben noch keinen eigenen Katalog. Importieren Sie eine CSV- oder Excel-Datei oder legen Sie einen an.',
+    allArchived: 'Ihre Kataloge sind alle archiviert. Holen Sie unter Kataloge einen aus dem Archiv oder legen Sie einen neuen an.',
     languages: { de: 'Deutsch', en: 'Englisch' },
     field: {
       name: 'Name',
@@ -253,7 +259,7 @@ export const catalogues = defineTexts({
       },
     },
     errors: {
-      notUtf8: 'Diese Datei ist kein UTF-8-Text. Speichern Sie sie in Ihrer Tabellenkalkulation als „CSV UTF-8“.',
+      notUtf8: 'Diese Datei ist kein UTF-8-Text. Speichern Sie sie in Ihrer Tabellenkalkulation als „CSV UTF-8“ oder importieren Sie die Arbeitsmappe selbst.',
       fileTooLarge: 'Eine Katalogdatei darf höchstens 5 MB groß sein.',
       fileEmpty: 'Die Datei ist leer.',
       noRows: 'Unter der Kopfzeile steht keine Frage.',

@@ -3,6 +3,7 @@ import { audits } from './audits';
 import { auditUndo } from './auditUndo';
 import { catalogues } from './catalogues';
 import { changes } from './changes';
+import { checklists } from './checklists';
 import { common } from './common';
 import { crashes } from './crashes';
 import { development } from './development';
@@ -33,6 +34,7 @@ export const subjects = {
   auditUndo,
   catalogues,
   changes,
+  checklists,
   common,
   crashes,
   development,

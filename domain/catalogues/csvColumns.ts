@@ -1,4 +1,6 @@
+import type { Translate } from '@/config/texts';
 import type { CsvRow } from '@/domain/csv/readCsv';
+import type { OutSheet } from '@/domain/spreadsheets/writeSheets';
 
 import { KEYWORD_SEPARATOR, type ElementContent } from './draft';
 
@@ -46,3 +48,11 @@ export function catalogueTable(elements: ElementContent[]): string[][] {
   );
   return [[...COLUMNS], ...rows];
 }
+
+const WIDTHS: Partial<Record<Column, number>> = { element_title: 26, question_text: 60, info: 60, keywords: 28 };
+
+export const catalogueSheet = (elements: ElementContent[], t: Translate): OutSheet => ({
+  name: t('catalogues.catalogue'),
+  columns: COLUMNS.map((header) => ({ header, width: WIDTHS[header] ?? 17 })),
+  rows: catalogueTable(elements).slice(1),
+});

@@ -7,12 +7,13 @@ import { writeCsv } from '@/domain/csv/writeCsv';
 
 import { catalogueTable, COLUMNS } from './csvColumns';
 import { identity } from './draft';
-import { describeProblem, parseCatalogue } from './parseCatalogue';
+import { openCatalogueFile } from './openCatalogueFile';
+import { describeProblem } from './problems';
 import { templateElements } from './template';
 
 const HEADER = COLUMNS.join(';');
-const parse = (text) => parseCatalogue(Buffer.from(text));
-const problemsOf = (content) => parse(content).problems?.map((problem) => describeProblem(problem, translator('en')));
+const parse = (text) => openCatalogueFile(Buffer.from(text));
+const problemsOf = async (content) => (await parse(content)).problems?.map((problem) => describeProblem(problem, translator('en')));
 const file = (...rows) => [HEADER, ...rows].join('\n');
 
 const TABLE = [
@@ -70,13 +71,13 @@ test.each([
   ['an element whose rows are apart', saved([0, 1, 3, 2].map((index) => TABLE[index]))],
   ['decomposed umlauts', CLEAN.normalize('NFD')],
   ['padded and repeated keywords', CLEAN.replace('Die|Maße', ' Die || Maße |Die')],
-])('reads %s', (_, text) => {
-  expect(parse(text)).toEqual({ elements: ELEMENTS });
+])('reads %s', async (_, text) => {
+  expect(await parse(text)).toEqual({ elements: ELEMENTS });
 });
 
-test.each(['\n', '\r\n', '\r'])('lists every error with its line, where lines end in %j', (ending) => {
+test.each(['\n', '\r\n', '\r'])('lists every error with its line, where lines end in %j', async (ending) => {
   const text = file('A;Dies;1;"Two\nlines";;;1', '', 'A;Dies;1;Again;;;0', 'A;Dies;;;;;yes', 'B;Oil;1;Fine;;;0');
-  expect(problemsOf(text.replaceAll('\n', ending))).toEqual([
+  expect(await problemsOf(text.replaceAll('\n', ending))).toEqual([
     'Line 5: question_no 1 appears twice in element A, first on line 2.',
     'Line 6: question_no is empty.',
     'Line 6: question_text is empty.',
@@ -88,9 +89,9 @@ test.each([
   ['an empty file', '\n;;\n', 'The file is empty.'],
   ['a header alone', HEADER, 'Line 1: There is no question below the header.'],
   [
-    'missing columns',
-    'Title\nelement_code;element_title;question_no;question_text;info',
-    'Line 2: The header lacks these columns: keywords, key_question.',
+    'a template without its questions’ column',
+    'Title\nelement_code;element_title;question_no;info;keywords',
+    'Line 2: The header lacks these columns: question_text, key_question.',
   ],
   ['a repeated column', `${HEADER};Info\nA;T;1;Q;;;0;`, 'Line 1: The header has these columns twice: info.'],
   ['another encoding', Buffer.from(CLEAN, 'latin1'), 'save it as “CSV UTF-8”'],
@@ -112,21 +113,21 @@ test.each([
   ['a number that became a full date', file('A;T;06.01.2002;Q;;;0'), 'Line 2: question_no is the date “06.01.2002”.'],
   ['an overlong cell', file(`A;T;1;Q;${'x'.repeat(limits.textLength + 1)};;0`), 'Line 2: info has more than 20,000'],
   ['an overlarge file', CLEAN.padEnd(limits.catalogueBytes + 1), 'at most 5 MB'],
-])('refuses %s with the cause', (_, content, cause) => {
-  expect(problemsOf(content)).toEqual([expect.stringContaining(cause)]);
+])('refuses %s with the cause', async (_, content, cause) => {
+  expect(await problemsOf(content)).toEqual([expect.stringContaining(cause)]);
 });
 
-test('takes 500 questions and refuses 501', () => {
+test('takes 500 questions and refuses 501', async () => {
   const rows = Array.from({ length: 501 }, (_, index) => `A;T;${index};Q;;;0`);
-  expect(parse(file(...rows.slice(1))).elements[0].questions).toHaveLength(500);
-  expect(problemsOf(file(...rows))).toEqual(['Line 502: A catalogue holds at most 500 questions.']);
+  expect((await parse(file(...rows.slice(1)))).elements[0].questions).toHaveLength(500);
+  expect(await problemsOf(file(...rows))).toEqual(['Line 502: A catalogue holds at most 500 questions.']);
 });
 
 test.each(['de', 'en'])(
   'the %s template reads as it is, and has no number that a spreadsheet would change',
-  (language) => {
+  async (language) => {
     const elements = templateElements(translator(language));
-    expect(parse(writeCsv(catalogueTable(elements), language))).toEqual({ elements });
+    expect(await parse(writeCsv(catalogueTable(elements), language))).toEqual({ elements });
     expect(elements.map(({ questions }) => questions.map(({ number }) => number))).toEqual([
       ['1', '2', '3'],
       ['4', '5'],
@@ -134,7 +135,7 @@ test.each(['de', 'en'])(
   },
 );
 
-test('any catalogue written as CSV reads back the same', () => {
+test('any catalogue written as CSV reads back the same', async () => {
   const textOf = (units) => fc.string({ unit: fc.constantFrom(...units), maxLength: 12 }).map((text) => text.trim());
   const plain = [...'aZ019.äßÖ€漢😀;,"\'=+-<>\\', 'sep=', 'info'];
   const text = textOf([...plain, ...' |\t\n']);
@@ -158,11 +159,11 @@ test('any catalogue written as CSV reads back the same', () => {
     newline: fc.constantFrom('\n', '\r\n', '\r'),
     quotes: fc.boolean(),
   });
-  fc.assert(
-    fc.property(catalogue, form, fc.constantFrom('de', 'en'), (elements, options, language) => {
+  await fc.assert(
+    fc.asyncProperty(catalogue, form, fc.constantFrom('de', 'en'), async (elements, options, language) => {
       const table = catalogueTable(elements);
-      expect(parse(saved(table, options))).toEqual({ elements });
-      expect(parse(writeCsv(table, language, { guardFormulas: false }))).toEqual({ elements });
+      expect(await parse(saved(table, options))).toEqual({ elements });
+      expect(await parse(writeCsv(table, language, { guardFormulas: false }))).toEqual({ elements });
     }),
     { seed: 63, numRuns: 500 },
   );

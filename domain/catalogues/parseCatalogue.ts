@@ -1,19 +1,14 @@
 import { limits } from '@/config/limits';
-import type { Translate } from '@/config/texts';
-import { readCsv, type CsvRow } from '@/domain/csv/readCsv';
-import { AppError, describeError, type ErrorCode } from '@/domain/errors';
+import { looksLikeDate } from '@/domain/checklists/cells';
+import type { CsvRow } from '@/domain/csv/readCsv';
+import { AppError, type ErrorCode } from '@/domain/errors';
 import { isBlank } from '@/utils/text';
 
-import { COLUMNS, columnsOf, countColumns, findHeader, type Column } from './csvColumns';
+import { COLUMNS, columnsOf, findHeader, type Column } from './csvColumns';
 import { identity, splitKeywords, type ElementContent } from './draft';
+import { excerpt, refusal, type FileProblem, type Refusal } from './problems';
 
-export interface CsvProblem {
-  /** Null for a problem of the whole file. */
-  line: number | null;
-  error: AppError;
-}
-
-export type CsvReading = { elements: ElementContent[] } | { problems: CsvProblem[] };
+export type TemplateReading = { elements: ElementContent[] } | Refusal;
 
 type Cells = Record<Column, string>;
 type Complain = (code: ErrorCode, values?: AppError['values']) => void;
@@ -23,31 +18,10 @@ interface ElementSoFar extends ElementContent {
   lineByNumber: Map<string, number>;
 }
 
-const MONTH = '(jan|feb|m[aä]r|mrz|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz])';
-/** What a spreadsheet makes of 1.2 or 1.2.3: "01. Feb", "2-Jan", "Jan 13", "01.02.2003", "2003-02-01". */
-const DATE = new RegExp(
-  `^(\\d\\d?[. -]+${MONTH}|${MONTH}[. -]+\\d\\d|\\d\\d?[./]\\d\\d?[./]20\\d\\d|20\\d\\d-\\d\\d-\\d\\d)$`,
-  'i',
-);
-
 /** 0 or 1, also from a column that is formatted with decimals. */
 const KEY_MARK = /^[01]([.,]0+)?$/;
 
-const excerpt = (text: string): string => (text.length > 60 ? `${text.slice(0, 60)}…` : text);
-
-const refusal = (line: number | null, code: ErrorCode, values?: AppError['values']): CsvReading => ({
-  problems: [{ line, error: new AppError(code, values) }],
-});
-
-export const refuseIfTooLarge = (size: number): CsvReading | null =>
-  size > limits.catalogueBytes ? refusal(null, 'catalogues.errors.fileTooLarge') : null;
-
-export function describeProblem({ line, error }: CsvProblem, t: Translate): string {
-  const message = describeError(error, t);
-  return line === null ? message : t('catalogues.import.atLine', { line, message });
-}
-
-function refuseHeader(header: CsvRow): CsvReading | null {
+function refuseHeader(header: CsvRow): Refusal | null {
   const named = columnsOf(header);
   const missing = COLUMNS.filter((column) => !named.includes(column));
   const repeated = COLUMNS.filter((column) => named.indexOf(column) !== named.lastIndexOf(column));
@@ -88,7 +62,7 @@ function checkCells(cells: Cells, complain: Complain): void {
     if (cells[column] === '') complain('catalogues.errors.cellEmpty', { column });
   }
   for (const column of ['element_code', 'question_no'] as const) {
-    if (DATE.test(cells[column])) complain('catalogues.errors.cellIsDate', { column, value: cells[column] });
+    if (looksLikeDate(cells[column])) complain('catalogues.errors.cellIsDate', { column, value: cells[column] });
   }
   if (cells.key_question && !KEY_MARK.test(cells.key_question)) {
     complain('catalogues.errors.keyMarkInvalid', { value: excerpt(cells.key_question) });
@@ -115,9 +89,9 @@ function addQuestion(element: ElementSoFar, cells: Cells, line: number, complain
   });
 }
 
-function readQuestions(header: CsvRow, rows: CsvRow[]): CsvReading {
+function readQuestions(header: CsvRow, rows: CsvRow[]): TemplateReading {
   const cellsOf = cellReader(header, rows);
-  const problems: CsvProblem[] = [];
+  const problems: FileProblem[] = [];
   const elements = new Map<string, ElementSoFar>();
   let current: ElementSoFar | undefined;
   for (const row of rows) {
@@ -144,17 +118,8 @@ function readQuestions(header: CsvRow, rows: CsvRow[]): CsvReading {
   return { elements: [...elements.values()].map(({ code, title, questions }) => ({ code, title, questions })) };
 }
 
-/** All of a catalogue file, or everything that is wrong with it. */
-export function parseCatalogue(bytes: Uint8Array): CsvReading {
-  const tooLarge = refuseIfTooLarge(bytes.length);
-  if (tooLarge) return tooLarge;
-  let table: CsvRow[];
-  try {
-    table = readCsv(bytes, { fit: (sample) => Math.max(0, ...sample.map(countColumns)) });
-  } catch (error) {
-    if (error instanceof AppError) return { problems: [{ line: null, error }] };
-    throw error;
-  }
+/** All of a table in the template's form, or everything that is wrong with it. */
+export function readTemplateRows(table: CsvRow[]): TemplateReading {
   const header = findHeader(table);
   if (!header) return refusal(null, 'catalogues.errors.fileEmpty');
   const unusable = refuseHeader(header);

@@ -22,6 +22,8 @@ interface CsvOptions {
   fit?: (sample: CsvRow[]) => number;
   /** The bytes are only the start of the file, and may end inside a character. */
   isCut?: boolean;
+  /** A list of sentences is then not cut at their commas. */
+  mayBeOneColumn?: boolean;
 }
 
 function decode(bytes: Uint8Array, isCut: boolean): string {
@@ -35,7 +37,7 @@ function decode(bytes: Uint8Array, isCut: boolean): string {
   return text;
 }
 
-const lineBreaksIn = (cells: string[]): number => cells.join('').split('\n').length - 1;
+export const lineBreaksIn = (cells: string[]): number => cells.join('').split('\n').length - 1;
 
 function split(text: string, delimiter: string, preview = 0): CsvRow[] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
@@ -50,7 +52,7 @@ function split(text: string, delimiter: string, preview = 0): CsvRow[] {
 }
 
 /** The most rows that share a width above one. The width only breaks a tie. */
-function regularity(sample: CsvRow[]): number {
+export function regularity(sample: CsvRow[]): number {
   const split = sample.filter(({ cells, misquoted }) => cells.length > 1 && !misquoted);
   const byWidth = groupBy(split, ({ cells }) => cells.length);
   return Math.max(0, ...[...byWidth].map(([width, rows]) => rows.length + 1 - 1 / width));
@@ -61,9 +63,22 @@ function bestDelimiter(text: string, fit: (sample: CsvRow[]) => number): string 
   return DELIMITERS[fits.indexOf(Math.max(...fits))] as string;
 }
 
+/** In sentences the mark has a space after it, and no header of short names stands above them. */
+function isPunctuation(text: string, delimiter: string): boolean {
+  const sample = split(text, delimiter, SAMPLE_ROWS);
+  const cut = sample.map(({ cells }) => cells).filter(({ length }) => length > 1);
+  const isSpaced = cut.every((cells) => cells.slice(1).every((cell) => /^( \S|\d+ )/.test(cell)));
+  const hasNames = cut.slice(0, 5).some((cells) => cells.every((cell) => /^[^?]{0,24}$/.test(cell.trim())));
+  return isSpaced && !(hasNames && cut.length >= sample.length / 2);
+}
+
 /** The rows of a UTF-8 file that are not empty. A line break inside a cell is always `\n`. */
-export function readCsv(bytes: Uint8Array, { fit = regularity, isCut = false }: CsvOptions = {}): CsvRow[] {
+export function readCsv(bytes: Uint8Array, options: CsvOptions = {}): CsvRow[] {
+  const { fit = regularity, isCut = false, mayBeOneColumn = false } = options;
   const text = decode(bytes, isCut).replace(/\r\n?/g, '\n');
   const table = text.replace(SEP_LINE, '');
-  return split(table, SEP_LINE.exec(text)?.[1] ?? bestDelimiter(table, fit));
+  const named = SEP_LINE.exec(text)?.[1];
+  const delimiter = named ?? bestDelimiter(table, fit);
+  // No text holds a NUL, since `decode` refuses it.
+  return split(table, !named && mayBeOneColumn && isPunctuation(table, delimiter) ? '\0' : delimiter);
 }

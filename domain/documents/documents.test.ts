@@ -1,7 +1,7 @@
-import { csvTable } from './csvTable';
 import { identify, kindOf, storedEnding, typeLabel } from './fileTypes';
 import { filterDocuments, NO_FILTER } from './listing';
 import { offsetOf, pagesBetween, pageTops, placeAt } from './pageLayout';
+import { csvTable, findRows, sheetTable } from './shownTable';
 
 describe('file types', () => {
   test.each([
@@ -11,7 +11,8 @@ describe('file types', () => {
     ['Cut.PDF', '', 'junk', 'pdf', 'PDF', 'pdf'],
     ['Werte.csv', 'application/vnd.ms-excel', 'BMW;1', 'csv', 'CSV', 'csv'],
     ['Werte', 'text/comma-separated-values', 'a;b', 'csv', 'CSV', 'csv'],
-    ['Plan.xlsx', 'application/zip', 'PK\x03\x04', 'other', 'XLSX', 'bin'],
+    ['Plan.xlsx', 'application/zip', 'PK\x03\x04', 'spreadsheet', 'XLSX', 'xlsx'],
+    ['Scan.tiff', '', 'II*', 'other', 'TIF', 'tif'],
     ['Logo.svg', 'image/svg+xml', '<svg', 'other', 'SVG', 'bin'],
     ['unknown', 'no type\r\n', 'abc', 'other', '', 'bin'],
   ])('%s, declared as %j', (name, declared, start, kind, label, ending) => {
@@ -61,7 +62,7 @@ describe('a CSV table', () => {
 
   test('drops the row that a cut went through, quoted or not', () => {
     expect(cellsOf(tableOf('a,b\n1,2\n3,4', true))).toEqual([['1', '2']]);
-    expect(tableOf('a,b\n1,2\n3,"x\ny', true)).toMatchObject({ rows: [{ line: 2 }], misquotedLine: null });
+    expect(tableOf('a,b\n1,2\n3,"x\ny', true)).toMatchObject({ rows: [{ line: 2 }], misquotedLine: undefined });
   });
 
   test('a title is no head row, and a lone row is no head', () => {
@@ -77,4 +78,31 @@ describe('a CSV table', () => {
     expect(tableOf(`${'a,'.repeat(499)}a`)).toMatchObject({ columnCount: 500, lengths: { length: 100 } });
     expect(tableOf('a,b\n1,2\n3,"4\n5,6').misquotedLine).toBe(3);
   });
+});
+
+test('the filters find a TIFF and a workbook, also one that was stored without its type', () => {
+  const types = { 'a.tif': 'image/tiff', 'b.tiff': 'application/octet-stream', 'c.xlsx': 'application/zip' };
+  const all = Object.entries(types).map(([name, mime]) => ({ name, mime, auditId: null }));
+  const namesOf = (kind) => filterDocuments(all, null, { ...NO_FILTER, kind, order: 'name' }, 'en').map(({ name }) => name);
+  expect(['image', 'spreadsheet', 'other'].map(namesOf)).toEqual([['a.tif', 'b.tiff'], ['c.xlsx'], []]);
+});
+
+test('a sheet is shown without what it hides, and a merged title widens no column by itself', () => {
+  const rows = [
+    { line: 1, cells: ['Control plan'] },
+    { line: 3, cells: ['Step', 'Cost', 'Method'] },
+    { line: 4, cells: ['10', '9', 'Old'], isHidden: true },
+  ];
+  const merges = [{ firstLine: 1, lastLine: 1, firstColumn: 0, lastColumn: 2 }];
+  expect(sheetTable({ rows, merges, hiddenColumns: [1] })).toMatchObject({
+    head: ['A', 'C'],
+    rows: [{ spans: [2, 0] }, { line: 3, cells: ['Step', 'Method'] }],
+    lengths: [6, 6],
+    hasHidden: true,
+  });
+});
+
+test('a search finds the rows that hold all its words, however they are typed', async () => {
+  const { rows } = csvTable(Buffer.from('a;b\nPrüfung;Łódź\nPrüfung;Ulm\nMaß;Łódź'), false);
+  expect((await findRows(rows, 'lodz pruefung', () => true)).map(({ line }) => line)).toEqual([2]);
 });

@@ -2,7 +2,7 @@ import type { Language } from '@/types/language';
 import { matchesSearch } from '@/utils/search';
 import { compareText } from '@/utils/text';
 
-import { kindOf, type DocumentKind } from './fileTypes';
+import { listedKindOf, mimeOf, type DocumentKind } from './fileTypes';
 import type { AuditDocument } from './document';
 
 /** Where a document belongs: an audit's id, or null for the general documents. */
@@ -46,6 +46,6 @@ export function filterDocuments(
   const compareNames = compareText(language);
   return all
     .filter(({ auditId }) => widened || auditId === place)
-    .filter(({ name, mime }) => (!kind || kindOf(mime) === kind) && matchesSearch(name, search))
+    .filter(({ name, mime }) => (!kind || listedKindOf(mimeOf({ name, mime })) === kind) && matchesSearch(name, search))
     .sort((a, b) => ORDERS[order](a, b) || compareNames(a.name, b.name));
 }

@@ -11,8 +11,7 @@ const LOCAL_FORMS: Record<Language, Record<string, string>> = {
 };
 
 /** A value as a spreadsheet program displays it under a number format. */
-export function cellText(value: CellValue, numberFormat: string, language: Language): string {
-  if (value === null) return '';
+export function cellText(value: NonNullable<CellValue>, numberFormat: string, language: Language): string {
   if (typeof value === 'string') return value.replace(/\r\n?/g, '\n');
   const pattern = LOCAL_FORMS[language][numberFormat] ?? numberFormat;
   const options = { locale: language, ignoreTimezone: true, throws: false, invalid: String(value) };

@@ -1,18 +1,22 @@
 import { translator } from '@/config/texts';
 import type { Catalogue, CatalogueHead } from '@/domain/catalogues/catalogue';
-import { catalogueTable } from '@/domain/catalogues/csvColumns';
+import { catalogueSheet, catalogueTable } from '@/domain/catalogues/csvColumns';
 import {
   blankSettings,
   draftOf,
   identity,
+  type CatalogueDraft,
   type CatalogueSettings,
   type ElementContent,
 } from '@/domain/catalogues/draft';
 import { freeName } from '@/domain/catalogues/draftRules';
-import { parseCatalogue, refuseIfTooLarge, type CsvReading } from '@/domain/catalogues/parseCatalogue';
+import { openCatalogueFile, type CatalogueFile } from '@/domain/catalogues/openCatalogueFile';
+import { refuseIfTooLarge } from '@/domain/catalogues/problems';
 import { withIds } from '@/domain/catalogues/succession';
 import { templateElements } from '@/domain/catalogues/template';
 import { writeCsv } from '@/domain/csv/writeCsv';
+import { XLSX_MIME } from '@/domain/spreadsheets/sheet';
+import { writeSheets } from '@/domain/spreadsheets/writeSheets';
 import { readCatalogue } from '@/services/db/catalogueRows';
 import { read, write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
@@ -23,21 +27,45 @@ import { newId } from '@/services/device/ids';
 import { listTags } from '@/services/keywords/tags';
 import type { Language } from '@/types/language';
 import { groupBy } from '@/utils/collections';
+import { safeFileName } from '@/utils/fileNames';
 
 import { isCurrent, namesOf, takenNames } from './catalogueList';
 import { insertVersion, requireCustom } from './customCatalogues';
 
+async function latestVersion(sql: Sql, familyId: string): Promise<{ head: CatalogueHead; draft: CatalogueDraft }> {
+  const head = await requireCustom(sql, familyId);
+  const catalogue = (await readCatalogue(sql, head.id)) as Catalogue;
+  return { head, draft: draftOf(catalogue, head.language, translator(head.language)) };
+}
+
 export async function makeTemplate(language: Language): Promise<LabelledFile> {
   const t = translator(language);
-  const [name, mime] = [t('catalogues.templateFile'), 'text/csv'];
+  const [name, mime] = [`${t('catalogues.templateFile')}.csv`, 'text/csv'];
   const uri = await fileStore.scratch(name, writeCsv(catalogueTable(templateElements(t)), language), mime);
   return { uri, name, mime };
 }
 
+async function spreadsheetOf(title: string, elements: ElementContent[], language: Language): Promise<LabelledFile> {
+  const [name, mime] = [safeFileName(`${title}.xlsx`), XLSX_MIME];
+  const bytes = await writeSheets([catalogueSheet(elements, translator(language))], language);
+  return { uri: await fileStore.scratch(name, bytes, mime), name, mime };
+}
+
+export function makeSpreadsheetTemplate(language: Language): Promise<LabelledFile> {
+  const t = translator(language);
+  return spreadsheetOf(t('catalogues.templateFile'), templateElements(t), language);
+}
+
+/** The latest version of a custom catalogue, as a workbook in the template's form. */
+export async function exportCatalogue(familyId: string): Promise<LabelledFile> {
+  const { name, elements, language } = (await read((sql) => latestVersion(sql, familyId))).draft;
+  return spreadsheetOf(name, elements, language);
+}
+
 /** Reads a picked file, and releases it. */
-export async function readCatalogueFile({ uri, size }: IncomingFile): Promise<CsvReading> {
+export async function readCatalogueFile({ uri, size }: IncomingFile): Promise<CatalogueFile> {
   try {
-    return refuseIfTooLarge(size) ?? parseCatalogue(await fileStore.readBytes(uri));
+    return refuseIfTooLarge(size) ?? (await openCatalogueFile(await fileStore.readBytes(uri)));
   } finally {
     await fileStore.release(uri);
   }
@@ -67,9 +95,7 @@ export function importCatalogue(content: ElementContent[], settings: CatalogueSe
 export type SettingsChange = Partial<CatalogueSettings>;
 
 async function nextVersion(sql: Sql, familyId: string, content: ElementContent[], change: SettingsChange) {
-  const head = await requireCustom(sql, familyId);
-  const catalogue = (await readCatalogue(sql, head.id)) as Catalogue;
-  const earlier = draftOf(catalogue, head.language, translator(head.language));
+  const { head, draft: earlier } = await latestVersion(sql, familyId);
   const draft = { ...earlier, ...change, elements: withIds(content, earlier.elements, newId) };
   return { head, earlier, draft };
 }

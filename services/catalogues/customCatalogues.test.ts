@@ -13,7 +13,9 @@ import { addAudit, freshDevice, rateAll, workbookOf } from '@/tests/support/devi
 
 import { BUILT_IN_IDS } from './builtIn';
 import {
+  exportCatalogue,
   findByName,
+  makeSpreadsheetTemplate,
   makeTemplate,
   previewReplacement,
   proposeSettings,
@@ -172,8 +174,8 @@ test('on a full disk an import stores nothing', async () => {
   expect(await stored()).toEqual([]);
 });
 
-test('the template imports as it is', async () => {
-  const template = await makeTemplate('de');
+test.each([makeTemplate, makeSpreadsheetTemplate])('the template of %p imports as it is', async (make) => {
+  const template = await make('de');
   const { elements } = await readCatalogueFile(
     await incomingFile(template.name, await fileStore.readBytes(template.uri)),
   );
@@ -181,6 +183,21 @@ test('the template imports as it is', async () => {
     ['Wareneingang', 3],
     ['Versand', 2],
   ]);
+});
+
+test('an exported workbook imports again unchanged', async () => {
+  const texts = ['=1+1', '#N/A', 'Two\nlines & <tags>', '_x0041_ $1 $&', 'Maß 漢 😀', '007', 'say r="A1" s="1" t="s"'];
+  const questions = texts.map((text, index) => ({
+    number: `1.${index}0`,
+    text,
+    info: index % 2 ? '' : text,
+    keywords: ['Öl, alt', '8D'],
+    isStar: index === 1,
+  }));
+  const elements = [{ code: '01', title: '', questions }, { code: 'P6.1', title: '+Öl', questions }];
+  const { name, uri } = await exportCatalogue((await addCatalogue('Dies: A/B', elements)).familyId);
+  expect(name).toBe('Dies_ A_B.xlsx');
+  expect(await readCatalogueFile(await incomingFile(name, await fileStore.readBytes(uri)))).toEqual({ elements });
 });
 
 test('a file above the limit is refused by its size alone', async () => {

@@ -13,7 +13,7 @@ import { findByName, linksTo, namesIn, touchAuditsOf } from './documentRows';
 import { addLink } from './links';
 
 const withEnding = (name: string, ending: string): string =>
-  safeFileName(nameKey(name).endsWith(nameKey(ending)) ? name : name + ending);
+  safeFileName(nameKey(name).endsWith(nameKey(ending)) ? name : name + ending, 'file', Infinity);
 
 /** The ending stays, since other apps need it to open the file. */
 export async function renameDocument(id: string, typed: string): Promise<void> {

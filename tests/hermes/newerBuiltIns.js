@@ -48,3 +48,6 @@ globalThis.Intl = { Collator };
 
 const silent = () => {};
 globalThis.console = { log: silent, info: silent, warn: silent, error: silent };
+
+// Hermes has no decoder of its own, so a phone uses Expo's.
+globalThis.TextDecoder = require('expo/src/winter/TextDecoder').TextDecoder;

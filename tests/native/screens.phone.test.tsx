@@ -93,7 +93,7 @@ test(
       ['Suppliers', undefined, 'No final grade yet'],
       ['Supplier', { supplierId: 'gone' }, 'No audit is left under this name'],
       ['AllPoints', undefined, 'No open points yet'],
-      ['Catalogues', undefined, 'Import CSV'],
+      ['Catalogues', undefined, 'Import CSV or Excel'],
       ['Catalogue', { familyId: 'gone' }, /no longer/],
       ['CatalogueEditor', undefined, 'Add element'],
       ['ProductGroups', undefined, 'New product group'],

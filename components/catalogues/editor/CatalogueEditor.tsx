@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { notify } from '@/components/ui/toasts';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { confirmDiscard, useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { Reopen } from '@/components/unsaved/Reopen';
 import { useKeptForm } from '@/components/unsaved/useKeptForm';
 import { useKeptState } from '@/components/unsaved/useKeptWork';
@@ -64,23 +64,32 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
   });
   const { control, handleSubmit } = form;
   const hasChanges = form.hasChanges || elements !== original;
-  const allowLeaving = useDiscardGuard(hasChanges, form);
   const selected = elements.find(({ id }) => id === selectedId) ?? (isPhone ? undefined : elements[0]);
   const showsQuestionsOnly = isPhone && selected !== undefined;
   const isUsed = versions.some((version) => version.familyId === familyId && version.auditCount > 0);
+
+  function show(elementId: string | null): void {
+    setSelectedId(elementId);
+    scroller.current?.scrollTo({ y: isPhone || elementId === null ? 0 : listsTop, animated: !isPhone });
+  }
+
+  const allowLeaving = useDiscardGuard(hasChanges, form, showsQuestionsOnly ? () => show(null) : undefined);
+
+  function leave(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
 
   async function save(settings: CatalogueSettings): Promise<void> {
     if (hasChanges) {
       await saveCatalogue({ ...settings, elements }, familyId);
       notify(t('common.saved'));
     }
-    allowLeaving();
-    navigation.goBack();
+    leave();
   }
 
-  function show(elementId: string | null): void {
-    setSelectedId(elementId);
-    scroller.current?.scrollTo({ y: isPhone || elementId === null ? 0 : listsTop, animated: !isPhone });
+  async function cancel(): Promise<void> {
+    if (!hasChanges || (await confirmDiscard(t))) leave();
   }
 
   function takePart(changed: DraftElement[], elementId: string): void {
@@ -96,7 +105,7 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
     <Screen
       title={t(familyId ? 'catalogues.editor.title' : 'catalogues.new')}
       body="fill"
-      footer={<FormButtons onSave={() => handleSubmit(save, () => show(null))()} />}
+      footer={<FormButtons onCancel={cancel} onSave={() => handleSubmit(save, () => show(null))()} />}
     >
       <Animated.ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <ScrollerContext value={scroller}>

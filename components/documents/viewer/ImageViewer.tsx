@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Zoomable } from '@/components/ui/Zoomable';
 import type { Size } from '@/domain/drawing/geometry';
 import { describeError, hasCode } from '@/domain/errors';
-import type { Loaded } from '@/hooks/useLoaded';
+import type { Loaded } from '@/hooks/useLongWork';
 import { useTexts } from '@/hooks/useTexts';
 import { viewableImage } from '@/services/documents/viewableImage';
 import { ignoreFailure } from '@/utils/promises';

@@ -1,0 +1,30 @@
+import { columnName, type Sheet } from '@/domain/spreadsheets/sheet';
+import { joinFilled, shorten } from '@/utils/text';
+
+import { cellAt, rowAt, rowsBelow, rowText, type Layout, type Role } from './layout';
+
+export interface ChecklistColumn {
+  index: number;
+  /** Its letter and its heading. */
+  name: string;
+  /** Its first filled cell. */
+  example: string;
+  role: Role | null;
+}
+
+/** The columns that hold anything below the header. */
+export function filledColumns(sheets: Sheet[], { sheet, moreSheets, headerLine, roles }: Layout): ChecklistColumn[] {
+  const header = rowAt(sheets[sheet] as Sheet, headerLine);
+  const rows = [sheet, ...moreSheets].flatMap((index) => rowsBelow(sheets[index] as Sheet, headerLine));
+  return roles.flatMap((role, index) => {
+    const first = rows.find((row) => cellAt(row, index) !== '');
+    const name = joinFilled([columnName(index), header && shorten(cellAt(header, index), 40)], ' · ');
+    return first ? { index, name, example: shorten(cellAt(first, index), 60), role } : [];
+  });
+}
+
+/** The start of each row above the header. */
+export function titleText(sheets: Sheet[], { sheet, headerLine }: Layout): string {
+  const above = (sheets[sheet] as Sheet).rows.filter(({ line }) => line < headerLine);
+  return above.map((row) => rowText(row, 50)).join(' / ');
+}

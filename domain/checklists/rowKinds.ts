@@ -1,0 +1,60 @@
+import { countWords } from './cells';
+import type { Entry } from './entries';
+import { filledCells, shareOf, type RowKind } from './layout';
+
+const TOTAL = /^((sub|grand )?total|(zwischen|gesamt)?(summe|ergebnis|punktzahl|bewertung)|gesamt|erfüllungsgrad|overall)\b/i;
+const FOOTER =
+  /^(\*|©|(notes?|hinweise?|anmerkung(en)?|legende?|date|datum|auditor|comments?|bemerkung(en)?) ?:|unterschrift\b|signature\b|ort, datum)/i;
+
+const asks = ({ text }: Entry): boolean => text.includes('?');
+const endsAsSentence = ({ text }: Entry): boolean => /[.?!]\W{0,2}$/.test(text);
+const isAlone = ({ row, number }: Entry): boolean => filledCells(row).filter((cell) => cell !== number).length === 1;
+const isInCapitals = ({ text }: Entry): boolean => text === text.toUpperCase() && text !== text.toLowerCase();
+const isBold = ({ row }: Entry): boolean => row.isBold === true;
+const endsInColon = ({ text }: Entry): boolean => text.endsWith(':');
+
+const stemOf = (number: string): string => number.replace(/(\.0+|[.)])$/, '');
+const isAbove = (upper: string, lower: string): boolean =>
+  upper !== '' && upper !== lower && ['.', '-'].some((mark) => lower.startsWith(stemOf(upper) + mark));
+
+/** What each row seems to be. A heading in the questions' column is told by how it differs from the other rows. */
+export function proposeKinds(entries: Entry[]): RowKind[] {
+  const worded = entries.filter(({ text, repeatsHeader }) => text && !repeatsHeader);
+  const isUsual = (trait: (entry: Entry) => unknown): boolean => shareOf(worded, trait) > 0.5;
+  const narrowest = worded.reduce((least, { span }) => Math.min(least, span), Infinity);
+  const standingOut = [(entry: Entry) => entry.span > narrowest, isBold, isInCapitals, endsInColon];
+  const marks = standingOut.filter((trait) => !isUsual(trait));
+  const areNumbered = isUsual(({ number }) => number);
+  const areSentences = isUsual(endsAsSentence);
+  const haveCompany = !isUsual(isAlone);
+  const hasElementColumn = entries.some(({ element, elementCode }) => element || elementCode);
+  const isMarked = (entry: Entry): boolean => !asks(entry) && marks.some((trait) => trait(entry));
+  const areHeadingsMarked = hasElementColumn || worded.filter(isMarked).length > 1;
+
+  function isHeading(entry: Entry, next: Entry | undefined): boolean {
+    if (next && isAbove(entry.number, next.number)) return !endsAsSentence(entry) || marks.some((mark) => mark(entry));
+    if (asks(entry) || countWords(entry.text) > 12) return false;
+    if (isMarked(entry)) return entry.info === '' && !(entry.number && endsAsSentence(entry));
+    if (areHeadingsMarked || entry.number || !isAlone(entry) || endsAsSentence(entry)) return false;
+    const isFirstNext = /(^|\D)0*1\W?$/.test(next?.number ?? '');
+    return next !== undefined && countWords(entry.text) <= 6 && (areSentences || (areNumbered ? isFirstNext : haveCompany));
+  }
+
+  const kinds = entries.map((entry, index): RowKind => {
+    const { text, number, info, heading } = entry;
+    if (entry.repeatsHeader) return heading.title ? 'heading' : 'leftOut';
+    if (!asks(entry) && !heading.code && TOTAL.test(heading.title) && countWords(heading.title) <= 4) return 'leftOut';
+    if (text) return isHeading(entry, entries[index + 1]) ? 'heading' : 'question';
+    if (info && !number && !heading.code) return 'guidance';
+    return heading.title || entry.element || entry.elementCode ? 'heading' : 'leftOut';
+  });
+
+  // Notes and lines to sign follow the last question.
+  for (let index = entries.length - 1; index >= 0; index -= 1) {
+    const entry = entries[index] as Entry;
+    if (kinds[index] !== 'question') continue;
+    if (entry.number || asks(entry) || !FOOTER.test(entry.text)) break;
+    kinds[index] = 'leftOut';
+  }
+  return kinds;
+}
