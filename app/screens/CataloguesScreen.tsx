@@ -6,6 +6,7 @@ import { useSendFiles } from '@/components/documents/useSendFiles';
 import { PageHead } from '@/components/frame/PageHead';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { LongList } from '@/components/ui/LongList';
 import { useLive } from '@/hooks/useLive';
 import { useTexts } from '@/hooks/useTexts';
@@ -23,25 +24,32 @@ export default function CataloguesScreen({ navigation }: ScreenProps<'Catalogues
         items={versions && inListOrder(versions.filter(isCurrent), language)}
         renderItem={(catalogue) => <CatalogueCard catalogue={catalogue} />}
         head={
-          <PageHead title={t('common.places.catalogues')}>
-            <Button
-              icon="download"
-              label={t('catalogues.template')}
-              onPress={async () => send(await makeTemplate(language))}
-            />
-            <Button
-              icon="download"
-              label={t('catalogues.excelTemplate')}
-              onPress={async () => send(await makeSpreadsheetTemplate(language))}
-            />
-            <ImportButton />
-            <Button
-              variant="primary"
-              icon="plus"
-              label={t('catalogues.new')}
-              onPress={() => navigation.navigate('CatalogueEditor')}
-            />
-          </PageHead>
+          <>
+            <PageHead title={t('common.places.catalogues')}>
+              <ImportButton />
+              <Button
+                variant="primary"
+                icon="plus"
+                label={t('catalogues.new')}
+                onPress={() => navigation.navigate('CatalogueEditor')}
+              />
+            </PageHead>
+            <ButtonRow>
+              {' '}
+              <Button
+                variant="quiet"
+                icon="download"
+                label={t('catalogues.template')}
+                onPress={async () => send(await makeTemplate(language))}
+              />
+              <Button
+                variant="quiet"
+                icon="download"
+                label={t('catalogues.excelTemplate')}
+                onPress={async () => send(await makeSpreadsheetTemplate(language))}
+              />
+            </ButtonRow>
+          </>
         }
       />
     </Screen>

@@ -50,7 +50,10 @@ export function CatalogueCard({ catalogue }: { catalogue: CatalogueSummary }): R
       },
       { label: t('catalogues.duplicate'), icon: 'copy', run: duplicate },
       !builtIn && {
- label: t('catalogues.export'), icon: 'download', run: async () => send(await exportCatalogue(familyId)) },
+        label: t('catalogues.export'),
+        icon: 'download',
+        run: async () => send(await exportCatalogue(familyId)),
+      },
       !builtIn && {
         label: t(isArchived ? 'catalogues.unarchive' : 'catalogues.archive'),
         icon: 'archive',

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
 import { Option } from '@/components/ui/Option';
 import { choose } from '@/components/ui/questions';
@@ -8,11 +9,14 @@ import type { Alternative } from '@/components/ui/RadioGroup';
 import { Touch } from '@/components/ui/Touch';
 import { Caption, Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import { filledColumns, titleText } from '@/domain/checklists/columns';
+import { filledColumns, titleText, type ChecklistColumn } from '@/domain/checklists/columns';
 import { HEAD_ROWS, ROLES, rowText, withRole, type Layout } from '@/domain/checklists/layout';
 import { layoutOf, sheetsAlike } from '@/domain/checklists/proposeLayout';
 import type { Sheet } from '@/domain/spreadsheets/sheet';
 import { useTexts } from '@/hooks/useTexts';
+
+/** More columns would push the questions out of view. */
+const MOST_IN_VIEW = 6;
 
 interface ChoiceProps<Value> {
   label: string;
@@ -36,13 +40,13 @@ function Choice<Value>({ label, example, options, value, onChange }: ChoiceProps
       onPress={() => void open()}
       className={`grow basis-36 rounded-control border px-3 py-2 ${value === null ? 'border-edge bg-card' : 'border-brand bg-page'}`}
     >
-      <Caption numberOfLines={2}>{label}</Caption>
-      <View className="flex-row items-center justify-between gap-1">
-        <Strong color={ink} className="shrink">
-          {chosen}
-        </Strong>
+      <View className="flex-row justify-between gap-1">
+        <Caption numberOfLines={2} className="shrink">
+          {label}
+        </Caption>
         <Icon name="chevron-down" size={18} color={ink} />
       </View>
+      <Strong color={ink}>{chosen}</Strong>
       {example ? <Caption numberOfLines={1}>{example}</Caption> : null}
     </Touch>
   );
@@ -56,6 +60,7 @@ interface LayoutChoicesProps {
 
 export function LayoutChoices({ sheets, layout, onChange }: LayoutChoicesProps): ReactNode {
   const { t } = useTexts();
+  const [showsUnused, setShowsUnused] = useState(false);
   const alike = sheetsAlike(sheets, layout);
   const titles = titleText(sheets, layout);
   const readsAlike = layout.moreSheets.length > 0;
@@ -68,6 +73,25 @@ export function LayoutChoices({ sheets, layout, onChange }: LayoutChoicesProps):
     .slice(0, HEAD_ROWS)
     .map((row) => ({ value: row.line, label: t('checklists.row', { line: row.line }), caption: rowText(row, 80) }));
   const roles = ROLES.map((value) => ({ value, label: t(`checklists.role.${value}`) }));
+  const columns = filledColumns(sheets, layout);
+  const unused = columns.filter(({ role }) => !role);
+  const foldsUnused = unused.length > 1 && columns.length > MOST_IN_VIEW;
+
+  const choicesFor = (shown: ChecklistColumn[]): ReactNode => (
+    <View className="flex-row flex-wrap gap-2">
+      {shown.map(({ index, name, example, role }) => (
+        <Choice
+          key={index}
+          label={t('checklists.column', { name })}
+          example={example}
+          options={[...roles, { value: null, label: t('checklists.unused') }]}
+          value={role}
+          onChange={(chosen) => onChange(withRole(layout, index, chosen))}
+        />
+      ))}
+    </View>
+  );
+
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -97,18 +121,16 @@ export function LayoutChoices({ sheets, layout, onChange }: LayoutChoicesProps):
         />
       )}
       <Caption>{t('checklists.hint')}</Caption>
-      <View className="flex-row flex-wrap gap-2">
-        {filledColumns(sheets, layout).map(({ index, name, example, role }) => (
-          <Choice
-            key={index}
-            label={t('checklists.column', { name })}
-            example={example}
-            options={[...roles, { value: null, label: t('checklists.unused') }]}
-            value={role}
-            onChange={(chosen) => onChange(withRole(layout, index, chosen))}
-          />
-        ))}
-      </View>
+      {choicesFor(foldsUnused ? columns.filter(({ role }) => role) : columns)}
+      {foldsUnused && (
+        <Disclosure
+          label={t('checklists.unusedColumns', { columns: unused.length })}
+          open={showsUnused}
+          onToggle={setShowsUnused}
+        >
+          {choicesFor(unused)}
+        </Disclosure>
+      )}
     </>
   );
 }

@@ -5,7 +5,13 @@ import type { IconName } from '@/types/icons';
 import { formatDay } from '@/utils/dates';
 import { formatBytes } from '@/utils/numbers';
 
-const ICONS: Record<DocumentKind, IconName> = { pdf: 'file-text', image: 'image', csv: 'grid', spreadsheet: 'grid', other: 'file' };
+const ICONS: Record<DocumentKind, IconName> = {
+  pdf: 'file-text',
+  image: 'image',
+  csv: 'grid',
+  spreadsheet: 'grid',
+  other: 'file',
+};
 
 export const iconOf = (mime: string): IconName => ICONS[listedKindOf(mime)];
 

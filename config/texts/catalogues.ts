@@ -112,7 +112,8 @@ export const catalogues = defineTexts({
       },
     },
     errors: {
-      notUtf8: 'This file is not UTF-8 text. Open it in your spreadsheet and save it as “CSV UTF-8”, or import the workbook itself.',
+      notUtf8:
+        'This file is not UTF-8 text. Open it in your spreadsheet and save it as “CSV UTF-8”, or import the workbook itself.',
       fileTooLarge: 'A catalogue file may have at most 5 MB.',
       fileEmpty: 'The file is empty.',
       noRows: 'There is no question below the header.',
@@ -174,8 +175,10 @@ export const catalogues = defineTexts({
     evidence: 'Nachweise',
     onlyInTrack: 'Entwicklungsaudits: nur {{track}}',
     catalogue: 'Katalog',
-    noneYet: 'Sie haben noch keinen eigenen Katalog. Importieren Sie eine CSV- oder Excel-Datei oder legen Sie einen an.',
-    allArchived: 'Ihre Kataloge sind alle archiviert. Holen Sie unter Kataloge einen aus dem Archiv oder legen Sie einen neuen an.',
+    noneYet:
+      'Sie haben noch keinen eigenen Katalog. Importieren Sie eine CSV- oder Excel-Datei oder legen Sie einen an.',
+    allArchived:
+      'Ihre Kataloge sind alle archiviert. Holen Sie unter Kataloge einen aus dem Archiv oder legen Sie einen neuen an.',
     languages: { de: 'Deutsch', en: 'Englisch' },
     field: {
       name: 'Name',
@@ -259,7 +262,8 @@ export const catalogues = defineTexts({
       },
     },
     errors: {
-      notUtf8: 'Diese Datei ist kein UTF-8-Text. Speichern Sie sie in Ihrer Tabellenkalkulation als „CSV UTF-8“ oder importieren Sie die Arbeitsmappe selbst.',
+      notUtf8:
+        'Diese Datei ist kein UTF-8-Text. Speichern Sie sie in Ihrer Tabellenkalkulation als „CSV UTF-8“ oder importieren Sie die Arbeitsmappe selbst.',
       fileTooLarge: 'Eine Katalogdatei darf höchstens 5 MB groß sein.',
       fileEmpty: 'Die Datei ist leer.',
       noRows: 'Unter der Kopfzeile steht keine Frage.',

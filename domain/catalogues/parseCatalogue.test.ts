@@ -13,7 +13,8 @@ import { templateElements } from './template';
 
 const HEADER = COLUMNS.join(';');
 const parse = (text) => openCatalogueFile(Buffer.from(text));
-const problemsOf = async (content) => (await parse(content)).problems?.map((problem) => describeProblem(problem, translator('en')));
+const problemsOf = async (content) =>
+  (await parse(content)).problems?.map((problem) => describeProblem(problem, translator('en')));
 const file = (...rows) => [HEADER, ...rows].join('\n');
 
 const TABLE = [

@@ -21,7 +21,8 @@ export function typedNumber(text: string, value: CellValue | undefined): string 
 export const isCode = (text: string): boolean =>
   text.length <= 20 && /^(([A-Z]{1,4} )?\S*\d\S*( ?[*★])?|\(?([A-Za-z]|[IVX]+)[.)]?)$/.test(text);
 
-const CODE_IN_FRONT = /^([A-Z]{0,3}\d{1,3}(?:\.\d+)*[a-z]?[*★]?|(?:[A-Z]|[IVX]+)(?=[.):]| [-–]))[.):]?\s+(?:[-–:]\s+)?(\S[^]*)$/;
+const CODE_IN_FRONT =
+  /^([A-Z]{0,3}\d{1,3}(?:\.\d+)*[a-z]?[*★]?|(?:[A-Z]|[IVX]+)(?=[.):]| [-–]))[.):]?\s+(?:[-–:]\s+)?(\S[^]*)$/;
 
 /** "P2 Project management" is "P2" and "Project management". The code may be empty. */
 export function splitCode(text: string): [code: string, rest: string] {

@@ -62,19 +62,33 @@ test.each([
   ],
   [
     'bold headings and no header',
-    () => xlsx(['|Dock', '|Floor is clean', '|Labels', '|Store', '|Racks are whole'], styled({ '0,1': BOLD, '3,1': BOLD })),
+    () =>
+      xlsx(['|Dock', '|Floor is clean', '|Labels', '|Store', '|Racks are whole'], styled({ '0,1': BOLD, '3,1': BOLD })),
     '[1|Dock] 1.1 1.2 [2|Store] 2.1',
     [],
   ],
   [
     'a header for each element',
-    () => xlsx(['Area:|Date:', '1. Sort|Score|Comments', 'Only needed tools are here', 'Subtotal|0', '2. Shine|Score|Comments', 'The floor is clean']),
+    () =>
+      xlsx([
+        'Area:|Date:',
+        '1. Sort|Score|Comments',
+        'Only needed tools are here',
+        'Subtotal|0',
+        '2. Shine|Score|Comments',
+        'The floor is clean',
+      ]),
     '[1|Sort] 1.1 [2|Shine] 2.1',
     [4],
   ],
   [
     'a sheet for each element',
-    () => xlsxOf(...['A. Quality', 'Safety'].map((name) => sheetOf(name, ['No|Requirement|Critical', `1|${name} has an owner.|Y`]))),
+    () =>
+      xlsxOf(
+        ...['A. Quality', 'Safety'].map((name) =>
+          sheetOf(name, ['No|Requirement|Critical', `1|${name} has an owner.|Y`]),
+        ),
+      ),
     '[A|Quality] 1★ [2|Safety] 1★',
     [],
   ],
@@ -91,31 +105,67 @@ test.each([
   ],
   [
     'an element’s code and title in two columns',
-    () => csv('Kap.;Thema;Lfd. Nr.;Frage / Question;*', '4;Kontext;1;Themen?;', ';;2;Parteien?;*', '5;Führung;3;Politik?;', ';;4;Rollen?;'),
+    () =>
+      csv(
+        'Kap.;Thema;Lfd. Nr.;Frage / Question;*',
+        '4;Kontext;1;Themen?;',
+        ';;2;Parteien?;*',
+        '5;Führung;3;Politik?;',
+        ';;4;Rollen?;',
+      ),
     '[4|Kontext] 1 2★ [5|Führung] 3 4',
     [],
   ],
   [
     'a header in another language',
-    () => csv('Zone,Réf,Libellé', 'Quai,Q1,Le sol est propre', 'Quai,Q2,Les allées sont libres', 'Labo,L1,Les cales sont étalonnées', 'Labo,L2,Tout est noté'),
+    () =>
+      csv(
+        'Zone,Réf,Libellé',
+        'Quai,Q1,Le sol est propre',
+        'Quai,Q2,Les allées sont libres',
+        'Labo,L1,Les cales sont étalonnées',
+        'Labo,L2,Tout est noté',
+      ),
     '[1|Quai] Q1 Q2 [2|Labo] L1 L2',
     [],
   ],
   [
     'headings without any format, and missing numbers',
-    () => csv('Nr;Frage', ';Eingang', '1;Geprüft?', ';Gesperrt?', '2;Gebucht?', ';Versand', '3;Verpackt?', ';Verladen?'),
+    () =>
+      csv('Nr;Frage', ';Eingang', '1;Geprüft?', ';Gesperrt?', '2;Gebucht?', ';Versand', '3;Verpackt?', ';Verladen?'),
     '[1|Eingang] 1 1.1 2 [2|Versand] 3 4',
     [],
   ],
-  ['numbers in front of the text', () => csv('1 In', '1.1 Checked?', '2 Out', '2.1 Packed?'), '[1|In] 1.1 [2|Out] 2.1', []],
-  ['bare sentences with commas', () => csv('Is it clean, dry and free?', 'Is it marked, too?', 'Is it lit?'), '[1|] 1 2 3', []],
-  ['some of the template’s columns', () => csv('element_code;element_title;question_no;question_text', 'A;In;1;Q', 'B;Out;1;R'), '[A|In] 1 [B|Out] 1', []],
+  [
+    'numbers in front of the text',
+    () => csv('1 In', '1.1 Checked?', '2 Out', '2.1 Packed?'),
+    '[1|In] 1.1 [2|Out] 2.1',
+    [],
+  ],
+  [
+    'bare sentences with commas',
+    () => csv('Is it clean, dry and free?', 'Is it marked, too?', 'Is it lit?'),
+    '[1|] 1 2 3',
+    [],
+  ],
+  [
+    'some of the template’s columns',
+    () => csv('element_code;element_title;question_no;question_text', 'A;In;1;Q', 'B;Out;1;R'),
+    '[A|In] 1 [B|Out] 1',
+    [],
+  ],
 ])('understands %s', async (_, file, outline, leftOut) => {
   expect(await preview(file())).toMatchObject({ outline, leftOut, problems: [] });
 });
 
 test('guidance comes from several columns, from rows of its own and from merged cells', async () => {
-  const rows = ['Question|Guidance|Evidence|Tags', 'Is A done?|Look|Log|Oil, Die', '|Ask', 'Is B done?|Both', 'Is C done?'];
+  const rows = [
+    'Question|Guidance|Evidence|Tags',
+    'Is A done?|Look|Log|Oil, Die',
+    '|Ask',
+    'Is B done?|Both',
+    'Is C done?',
+  ];
   expect((await preview(xlsx(rows, { merges: [merged(4, 5, 1)] }))).questions).toMatchObject([
     { info: 'Guidance: Look\nEvidence: Log\nGuidance: Ask', keywords: ['Oil', 'Die'] },
     { info: 'Guidance: Both' },
@@ -129,7 +179,9 @@ test('the user corrects a column, a row and the sheet', async () => {
     outline: '[1|Presswerk] 4712 [2|Lackierung] 4720★ 4721',
     leftOut: [4, 9],
   });
-  expect((await preview(customerChecklist(), (_, sheets) => layoutOf(sheets, 0, 0))).questions[0].text).toBe('Prozessbegehung');
+  expect((await preview(customerChecklist(), (_, sheets) => layoutOf(sheets, 0, 0))).questions[0].text).toBe(
+    'Prozessbegehung',
+  );
 });
 
 test('errors name the row as a spreadsheet numbers it', async () => {
@@ -150,21 +202,47 @@ test('takes 500 questions and refuses 501', async () => {
 test('a workbook in the template’s form is refused as its CSV would be', async () => {
   const header = 'element_code|element_title|question_no|question_text|info|keywords|key_question';
   const { problems } = await openCatalogueFile(await xlsx([header, 'A|T|1|Q', '', 'A|T|2']));
-  expect(problems.map((problem) => describeProblem(problem, translator('en')))).toEqual(['Row 4: question_text is empty.']);
+  expect(problems.map((problem) => describeProblem(problem, translator('en')))).toEqual([
+    'Row 4: question_text is empty.',
+  ]);
 });
 
 test('under any layout every row is accounted for, and what has no problem is a valid catalogue', () => {
-  const cell = fc.constantFrom('', '', '1', '1.1', '1.', '2*', '*', 'A', 'a', '1 In', 'Out:', 'Is it so?', 'Total', 'x', 'Frage');
+  const cell = fc.constantFrom(
+    '',
+    '',
+    '1',
+    '1.1',
+    '1.',
+    '2*',
+    '*',
+    'A',
+    'a',
+    '1 In',
+    'Out:',
+    'Is it so?',
+    'Total',
+    'x',
+    'Frage',
+  );
   const row = fc.array(cell, { minLength: 4, maxLength: 4 }).filter((cells) => cells.some(Boolean));
   const changes = fc.array(fc.tuple(fc.nat(3), fc.constantFrom(null, ...ROLES)), { maxLength: 3 });
-  const kinds = fc.dictionary(fc.nat(8).map((line) => `0:${line}`), fc.constantFrom(...ROW_KINDS), { maxKeys: 3 });
+  const kinds = fc.dictionary(
+    fc.nat(8).map((line) => `0:${line}`),
+    fc.constantFrom(...ROW_KINDS),
+    { maxKeys: 3 },
+  );
   fc.assert(
     fc.property(fc.array(row, { minLength: 1, maxLength: 8 }), changes, kinds, (table, roles, chosen) => {
-      const sheets = [{ name: 'S', merges: [], rows: table.map((cells, at) => ({ line: at + 1, cells, values: cells })) }];
+      const sheets = [
+        { name: 'S', merges: [], rows: table.map((cells, at) => ({ line: at + 1, cells, values: cells })) },
+      ];
       const layout = roles.reduce((last, change) => withRole(last, ...change), proposeLayout(sheets));
       const { rows, elements, problems } = readChecklist(sheets, { ...layout, kinds: chosen });
       expect(rows.filter((entry) => entry.row.line > layout.headerLine)).toHaveLength(table.length - layout.headerLine);
-      expect(rows.filter(({ kind }) => kind === 'question')).toHaveLength(elements.flatMap(({ questions }) => questions).length);
+      expect(rows.filter(({ kind }) => kind === 'question')).toHaveLength(
+        elements.flatMap(({ questions }) => questions).length,
+      );
       if (problems.length === 0) assertValidDraft({ ...blankSettings('N', 'en'), elements }, []);
     }),
     { seed: 16, numRuns: 1500 },

@@ -1,4 +1,5 @@
 import { columnName, type Sheet } from '@/domain/spreadsheets/sheet';
+import { best } from '@/utils/collections';
 import { joinFilled, shorten } from '@/utils/text';
 
 import { cellAt, rowAt, rowsBelow, rowText, type Layout, type Role } from './layout';
@@ -7,7 +8,7 @@ export interface ChecklistColumn {
   index: number;
   /** Its letter and its heading. */
   name: string;
-  /** Its first filled cell. */
+  /** One of its filled cells. */
   example: string;
   role: Role | null;
 }
@@ -16,8 +17,9 @@ export interface ChecklistColumn {
 export function filledColumns(sheets: Sheet[], { sheet, moreSheets, headerLine, roles }: Layout): ChecklistColumn[] {
   const header = rowAt(sheets[sheet] as Sheet, headerLine);
   const rows = [sheet, ...moreSheets].flatMap((index) => rowsBelow(sheets[index] as Sheet, headerLine));
+  const fullest = best(rows.slice(0, 10), (row) => roles.filter((role, index) => role && cellAt(row, index)).length);
   return roles.flatMap((role, index) => {
-    const first = rows.find((row) => cellAt(row, index) !== '');
+    const first = [fullest, ...rows].find((row) => row && cellAt(row, index) !== '');
     const name = joinFilled([columnName(index), header && shorten(cellAt(header, index), 40)], ' · ');
     return first ? { index, name, example: shorten(cellAt(first, index), 60), role } : [];
   });

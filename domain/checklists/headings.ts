@@ -7,7 +7,8 @@ export type Meaning = Role | 'description' | 'item' | 'answer';
 
 const ELEMENT =
   '(element|kapitel|abschnitt|bereich|kategorie|rubrik|gruppe|them(a|en)\\w*|prozess(schritt)?|chapter|section|area|category|topic|theme|group|domain|process( step)?|phase|modul)(e|en|s)?\\b';
-const NUMBER = '(\\b(no|nr|num|number|id|ref|pos|position|code|index|lfd|kurzel|ziffer|clause)\\b|nummer\\b|nr\\b|#|n°)';
+const NUMBER =
+  '(\\b(no|nr|num|number|id|ref|pos|position|code|index|lfd|kurzel|ziffer|clause)\\b|nummer\\b|nr\\b|#|n°)';
 
 /** In folded words. The first match counts. */
 const MEANINGS: [Meaning, RegExp][] = [

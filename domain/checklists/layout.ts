@@ -50,4 +50,10 @@ export const shareOf = <Item>(items: readonly Item[], fits: (item: Item) => unkn
 export const filledCells = ({ cells }: SheetRow): string[] => cells.flatMap((cell) => cell.trim() || []);
 
 /** A row's cells on one line. */
-export const rowText = (row: SheetRow, most: number): string => shorten(filledCells(row).join(' · ').slice(0, 2 * most), most);
+export const rowText = (row: SheetRow, most: number): string =>
+  shorten(
+    filledCells(row)
+      .join(' · ')
+      .slice(0, 2 * most),
+    most,
+  );

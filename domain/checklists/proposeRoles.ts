@@ -28,7 +28,8 @@ function columnsOf(header: SheetRow | undefined, rows: SheetRow[], width: number
 }
 
 const countDistinct = (texts: string[]): number => new Set(texts).size;
-const holdsCodes = ({ filled }: Column): boolean => shareOf(filled, (cell) => isCode(cell) || looksLikeDate(cell)) >= 0.8;
+const holdsCodes = ({ filled }: Column): boolean =>
+  shareOf(filled, (cell) => isCode(cell) || looksLikeDate(cell)) >= 0.8;
 
 /** The rows in which a column's value changes. An empty cell continues the one above. */
 function changesIn({ cells }: Column): number[] {

@@ -85,9 +85,11 @@ function grouped(entries: Placed[]): Group[] {
   for (const entry of entries) {
     if (entry.sheet !== sheet) [sheet, current] = [entry.sheet, undefined];
     const above = current?.asked.at(-1);
+    // A row that is left out may still name the element of those below it.
+    if (entry.kind !== 'heading' && entry.text) current = named(entry) ?? current;
     if (entry.kind === 'heading') current = (entry.text ? undefined : named(entry)) ?? begin(entry.heading, entry);
     else if (entry.kind === 'question') {
-      current = named(entry) ?? current ?? begin(nameOf('', sheet ?? ''), entry);
+      current ??= begin(nameOf('', sheet ?? ''), entry);
       current.asked.push(entry);
     } else if (entry.kind === 'guidance' && above) above.info = [entry.text, entry.info].reduce(appendLine, above.info);
     else entry.kind = 'leftOut';
@@ -148,9 +150,13 @@ export function readChecklist(sheets: Sheet[], layout: Layout): Checklist {
   }
   const entries = entriesIn(sheets, layout);
   const groups = grouped(entries);
-  const elements = withNumbers(groups.map(({ code, title, asked }) => ({ code, title, questions: asked.map(questionOf) })));
+  const elements = withNumbers(
+    groups.map(({ code, title, asked }) => ({ code, title, questions: asked.map(questionOf) })),
+  );
 
-  const begun = new Map(groups.map(({ opener }, index) => [opener, elements[index]]));
+  const begun = new Map(
+    groups.map(({ opener, asked }, index) => [opener.kind === 'heading' ? opener : asked[0], elements[index]]),
+  );
   const made = new Map(
     groups.flatMap(({ asked }, index) => asked.map((entry, at) => [entry, elements[index]?.questions[at]] as const)),
   );
@@ -159,7 +165,15 @@ export function readChecklist(sheets: Sheet[], layout: Layout): Checklist {
     const [element, question] = [begun.get(entry), made.get(entry)];
     const shown = cellAt(row, layout.roles.indexOf('number')).normalize();
     const date = question && shown && shown !== number ? shown : undefined;
-    return { id, sheet, row, kind: entry.kind === 'heading' && !element ? 'leftOut' : entry.kind, element, question, date };
+    return {
+      id,
+      sheet,
+      row,
+      kind: entry.kind === 'heading' && !element ? 'leftOut' : entry.kind,
+      element,
+      question,
+      date,
+    };
   });
   return { rows, elements, problems: problemsOf(entries, groups) };
 }

@@ -2,7 +2,8 @@ import { countWords } from './cells';
 import type { Entry } from './entries';
 import { filledCells, shareOf, type RowKind } from './layout';
 
-const TOTAL = /^((sub|grand )?total|(zwischen|gesamt)?(summe|ergebnis|punktzahl|bewertung)|gesamt|erfüllungsgrad|overall)\b/i;
+const TOTAL =
+  /^((sub|grand )?total|(zwischen|gesamt)?(summe|ergebnis|punktzahl|bewertung)|gesamt|erfüllungsgrad|overall)\b/i;
 const FOOTER =
   /^(\*|©|(notes?|hinweise?|anmerkung(en)?|legende?|date|datum|auditor|comments?|bemerkung(en)?) ?:|unterschrift\b|signature\b|ort, datum)/i;
 
@@ -37,7 +38,9 @@ export function proposeKinds(entries: Entry[]): RowKind[] {
     if (isMarked(entry)) return entry.info === '' && !(entry.number && endsAsSentence(entry));
     if (areHeadingsMarked || entry.number || !isAlone(entry) || endsAsSentence(entry)) return false;
     const isFirstNext = /(^|\D)0*1\W?$/.test(next?.number ?? '');
-    return next !== undefined && countWords(entry.text) <= 6 && (areSentences || (areNumbered ? isFirstNext : haveCompany));
+    return (
+      next !== undefined && countWords(entry.text) <= 6 && (areSentences || (areNumbered ? isFirstNext : haveCompany))
+    );
   }
 
   const kinds = entries.map((entry, index): RowKind => {
@@ -45,7 +48,8 @@ export function proposeKinds(entries: Entry[]): RowKind[] {
     if (entry.repeatsHeader) return heading.title ? 'heading' : 'leftOut';
     if (!asks(entry) && !heading.code && TOTAL.test(heading.title) && countWords(heading.title) <= 4) return 'leftOut';
     if (text) return isHeading(entry, entries[index + 1]) ? 'heading' : 'question';
-    if (info && !number && !heading.code) return 'guidance';
+    const namesNothing = entry.element ? entry.element === entries[index - 1]?.element : !heading.title;
+    if (info && !number && namesNothing) return 'guidance';
     return heading.title || entry.element || entry.elementCode ? 'heading' : 'leftOut';
   });
 

@@ -69,7 +69,7 @@ function isPunctuation(text: string, delimiter: string): boolean {
   const cut = sample.map(({ cells }) => cells).filter(({ length }) => length > 1);
   const isSpaced = cut.every((cells) => cells.slice(1).every((cell) => /^( \S|\d+ )/.test(cell)));
   const hasNames = cut.slice(0, 5).some((cells) => cells.every((cell) => /^[^?]{0,24}$/.test(cell.trim())));
-  return isSpaced && !(hasNames && cut.length >= sample.length / 2);
+  return cut.length > 0 && isSpaced && !(hasNames && cut.length >= sample.length / 2);
 }
 
 /** The rows of a UTF-8 file that are not empty. A line break inside a cell is always `\n`. */

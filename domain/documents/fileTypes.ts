@@ -39,15 +39,14 @@ const SHOWN_TYPES: ShownType[] = [
 ];
 
 const endingOf = (name: string): string => splitEnding(name)[1].slice(1).toLowerCase();
-const endingAs = (name: string): ShownType | undefined => SHOWN_TYPES.find(({ endings }) => endings.includes(endingOf(name)));
+const endingAs = (name: string): ShownType | undefined =>
+  SHOWN_TYPES.find(({ endings }) => endings.includes(endingOf(name)));
 const shownAs = (mime: string): ShownType | undefined => SHOWN_TYPES.find((type) => type.mime === mime);
 
 /** A file's MIME type: by its content, else by its ending, else as the sending app declared it. */
 export function identify(file: NamedFile, start: Uint8Array): string {
   const head = String.fromCharCode(...start);
-  const known =
-    SHOWN_TYPES.find(({ signature }) => signature?.test(head)) ??
-    endingAs(file.name);
+  const known = SHOWN_TYPES.find(({ signature }) => signature?.test(head)) ?? endingAs(file.name);
   const declared = file.mime.toLowerCase().replace(/^(text\/comma-separated-values|application\/csv)$/, 'text/csv');
   return known?.mime ?? (/^[\w.+-]+\/[\w.+-]+$/.test(declared) ? declared : 'application/octet-stream');
 }

@@ -1,8 +1,9 @@
 import { readCsv } from '@/domain/csv/readCsv';
-import { columnName, type Sheet } from '@/domain/spreadsheets/sheet';
+import { columnName, type Sheet, type SheetRow } from '@/domain/spreadsheets/sheet';
 import { chunk, groupBy } from '@/utils/collections';
 import { pacer } from '@/utils/pacer';
 import { holdsWords, searchable, searchWords } from '@/utils/search';
+import { joinFilled } from '@/utils/text';
 
 export const MOST_COLUMNS = 100;
 const MOST_CHARACTERS = 1000;
@@ -44,7 +45,9 @@ function measure(rows: TableRow[]): Pick<ShownTable, 'lengths' | 'columnCount'> 
     cells.slice(0, MOST_COLUMNS).forEach((cell, first) => {
       const end = Math.min(first + (spans?.[first] ?? 1), lengths.length);
       const lines = shownText(cell).split('\n');
-      const share = Math.ceil(longest(lines.map(({ length }) => length)) / (end - first));
+      // A merged cell may wrap once.
+      const room = end - first > 1 ? 2 * (end - first) : 1;
+      const share = Math.ceil(longest(lines.map(({ length }) => length)) / room);
       for (let column = first; column < end; column += 1) lengths[column] = Math.max(lengths[column] ?? 0, share);
     });
   }
@@ -68,7 +71,16 @@ export function csvTable(bytes: Uint8Array, isCut: boolean): ShownTable {
   };
 }
 
-/** The head is the columns' letters. */
+/** In a sheet that needs scrolling, the first row of nothing but text that is about as full as any. */
+function namesIn(rows: SheetRow[]): string[] {
+  const top = rows.length > 15 ? rows.slice(0, 30) : [];
+  const countFilled = ({ cells }: SheetRow): number => cells.filter(Boolean).length;
+  const enough = Math.max(3, 0.8 * longest(top.map(countFilled)));
+  const first = top.find((row) => countFilled(row) >= enough);
+  return first?.values.every((value) => value === null || typeof value === 'string') ? first.cells : [];
+}
+
+/** The head is the columns' letters, with their names where the sheet has a header. */
 export function sheetTable({ rows, merges, hiddenColumns, hasPictures, isCut = false }: Sheet): ShownTable {
   const hidden = new Set(hiddenColumns);
   const width = longest(rows.map(({ cells }) => cells.length));
@@ -94,7 +106,9 @@ export function sheetTable({ rows, merges, hiddenColumns, hasPictures, isCut = f
   const hasHidden =
     visible.length < rows.length ||
     (hidesColumns && rows.some(({ cells }) => cells.some((cell, column) => cell !== '' && hidden.has(column))));
-  return { ...measure(visible), head: shown.map(columnName), rows: visible, isCut, hasPictures, hasHidden };
+  const names = namesIn(rows);
+  const head = shown.map((column) => joinFilled([columnName(column), names[column]], '\n'));
+  return { ...measure(visible), head, rows: visible, isCut, hasPictures, hasHidden };
 }
 
 const searchForms = new WeakMap<TableRow, string>();

@@ -12,13 +12,21 @@ const cellsOf = ({ rows }) => rows.map(({ line, cells }) => [line, ...cells]);
 
 function changed(bytes, changes: Record<string, (xml: string) => string>) {
   const files = unzipSync(bytes);
-  for (const [path, change] of Object.entries(changes)) files[path] = strToU8(change(files[path] ? strFromU8(files[path]) : ''));
+  for (const [path, change] of Object.entries(changes))
+    files[path] = strToU8(change(files[path] ? strFromU8(files[path]) : ''));
   return Buffer.from(zipSync(files));
 }
 
 test('cells read as a spreadsheet in that language displays them', async () => {
   const day = new Date(Date.UTC(2027, 1, 3));
-  const formatted = [[1.1, '0.00'], [1234.5, '#,##0.0 "mm"'], [0.1 + 0.2], [0.256, '0%'], [day, 'm/d/yyyy'], [7, '000']];
+  const formatted = [
+    [1.1, '0.00'],
+    [1234.5, '#,##0.0 "mm"'],
+    [0.1 + 0.2],
+    [0.256, '0%'],
+    [day, 'm/d/yyyy'],
+    [7, '000'],
+  ];
   const cells = new Map(formatted.map(([value, numFmt], column) => [`0,${column}`, { value, style: { numFmt } }]));
   const bytes = await xlsxOf(sheetOf('S', [[]], { cells }));
   const [[german], [english]] = [await readSheets(bytes, 'de'), await readSheets(bytes, 'en')];
@@ -28,13 +36,20 @@ test('cells read as a spreadsheet in that language displays them', async () => {
 });
 
 test('sheets come with their row numbers, merged cells and what is hidden', async () => {
-  const layout = { merges: [merged(1, 3, 0)], columns: [{}, { hidden: true }], rowDefs: new Map([[2, { hidden: true }]]) };
+  const layout = {
+    merges: [merged(1, 3, 0)],
+    columns: [{}, { hidden: true }],
+    rowDefs: new Map([[2, { hidden: true }]]),
+  };
   const bytes = await xlsxOf(sheetOf('R&D', ['a|b', '', '|c'], layout), sheetOf('Maße', ['d'], { hidden: true }));
   expect(await readSheets(bytes)).toMatchObject([
     {
       name: 'R&D',
       isHidden: false,
-      rows: [{ line: 1, cells: ['a', 'b'], isHidden: false }, { line: 3, cells: ['', 'c'], isHidden: true }],
+      rows: [
+        { line: 1, cells: ['a', 'b'], isHidden: false },
+        { line: 3, cells: ['', 'c'], isHidden: true },
+      ],
       merges: [{ firstLine: 1, lastLine: 3, firstColumn: 0, lastColumn: 0 }],
       hiddenColumns: [1],
       hasPictures: false,
@@ -48,7 +63,10 @@ test('a picture is reported, and so is a sheet that is only a chart', async () =
   const bytes = changed(await xlsxOf(sheetOf('Chart', ['a']), sheetOf('Logo', ['b'], { images })), {
     'xl/_rels/workbook.xml.rels': (xml) => xml.replace('/worksheet"', '/chartsheet"'),
   });
-  expect(await readSheets(bytes)).toMatchObject([{ rows: [], hasPictures: true }, { rows: [{}], hasPictures: true }]);
+  expect(await readSheets(bytes)).toMatchObject([
+    { rows: [], hasPictures: true },
+    { rows: [{}], hasPictures: true },
+  ]);
 });
 
 test('reads the XML of other programs: prefixes, indentation, no references, formats far beyond the content', async () => {
@@ -65,15 +83,23 @@ test('reads the XML of other programs: prefixes, indentation, no references, for
     <x:row r="1048576"><x:c r="XFD1048576" s="0"/></x:row>
   </x:sheetData><x:rowBreaks count="0"/></x:worksheet>`;
   const [read] = await readSheets(changed(await xlsxOf(sheetOf('S', ['a|b'])), { [SHEET]: () => sheet }));
-  expect(cellsOf(read)).toEqual([[1, 'b', 'say r="A9" s="7"'], [3, 'b'], [900_000, '', 'a']]);
+  expect(cellsOf(read)).toEqual([
+    [1, 'b', 'say r="A9" s="7"'],
+    [3, 'b'],
+    [900_000, '', 'a'],
+  ]);
 });
 
 test('a sheet read in portions holds what the library reads from the whole file', async () => {
-  const text = fc.string({ unit: fc.constantFrom(...'aä漢😀<>&"$1\n', '</row>'), maxLength: 30 }).map((part) => `x${part}`);
+  const text = fc
+    .string({ unit: fc.constantFrom(...'aä漢😀<>&"$1\n', '</row>'), maxLength: 30 })
+    .map((part) => `x${part}`);
   const row = fc.array(fc.oneof(text, fc.integer(), fc.boolean(), fc.constant(null)), { minLength: 5, maxLength: 5 });
   const rows = fc.sample(row, { seed: 16, numRuns: 3000 }).map((cells, index) => (index % 7 ? [...cells, index] : []));
   const bytes = await xlsxOf(sheetOf('S', rows));
-  const whole = (await readXlsx(bytes)).sheets[0].rows.flatMap((values, index) => (index % 7 ? [[index + 1, values]] : []));
+  const whole = (await readXlsx(bytes)).sheets[0].rows.flatMap((values, index) =>
+    index % 7 ? [[index + 1, values]] : [],
+  );
   expect((await readSheets(bytes))[0].rows.map(({ line, values }) => [line, values])).toEqual(whole);
 });
 

@@ -194,7 +194,10 @@ test('an exported workbook imports again unchanged', async () => {
     keywords: ['Öl, alt', '8D'],
     isStar: index === 1,
   }));
-  const elements = [{ code: '01', title: '', questions }, { code: 'P6.1', title: '+Öl', questions }];
+  const elements = [
+    { code: '01', title: '', questions },
+    { code: 'P6.1', title: '+Öl', questions },
+  ];
   const { name, uri } = await exportCatalogue((await addCatalogue('Dies: A/B', elements)).familyId);
   expect(name).toBe('Dies_ A_B.xlsx');
   expect(await readCatalogueFile(await incomingFile(name, await fileStore.readBytes(uri)))).toEqual({ elements });

@@ -28,6 +28,7 @@ test.each([
   [' Prüfplan ', 'Prüfplan.txt'],
   ['plan.TXT', 'plan.TXT'],
   ['Plan.exe', 'Plan.exe.txt'],
+  ['ä'.repeat(120), `${'ä'.repeat(120)}.txt`],
 ])('renaming to %j keeps the ending', async (typed, name) => {
   await renameDocument(own.id, typed);
   expect(await cited(audit)).toEqual([name]);

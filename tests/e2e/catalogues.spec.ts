@@ -103,7 +103,7 @@ test('a name that exists is replaced or kept, and an audit keeps its questions',
   await expect(page.getByRole('heading', { name: 'Is every die released before use?' })).toBeVisible();
   await page.goto('/audit-form');
   await radio(page, 'Custom catalogue').click();
-  await expect(shown(page, 'You have no catalogue of your own yet.')).toBeVisible();
+  await expect(shown(page, 'Your catalogues are all archived.')).toBeVisible();
 });
 
 test('the editor reorders by dragging and by menu, and asks before changes are lost', async ({ page }) => {

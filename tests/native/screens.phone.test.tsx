@@ -19,6 +19,7 @@ import { finishShots } from '@/services/photos/shots';
 import { openArchive, restoreBackup } from '@/services/transfer/transfers';
 import { addAudit, rateAll } from '@/tests/support/device';
 import { pointAt } from '@/tests/support/reports';
+import { customerChecklist } from '@/tests/support/spreadsheets';
 
 import { phoneDisk } from './expoFileSystem';
 import { layoutFaults } from './layoutFaults';
@@ -113,9 +114,11 @@ test(
     await act(async () => {
       await restoreBackup(await openArchive(phoneDisk.write('Caches/backup.zip', readFileSync(SAMPLE))));
       await finishShots();
-      const files = Object.entries({ 'Plan.pdf': '%PDF-1.4', 'Sizes.csv': 'Part;Size\nTube;12\n' }).map(
-        ([name, text]) => ({ name, mime: '', size: text.length, uri: phoneDisk.write(`Caches/${name}`, text) }),
-      );
+      const files = Object.entries({
+        'Plan.pdf': '%PDF-1.4',
+        'Sizes.csv': 'Part;Size\nTube;12\n',
+        'List.xlsx': await customerChecklist(),
+      }).map(([name, text]) => ({ name, mime: '', size: text.length, uri: phoneDisk.write(`Caches/${name}`, text) }));
       await importFiles(files, { place: null }, { onClash: async () => 'keepBoth' });
     });
     const signed = { auditId: await idOf(`SELECT id FROM audits WHERE milestone = 'designFreeze'`) };
@@ -177,6 +180,7 @@ test(
       ['Suppliers', undefined, /^Example Plastics/, 'Sort'],
       ['Supplier', { supplierId: supplierKey({ organisation: 'Example Plastics', site: '' }) }, /^Door module/],
       ['AllPoints', undefined, 'Name a project lead'],
+      ['DocumentViewer', await documentIn('List.xlsx'), 'Prozessbegehung'],
       ['Catalogues', undefined, /^Workplace check/],
       ['Catalogue', family, /^Is workstation 1 /],
       ['CatalogueEditor', family, /^E1 Area 1/],

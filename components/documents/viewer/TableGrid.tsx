@@ -67,12 +67,14 @@ export function TableGrid({ table: { head, lengths }, rows, query, label }: Tabl
       <View role="table" aria-label={label} className="grow" style={{ width: sum(widths) }}>
         {head && <Row isHead cells={[t('documents.viewer.line'), ...head]} widths={widths} />}
         <VirtualList
- ref={list}
+          ref={list}
           role="rowgroup"
           tabIndex={0}
           data={rows}
           keyExtractor={({ line }) => String(line)}
-          renderItem={({ item }) => <Row cells={[String(item.line), ...item.cells]} spans={item.spans} widths={widths} words={words} />}
+          renderItem={({ item }) => (
+            <Row cells={[String(item.line), ...item.cells]} spans={item.spans} widths={widths} words={words} />
+          )}
         />
       </View>
     </ScrollView>

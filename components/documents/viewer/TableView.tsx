@@ -51,7 +51,9 @@ export function TableView({ document, portions, read, query, onSearch }: TableVi
   const { t } = useTexts();
   const isSearching = !isBlank(query);
   const [portion, setPortion] = useState(portions[0]);
-  const { value, error } = useLongWork(useCallback((isWanted: () => boolean) => read(portion, isWanted), [read, portion]));
+  const { value, error } = useLongWork(
+    useCallback((isWanted: () => boolean) => read(portion, isWanted), [read, portion]),
+  );
   const table = useLatest(value);
   if (isSearching && table?.isCut && portion !== portions[2]) setPortion(portions[2]);
   const search = useCallback(

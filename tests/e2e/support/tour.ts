@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { makePdf } from '../../support/pdfs';
+import { customerChecklist } from '../../support/spreadsheets';
 import { sampleBytes, zipFile } from './archives';
 import { DIE_SHOP } from './catalogues';
 import { file } from './documents';
@@ -221,6 +222,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     const papers = [
       file('Plan.pdf', await makePdf(3)),
       file('Dies.csv', DIE_SHOP),
+      file('List.xlsx', await customerChecklist()),
       file('Hall.png', await picture.toBuffer()),
     ];
     await tap('common.places.documents');
@@ -232,6 +234,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     const signs = {
       'Plan.pdf': page.locator('canvas'),
       'Dies.csv': 'Tooling',
+      'List.xlsx': 'Prozessbegehung',
       'Hall.png': button(page, t('photos.zoomIn')),
       'Prüfplan.txt': t('documents.viewer.noViewer'),
     };
@@ -261,6 +264,7 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await stop('catalogues', t('catalogues.builtIn'));
     await peek('refused CSV', pick('catalogues.importCsv', file('Dies.csv', `${DIE_SHOP}\nT2;Oil;2.2;Twice?;;;7`)));
     await peek('CSV import', pick('catalogues.importCsv', file('Dies.csv', DIE_SHOP)));
+    await peek('checklist preview', pick('catalogues.importCsv', file('List.xlsx', await customerChecklist())));
     await press(named(new RegExp(t('catalogues.builtIn'))));
     await stop('catalogue', t('catalogues.ownWording'));
     await peek('catalogue question', press(named(/^\d\.\d/)));
