@@ -1,6 +1,8 @@
 export const MEGABYTE = 1024 * 1024;
 
 export const limits = {
+  actionPlanBytes: 5 * MEGABYTE,
+  actionPlanRows: 2000,
   catalogueBytes: 5 * MEGABYTE,
   catalogueQuestions: 500,
   checklistCells: 60_000,

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { ActionPlanCard } from '@/components/actionPlan/ActionPlanCard';
 import { PageHead } from '@/components/frame/PageHead';
 import { Button } from '@/components/ui/Button';
 import { slotKey, WHOLE_AUDIT } from '@/domain/audits/slots';
@@ -44,6 +45,7 @@ export function PointList(): ReactNode {
         />
       </PageHead>
       <DraftPoints />
+      <ActionPlanCard />
     </>
   );
 

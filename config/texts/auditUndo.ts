@@ -2,6 +2,10 @@ import { defineTexts } from './defineTexts';
 
 export const auditUndo = defineTexts({
   en: {
+    actionPlan: {
+      offer: 'An action plan was imported on {{time}}. The state from before is kept until {{until}}.',
+      action: 'Undo import',
+    },
     replace: {
       offer: 'A package replaced this audit on {{time}}. The state from before is kept until {{until}}.',
       action: 'Undo Replace',
@@ -16,6 +20,10 @@ export const auditUndo = defineTexts({
     errors: { gone: 'The earlier state of this audit is no longer kept.' },
   },
   de: {
+    actionPlan: {
+      offer: 'Am {{time}} wurde ein Maßnahmenplan importiert. Der Stand von davor bleibt bis {{until}} erhalten.',
+      action: 'Import zurücknehmen',
+    },
     replace: {
       offer: 'Am {{time}} hat ein Paket dieses Audit ersetzt. Der Stand von davor bleibt bis {{until}} erhalten.',
       action: 'Ersetzen zurücknehmen',

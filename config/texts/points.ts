@@ -62,6 +62,7 @@ export const points = defineTexts({
       accept: 'Accept',
       reject: 'Reject',
       reason: 'Why the point is not done (optional)',
+      reasonHint: 'The supplier reads this in the next action plan.',
       rejected: 'Open point {{seq}} stays open',
     },
     history: {
@@ -74,6 +75,8 @@ export const points = defineTexts({
       cleared: '{{field}} removed: {{before}}',
       evidenceAdded: 'Evidence added: {{name}}',
       evidenceRemoved: 'Evidence removed: {{name}}',
+      dueDateText: 'Due date given as “{{text}}”',
+      statusText: 'Status given as “{{text}}”',
       reason: 'Reason: {{reason}}',
       claim: {
         pending: 'Reported as done, awaiting the auditor',
@@ -175,6 +178,7 @@ export const points = defineTexts({
       accept: 'Anerkennen',
       reject: 'Zurückweisen',
       reason: 'Warum der Punkt nicht erledigt ist (optional)',
+      reasonHint: 'Der Lieferant liest das im nächsten Maßnahmenplan.',
       rejected: 'Offener Punkt {{seq}} bleibt offen',
     },
     history: {
@@ -187,6 +191,8 @@ export const points = defineTexts({
       cleared: '{{field}} entfernt: {{before}}',
       evidenceAdded: 'Nachweis hinzugefügt: {{name}}',
       evidenceRemoved: 'Nachweis entfernt: {{name}}',
+      dueDateText: 'Termin angegeben als „{{text}}“',
+      statusText: 'Status angegeben als „{{text}}“',
       reason: 'Begründung: {{reason}}',
       claim: {
         pending: 'Als erledigt gemeldet, vom Auditor zu prüfen',

@@ -1,4 +1,5 @@
 import { auditPlan } from './auditPlan';
+import { actionPlan } from './actionPlan';
 import { audits } from './audits';
 import { auditUndo } from './auditUndo';
 import { catalogues } from './catalogues';
@@ -30,6 +31,7 @@ import { unsaved } from './unsaved';
 
 export const subjects = {
   auditPlan,
+  actionPlan,
   audits,
   auditUndo,
   catalogues,

@@ -108,7 +108,7 @@ export const transfer = defineTexts({
     handOver: {
       title: 'Hand-over',
       about:
-        'One zip for the audited organisation: the report as PDF and CSV, and the photos with their marks, named by question.',
+        'One zip for the audited organisation: the report as PDF and CSV, the open points as an action plan, and the photos with their marks, named by question.',
       leftOut: 'Your notes stay here, and so do photos of no question unless you have ticked them for the report.',
       provisional: 'The audit is not completed, so its report is marked as provisional.',
       documents: 'This audit’s documents to include',
@@ -249,7 +249,7 @@ export const transfer = defineTexts({
     handOver: {
       title: 'Übergabe',
       about:
-        'Eine Zip-Datei für die auditierte Organisation: der Bericht als PDF und CSV und die Fotos mit ihren Markierungen, benannt nach der Frage.',
+        'Eine Zip-Datei für die auditierte Organisation: der Bericht als PDF und CSV, die offenen Punkte als Maßnahmenplan und die Fotos mit ihren Markierungen, benannt nach der Frage.',
       leftOut: 'Ihre Notizen bleiben hier, ebenso Fotos ohne Frage, die Sie nicht für den Bericht ausgewählt haben.',
       provisional: 'Das Audit ist nicht abgeschlossen; der Bericht ist daher als vorläufig gekennzeichnet.',
       documents: 'Dokumente dieses Audits beilegen',

@@ -4,8 +4,11 @@ import type { PointEntry } from './entry';
 
 export type Party = 'auditor' | 'supplier';
 
-/** `evidence` holds a file's name. `claimReason` is why the auditor rejected the supplier's "done". */
-export type HistoryField = keyof PointEntry | 'claim' | 'claimReason' | 'evidence';
+/**
+ * `evidence` holds a file's name. `claimReason` is why the auditor rejected the supplier's "done". `dueDateText` and
+ * `statusText` are what the supplier wrote in place of a day or a status.
+ */
+export type HistoryField = keyof PointEntry | 'claim' | 'claimReason' | 'evidence' | 'dueDateText' | 'statusText';
 
 /** Null stands for nothing: an empty text too. */
 export interface FieldChange {

@@ -20,6 +20,7 @@ export function changeLabel({ field, from, to }: FieldChange, t: Translate, lang
   if (field === 'claim') return t(`points.history.claim.${(to as Claim | null) ?? 'void'}`);
   if (field === 'claimReason') return t('points.history.reason', { reason: to });
   if (field === 'evidence') return t(`points.history.evidence${to ? 'Added' : 'Removed'}`, { name: to ?? from });
+  if (field === 'dueDateText' || field === 'statusText') return t(`points.history.${field}`, { text: to });
   const [before, after] = [from, to].map((value) => value && valueLabel(field, value, t, language));
   const kind = !before ? 'set' : after ? 'changed' : 'cleared';
   return t(`points.history.${kind}`, { field: t(`points.field.${field}`), before, after });

@@ -5,7 +5,7 @@ const path = require('node:path');
 const { runShell } = require('./project');
 
 /** The programs with which tests read what the app writes, and their Debian packages. */
-const TEST_TOOLS = { pdftotext: 'poppler-utils', unzip: 'unzip', zip: 'zip' };
+const TEST_TOOLS = { pdftotext: 'poppler-utils', soffice: 'libreoffice-calc', unzip: 'unzip', zip: 'zip' };
 
 /** One test prints the phone's pages with the layout engine of iOS. */
 const WEBKIT_PACKAGES = ['python3-gi', 'gir1.2-webkit2-4.1', 'xvfb', 'xauth'];

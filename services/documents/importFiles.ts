@@ -62,7 +62,7 @@ async function linkIfAsked(sql: Sql, { place, slot }: Destination, documentId: s
 }
 
 /** A replaced document keeps its id, and so its links, except those of other, completed audits. Returns the file that it had. */
-async function storeRow(sql: Sql, content: Content, destination: Destination, replace: boolean) {
+export async function storeDocument(sql: Sql, content: Content, destination: Destination, replace: boolean): Promise<{ name: string; earlierFile?: string }> {
   const { place } = destination;
   if (place !== null) await audits.get(sql, place);
   const earlier = replace ? await findByName(sql, place, content.name) : undefined;
@@ -96,7 +96,7 @@ async function importFile(incoming: IncomingFile, destination: Destination, job:
     const { file, size } = await add(incoming.uri, storedEnding(mime));
     if (job.signal?.aborted) throw new AppError('documents.errors.cancelled');
     const content = { name, mime, file, sizeBytes: size, addedAt: now() };
-    return write((sql) => storeRow(sql, content, destination, choice === 'replace'));
+    return write((sql) => storeDocument(sql, content, destination, choice === 'replace'));
   });
   if (!stored.earlierFile) return { status: stored.name === name ? 'imported' : 'numbered', name: stored.name };
   // The new file is in either way; what cannot be removed now goes with the next sweep.

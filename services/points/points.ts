@@ -1,7 +1,7 @@
 import type { Placement } from '@/domain/audits/slots';
 import { AppError } from '@/domain/errors';
 import { validEntry, type NewEntry } from '@/domain/points/entry';
-import type { FieldChange } from '@/domain/points/history';
+import type { FieldChange, PointEvent } from '@/domain/points/history';
 import { claimsDone, milestoneRef, type OpenPoint, type PointStatus } from '@/domain/points/point';
 import { listChanges, revised, type PointChange } from '@/domain/points/revise';
 import { alignPoints } from '@/services/audits/series';
@@ -10,7 +10,7 @@ import { write } from '@/services/db/database';
 import { auditsShowing, touchPoint } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
 import { assertFits } from '@/services/db/table';
-import { audits, openPoints, shownPoints } from '@/services/db/tables';
+import { audits, openPoints, pointEvents, shownPoints } from '@/services/db/tables';
 import { newId } from '@/services/device/ids';
 import type { Undoable } from '@/services/media/mediaFiles';
 import { now } from '@/utils/dates';
@@ -79,6 +79,29 @@ export async function revisePoint(
     await (made.status ? passOnPoint : touchPoint)(sql, id);
   }
   return { before, changes };
+}
+
+/** `revisePoint` for many points of one audit, which the same transaction has read. `notes` enter the history in any case. */
+export async function revisePoints(
+  sql: Sql,
+  auditId: string,
+  edits: { point: OpenPoint; change: PointChange; notes: FieldChange[] }[],
+  speaker: Required<Speaker>,
+): Promise<void> {
+  const events: PointEvent[] = [];
+  for (const { point, change, notes } of edits) {
+    const made = revised(point, change, speaker.party);
+    const changes = [...listChanges(point, made), ...notes];
+    if (Object.keys(made).length > 0) await openPoints.update(sql, point.id, made);
+    if (changes.length > 0) events.push({ id: newId(), pointId: point.id, at: now(), ...speaker, changes });
+  }
+  await pointEvents.insert(sql, events);
+  const showing = await sql.all<{ auditId: string }>(
+    'SELECT DISTINCT auditId FROM shownPoints WHERE pointId IN (SELECT value FROM json_each(?))',
+    JSON.stringify(events.map(({ pointId }) => pointId)),
+  );
+  for (const shown of showing) await touchAudit(sql, shown.auditId);
+  await alignPoints(sql, auditId);
 }
 
 /** The auditor's change. `photos` names all that the point is to have in that audit. */

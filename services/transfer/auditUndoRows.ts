@@ -8,7 +8,7 @@ import type { Row } from './auditRecords';
 import type { WholeAudit } from './putAudit';
 
 /** What changed the audit. Each kind has its texts under `auditUndo`. */
-export type UndoKind = 'replace';
+export type UndoKind = 'replace' | 'actionPlan';
 
 export interface AuditUndo {
   withinAudit: string;

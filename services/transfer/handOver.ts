@@ -1,5 +1,6 @@
 import { translator, type Translate } from '@/config/texts';
 import type { HandedPhoto } from '@/domain/report/edition';
+import { loadPlan, planWorkbookFile } from '@/services/actionPlan/exportPlan';
 import { read } from '@/services/db/database';
 import type { ArchiveSource, Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
@@ -43,7 +44,7 @@ async function photoEntries(
   return entries;
 }
 
-/** The report, the photos that it releases in their flattened form, and the chosen documents. */
+/** The report, its action plan, the photos that it releases in their flattened form, and the chosen documents. */
 export async function makeHandOver(
   { auditId, language, documentIds }: HandOverOrder,
   job: Job = {},
@@ -69,6 +70,8 @@ export async function makeHandOver(
   let papers: LabelledFile[] = [];
   try {
     papers = await reportFiles(report, partOf(job, 0, SHARE_OF_REPORT));
+    const plan = await loadPlan(auditId, language);
+    if (plan.lines.length > 0) papers.push(await planWorkbookFile(plan));
     const pictures = await photoEntries(shown, t, notes);
     const entries = [...papers.map(({ name, uri }) => ({ path: name, uri })), ...pictures, ...documents];
     return await zipFiles(report.handOver.name, entries, partOf(job, SHARE_OF_REPORT, 1));

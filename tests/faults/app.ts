@@ -1,6 +1,7 @@
 /** They hold none of the app's state, and loading them for each start would take most of the time. */
 const KEPT_LIBRARIES = [
   'better-sqlite3',
+  'hucre/xlsx',
   'sharp',
   'yup',
   'date-fns/format',
@@ -17,6 +18,7 @@ const SERVICES = `startup autosave problems db/database db/auditRows db/tables
   audits/answers audits/createAudit audits/editHead audits/lifecycle audits/milestones audits/followUps points/verify auditPlan/auditPlan
   points/points notes/notes notes/noteToFinding ink/inks ink/signatures photos/shots photos/arrange editor/saveEdits
   points/deletePoint points/evidence points/drafts
+  actionPlan/exportPlan actionPlan/openPlan actionPlan/applyPlan
   documents/manageDocuments documents/links catalogues/customCatalogues steps/productGroups
   report/exportReport transfer/auditUndo transfer/transfers transfer/undoExpiry unsaved/unsavedWork`.split(/\s+/);
 

@@ -1,3 +1,4 @@
+import { actionPlanActions } from './actions/actionPlan';
 import { answerActions, typing } from './actions/answers';
 import { auditActions } from './actions/audits';
 import { catalogueActions } from './actions/catalogues';
@@ -27,6 +28,7 @@ function undo({ toasts, dice }) {
  * `effect` does the same to a world, and `undone` is the effect of its Undo.
  */
 export const ACTIONS = {
+  ...actionPlanActions,
   ...{ ...auditActions, ...answerActions, ...pointActions, ...followUpActions, ...photoActions },
   ...{ ...documentActions, ...catalogueActions, ...transferActions, ...unsavedActions, undo },
 };

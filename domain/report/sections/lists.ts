@@ -63,7 +63,7 @@ export function gapSections(source: Source): Section[] {
   ];
 }
 
-function statusCell(point: ListedPoint, { t, today }: Source): Cell {
+export function statusCell(point: ListedPoint, { t, today }: Pick<Source, 't' | 'today'>): Cell {
   const text = statusLabel(point.status, t);
   if (isOverdue(point, today)) return { text: t('points.overdue'), note: text, strong: true, paint: toneColors.bad };
   return point.status === 'Done' ? { text, paint: toneColors.good } : { text };

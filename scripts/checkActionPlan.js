@@ -1,0 +1,1 @@
+require('./lib/checkFile').checkFile('check-action-plan', 'printActionPlan.ts');
