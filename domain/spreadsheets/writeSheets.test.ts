@@ -27,6 +27,12 @@ test('text stays the same text, whatever it looks like', async () => {
   expect(await part(bytes, 'xl/worksheets/sheet1.xml')).not.toMatch(/<f[ >]|t="e"/);
 });
 
+test('a row is as high as its text, and can still grow', async () => {
+  const sheet = { name: 'Texts', columns: [{ header: 'Text', width: 20 }], rows: [['one\ntwo\nthree']] };
+  const xml = await part(await writeSheets([sheet], 'en'), 'xl/worksheets/sheet1.xml');
+  expect(xml.match(/ ht="\d+" customHeight="."/g)).toEqual([' ht="16" customHeight="0"', ' ht="42" customHeight="0"']);
+});
+
 test('a table under a head has real dates, a drop-down, and a header that stays in view and on each page', async () => {
   const sheet: OutSheet = {
     name: 'Action plan',

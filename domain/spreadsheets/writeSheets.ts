@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { rangeRef, writeXlsx, type Cell, type CellStyle, type CellValue, type WriteSheet } from 'hucre/xlsx';
 
 import { colors, toneColors } from '@/config/tokens';
@@ -30,6 +31,8 @@ export interface OutSheet {
 
 const DAY_FORMATS: Record<Language, string> = { de: 'dd\\.mm\\.yyyy', en: 'yyyy\\-mm\\-dd' };
 const FONT = { name: 'Arial', size: 10 };
+const LINE_POINTS = 13;
+const MOST_ROW_POINTS = 409;
 
 const colour = (hex: string) => ({ rgb: hex.slice(1) });
 const filled = (hex: string): CellStyle => ({ fill: { type: 'pattern', pattern: 'solid', fgColor: colour(hex) } });
@@ -64,6 +67,16 @@ function cellValue(cell: OutCell | undefined, { type }: OutColumn): CellValue {
   return type === 'day' ? new Date(`${cell}T00:00:00Z`) : escapeText(cell);
 }
 
+/** Not every program fits a row to its text on opening. Wrapping at spaces leaves about a tenth of a line unused. */
+function rowHeight(row: readonly CellValue[], columns: readonly OutColumn[], leastLines: number): number {
+  const lines = columns.map(({ width, hidden }, at) => {
+    const text = row[at];
+    if (hidden || typeof text !== 'string') return 1;
+    return text.split('\n').reduce((sum, part) => sum + (Math.ceil(part.length / (width * 0.9)) || 1), 0);
+  });
+  return Math.min(Math.max(leastLines, ...lines) * LINE_POINTS + 3, MOST_ROW_POINTS);
+}
+
 const headerRowOf = ({ head }: OutSheet): number => (head?.length ? head.length + 1 : 0);
 
 function toSheet(sheet: OutSheet, language: Language): WriteSheet {
@@ -85,6 +98,10 @@ function toSheet(sheet: OutSheet, language: Language): WriteSheet {
     }),
   );
 
+  const leastLines = columns.some(({ toFillIn }) => toFillIn) ? 3 : 1;
+  const headers = columns.map(({ header }) => header);
+  const heights = [rowHeight(headers, columns, 1), ...body.map((row) => rowHeight(row, columns, leastLines))];
+
   return {
     name,
     columns: columns.map((column) => ({
@@ -94,6 +111,7 @@ function toSheet(sheet: OutSheet, language: Language): WriteSheet {
     })),
     rows: [...Array.from({ length: top + 1 }, () => []), ...body],
     cells,
+    rowDefs: new Map(heights.map((height, index) => [top + index, { height }])),
     freezePane: { rows: top + 1 },
     autoFilter: { range: rangeRef(top, 0, bottom, columns.length - 1) },
     dataValidations: columns.flatMap(({ choices }, at) =>
@@ -112,6 +130,18 @@ function toSheet(sheet: OutSheet, language: Language): WriteSheet {
   };
 }
 
+/** The library marks every height as fixed, and such a row does not grow when more is typed into it. */
+function withGrowingRows(workbook: Uint8Array): Uint8Array {
+  const parts = unzipSync(workbook);
+  for (const [path, xml] of Object.entries(parts)) {
+    if (!path.startsWith('xl/worksheets/')) continue;
+    for (const { 0: before, index } of strFromU8(xml, true).matchAll(/customHeight="/g)) {
+      xml[index + before.length] = '0'.charCodeAt(0);
+    }
+  }
+  return zipSync(parts, { level: 0 });
+}
+
 /** The bytes of an XLSX workbook. The language decides how dates are shown. */
 export function writeSheets(sheets: readonly OutSheet[], language: Language): Promise<Uint8Array> {
   return writeXlsx({
@@ -122,5 +152,5 @@ export function writeSheets(sheets: readonly OutSheet[], language: Language): Pr
       const row = headerRowOf(sheet) + 1;
       return { name: '_xlnm.Print_Titles', scope: sheet.name, range: `'${sheet.name}'!$${row}:$${row}` };
     }),
-  });
+  }).then(withGrowingRows);
 }
