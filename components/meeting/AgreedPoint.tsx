@@ -13,12 +13,21 @@ import { autosave } from '@/services/autosave';
 import { agreePoint } from '@/services/points/agree';
 import type { Day } from '@/types/time';
 import { isPlausibleDay } from '@/utils/dates';
+import { isBlank } from '@/utils/text';
 
 function Agreement({ point }: { point: ListedPoint }): ReactNode {
   const { t } = useTexts();
   const [save] = useState(() => agreePoint(point.id));
+  const [atFirst] = useState(point.description);
+  const [description, setDescription] = useState(point.description);
   const [owner, setOwner] = useState(point.owner);
   const [dueDate, setDueDate] = useState(point.dueDate);
+
+  function changeDescription(typed: string): void {
+    setDescription(typed);
+    // Deleting letter by letter must not leave the point with its first letter.
+    autosave(`description:${point.id}`, isBlank(typed) ? atFirst : typed, (latest) => save({ description: latest }));
+  }
 
   function changeOwner(typed: string): void {
     setOwner(typed);
@@ -34,6 +43,14 @@ function Agreement({ point }: { point: ListedPoint }): ReactNode {
 
   return (
     <View className="flex-row flex-wrap gap-3">
+      <Field
+        multiline
+        label={t('points.field.description')}
+        className="w-full"
+        value={description}
+        onChangeText={changeDescription}
+        error={isBlank(description) ? t('points.errors.descriptionRequired') : undefined}
+      />
       <Field label={t('points.field.owner')} className="grow basis-44" value={owner} onChangeText={changeOwner} />
       <DayField
         optional
@@ -46,15 +63,14 @@ function Agreement({ point }: { point: ListedPoint }): ReactNode {
   );
 }
 
-/** A point whose owner and date are stored as they are entered. */
-export function AgreedPoint({ point, hidesText }: { point: ListedPoint; hidesText?: boolean }): ReactNode {
+/** A point whose text, owner and date are stored as they are entered. */
+export function AgreedPoint({ point }: { point: ListedPoint }): ReactNode {
   const { t } = useTexts();
   const unfinished = isUnfinished(point);
   return (
     <Card role="group" aria-label={t('points.numbered', { seq: point.seq })}>
-      <PointFacts point={unfinished ? { ...point, owner: '', dueDate: null } : point} today={useToday()} />
-      {!hidesText && <Body>{point.description}</Body>}
-      {unfinished && <Agreement point={point} />}
+      <PointFacts point={point} hidesAssignment={unfinished} today={useToday()} />
+      {unfinished ? <Agreement point={point} /> : <Body>{point.description}</Body>}
     </Card>
   );
 }

@@ -14,13 +14,14 @@ import { worded } from '@/domain/catalogues/catalogue';
 import type { Topic } from '@/domain/meeting/agenda';
 import type { Photo } from '@/domain/photos/photo';
 import { isUnfinished } from '@/domain/points/point';
+import { useLayout } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 import { addPoint } from '@/services/points/points';
 import { isBlank, joinFilled } from '@/utils/text';
 
 import { AgreedPoint } from './AgreedPoint';
-import { Spoken } from './Slides';
+import { Finding } from './Slides';
 
 function LargePhotos({ photos }: { photos: Photo[] }): ReactNode {
   const { t } = useTexts();
@@ -67,6 +68,8 @@ export function DeviationSlide({ topic, index, total }: { topic: Topic; index: n
   const { slot, answer, photos, inks, points } = topic;
   const { title, text } = worded(slot.question, language);
   const finding = answer.finding.trim();
+  const isPhone = useLayout() === 'phone';
+  const pictures = photos.length > 0 && <LargePhotos photos={photos} />;
 
   const raise = (): Promise<number> =>
     addPoint(audit.id, slotRef(slot), { description: finding || text, owner: '', dueDate: null, status: 'Open' });
@@ -83,24 +86,16 @@ export function DeviationSlide({ topic, index, total }: { topic: Topic; index: n
               {slot.question.isStar && <Badge tone="warning" icon="star" label={t('scoring.keyQuestion')} />}
             </View>
             {title !== '' && <Body>{text}</Body>}
-            {finding !== '' && <Spoken>{finding}</Spoken>}
+            <Finding topic={topic} />
             {finding === '' && inks.length === 0 && <Body>{t('meeting.noFinding')}</Body>}
-            {inks.map(({ id, file }) => (
-              <StoredPicture
-                key={id}
-                file={file}
-                alt={t('question.finding')}
-                contentFit="contain"
-                style={{ height: 120 }}
-              />
-            ))}
           </Card>
+          {isPhone && pictures}
           {points.map((point) => (
-            <AgreedPoint key={point.id} point={point} hidesText={point.description === finding} />
+            <AgreedPoint key={point.id} point={point} />
           ))}
           {!points.some(isUnfinished) && <Button once icon="flag" label={t('meeting.agree')} onPress={raise} />}
         </View>
-        {photos.length > 0 && <LargePhotos photos={photos} />}
+        {!isPhone && pictures}
       </View>
     </>
   );

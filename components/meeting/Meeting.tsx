@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Meter } from '@/components/ui/Meter';
+import { Notice } from '@/components/ui/Notice';
+import { endConfirmations, withdrawUndo } from '@/components/ui/toasts';
 import { Caption } from '@/components/ui/Type';
 import { agendaOf, type AgendaItem } from '@/domain/meeting/agenda';
 import { useIsCramped, useLayout } from '@/hooks/useLayout';
@@ -14,7 +16,7 @@ import { useNavigate } from '@/hooks/useNavigate';
 import { useTexts } from '@/hooks/useTexts';
 import { useWorkbook } from '@/hooks/useWorkbook';
 import { KeyListener, KEYS_ALWAYS_HEARD } from '@/services/device/keyListener';
-import { readExhibits } from '@/services/db/reportRows';
+import { readExhibits, validVersion } from '@/services/db/reportRows';
 
 import { DeviationSlide } from './DeviationSlide';
 import { EndSlide, PointsSlide, ResultSlide, StrengthsSlide } from './Slides';
@@ -47,11 +49,19 @@ export function Meeting(): ReactNode {
   const isPhone = useLayout() === 'phone';
   const isCramped = useIsCramped();
   const [wanted, setWanted] = useState(0);
+  const signed = useLive(validVersion, workbook.audit.id);
+  // A message from the screen before can name a private document, and its Undo is not for the supplier to press.
+  useEffect(() => {
+    endConfirmations();
+    withdrawUndo();
+  }, []);
   if (!exhibits) return <Screen title={t('meeting.name')} />;
 
   const agenda = agendaOf(workbook, exhibits);
   const last = agenda.length - 1;
   const page = Math.min(wanted, last);
+  const item = agenda[page] as AgendaItem;
+  const hasPoints = item.kind === 'deviation' || item.kind === 'points';
   const position = t('meeting.position', { page: page + 1, pages: agenda.length });
   const step = (by: number): void => setWanted(Math.max(0, Math.min(page + by, last)));
 
@@ -87,7 +97,8 @@ export function Meeting(): ReactNode {
   return (
     <Screen title={t('meeting.name')} body="fill" footer={footer}>
       <FormScroll key={page} contentContainerClassName="w-full max-w-content gap-4 self-center p-4">
-        <Slide item={agenda[page] as AgendaItem} />
+        {signed && hasPoints && <Notice icon="lock" message={t('meeting.signed')} />}
+        <Slide item={item} />
       </FormScroll>
       {inFront && KEYS_ALWAYS_HEARD && <KeyListener onKey={onKey} onSubmit={() => step(1)} />}
     </Screen>

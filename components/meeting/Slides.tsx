@@ -9,14 +9,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
+import { StoredPicture } from '@/components/ui/StoredPicture';
 import { withdrawUndo } from '@/components/ui/toasts';
 import { Body, Caption, PageTitle, Strong, Subtitle } from '@/components/ui/Type';
 import { elementLines } from '@/domain/audits/elementLines';
 import { slotLabel } from '@/domain/audits/labels';
 import { headingLabel } from '@/domain/catalogues/catalogue';
-import type { Topic } from '@/domain/meeting/agenda';
+import type { AgendaItem, Topic } from '@/domain/meeting/agenda';
 import type { ListedPoint } from '@/domain/points/point';
-import { percentLabel, ratingLabel } from '@/domain/scoring/describe';
+import { coverageLabel, percentLabel, ratingLabel } from '@/domain/scoring/describe';
 import { LIGHTS } from '@/domain/scoring/ratings';
 import { useTexts } from '@/hooks/useTexts';
 import { useAuditId, useIsCompleted, useWorkbook } from '@/hooks/useWorkbook';
@@ -30,18 +31,34 @@ export const Spoken = ({ children }: { children: string }): ReactNode => (
   <Text className="text-xl text-title">{children}</Text>
 );
 
+/** Typed and handwritten. */
+export function Finding({ topic: { answer, inks } }: { topic: Topic }): ReactNode {
+  const { t } = useTexts();
+  return (
+    <>
+      {!isBlank(answer.finding) && <Spoken>{answer.finding.trim()}</Spoken>}
+      {inks.map(({ id, file }) => (
+        <StoredPicture key={id} file={file} alt={t('question.finding')} contentFit="contain" style={{ height: 120 }} />
+      ))}
+    </>
+  );
+}
+
 function ElementBars(): ReactNode {
   const { t, language } = useTexts();
   const workbook = useWorkbook((whole) => whole);
-  return elementLines(workbook).map(({ heading, level, figures: { percent, lights } }) => {
+  return elementLines(workbook).map(({ heading, level, figures }) => {
+    const { percent, lights } = figures;
+    const coverage = coverageLabel(figures, t);
     const label = headingLabel(heading, language);
     const counts = LIGHTS.map((light) => lights[light] > 0 && `${lights[light]}\u00a0${ratingLabel(light, t)}`);
     const figure =
       percent === null ? joinFilled(counts, ', ') : percentLabel(percent, workbook.audit.ruleSet, language);
     return (
       <View key={heading.code} className={`gap-1 ${level === 'part' ? 'pl-4' : ''}`}>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Body className="max-w-full grow basis-44">{label}</Body>
+          {coverage !== '' && <Caption>{coverage}</Caption>}
           <Strong>{figure || '–'}</Strong>
         </View>
         {percent !== null && <Meter value={percent} total={100} label={label} />}
@@ -82,13 +99,13 @@ export function StrengthsSlide({ praised }: { praised: Topic[] }): ReactNode {
         </Card>
       )}
       {praised.length > 0 && <Subtitle>{t('report.section.goodPractice')}</Subtitle>}
-      {praised.map(({ slot, answer }) => (
-        <Card key={slot.key}>
+      {praised.map((topic) => (
+        <Card key={topic.slot.key}>
           <View className="flex-row items-center gap-2">
-            <RatingMark {...answer} />
-            <Caption className="flex-1">{slotLabel(audit, slot, t, language)}</Caption>
+            <RatingMark {...topic.answer} />
+            <Caption className="flex-1">{slotLabel(audit, topic.slot, t, language)}</Caption>
           </View>
-          <Spoken>{answer.finding.trim()}</Spoken>
+          <Finding topic={topic} />
         </Card>
       ))}
     </>
@@ -108,7 +125,7 @@ export function PointsSlide({ points }: { points: ListedPoint[] }): ReactNode {
 }
 
 /** Complete skips the last look here, since bookmarks and unsorted photos are the auditor's own business. */
-export function EndSlide({ deviations, points }: { deviations: number; points: ListedPoint[] }): ReactNode {
+export function EndSlide({ deviations, withoutPoint, points }: Extract<AgendaItem, { kind: 'end' }>): ReactNode {
   const { t } = useTexts();
   const auditId = useAuditId();
   const completed = useIsCompleted();
@@ -127,6 +144,9 @@ export function EndSlide({ deviations, points }: { deviations: number; points: L
       <Card>
         <ResultSummary />
         <Spoken>{t('meeting.tally', { deviations, points: points.length })}</Spoken>
+        {withoutPoint > 0 && (
+          <Notice tone="warning" icon="flag" message={t('meeting.withoutPoint', { count: withoutPoint })} />
+        )}
         {unassigned > 0 && (
           <Notice tone="warning" icon="flag" message={t('meeting.unassigned', { count: unassigned })} />
         )}

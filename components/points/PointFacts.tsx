@@ -11,8 +11,15 @@ import { formatDay } from '@/utils/dates';
 
 export const STATUS_TONES: Record<PointStatus, Tone> = { Open: 'warning', InProgress: 'active', Done: 'good' };
 
+interface PointFactsProps {
+  point: ListedPoint;
+  today: Day;
+  /** Where owner and date have fields of their own. */
+  hidesAssignment?: boolean;
+}
+
 /** A point's number, status, owner, due date and way through its series, as a row of badges. */
-export function PointFacts({ point, today }: { point: ListedPoint; today: Day }): ReactNode {
+export function PointFacts({ point, today, hidesAssignment }: PointFactsProps): ReactNode {
   const { t, language } = useTexts();
   const { seq, status, effect, owner, dueDate } = point;
   const origin = originLabel(point, t, language);
@@ -23,8 +30,10 @@ export function PointFacts({ point, today }: { point: ListedPoint; today: Day })
       <Badge tone={STATUS_TONES[status]} label={statusLabel(status, t)} />
       {effect && <Badge tone={effect === 'effective' ? 'good' : 'bad'} label={t(`points.effect.${effect}`)} />}
       {isOverdue(point, today) && <Badge tone="bad" icon="alert-circle" label={t('points.overdue')} />}
-      {dueDate !== null && <Badge icon="calendar" label={t('points.due', { day: formatDay(dueDate, language) })} />}
-      {owner !== '' && <Badge icon="user" label={owner} />}
+      {!hidesAssignment && dueDate !== null && (
+        <Badge icon="calendar" label={t('points.due', { day: formatDay(dueDate, language) })} />
+      )}
+      {!hidesAssignment && owner !== '' && <Badge icon="user" label={owner} />}
       {origin !== '' && <Badge icon="corner-down-right" label={origin} />}
       {carried !== '' && <Badge icon="arrow-right" label={carried} />}
     </View>

@@ -30,12 +30,25 @@ test('the closing meeting takes the worst deviation first, and has nothing priva
   expect(hidden.filter((word) => JSON.stringify(agenda).includes(word))).toEqual([]);
 });
 
-test('owner and date, stored as they are typed, are one line of the history', async () => {
+test('the closing meeting has handwritten praise, and ends with what still lacks a point', async () => {
+  const auditId = await addAudit();
+  await inkAt(auditId, await answerAt(auditId, '3.1', rate(10)));
+  await pointAt(auditId, await answerAt(auditId, '2.1', rate(8)), 'Name a deputy');
+  await answerAt(auditId, '2.2', rate(8));
+  const agenda = agendaOf(await workbookOf(auditId), await exhibitsOf(auditId));
+  expect(agenda[1]).toMatchObject({ kind: 'strengths', praised: [{ slot: { number: '3.1' } }] });
+  expect(agenda.at(-1)).toMatchObject({ deviations: 2, withoutPoint: 1 });
+});
+
+test('text, owner and date, stored as they are typed, are one line of the history', async () => {
   const auditId = await addAudit();
   await pointAt(auditId, null, 'Send the certificate');
   const before = await read((sql) => pointEvents.select(sql));
   const agree = agreePoint((await exhibitsOf(auditId)).points[0].id);
-  for (const change of [{ owner: 'Q' }, { owner: 'Quality' }, { dueDate: '2027-02-01' }]) await agree(change);
-  expect((await exhibitsOf(auditId)).points).toMatchObject([{ owner: 'Quality', dueDate: '2027-02-01' }]);
+  for (const change of [{ description: 'Renew it' }, { owner: 'Q' }, { owner: 'Quality' }, { dueDate: '2027-02-01' }])
+    await agree(change);
+  expect((await exhibitsOf(auditId)).points).toMatchObject([
+    { description: 'Renew it', owner: 'Quality', dueDate: '2027-02-01' },
+  ]);
   expect(await read((sql) => pointEvents.select(sql))).toHaveLength(before.length + 1);
 });

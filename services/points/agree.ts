@@ -1,4 +1,3 @@
-import type { Assignment } from '@/domain/points/entry';
 import type { OpenPoint } from '@/domain/points/point';
 import { listChanges, revised } from '@/domain/points/revise';
 import { write } from '@/services/db/database';
@@ -8,8 +7,10 @@ import { newId } from '@/services/device/ids';
 
 import { addToHistory, AUDITOR } from './history';
 
-/** Stores a point's owner and date while they are typed. All that one such function stores is one line of the history. */
-export function agreePoint(id: string): (change: Partial<Assignment>) => Promise<void> {
+type Agreement = Pick<OpenPoint, 'description' | 'owner' | 'dueDate'>;
+
+/** Stores a point's text, owner and date while they are typed. All that one such function stores is one line of the history. */
+export function agreePoint(id: string): (change: Partial<Agreement>) => Promise<void> {
   const eventId = newId();
   let atFirst: OpenPoint | undefined;
   return (change) =>
@@ -19,8 +20,8 @@ export function agreePoint(id: string): (change: Partial<Assignment>) => Promise
       const made = revised(point, change, 'auditor');
       if (Object.keys(made).length === 0) return;
       await openPoints.update(sql, id, made);
-      const { owner, dueDate } = { ...point, ...made };
-      const changes = listChanges(atFirst, revised(atFirst, { owner, dueDate }, 'auditor'));
+      const { description, owner, dueDate } = { ...point, ...made };
+      const changes = listChanges(atFirst, revised(atFirst, { description, owner, dueDate }, 'auditor'));
       await pointEvents.remove(sql, eventId);
       if (changes.length > 0) await addToHistory(sql, id, changes, AUDITOR, eventId);
       await touchPoint(sql, id);
