@@ -64,7 +64,7 @@ export function AuditPlanForm(): ReactNode {
       <Card>
         {timetable !== undefined && <TimetableField stored={timetable} />}
         <RadioGroup
-          label={t('report.language')}
+          label={t('auditPlan.language')}
           options={LANGUAGES.map((value) => ({ value, label: t(`report.languageName.${value}`) }))}
           value={language}
           onChange={setLanguage}

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, type Resolver } from 'react-hook-form';
+import { FormProvider, useWatch, type Resolver } from 'react-hook-form';
 
 import { FormButtons } from '@/components/frame/FormButtons';
 import { Screen } from '@/components/frame/Screen';
@@ -14,6 +14,7 @@ import { headSchema } from '@/domain/audits/headSchema';
 import { useTexts } from '@/hooks/useTexts';
 import type { Work } from '@/services/unsaved/unsavedWork';
 import type { ScreenProps } from '@/types/routes';
+import { shorten } from '@/utils/text';
 
 import { FieldGrid, HeadDay, HeadText } from './HeadInputs';
 import { KindFields } from './KindFields';
@@ -42,7 +43,11 @@ export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadForm
   const form = useKeptForm(work, { defaultValues: initial, resolver });
   const { control, handleSubmit } = form;
   const saved = useDiscardGuard(form.hasChanges, form);
-  const [moreOpen, setMoreOpen] = useState(form.getValues(FOLDED_FIELDS).some(Boolean));
+  // A proposed report number unfolds nothing: it shows beside the label.
+  const [moreOpen, setMoreOpen] = useState(
+    FOLDED_FIELDS.some((name) => name !== 'reportNumber' && form.getValues(name)),
+  );
+  const reportNumber = useWatch({ control, name: 'reportNumber' });
   const lastField = useState('');
   // A wrong date in the folded part must not fail unseen.
   const save = handleSubmit(
@@ -64,7 +69,13 @@ export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadForm
           </Card>
           <KindFields control={control} initial={initial} kindFixed={kindFixed} />
           <ScopeFields control={control} />
-          <Disclosure label={t('audits.moreDetails')} icon="plus-circle" open={moreOpen} onToggle={setMoreOpen}>
+          <Disclosure
+            label={t('audits.moreDetails')}
+            icon="plus-circle"
+            note={reportNumber && `${t('audits.field.reportNumber')} ${shorten(reportNumber, 30)}`}
+            open={moreOpen}
+            onToggle={setMoreOpen}
+          >
             <FieldGrid>
               <HeadText control={control} name="supplierNumber" />
               <HeadText control={control} name="product" />

@@ -28,7 +28,7 @@ export function Tile({ icon, title, caption, primary, onPress }: TileProps): Rea
     <Touch
       aria-label={`${title}, ${caption}`}
       onPress={onPress}
-      className={`${primary ? 'rounded-card border border-brand bg-brand' : CARD} max-w-full grow flex-row items-center gap-2.5 px-3 ${isPhone ? 'min-w-[45%] py-2' : 'min-w-44 py-3'}`}
+      className={`${primary ? 'rounded-card border border-brand bg-brand' : CARD} max-w-full grow flex-row items-center gap-2.5 px-3 ${isPhone ? 'min-w-[45%] py-2' : 'min-w-[30%] py-3'}`}
     >
       {!isPhone && <IconPlate name={icon} />}
       <View className="shrink">

@@ -6,6 +6,7 @@ export const auditPlan = defineTexts({
     hint: 'To send before the visit',
     intro: 'A PDF for the supplier with the audit’s details, its scope, the timetable and the documents to have ready.',
     steps: 'Process steps',
+    language: 'Language of the plan',
     timetable: 'Timetable',
     timetableHint: 'One item per line, after its time. A line that ends in a colon is a heading, such as “Day 2:”.',
     example: '08:30 Opening meeting\n09:00–12:00 Tour of the line\n16:00 Closing meeting',
@@ -22,6 +23,7 @@ export const auditPlan = defineTexts({
     hint: 'Vor dem Besuch versenden',
     intro: 'Ein PDF für den Lieferanten mit Auditdaten, Umfang, Zeitplan und den bereitzuhaltenden Unterlagen.',
     steps: 'Prozessschritte',
+    language: 'Sprache des Plans',
     timetable: 'Zeitplan',
     timetableHint:
       'Ein Punkt je Zeile, nach seiner Uhrzeit. Eine Zeile mit Doppelpunkt am Ende ist eine Überschrift, etwa „Tag 2:“.',

@@ -23,7 +23,7 @@ export function evidenceRows(slots: Slot[], language: Language): Cell[][] {
   return [...groupBy(slots, ({ element }) => element)].flatMap(([element, ofElement]) => {
     const rows = [...groupBy(ofElement, ({ question }) => question)].flatMap(([question, own]) => {
       const items = [...new Set(own.flatMap((slot) => guidanceOf(slot, language).evidence))];
-      const topic = `${question.number} ${worded(question, language).title}`;
+      const topic = `${(own[0] as Slot).number} ${worded(question, language).title}`;
       return items.length > 0 ? [[{ text: topic }, { text: items.join('; ') }]] : [];
     });
     return rows.length > 0 ? [headingRow(headingLabel(element, language), 0), ...rows] : [];

@@ -15,7 +15,7 @@ export function scopeLabel(audit: Pick<Audit, 'steps'>, scope: string, t: Transl
 
 /** "3.2 Feasibility assessed · Process development". */
 export function slotLabel(audit: Pick<Audit, 'steps'>, slot: Slot, t: Translate, language: Language): string {
-  const question = `${slot.question.number} ${shortTitle(slot.question, language)}`;
+  const question = `${slot.number} ${shortTitle(slot.question, language)}`;
   return joinFilled([question, scopeLabel(audit, slot.scope, t)], ' · ');
 }
 

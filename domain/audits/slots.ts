@@ -31,6 +31,8 @@ export const WHOLE_AUDIT: Placement = { questionId: null, scope: NO_SCOPE };
 /** One thing to answer. */
 export interface Slot extends SlotRef {
   key: string;
+  /** The question's number, in a form that no other question has. */
+  number: string;
   question: Question;
   element: CatalogueElement;
 }
@@ -44,12 +46,22 @@ export const isTrack = (scope: string): scope is Track => (TRACKS as readonly st
 
 export const isStep = (scope: string): boolean => scope !== NO_SCOPE && !isTrack(scope);
 
-function slotsOf(elements: CatalogueElement[], scopesOf: (question: Question) => string[]): Slot[] {
+function slotsOf(
+  catalogue: Catalogue,
+  elements: CatalogueElement[],
+  scopesOf: (question: Question) => string[],
+): Slot[] {
   return elements.flatMap((element) =>
     element.questions.flatMap((question) =>
       scopesOf(question).map((scope) => {
         const ref = { questionId: question.id, scope };
-        return { ...ref, key: slotKey(ref), question, element };
+        return {
+          ...ref,
+          key: slotKey(ref),
+          number: distinctNumber({ element, question }, catalogue),
+          question,
+          element,
+        };
       }),
     ),
   );
@@ -63,9 +75,13 @@ export function listSlots(audit: AuditScope, catalogue: Catalogue): Slot[] {
     tracks.filter((track) => question.tracks.length === 0 || question.tracks.includes(track));
   const perStep = elements.filter(({ askedPer }) => askedPer === 'step' && audit.steps.length > 0);
   const slots = elements.flatMap((element) => {
-    if (element === perStep[0]) return audit.steps.flatMap((step) => slotsOf(perStep, () => [step.id]));
+    if (element === perStep[0]) return audit.steps.flatMap((step) => slotsOf(catalogue, perStep, () => [step.id]));
     if (perStep.includes(element)) return [];
-    return slotsOf([element], element.askedPer === 'track' && tracks.length > 0 ? tracksOf : () => [NO_SCOPE]);
+    return slotsOf(
+      catalogue,
+      [element],
+      element.askedPer === 'track' && tracks.length > 0 ? tracksOf : () => [NO_SCOPE],
+    );
   });
   const only = audit.onlySlots && new Set(audit.onlySlots);
   return only ? slots.filter(({ key }) => only.has(key)) : slots;
@@ -83,5 +99,7 @@ const numbersRestart = remembered(({ elements }: Catalogue): boolean => {
 });
 
 /** The question's number, after its element's code where the catalogue uses a number more than once: "B/1". */
-export const distinctNumber = ({ element, question }: Slot, catalogue: Catalogue): string =>
-  numbersRestart(catalogue) ? `${element.code}/${question.number}` : question.number;
+export const distinctNumber = (
+  { element, question }: Pick<Slot, 'element' | 'question'>,
+  catalogue: Catalogue,
+): string => (numbersRestart(catalogue) ? `${element.code}/${question.number}` : question.number);

@@ -6,7 +6,7 @@ export type CsvCell = string | number;
 
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
-const DELIMITERS: Record<Language, string> = { de: ';', en: ',' };
+export const DELIMITERS: Record<Language, string> = { de: ';', en: ',' };
 
 /** Papa Parse's own pattern misses a formula with several lines, or one that follows blank space. */
 const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;

@@ -3,7 +3,7 @@ import { translator, type Translate } from '@/config/texts';
 import type { Answer } from '@/domain/audits/answer';
 import type { Audit, Outcome } from '@/domain/audits/audit';
 import { scopeLabel } from '@/domain/audits/labels';
-import { distinctNumber, slotKey, type Placement, type Slot } from '@/domain/audits/slots';
+import { slotKey, type Placement, type Slot } from '@/domain/audits/slots';
 import { answerOf, hasFinding, type Workbook } from '@/domain/audits/workbook';
 import type { AuditDocument, DocumentLink } from '@/domain/documents/document';
 import type { Ink } from '@/domain/ink/ink';
@@ -57,7 +57,6 @@ export type Attachments = Exhibits & Circumstances;
 /** A slot with everything that belongs to it. */
 export interface Entry {
   slot: Slot;
-  /** The question's number, in a form that no other question has. */
   number: string;
   answer: Answer;
   /** The name of its track or step. */
@@ -128,7 +127,7 @@ export function gatherSource(workbook: Workbook, attachments: Attachments, langu
   const scopes = new Map([...workbook.result.scopes.keys()].map((id) => [id, scopeLabel(workbook.audit, id, t)]));
   const entries = workbook.slots.map((slot): Entry => ({
     slot,
-    number: distinctNumber(slot, workbook.catalogue),
+    number: slot.number,
     answer: answerOf(workbook, slot.key),
     scope: scopes.get(slot.scope) ?? '',
     points: points.get(slot.key) ?? [],

@@ -24,7 +24,7 @@ export async function photoFiles(auditId: string, ids: string[], t: Translate): 
   const title = audit.title.slice(0, 60);
   const unique = uniqueNamer();
   const entries = photos.map((photo) => {
-    const number = slotByKey.get(slotKey(photo))?.question.number;
+    const number = slotByKey.get(slotKey(photo))?.number;
     const stem = joinFilled([title, number, scopeLabel(audit, photo.scope, t), photo.caption.slice(0, 60)], ' - ');
     return { path: unique(safeFileName(`${stem}.jpg`)), mediaFile: photo.file };
   });

@@ -62,6 +62,7 @@ beforeEach(async () => {
   auditId = await addAudit({ kind: 'development', milestone: 'concept' });
   await rateAll(auditId);
   slot = await answerAt(auditId, '2.2', { ...rate(6), finding: 'No deputy is named' });
+  await answerAt(auditId, '2.3', { finding: '=1+1; "two"\nlines' });
   photo = await addTestPhoto(auditId, slot, await plainPicture('#ffffff'));
   await inkAt(auditId, slot);
   await pointAt(auditId, slot, 'Name a deputy', { dueDate: '2027-02-01' });
@@ -107,6 +108,8 @@ test.each([
 });
 
 test('reopening keeps version 1 with its deleted photo, and the next is version 2', async () => {
+  const { csv } = await loadReport(auditId, 'de');
+  expect(csv).toContain(';Endgültig;');
   await reopenAudit(auditId);
   await answerAt(auditId, '2.2', { ...rate(8), finding: 'The deputy is new' });
   expect(await isAnySigned(auditId, [photo.id])).toBe(true);
@@ -122,6 +125,7 @@ test('reopening keeps version 1 with its deleted photo, and the next is version 
   );
   expect(earlier).not.toMatch(/Second signer|is missing|lost/);
   expect((await loadReport(auditId, 'en', first.id)).name).toMatch(/ v1 \(superseded\)$/);
+  expect((await loadReport(auditId, 'de', first.id)).csv).toBe(csv.replaceAll(';Endgültig;', ';Ersetzt;'));
   const current = await textOf(auditId);
   expect(current).toMatch(/Version 2.*Second signer.*The deputy is new/);
   expect(current).not.toMatch(/Plant manager|uperseded|Photo 1/);

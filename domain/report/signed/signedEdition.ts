@@ -1,4 +1,7 @@
+import { parse } from 'papaparse';
+
 import { translator } from '@/config/texts';
+import { DELIMITERS, writeCsv } from '@/domain/csv/writeCsv';
 import { signingTime, SIGNER_ROLES, type Signature } from '@/domain/ink/signature';
 import type { Language } from '@/types/language';
 import { formatDay } from '@/utils/dates';
@@ -56,6 +59,15 @@ function withSignatures(edition: Edition, signatures: Signature[]): Edition {
   });
 }
 
+/** The CSV's format fixes its place. A cell starts with the state: "Final, 3 of 60 evaluated". */
+const STATE_COLUMN = 16;
+
+function csvInState({ csv, language }: Edition, state: string): string {
+  const rows = parse<string[]>(csv, { delimiter: DELIMITERS[language], newline: '\r\n', skipEmptyLines: true }).data;
+  for (const row of rows.slice(1)) row[STATE_COLUMN] = (row[STATE_COLUMN] ?? '').replace(/^[^,]*/, state);
+  return writeCsv(rows, language);
+}
+
 function withStanding(edition: Edition, { number, supersededOn }: ReportVersion): Edition {
   if (!supersededOn) return edition;
   const t = translator(edition.language);
@@ -63,7 +75,12 @@ function withStanding(edition: Edition, { number, supersededOn }: ReportVersion)
   const state = t('report.superseded');
   const name = joinFilled([edition.name, number === 1 && 'v1', `(${state.toLowerCase()})`], ' ');
   const marked = replaceBlock(edition, 'banner', (block) => [{ ...block, state }, ...paragraphs([notice], true)]);
-  return { ...marked, name, mail: { subject: name, body: `${edition.mail.body}\n\n${notice}` } };
+  return {
+    ...marked,
+    name,
+    csv: csvInState(edition, state),
+    mail: { subject: name, body: `${edition.mail.body}\n\n${notice}` },
+  };
 }
 
 /** A version as it is exported: its fixed content, with the only things that are added to it later. */
