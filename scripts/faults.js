@@ -9,6 +9,7 @@ const jest = [
   '--verbose',
   '--runTestsByPath',
   'tests/faults/faults.test.ts',
+  'tests/faults/merge.test.ts',
   'tests/faults/migration.test.ts',
 ];
 process.exitCode = runNode(jest, { FAULTS: faults, FAULTS_SEED: firstSeed }) ? 0 : 1;

@@ -57,10 +57,12 @@ export function ActionPlanCard(): ReactNode {
   if (!isWanted) return null;
   return (
     <Card>
-      {!isPhone && <View>
-        <Strong>{t('actionPlan.name')}</Strong>
-        <Caption>{t('actionPlan.about')}</Caption>
-      </View>}
+      {!isPhone && (
+        <View>
+          <Strong>{t('actionPlan.name')}</Strong>
+          <Caption>{t('actionPlan.about')}</Caption>
+        </View>
+      )}
       <ButtonRow>
         <Button once icon="share" label={t('actionPlan.export')} onPress={() => sendWorkbook()} />
         <Button icon="inbox" label={t('actionPlan.import')} onPress={pick} />

@@ -57,7 +57,9 @@ export function ReviewDialog({ plan, onClose }: { plan: OpenedPlan; onClose: () 
       footer={
         <>
           {count === 0 && !isKept && <Button label={t('actionPlan.review.keep')} onPress={keep} />}
-          {hasRows && <Button variant="primary" icon="check" label={applyLabel} disabled={count === 0} onPress={apply} />}
+          {hasRows && (
+            <Button variant="primary" icon="check" label={applyLabel} disabled={count === 0} onPress={apply} />
+          )}
         </>
       }
     >

@@ -36,7 +36,14 @@ export function RejectDialog({ point: { id, seq }, onClose }: { point: Rejected;
       onClose={onClose}
       footer={<Button variant="primary" label={t('points.claim.reject')} onPress={reject} />}
     >
-      <Field multiline autoFocus label={t('points.claim.reason')} hint={t('points.claim.reasonHint')} value={reason} onChangeText={setReason} />
+      <Field
+        multiline
+        autoFocus
+        label={t('points.claim.reason')}
+        hint={t('points.claim.reasonHint')}
+        value={reason}
+        onChangeText={setReason}
+      />
     </GuardedDialog>
   );
 }

@@ -14,17 +14,21 @@ interface VersionChoiceProps {
   onChange: (versionId: string | undefined) => void;
 }
 
-/** Shown only where the report has earlier versions. */
+/** Shown only where the report has other versions. */
 export function VersionChoice({ versionId, onChange }: VersionChoiceProps): ReactNode {
   const { t, language } = useTexts();
   const versions: VersionHead[] = useLive(versionsOfAudit, useAuditId()) ?? [];
-  const earlier = versions.flatMap(({ id, number, supersededOn }) =>
-    supersededOn
-      ? { value: id, label: t('report.earlierVersion', { number, day: formatDay(supersededOn, language) }) }
-      : [],
-  );
-  if (earlier.length === 0) return null;
-  const options = [{ value: undefined, label: t('report.currentVersion') }, ...earlier];
+  const current = versions.find(({ supersededOn }) => !supersededOn);
+  const others = versions
+    .filter((version) => version !== current)
+    .map(({ id, number, supersededOn }) => ({
+      value: id,
+      label: supersededOn
+        ? t('report.earlierVersion', { number, day: formatDay(supersededOn, language) })
+        : t('merge.otherVersion', { number }),
+    }));
+  if (others.length === 0) return null;
+  const options = [{ value: undefined, label: t('report.currentVersion') }, ...others];
   return (
     <Select
       icon="clock"

@@ -21,6 +21,7 @@ export function ArchiveCaveats({ manifest }: { manifest: Manifest }): ReactNode 
       {gapsOf(manifest, t).map((message) => (
         <Notice key={message} tone="warning" icon="alert-triangle" message={message} />
       ))}
+      {manifest.withoutNotes && <Notice icon="lock" message={t('merge.withoutNotes')} />}
       {!manifest.entries && <Notice message={t('transfer.noChecksums')} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { MergeDialog } from '@/components/merge/MergeDialog';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
@@ -9,9 +10,12 @@ import { Body, Strong } from '@/components/ui/Type';
 import type { TextKey } from '@/config/texts';
 import { colors } from '@/config/tokens';
 import { describeError } from '@/domain/errors';
+import { needsCheck } from '@/domain/merge/describeOutcome';
+import { outcomeOf, takenIn } from '@/domain/merge/outcome';
 import { useObservable } from '@/hooks/useObservable';
 import { useTexts } from '@/hooks/useTexts';
 import type { IncomingFile } from '@/services/device/files/types';
+import { mergePackage, type MergeAnswers } from '@/services/merge/mergePackage';
 import { archiveVisit } from '@/services/transfer/archiveVisit';
 import { importPackage, type ImportChoice } from '@/services/transfer/importPackage';
 import type { IncomingArchive } from '@/services/transfer/incoming';
@@ -34,6 +38,7 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
   const [visit] = useState(() => archiveVisit(file.uri));
   useEffect(() => visit.begin(), [visit]);
   const state = useObservable(visit.state);
+  const [isCheckingMerge, setCheckingMerge] = useState(false);
 
   async function apply(work: (archive: IncomingArchive) => Promise<string | void>, done: TextKey): Promise<void> {
     dataSwitch.before();
@@ -79,12 +84,33 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
     );
   }
 
+  const plan = isBackup ? null : preview.merge;
+  function merge(answers: MergeAnswers): Promise<void> {
+    const takesWork = plan && takenIn(outcomeOf(plan, answers.choices)).length > 0;
+    return apply((opened) => mergePackage(opened, answers), takesWork ? 'merge.done' : 'merge.nothingNew');
+  }
+  if (plan && isCheckingMerge) return <MergeDialog archive={archive} plan={plan} onMerge={merge} onClose={onClose} />;
+
   const choices = isBackup ? (
     <Button variant="danger" label={t('transfer.restore.confirm')} onPress={restore} />
   ) : preview.present ? (
     <>
+      {plan && (
+        <View className="w-full">
+          <Button
+            variant="primary"
+            icon="git-merge"
+            label={t('merge.action')}
+            onPress={() => (needsCheck(plan, t) ? setCheckingMerge(true) : merge({ choices: {}, mayReopen: false }))}
+          />
+        </View>
+      )}
       <Button variant="danger" label={t('transfer.package.replace')} onPress={importAs('replace')} />
-      <Button variant="primary" label={t('transfer.package.keepBoth')} onPress={importAs('keepBoth')} />
+      <Button
+        variant={plan ? undefined : 'primary'}
+        label={t('transfer.package.keepBoth')}
+        onPress={importAs('keepBoth')}
+      />
     </>
   ) : (
     <Button variant="primary" label={t('transfer.package.add')} onPress={importAs('add')} />

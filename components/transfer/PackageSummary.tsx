@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Body, Caption, Strong } from '@/components/ui/Type';
-import { workOf, type Difference } from '@/domain/changes/differences';
+import { workOf } from '@/domain/changes/differences';
 import { authorsOf, countsLabel, verdictOf } from '@/domain/changes/summary';
 import { useTexts } from '@/hooks/useTexts';
 import type { AuditPreview, PackagePreview } from '@/services/transfer/preview';
@@ -13,7 +13,7 @@ import { Comparison } from './Comparison';
 
 const COUNTED = ['answers', 'points', 'photos', 'documents'] as const;
 
-function WorkOfSides({ differences }: { differences: Difference[] }): ReactNode {
+function WorkOfSides({ preview: { differences, lostByReplace, merge } }: { preview: PackagePreview }): ReactNode {
   const { t } = useTexts();
   const verdict = verdictOf(differences);
   const lines = (['ours', 'theirs'] as const).map((side) => {
@@ -23,21 +23,29 @@ function WorkOfSides({ differences }: { differences: Difference[] }): ReactNode 
   });
   const unknown = differences.filter(({ ahead }) => ahead === 'unknown');
   lines.push(unknown.length > 0 && t('changes.unknown', { counts: countsLabel(unknown, t) }));
-  const losesWork = verdict !== 'same' && verdict !== 'packageNewer';
   return (
     <>
-      <Notice tone={losesWork ? 'warning' : 'neutral'} message={t(`changes.verdict.${verdict}`)} />
+      <Notice message={t(`changes.verdict.${verdict}`)} />
       {lines.map((line) => line && <Body key={line}>{line}</Body>)}
+      {merge ? (
+        <Caption>{t('merge.about')}</Caption>
+      ) : (
+        <Notice tone="warning" message={t('merge.errors.otherCatalogue')} />
+      )}
+      {lostByReplace.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="alert-triangle"
+          message={t('changes.lostByReplace', { counts: countsLabel(lostByReplace, t) })}
+        />
+      )}
       <Caption>{t('changes.undoable')}</Caption>
     </>
   );
 }
 
-export function PackageSummary({
-  preview: { incoming, present, differences },
-}: {
-  preview: PackagePreview;
-}): ReactNode {
+export function PackageSummary({ preview }: { preview: PackagePreview }): ReactNode {
+  const { incoming, present } = preview;
   const { t, language } = useTexts();
   const sides = present ? [incoming, present] : [incoming];
   const row = (what: 'state' | (typeof COUNTED)[number], valueOf: (side: AuditPreview) => string | number) => ({
@@ -52,7 +60,7 @@ export function PackageSummary({
           numberOfLines={3}
         >{`${incoming.audit.organisation} · ${formatDay(incoming.audit.date, language)}`}</Caption>
       </View>
-      {present ? <WorkOfSides differences={differences} /> : <Body>{t('transfer.package.adds')}</Body>}
+      {present ? <WorkOfSides preview={preview} /> : <Body>{t('transfer.package.adds')}</Body>}
       <Comparison
         heads={[t('transfer.package.inPackage'), t('transfer.holdings.onDevice')].slice(0, sides.length)}
         rows={[

@@ -6,6 +6,10 @@ export const auditUndo = defineTexts({
       offer: 'An action plan was imported on {{time}}. The state from before is kept until {{until}}.',
       action: 'Undo import',
     },
+    merge: {
+      offer: 'A package was merged into this audit on {{time}}. The state from before is kept until {{until}}.',
+      action: 'Undo Merge',
+    },
     replace: {
       offer: 'A package replaced this audit on {{time}}. The state from before is kept until {{until}}.',
       action: 'Undo Replace',
@@ -23,6 +27,11 @@ export const auditUndo = defineTexts({
     actionPlan: {
       offer: 'Am {{time}} wurde ein Maßnahmenplan importiert. Der Stand von davor bleibt bis {{until}} erhalten.',
       action: 'Import zurücknehmen',
+    },
+    merge: {
+      offer:
+        'Am {{time}} wurde ein Paket mit diesem Audit zusammengeführt. Der Stand von davor bleibt bis {{until}} erhalten.',
+      action: 'Zusammenführen zurücknehmen',
     },
     replace: {
       offer: 'Am {{time}} hat ein Paket dieses Audit ersetzt. Der Stand von davor bleibt bis {{until}} erhalten.',

@@ -29,8 +29,8 @@ export const changes = defineTexts({
     verdict: {
       same: 'This audit is on this device already, with the same content.',
       packageNewer: 'This audit is on this device already. The one in the package is newer.',
-      deviceNewer: 'This audit is on this device already, and is newer here. Replacing it removes that work.',
-      both: 'This audit was changed both here and in the package. Replacing it removes the work done here.',
+      deviceNewer: 'This audit is on this device already, and is newer here.',
+      both: 'This audit was changed both here and in the package.',
       unknown:
         'This audit is on this device already, and differs. It comes from an earlier version of the app, so it is not known which is newer.',
     },
@@ -38,7 +38,8 @@ export const changes = defineTexts({
     theirs: 'Changed in the package: {{counts}}',
     unknown: 'Different: {{counts}}',
     by: '{{work}} (by {{authors}})',
-    undoable: 'You can undo Replace for a week.',
+    lostByReplace: 'Replace removes work done here: {{counts}}',
+    undoable: 'You can undo Merge and Replace for a week.',
     lacking: {
       audits_one: 'The backup lacks the latest work on {{count}} audit: {{names}}',
       audits_other: 'The backup lacks the latest work on {{count}} audits: {{names}}',
@@ -82,9 +83,8 @@ export const changes = defineTexts({
     verdict: {
       same: 'Dieses Audit gibt es auf diesem Gerät schon, mit demselben Inhalt.',
       packageNewer: 'Dieses Audit gibt es auf diesem Gerät schon. Das im Paket ist neuer.',
-      deviceNewer:
-        'Dieses Audit gibt es auf diesem Gerät schon, und hier ist es neuer. Beim Ersetzen entfällt diese Arbeit.',
-      both: 'Dieses Audit wurde sowohl hier als auch im Paket geändert. Beim Ersetzen entfällt die Arbeit von hier.',
+      deviceNewer: 'Dieses Audit gibt es auf diesem Gerät schon, und hier ist es neuer.',
+      both: 'Dieses Audit wurde sowohl hier als auch im Paket geändert.',
       unknown:
         'Dieses Audit gibt es auf diesem Gerät schon, mit anderem Inhalt. Es stammt aus einer früheren Version der App; welches neuer ist, ist daher nicht bekannt.',
     },
@@ -92,7 +92,8 @@ export const changes = defineTexts({
     theirs: 'Im Paket geändert: {{counts}}',
     unknown: 'Abweichend: {{counts}}',
     by: '{{work}} (von {{authors}})',
-    undoable: 'Das Ersetzen lässt sich eine Woche lang rückgängig machen.',
+    lostByReplace: 'Beim Ersetzen entfällt Arbeit von hier: {{counts}}',
+    undoable: 'Zusammenführen und Ersetzen lassen sich eine Woche lang rückgängig machen.',
     lacking: {
       audits_one: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audit: {{names}}',
       audits_other: 'Der Sicherung fehlt die neueste Arbeit an {{count}} Audits: {{names}}',

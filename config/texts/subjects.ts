@@ -15,6 +15,7 @@ import { home } from './home';
 import { ink } from './ink';
 import { keywords } from './keywords';
 import { meeting } from './meeting';
+import { merge } from './merge';
 import { notes } from './notes';
 import { photos } from './photos';
 import { points } from './points';
@@ -47,6 +48,7 @@ export const subjects = {
   ink,
   keywords,
   meeting,
+  merge,
   notes,
   photos,
   points,

@@ -90,9 +90,9 @@ export const transfer = defineTexts({
     package: {
       title: 'Audit package',
       about:
-        'This audit complete, to carry on with on your other device. Open the file there with “Import files” in Documents.',
+        'This audit complete, for a co-auditor or your other device. Open the file there with “Import files” in Documents.',
       private:
-        'Private: it holds your notes, all documents and each photo’s original, before marks and crop. For the audited organisation, make a hand-over.',
+        'Private: it holds all documents and each photo’s original, before marks and crop. For the audited organisation, make a hand-over.',
       make: 'Make package',
       making: 'Making the package',
       importTitle: 'Import this audit?',
@@ -102,6 +102,9 @@ export const transfer = defineTexts({
       replace: 'Replace',
       keepBoth: 'Keep both',
       copyTitle: '{{title}} (copy)',
+      furtherCopyTitle: '{{title}} (copy {{number}})',
+      withNotes: 'Include private notes ({{notes}})',
+      withNotesHint: 'Leaving them out deletes none when the package is merged.',
       running: 'Importing',
       done: 'Audit imported',
     },
@@ -231,9 +234,9 @@ export const transfer = defineTexts({
     package: {
       title: 'Auditpaket',
       about:
-        'Dieses Audit vollständig, zum Weiterarbeiten auf Ihrem anderen Gerät. Öffnen Sie die Datei dort unter Dokumente mit „Dateien importieren“.',
+        'Dieses Audit vollständig, für einen Co-Auditor oder Ihr anderes Gerät. Öffnen Sie die Datei dort unter Dokumente mit „Dateien importieren“.',
       private:
-        'Privat: Es enthält Ihre Notizen, alle Dokumente und die Originale der Fotos, vor Markierung und Zuschnitt. Für die auditierte Organisation erstellen Sie eine Übergabe.',
+        'Privat: Es enthält alle Dokumente und die Originale der Fotos, vor Markierung und Zuschnitt. Für die auditierte Organisation erstellen Sie eine Übergabe.',
       make: 'Paket erstellen',
       making: 'Das Paket wird erstellt',
       importTitle: 'Dieses Audit importieren?',
@@ -243,6 +246,9 @@ export const transfer = defineTexts({
       replace: 'Ersetzen',
       keepBoth: 'Beide behalten',
       copyTitle: '{{title}} (Kopie)',
+      furtherCopyTitle: '{{title}} (Kopie {{number}})',
+      withNotes: 'Private Notizen mitgeben ({{notes}})',
+      withNotesHint: 'Weggelassene Notizen werden beim Zusammenführen nicht gelöscht.',
       running: 'Wird importiert',
       done: 'Audit importiert',
     },

@@ -27,7 +27,9 @@ const isFrom = ({ origin }: PlanPoint, text: string): boolean =>
 
 const wasWorded = ({ description, events }: PlanPoint, text: string): boolean =>
   isSameText(description, text) ||
-  events.some(({ changes }) => changes.some(({ field, from }) => field === 'description' && isSameText(from ?? '', text)));
+  events.some(({ changes }) =>
+    changes.some(({ field, from }) => field === 'description' && isSameText(from ?? '', text)),
+  );
 
 /** Finds the point of a row. A number alone is enough only where the file is known to be this audit's. */
 export function rowMatcher(points: PlanPoint[], isOfAudit: boolean): (row: ReturnedRow) => Match {

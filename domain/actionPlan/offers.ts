@@ -49,7 +49,8 @@ function offerOf(point: Compared, field: SupplierField, said: Said, mark: RowMar
   const isAsSent = mark?.prints[field] === printOf(after);
   // The supplier left the cell alone, and the auditor has moved on.
   if (isAsSent && changes.length > sentCount && !isSuppliers) return null;
-  if (changes.some(({ from, to }) => isSameText(from ?? '', after) || isSameText(to ?? '', after))) return offer('older');
+  if (changes.some(({ from, to }) => isSameText(from ?? '', after) || isSameText(to ?? '', after)))
+    return offer('older');
   return offer(isSuppliers ? 'answered' : 'changed');
 }
 

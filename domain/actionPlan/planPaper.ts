@@ -71,7 +71,12 @@ export function planPaper(plan: ActionPlan): Printable {
   const rows = lines.map((line) => rowOf(line, plan, t));
   const sections = [
     { id: 'cover', title: '', intro: '', blocks: coverOf(plan, t) },
-    { id: 'points', title: t('common.places.openPoints'), intro: '', blocks: table(columns, rows, t('report.noPoints')) },
+    {
+      id: 'points',
+      title: t('common.places.openPoints'),
+      intro: '',
+      blocks: table(columns, rows, t('report.noPoints')),
+    },
   ];
   return { name, language, sections };
 }

@@ -67,7 +67,8 @@ async function workbookTables(bytes: Uint8Array): Promise<Table[]> {
   const { sheets, read } = await openSpreadsheet(bytes);
   const tables: Table[] = [];
   for (const [index, { isHidden }] of sheets.entries()) {
-    if (isHidden || !(await read(index, { language: 'en', mostCells: CELLS_ABOVE_HEADER })).rows.some(isHeader)) continue;
+    if (isHidden || !(await read(index, { language: 'en', mostCells: CELLS_ABOVE_HEADER })).rows.some(isHeader))
+      continue;
     const sheet = await read(index, { language: 'en', mostCells: MOST_CELLS });
     if (sheet.isCut) throw new AppError('actionPlan.errors.tooManyRows');
     fillMerged(sheet);
@@ -127,7 +128,10 @@ function readTable({ rows }: Table, sheet: string, today: Day): ReturnedPlan {
   });
 
   return {
-    head: rows.slice(0, top).flatMap(({ cells }) => cells).join('\n'),
+    head: rows
+      .slice(0, top)
+      .flatMap(({ cells }) => cells)
+      .join('\n'),
     otherColumns: [...others].map((at) => headings[at]?.trim() || columnName(at)),
     rows: returned,
   };

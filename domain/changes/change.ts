@@ -28,16 +28,20 @@ export type Ahead = 'ours' | 'theirs' | 'both' | 'unknown';
 
 export const refKey = ({ tableName, rowKey }: RowRef): string => tableName + rowKey;
 
-const knows = (later: Change[], earlier: Change[]): boolean =>
+export const knows = (later: Change[], earlier: Change[]): boolean =>
   earlier.every(({ device, counter }) => later.some(({ seen }) => (seen[device] ?? -1) >= counter));
 
 const predatesRecord = (changes: Change[]): boolean =>
   changes.length > 0 && changes.every(({ counter }) => counter === 0);
 
+const marksOf = (changes: Change[]): string =>
+  [...new Set(changes.map(({ device, counter }) => `${device} ${counter}`))].sort().join();
+
 /** Null if both sides' last changes are the same. */
 export function whoIsAhead(ours: Change[], theirs: Change[]): Ahead | null {
   const [weKnow, theyKnow] = [knows(ours, theirs), knows(theirs, ours)];
-  if (weKnow && theyKnow) return null;
+  // Each side can have seen the other's change in a merge, and decided against it.
+  if (weKnow && theyKnow) return marksOf(ours) === marksOf(theirs) ? null : 'both';
   const isRelated = (weKnow || theyKnow) && ours.length > 0 && theirs.length > 0;
   if (!isRelated && (predatesRecord(ours) || predatesRecord(theirs))) return 'unknown';
   if (weKnow) return 'ours';

@@ -1,14 +1,18 @@
 import type { Translate } from '@/config/texts';
 import { groupBy } from '@/utils/collections';
 
-import { refKey } from './change';
 import { workOf, type Difference } from './differences';
 
 const KINDS = {
   audits: 'details',
+  auditPlans: 'details',
   answers: 'answers',
   openPoints: 'points',
   shownPoints: 'points',
+  pointEvents: 'points',
+  pointEvidence: 'points',
+  pointPhotos: 'photos',
+  blackouts: 'photos',
   photos: 'photos',
   shots: 'photos',
   inks: 'inks',
@@ -17,6 +21,7 @@ const KINDS = {
   documentLinks: 'citations',
   signatures: 'signatures',
   reportVersions: 'versions',
+  reportPictures: 'versions',
 } as const;
 
 export type Verdict = 'same' | 'packageNewer' | 'deviceNewer' | 'both' | 'unknown';
@@ -30,12 +35,15 @@ export function verdictOf(differences: Difference[]): Verdict {
   return there ? 'packageNewer' : 'same';
 }
 
-/** A point is one thing to the user, whether it or its place in the audit differs. */
-function subjectOf(difference: Difference): string {
-  const { tableName, rowKey } = difference;
-  return ['openPoints', 'shownPoints'].includes(tableName)
-    ? String((JSON.parse(rowKey) as string[]).at(-1))
-    : refKey(difference);
+/** The column that names what a row is a part of, where its key does not. */
+const PART_OF: Partial<Record<string, string>> = { blackouts: 'photoId', reportPictures: 'versionId' };
+
+/** A point, a photo or a signed report is one thing to the user, whichever of its rows differ. */
+export function subjectOf({ tableName, rowKey, ownerId, ours, theirs }: Difference): string {
+  if (tableName === 'pointEvents' || tableName === 'pointEvidence') return ownerId;
+  const key = JSON.parse(rowKey) as string[];
+  const id = tableName === 'shownPoints' ? key[1] : key.join();
+  return String((ours.values ?? theirs.values)?.[PART_OF[tableName] ?? ''] ?? id);
 }
 
 /** "3 answers, 1 photo". */

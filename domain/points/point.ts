@@ -34,7 +34,7 @@ export interface OpenPoint extends FollowUp {
   originId: string;
   origin: MilestoneRef;
   seq: number;
-  /** 1 once its number has gone out in an action plan. */
+  /** 1 once its number has gone out in an action plan or a signed report. */
   sent: 0 | 1;
   description: string;
   owner: string;

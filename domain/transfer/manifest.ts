@@ -26,6 +26,8 @@ export interface Manifest {
   missingFiles: string[];
   /** Set if the device's database was damaged, so that this holds only the rows that could still be read. */
   salvaged?: boolean;
+  /** Set in a package that was made without the private notes. */
+  withoutNotes?: boolean;
   /** Every entry but the manifest, by its path. Format 1 has none. */
   entries?: Record<string, Fingerprint>;
 }
@@ -51,6 +53,7 @@ const knownFormat = anyFormat.shape({
   createdAt: string().required().test(isInstant),
   missingFiles: array(string().required()).required(),
   salvaged: boolean(),
+  withoutNotes: boolean(),
   entries: fingerprints.when('format', { is: 1, otherwise: (entries) => entries.required() }),
 });
 

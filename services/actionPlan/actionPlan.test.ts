@@ -75,7 +75,11 @@ describe('going out', () => {
     const files = await unzipped(bytesOf(await makeHandOver({ auditId, language: 'de', documentIds: [] })));
     const name = Object.keys(files).find((path) => /^Maßnahmenplan - .*\.xlsx$/.test(path));
     await takeBack(await filledIn(files[name], { 2: { Ursache: 'Kein Trainer', Status: 'in Bearbeitung' } }));
-    expect(await points()).toMatchObject([{ sent: 1 }, { rootCause: 'Kein Trainer', status: 'InProgress' }, { sent: 1 }]);
+    expect(await points()).toMatchObject([
+      { sent: 1 },
+      { rootCause: 'Kein Trainer', status: 'InProgress' },
+      { sent: 1 },
+    ]);
   });
 
   test('later work shows in the PDF, and leaves the signed report as it is', async () => {
@@ -156,19 +160,29 @@ describe('coming back', () => {
     await takeBack(first);
     await takeBack(await filledIn(await sent(), { 1: { 'Root cause': 'No owner' } }));
     expect(cautions(await takeBack(first))).toEqual(['older']);
-    expect(cautions(await takeBack(await filledIn(original, { 1: { 'Root cause': 'Unknown' } })))).toEqual(['answered']);
+    expect(cautions(await takeBack(await filledIn(original, { 1: { 'Root cause': 'Unknown' } })))).toEqual([
+      'answered',
+    ]);
     expect(await causes()).toEqual(['No owner', 'No trainer', '']);
   });
 
   test('what is no clear day or status is never guessed, and stays in the history', async () => {
-    const cells = { 1: { 'Due date': 'CW 14', Status: '50 %' }, 2: { 'Due date': '03/04/2027' }, 3: { 'Due date': '3.4.27' } };
+    const cells = {
+      1: { 'Due date': 'CW 14', Status: '50 %' },
+      2: { 'Due date': '03/04/2027' },
+      3: { 'Due date': '3.4.27' },
+    };
     await takeBack(await filledIn(await sent(), cells), ([one, two, three]) => [
       one,
       { ...two, day: two.offers[0].readings[0] },
       three,
     ]);
     const [one, two, three] = await points();
-    expect(one).toMatchObject({ dueDate: '2027-02-01', status: 'Open', events: [{ changes: [{ to: 'CW 14' }, { to: '50 %' }] }] });
+    expect(one).toMatchObject({
+      dueDate: '2027-02-01',
+      status: 'Open',
+      events: [{ changes: [{ to: 'CW 14' }, { to: '50 %' }] }],
+    });
     expect(two).toMatchObject({ dueDate: '2027-03-04', events: [{ party: 'supplier' }, { party: 'auditor' }] });
     expect(three.dueDate).toBe('2027-04-03');
   });
@@ -217,7 +231,9 @@ describe('matching rows', () => {
   });
 
   test.each(['de', 'en'])('a CSV with the delimiter of %s', async (language) => {
-    const { head, columns, rows } = await tableOf(await filledIn(await sent(), { ...CAUSES, 1: { 'Due date': '15.03.2027' } }));
+    const { head, columns, rows } = await tableOf(
+      await filledIn(await sent(), { ...CAUSES, 1: { 'Due date': '15.03.2027' } }),
+    );
     const cells = [...head, columns, ...rows.map(Object.values)].map((row) => row.map((cell) => cell ?? ''));
     await takeBack(writeCsv(cells, language, { guardFormulas: false }));
     expect(await points()).toMatchObject([{ dueDate: '2027-03-15' }, { rootCause: 'No trainer' }, {}]);
@@ -271,7 +287,8 @@ describe('refusals', () => {
       'actionPlan.errors.isPdf': () => '%PDF-1.7',
       'actionPlan.errors.columnTwice': () => 'No.,Owner,owner\n1,A,B',
       'actionPlan.errors.misquoted': () => 'No.,Owner\n1,"A\n2,B',
-      'actionPlan.errors.shifted': async () => `No.,Owner,${ID}\n1,Roth,Eva,${(await tableOf(await sent())).rows[0][ID]}`,
+      'actionPlan.errors.shifted': async () =>
+        `No.,Owner,${ID}\n1,Roth,Eva,${(await tableOf(await sent())).rows[0][ID]}`,
       'catalogues.errors.notUtf8': () => Buffer.from('No.,Owner\n1,Müller', 'latin1'),
     }),
   )('%s', async (code, content) => expect((await open(await content())).error.code).toBe(code));

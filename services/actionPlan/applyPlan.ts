@@ -25,7 +25,9 @@ import { planPoints } from './planPoints';
 /** Each decision's point as it is stored now. New ones are raised. */
 async function storedPoints(sql: Sql, auditId: string, decisions: Decision[]): Promise<OpenPoint[]> {
   const present = new Map((await planPoints(sql, auditId)).map((point) => [point.id, point]));
-  const entries = decisions.flatMap(({ point, description }) => (point ? [] : { ...BLANK_ENTRY, ...WHOLE_AUDIT, description }));
+  const entries = decisions.flatMap(({ point, description }) =>
+    point ? [] : { ...BLANK_ENTRY, ...WHOLE_AUDIT, description },
+  );
   const raised = entries.length > 0 ? await raisePoints(sql, auditId, entries) : [];
   return decisions.map(({ point: reviewed }) => {
     if (!reviewed) return raised.shift() as OpenPoint;
@@ -35,7 +37,12 @@ async function storedPoints(sql: Sql, auditId: string, decisions: Decision[]): P
   });
 }
 
-async function store(sql: Sql, { audit }: OpenedPlan, decisions: Decision[], supplier: Required<Speaker>): Promise<void> {
+async function store(
+  sql: Sql,
+  { audit }: OpenedPlan,
+  decisions: Decision[],
+  supplier: Required<Speaker>,
+): Promise<void> {
   const points = await storedPoints(sql, audit.id, decisions);
   const edits = decisions.map(({ change, notes, day }, at) => ({ point: points[at] as OpenPoint, change, notes, day }));
   await recordedAs(sql, audit.organisation, () => revisePoints(sql, audit.id, edits, supplier));

@@ -35,7 +35,11 @@ const isNamedIn = (head: string, { title, organisation, date }: PlanAudit): bool
 /** For a plan that has lost its hidden column: by its head, or else by most of its numbers and deviations. */
 async function byWording(sql: Sql, { head, rows }: ReturnedPlan): Promise<PlanAudit[]> {
   const worded = rows.flatMap(({ number, deviation }) => (number && deviation ? [[number, deviation]] : []));
-  const all = await candidates(sql, '(seq, description) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))', worded);
+  const all = await candidates(
+    sql,
+    '(seq, description) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
+    worded,
+  );
   const named = all.filter((audit) => isNamedIn(head, audit));
   const found = named.length > 0 ? named : all.filter(({ hits }) => hits * 2 > worded.length);
   return found.filter(({ hits }) => hits === found[0]?.hits);

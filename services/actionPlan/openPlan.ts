@@ -36,13 +36,20 @@ export async function isKeptIn(auditId: string, { uri, size }: IncomingFile): Pr
     if (sizeBytes !== size) continue;
     const bytes = await fileStore.readBytes(uri);
     // A document whose file is lost is no copy.
-    const kept = await fileStore.uri(file).then((stored) => fileStore.readBytes(stored)).catch(() => null);
+    const kept = await fileStore
+      .uri(file)
+      .then((stored) => fileStore.readBytes(stored))
+      .catch(() => null);
     if (kept && bytes.every((byte, at) => byte === kept[at])) return true;
   }
   return false;
 }
 
-async function placed(sql: Sql, plan: ReturnedPlan, broughtTo: string | null): Promise<Omit<OpenedPlan, 'file' | 'isKept'>> {
+async function placed(
+  sql: Sql,
+  plan: ReturnedPlan,
+  broughtTo: string | null,
+): Promise<Omit<OpenedPlan, 'file' | 'isKept'>> {
   const found = await auditsOfPlan(sql, plan);
   const here = found.find(({ id }) => id === broughtTo);
   const sender = found.find(({ id }) => plan.rows.some(({ mark }) => mark?.auditId === id));
@@ -73,10 +80,8 @@ async function opened(
 }
 
 /** Reads a returned plan, finds its audit and compares the two. It stores nothing. */
-export const openPlan = (
-  file: IncomingFile,
-  broughtTo: string | null,
-): Promise<OpenedPlan | RefusedPlan> => opened(file, readFile(file), broughtTo);
+export const openPlan = (file: IncomingFile, broughtTo: string | null): Promise<OpenedPlan | RefusedPlan> =>
+  opened(file, readFile(file), broughtTo);
 
 const hasPlansName = ({ name }: IncomingFile): boolean =>
   LANGUAGES.some((language) => name.includes(`${translator(language)('actionPlan.name')} - `));

@@ -30,10 +30,10 @@ export async function readExhibits(sql: Sql, auditId: string): Promise<Exhibits>
   };
 }
 
-/** The latest first. */
+/** The latest first, and the device's own before one of the same number that a merge has brought. */
 export const versionsOfAudit = (sql: Sql, auditId: string): Promise<VersionHead[]> =>
   sql.all(
-    `SELECT id, auditId, number, fixedAt, supersededOn FROM reportVersions ${OF_AUDIT} ORDER BY number DESC, id`,
+    `SELECT id, auditId, number, fixedAt, supersededOn FROM reportVersions ${OF_AUDIT} ORDER BY number DESC, rowid`,
     auditId,
   );
 
@@ -89,6 +89,7 @@ export async function fixReport(sql: Sql, head: VersionHead, circumstances: Circ
     'INSERT INTO reportVersions VALUES (?, ?, ?, ?, NULL, ?)',
     ...[versionId, auditId, head.number, head.fixedAt, content],
   );
+  await sql.run(`UPDATE openPoints SET sent = 1 WHERE id IN (SELECT pointId FROM shownPoints ${OF_AUDIT})`, auditId);
   await reportPictures.insert(
     sql,
     pictures.map(({ file, largeFile = null }, position) => {

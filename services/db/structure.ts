@@ -17,6 +17,16 @@ export async function readColumns(sql: Sql): Promise<Map<string, string[]>> {
 export const readReferences = (sql: Sql, table: string): Promise<{ column: string; target: string }[]> =>
   sql.all('SELECT "from" AS "column", "table" AS target FROM pragma_foreign_key_list(?)', table);
 
+/** Each set of columns, other than the primary key, whose values no two rows of the table share. */
+export async function readUniqueColumns(sql: Sql, table: string): Promise<string[][]> {
+  const indexes = await sql.all<{ columns: string }>(
+    `SELECT json_group_array(part.name) AS columns FROM pragma_index_list(?) list, pragma_index_info(list.name) part
+     WHERE origin = 'u' GROUP BY list.name`,
+    table,
+  );
+  return indexes.map(({ columns }) => JSON.parse(columns) as string[]);
+}
+
 /** The statements that made every table, index, view and trigger. */
 export async function readDefinitions(sql: Sql): Promise<string[]> {
   const rows = await sql.all<{ sql: string }>(

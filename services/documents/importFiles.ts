@@ -62,7 +62,12 @@ async function linkIfAsked(sql: Sql, { place, slot }: Destination, documentId: s
 }
 
 /** A replaced document keeps its id, and so its links, except those of other, completed audits. Returns the file that it had. */
-export async function storeDocument(sql: Sql, content: Content, destination: Destination, replace: boolean): Promise<{ name: string; earlierFile?: string }> {
+export async function storeDocument(
+  sql: Sql,
+  content: Content,
+  destination: Destination,
+  replace: boolean,
+): Promise<{ name: string; earlierFile?: string }> {
   const { place } = destination;
   if (place !== null) await audits.get(sql, place);
   const earlier = replace ? await findByName(sql, place, content.name) : undefined;

@@ -18,8 +18,9 @@ export const auditsKeeping = (sql: Sql, documentId: string): Promise<Pick<Audit,
  * Before a general document gets new content, each completed audit that cites it gets this revision as a document of
  * its own. The name stays even beside a namesake, since the audit's report prints it.
  */
-export async function keepCitedRevision(sql: Sql, document: AuditDocument): Promise<void> {
+export async function keepCitedRevision(sql: Sql, document: AuditDocument, exceptIn?: string): Promise<void> {
   for (const { id: auditId } of await auditsKeeping(sql, document.id)) {
+    if (auditId === exceptIn) continue;
     const id = newId();
     await documents.insert(sql, { ...document, id, auditId });
     await sql.run(

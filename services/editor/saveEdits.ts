@@ -8,6 +8,7 @@ import {
   type BasePicture,
 } from '@/domain/editor/flatten';
 import { AppError } from '@/domain/errors';
+import type { Blackout } from '@/domain/photos/blackout';
 import { areValidEdits, NO_EDITS, type PhotoEdits } from '@/domain/photos/edits';
 import { filesOf, type Photo } from '@/domain/photos/photo';
 import type { ReportPicture } from '@/domain/report/signed/version';
@@ -15,8 +16,9 @@ import { requireEditable, touchAudit } from '@/services/db/auditRows';
 import { read, write } from '@/services/db/database';
 import { signedPicturesOf } from '@/services/db/reportRows';
 import type { Sql } from '@/services/db/sql';
-import { photos, reportPictures } from '@/services/db/tables';
+import { blackouts, photos, reportPictures } from '@/services/db/tables';
 import { fileStore } from '@/services/device/fileStore';
+import { newId } from '@/services/device/ids';
 import { rasteriser } from '@/services/device/rasteriser';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
 import {
@@ -71,7 +73,7 @@ const baseOf = async ({ baseFile, baseWidth, baseHeight }: Photo): Promise<BaseP
 });
 
 /** Makes the photo's files for these edits, and returns what changes in its row. */
-async function develop(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<Partial<Photo>> {
+export async function develop(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<Partial<Photo>> {
   const base = await baseOf(photo);
   if (!areValidEdits(edits, base)) throw new AppError('editor.errors.invalid');
   const [flattened, lasting] = [flattenedScene(edits, base), lastingEdits(edits, base)];
@@ -81,15 +83,27 @@ async function develop(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<P
   return { baseFile, file, edits: lasting, ...pixelSize(flattened), ...copies };
 }
 
+export async function addSignedFiles(scene: Scene, add: AddFile): Promise<Pick<ReportPicture, 'file' | 'largeFile'>> {
+  const largeFile = await addScene(scene, FLATTENED_QUALITY, add);
+  return { largeFile, file: await keepJpeg(await withPicture(await fileStore.uri(largeFile), reportCopyOf), add) };
+}
+
+function blackoutOf(
+  { id: photoId, auditId, baseWidth: width, baseHeight: height }: Photo,
+  edits: PhotoEdits,
+): Blackout {
+  const { marks } = underBlackouts(NO_EDITS, edits, { width, height });
+  return { id: newId(), auditId, photoId, marks, width, height, madeOn: today() };
+}
+
 /** The photo as each signed version shows it, drawn again from the base that has the black-outs. */
 async function redrawSigned(photo: Photo, edits: PhotoEdits, add: AddFile): Promise<ReportPicture[]> {
   const base = await baseOf(photo);
   const redrawn: ReportPicture[] = [];
   for (const picture of await read((sql) => signedPicturesOf(sql, photo.auditId, [photo.id]))) {
     const covered = underBlackouts(picture.edits ?? NO_EDITS, edits, base);
-    const largeFile = await addScene(flattenedScene(covered, base), FLATTENED_QUALITY, add);
-    const file = await keepJpeg(await withPicture(await fileStore.uri(largeFile), reportCopyOf), add);
-    redrawn.push({ ...picture, file, largeFile, edits: lastingEdits(covered, base), blackedOutOn: today() });
+    const files = await addSignedFiles(flattenedScene(covered, base), add);
+    redrawn.push({ ...picture, ...files, edits: lastingEdits(covered, base), blackedOutOn: today() });
   }
   return redrawn;
 }
@@ -110,6 +124,7 @@ export async function saveEdits(photoId: string, edits: PhotoEdits): Promise<voi
       if (!hasBlackout) return filesOf(current);
       const signed = await signedPicturesOf(sql, photo.auditId, [photoId]);
       await reportPictures.upsert(sql, redrawn);
+      await blackouts.insert(sql, blackoutOf(photo, edits));
       const keptForUndo = await keepPictureInUndo(sql, photo.auditId, photoId);
       return [
         ...filesOf(current),

@@ -1,9 +1,10 @@
-import { refKey, whoIsAhead, WHOLE_ROW } from '@/domain/changes/change';
-import { sideOf, type Difference, type Entry } from '@/domain/changes/differences';
+import { refKey, whoIsAhead, WHOLE_ROW, type RowRef } from '@/domain/changes/change';
+import { listDifferences, sideOf, type Difference, type Entry } from '@/domain/changes/differences';
 import { AppError } from '@/domain/errors';
 import { alignSeries } from '@/services/audits/series';
 import { flushDrafts } from '@/services/autosave';
 import { changesMadeBy, fingerprint, readEntries, recordAnew, takeTheirs } from '@/services/db/changes/changeRows';
+import { renewIdentity } from '@/services/db/changes/device';
 import { read, write } from '@/services/db/database';
 import { touchPoint } from '@/services/db/pointRows';
 import type { Sql } from '@/services/db/sql';
@@ -17,21 +18,25 @@ import type { AuditRecords, Row } from './auditRecords';
 import { readAuditUndo, readUndoContent, writeAuditUndo, type UndoKind } from './auditUndoRows';
 import { putAudit, readWholeAudit } from './putAudit';
 import { weekAfter } from './restoreUndo';
+import { dropLostCitations, giveBackDocuments } from './undoDocuments';
 
 /**
  * Within a transaction: lets `work` change an audit, and keeps its earlier state for `undoInAudit`. Returns the files to
- * discard after the commit.
+ * discard after the commit. `general` names the general documents that `work` may change too.
  */
 export async function undoably(
   sql: Sql,
   auditId: string,
   kind: UndoKind,
   work: () => Promise<void>,
+  general: RowRef[] = [],
 ): Promise<string[]> {
   const files = await surrenderFilesOf(sql, auditId);
   const earlier = await readWholeAudit(sql, auditId);
+  const generalBefore = await readEntries(sql, general);
   const pointChanges = (await changesMadeBy(sql, auditId, work)).filter(({ ownerId }) => ownerId !== auditId);
-  const content = { earlier, pointChanges, fingerprint: await fingerprint(sql, auditId) };
+  const generalChanges = listDifferences(await readEntries(sql, general), generalBefore);
+  const content = { earlier, pointChanges, generalChanges, fingerprint: await fingerprint(sql, auditId) };
   await writeAuditUndo(sql, { withinAudit: auditId, kind, madeAt: now() }, content);
   return files;
 }
@@ -42,23 +47,18 @@ export async function hasLaterWork(auditId: string): Promise<boolean> {
   return read(async (sql) => (await readUndoContent(sql, auditId))?.fingerprint !== (await fingerprint(sql, auditId)));
 }
 
-/** A general document can be deleted while the earlier state, which cites it, is being kept. */
-async function dropLostCitations(sql: Sql, records: AuditRecords): Promise<void> {
-  const general = await sql.all<{ id: string }>('SELECT id FROM documents WHERE auditId IS NULL');
-  const present = new Set<unknown>([...general, ...(records.get('documents') ?? [])].map(({ id }) => id));
-  records.set('documentLinks', records.get('documentLinks')?.filter(({ documentId }) => present.has(documentId)) ?? []);
-}
-
-/** A point that other audits show stays, and so does whatever has been changed in it since. */
-async function takeBackInPoints(sql: Sql, made: Difference[]): Promise<void> {
+/** For what other audits use too. A point stays, with its number, and so does whatever has been changed since. */
+async function takeBackInShared(sql: Sql, made: Difference[]): Promise<Difference[]> {
   const entries = await readEntries(sql, made);
   const unchanged = made.filter((difference) => {
     const { tableName, field, ours } = difference;
     const present = sideOf(entries.get(refKey(difference)) as Entry, field);
-    return (tableName !== 'openPoints' || field !== WHOLE_ROW) && whoIsAhead(present.changes, ours.changes) === null;
+    const stays = tableName === 'openPoints' && [WHOLE_ROW, 'seq', 'sent'].includes(field);
+    return !stays && whoIsAhead(present.changes, ours.changes) === null;
   });
   await takeTheirs(sql, unchanged);
   for (const pointId of new Set(unchanged.map(({ ownerId }) => ownerId))) await touchPoint(sql, pointId);
+  return unchanged;
 }
 
 /**
@@ -71,15 +71,17 @@ export async function undoInAudit(auditId: string): Promise<void> {
     const [undo, content] = [await readAuditUndo(sql, auditId), await readUndoContent(sql, auditId)];
     if (!undo || !content || weekAfter(undo.madeAt) <= now()) throw new AppError('auditUndo.errors.gone');
     const released = await surrenderFilesOf(sql, auditId);
+    await giveBackDocuments(sql, auditId, content.earlier.records);
+    await renewIdentity(sql);
     const undone = await changesMadeBy(sql, auditId, async () => {
       await dropLostCitations(sql, content.earlier.records);
       const shared = await putAudit(sql, content.earlier);
-      await takeBackInPoints(
+      await takeBackInShared(
         sql,
         content.pointChanges.filter(({ ownerId }) => shared.has(ownerId)),
       );
     });
-    await recordAnew(sql, undone);
+    await recordAnew(sql, [...undone, ...(await takeBackInShared(sql, content.generalChanges))]);
     await alignSeries(sql, auditId);
     return released;
   });
@@ -109,5 +111,7 @@ export async function keepPictureInUndo(sql: Sql, auditId: string, photoId: stri
     // A signed version that only the undo still has shows the photo as it is now.
     Object.assign(kept, { file: reportFile, largeFile: file, blackedOutOn: today() });
   }
+  const latest = await sql.all<Row>('SELECT * FROM blackouts WHERE auditId = ? ORDER BY rowid DESC LIMIT 1', auditId);
+  records.get('blackouts')?.push(...latest);
   return writeAuditUndo(sql, undo, content);
 }

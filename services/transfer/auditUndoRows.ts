@@ -8,7 +8,7 @@ import type { Row } from './auditRecords';
 import type { WholeAudit } from './putAudit';
 
 /** What changed the audit. Each kind has its texts under `auditUndo`. */
-export type UndoKind = 'replace' | 'actionPlan';
+export type UndoKind = 'merge' | 'replace' | 'actionPlan';
 
 export interface AuditUndo {
   withinAudit: string;
@@ -20,6 +20,8 @@ export interface UndoContent {
   earlier: WholeAudit;
   /** What was changed in open points, which other audits may show too. */
   pointChanges: Difference[];
+  /** What was changed in general documents. */
+  generalChanges: Difference[];
   /** The audit's `fingerprint` straight afterwards. */
   fingerprint: string;
 }
@@ -58,7 +60,8 @@ export async function writeAuditUndo(sql: Sql, undo: AuditUndo, content: UndoCon
   const { withinAudit, kind, madeAt } = undo;
   const { records, ...earlier } = content.earlier;
   const stored: StoredContent = { ...content, earlier, records: [...records] };
-  const cells = [...records.values()].flat().flatMap((row) => Object.entries(row));
+  const replaced = [...content.pointChanges, ...content.generalChanges].map(({ theirs }) => theirs.values ?? {});
+  const cells = [...records.values(), replaced].flat().flatMap((row) => Object.entries(row));
   const files = new Set(cells.flatMap(([column, value]) => (isFileColumn(column) && value ? [value] : [])));
   const released = await removeAuditUndo(sql, withinAudit);
   await sql.run('INSERT INTO auditUndos VALUES (?, ?, ?, ?)', withinAudit, kind, madeAt, JSON.stringify(stored));

@@ -5,9 +5,11 @@ import { alignSeries } from '@/services/audits/series';
 import { flushDrafts } from '@/services/autosave';
 import { renewIdentity, stopRecording } from '@/services/db/changes/device';
 import { write } from '@/services/db/database';
-import type { Sql, SqlValue } from '@/services/db/sql';
-import { audits, documents } from '@/services/db/tables';
-import { discardFiles } from '@/services/media/mediaFiles';
+import type { Sql } from '@/services/db/sql';
+import { audits } from '@/services/db/tables';
+import { blackoutsOnlyIn, coverPictures } from '@/services/editor/coverPictures';
+import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
+import type { AddFile } from '@/services/photos/reducedCopies';
 import { resumeShots } from '@/services/photos/resume';
 import { reportProblem } from '@/services/problems';
 
@@ -15,19 +17,18 @@ import { undoably } from './auditUndo';
 import { withArchiveFiles, type IncomingArchive } from './incoming';
 import { joinPoints } from './joinPoints';
 import { renameFiles } from './namedFiles';
+import { knownDocuments, matchDocuments } from './packageDocuments';
 import { packagedAudit } from './preview';
 import { auditRowOf, insertWholeAudit, putAudit, readWholeAudit, renewIds, type WholeAudit } from './putAudit';
 
 /** `add` is for an audit that this device lacks; should it be there after all, both are kept. */
 export type ImportChoice = 'add' | 'replace' | 'keepBoth';
 
-/** The cited documents that this device has among its global ones. They are cited there again, and not doubled. */
-async function knownDocuments(copy: Sql, live: Sql): Promise<Set<SqlValue>> {
-  const globalFiles = new Map(
-    (await documents.select(live, 'WHERE auditId IS NULL')).map(({ id, file }) => [id, file]),
-  );
-  const cited = await documents.select(copy, 'WHERE id IN (SELECT documentId FROM documentLinks)');
-  return new Set(cited.filter(({ id, file }) => globalFiles.get(id) === file).map(({ id }) => id));
+async function copyTitleOf(live: Sql, { title }: Audit, t: Translate): Promise<string> {
+  for (let number = 1; ; number += 1) {
+    const candidate = t(`transfer.package.${number === 1 ? 'copyTitle' : 'furtherCopyTitle'}`, { title, number });
+    if (!(await live.first('SELECT 1 FROM audits WHERE title = ?', candidate))) return candidate;
+  }
 }
 
 /** A copy starts a project of its own, so that the original's milestones and their open points stay as they are. */
@@ -35,7 +36,7 @@ async function addCopy(live: Sql, whole: WholeAudit, audit: Audit, t: Translate)
   await renewIds(live, whole.records, true);
   const row = auditRowOf(whole);
   const id = row.id as string;
-  const title = t('transfer.package.copyTitle', { title: audit.title });
+  const title = await copyTitleOf(live, audit, t);
   Object.assign(row, { title, searchText: searchTextOf({ ...audit, title }), seriesId: id });
   for (const point of whole.records.get('openPoints') ?? []) if (point.originId === audit.id) point.originId = id;
   await insertWholeAudit(live, whole);
@@ -50,12 +51,17 @@ export async function importPackage(incoming: IncomingArchive, choice: ImportCho
   await stopRecording(copy);
   await flushDrafts();
 
-  async function store(live: Sql, renamed: Map<string, string>): Promise<{ id: string; released?: string[] }> {
-    const known = await knownDocuments(copy, live);
+  async function store(
+    live: Sql,
+    renamed: Map<string, string>,
+    add: AddFile,
+  ): Promise<{ id: string; released?: string[] }> {
+    await matchDocuments(live, copy, null);
+    const known = await knownDocuments(live, copy);
     await renameFiles(copy, renamed);
     const whole = await readWholeAudit(copy, audit.id);
     const { records } = whole;
-    records.set('documents', records.get('documents')?.filter(({ id }) => !known.has(id ?? null)) ?? []);
+    records.set('documents', records.get('documents')?.filter(({ id }) => !known.has(id)) ?? []);
 
     async function put(): Promise<void> {
       await joinPoints(live, copy, audit, await putAudit(live, whole));
@@ -65,12 +71,13 @@ export async function importPackage(incoming: IncomingArchive, choice: ImportCho
     if (!(await audits.find(live, audit.id))) return put().then(() => ({ id: audit.id }));
     if (choice !== 'replace') return { id: await addCopy(live, whole, audit, t) };
     await renewIdentity(live);
-    return { id: audit.id, released: await undoably(live, audit.id, 'replace', put) };
+    const uncovered = await coverPictures(live, await blackoutsOnlyIn(copy, live, audit.id), add);
+    return { id: audit.id, released: uncovered.concat(await undoably(live, audit.id, 'replace', put)) };
   }
 
-  const renameAll = choice === 'keepBoth';
-  const { id, released = [] } = await withArchiveFiles(incoming, { renameAll }, (renamed) =>
-    write((live) => store(live, renamed)),
+  const naming = choice === 'keepBoth' ? 'renameAll' : 'compare';
+  const { id, released = [] } = await withArchiveFiles(incoming, naming, (renamed) =>
+    withNewFiles((add) => write((live) => store(live, renamed, add))),
   );
   await discardFiles(released).catch(reportProblem);
   resumeShots().catch(reportProblem);

@@ -39,9 +39,22 @@ async function keepOnly(copy: Sql, auditId: string): Promise<void> {
   }
 }
 
-/** One audit complete, for the auditor's other device. Global documents that it cites travel as its own. */
-export async function makePackage(auditId: string, t: Translate, job?: Job): Promise<MadeArchive> {
+/** Their changes go too, so that to a merge they are notes that the package never had. */
+async function leaveOutNotes(copy: Sql): Promise<void> {
+  await copy.script(`
+    DELETE FROM changes WHERE (tableName, rowKey) IN (
+      SELECT 'notes', json_array(id) FROM notes
+      UNION ALL SELECT 'inks', json_array(id) FROM inks WHERE noteId IS NOT NULL);
+    DELETE FROM notes`);
+}
+
+/** One audit, for another auditor or device. Global documents that it cites travel as its own. */
+export async function makePackage(auditId: string, t: Translate, job?: Job, withNotes = true): Promise<MadeArchive> {
   await catchUp(auditId);
   const name = zipNameOf(t('transfer.names.package'), await read((sql) => audits.get(sql, auditId)));
-  return packArchive({ kind: 'package', name, narrow: (copy) => keepOnly(copy, auditId) }, job);
+  async function narrow(copy: Sql): Promise<void> {
+    await keepOnly(copy, auditId);
+    if (!withNotes) await leaveOutNotes(copy);
+  }
+  return packArchive({ kind: 'package', name, narrow, ...(!withNotes && { withoutNotes: true }) }, job);
 }

@@ -27,7 +27,7 @@ export interface MadeArchive {
   manifest: Manifest;
 }
 
-interface Order {
+interface Order extends Pick<Manifest, 'withoutNotes'> {
   kind: ArchiveKind;
   name: string;
   /** Removes from a copy of the database what the archive must not hold. */
@@ -54,7 +54,7 @@ const narrowed = (image: Uint8Array, narrow: Order['narrow']): Promise<{ image: 
   });
 
 /** Zips a manifest, the database and the files that it names. */
-export async function packArchive({ kind, name, narrow }: Order, job?: Job): Promise<MadeArchive> {
+export async function packArchive({ kind, name, narrow, withoutNotes }: Order, job?: Job): Promise<MadeArchive> {
   await unlessDamaged(flushDrafts());
   const snapshot = await takeSnapshot();
   let database: string | undefined;
@@ -75,6 +75,7 @@ export async function packArchive({ kind, name, narrow }: Order, job?: Job): Pro
       // One lost file must not stand between the user and a copy of all the others.
       missingFiles: files.filter((file) => !present.has(file)),
       salvaged: sound.salvaged,
+      withoutNotes,
     };
     database = await fileStore.scratch(DATABASE_PATH, image, 'application/octet-stream');
     const sources = [

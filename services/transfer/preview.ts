@@ -1,11 +1,14 @@
 import type { Audit } from '@/domain/audits/audit';
-import type { Difference } from '@/domain/changes/differences';
+import { workOf, type Difference } from '@/domain/changes/differences';
+import { subjectOf } from '@/domain/changes/summary';
 import { AppError } from '@/domain/errors';
+import type { MergePlan } from '@/domain/merge/planMerge';
 import { flushDrafts } from '@/services/autosave';
 import { unlessDamaged } from '@/services/db/damage';
 import { read } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
 import { audits } from '@/services/db/tables';
+import { pointsOfOthers, readMergePlan } from '@/services/merge/readMergePlan';
 
 import { comparePackage } from './comparePackage';
 import type { IncomingArchive } from './incoming';
@@ -36,6 +39,10 @@ export interface PackagePreview {
   present: AuditPreview | null;
   /** `ours` is the device, and `theirs` the package. */
   differences: Difference[];
+  /** The device's work that Replace removes. Points that other audits show are joined instead. */
+  lostByReplace: Difference[];
+  /** Null if there is nothing to merge the package with, or it cannot be merged. */
+  merge: MergePlan | null;
 }
 
 /** Of everything, or of one audit. Counting a column that no index holds reads the rows, and so finds their damage. */
@@ -73,21 +80,27 @@ export async function packagedAudit(copy: Sql): Promise<Audit> {
   return audit;
 }
 
-async function previewPackage(copy: Sql, live: Sql): Promise<PackagePreview> {
+async function previewPackage(archive: IncomingArchive, live: Sql): Promise<PackagePreview> {
+  const { copy } = archive;
   const audit = await packagedAudit(copy);
   const present = await audits.find(live, audit.id);
+  const merge = present && (await readMergePlan(live, archive, audit.id));
+  const differences = present ? await comparePackage(live, copy, audit.id) : [];
+  const shared = new Set(await pointsOfOthers(live, audit.id));
   return {
     kind: 'package',
     incoming: { audit, holdings: await countHoldings(copy, audit.id) },
     present: present && { audit: present, holdings: await countHoldings(live, audit.id) },
-    differences: present ? await comparePackage(live, copy, audit.id) : [],
+    differences,
+    lostByReplace: workOf('ours', differences).filter((one) => !shared.has(one.ownerId) && !shared.has(subjectOf(one))),
+    merge,
   };
 }
 
 /** What an archive holds, beside what it would replace. */
-export async function previewArchive({ manifest, copy }: IncomingArchive): Promise<BackupPreview | PackagePreview> {
+export async function previewArchive(archive: IncomingArchive): Promise<BackupPreview | PackagePreview> {
   await flushDrafts();
   return read<BackupPreview | PackagePreview>((live) =>
-    manifest.kind === 'backup' ? previewBackup(copy, live) : previewPackage(copy, live),
+    archive.manifest.kind === 'backup' ? previewBackup(archive.copy, live) : previewPackage(archive, live),
   );
 }

@@ -51,7 +51,7 @@ async function keepImage(live: Connection, add: (uri: string, extension: string)
 /** Replaces all data in one step, and keeps the earlier data for `undoRestore`. */
 export function restoreBackup(backup: IncomingArchive): Promise<void> {
   const { copy, manifest } = backup;
-  return withArchiveFiles(backup, { renameAll: false }, (renamed) =>
+  return withArchiveFiles(backup, 'compare', (renamed) =>
     withNewFiles((add) =>
       switchData(async (live, earlierFiles) => {
         await adoptDeviceState(copy, live);

@@ -1,3 +1,4 @@
+export { mergePackage } from '../merge/mergePackage';
 export { makeBackup } from './backup';
 export { makeHandOver } from './handOver';
 export { importPackage } from './importPackage';

@@ -29,7 +29,7 @@ test('a package carries one audit to an empty profile, and back as the newer one
   await importPackage(first, zipFile(sampleBytes('package')));
   const original = await storedWork(first);
   await openFromMenu(first, 'Audit package');
-  await expect(shown(first, /^Private: it holds your notes/)).toBeVisible();
+  await expect(shown(first, /^Private: it holds all documents/)).toBeVisible();
   const sent = await zipFrom(first, 'Make package');
   expect(sent.name).toContain('(private)');
 

@@ -3,8 +3,17 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { translator } from '@/config/texts';
+import { outcomeOf } from '@/domain/merge/outcome';
 import { DATABASE_NAME } from '@/services/db/database';
-import { importPackage, makeBackup, makePackage, openArchive, restoreBackup } from '@/services/transfer/transfers';
+import {
+  importPackage,
+  makeBackup,
+  makePackage,
+  mergePackage,
+  openArchive,
+  previewArchive,
+  restoreBackup,
+} from '@/services/transfer/transfers';
 
 import { disk } from '../standIns/disk';
 import { incomingFile } from '../standIns/picker';
@@ -15,7 +24,8 @@ const t = translator('en');
 export const bytesOf = ({ uri }) => readFileSync(fileURLToPath(uri));
 
 export const backupBytes = async (job?) => bytesOf((await makeBackup(t, job)).file);
-export const packageBytes = async (auditId) => bytesOf((await makePackage(auditId, t)).file);
+export const packageBytes = async (auditId, withNotes?) =>
+  bytesOf((await makePackage(auditId, t, undefined, withNotes)).file);
 
 /** Checks a backup or package, and drops what was unpacked after `use`. */
 export async function withArchive(bytes, work, job?) {
@@ -29,6 +39,15 @@ export async function withArchive(bytes, work, job?) {
 
 export const restoreFrom = (bytes, job?) => withArchive(bytes, restoreBackup, job);
 export const importFrom = (bytes, choice = 'add') => withArchive(bytes, (archive) => importPackage(archive, choice, t));
+
+/** `choose` answers each conflict; by default there must be none without a preset. Returns the plan and its outcome. */
+export const mergeFrom = (bytes, choose = (_conflict) => undefined, mayReopen = true) =>
+  withArchive(bytes, async (archive) => {
+    const { merge: plan } = await previewArchive(archive);
+    const choices = Object.fromEntries(plan?.conflicts.map((conflict) => [conflict.id, choose(conflict)]) ?? []);
+    await mergePackage(archive, { choices, mayReopen });
+    return { ...plan, ...outcomeOf(plan, choices) };
+  });
 
 /** Every row, and every media file's hash, as they are on the disk. */
 export function storedState() {

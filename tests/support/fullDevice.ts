@@ -58,7 +58,7 @@ async function addProject() {
   await rateAll(freeze);
   const slot = await answerAt(freeze, '2.2', { ...rate(6), finding: 'Maß zu groß; "Öl" prüfen 🔧' });
   const photo = await addTestPhoto(freeze, slot);
-  await saveEdits(photo.id, { ...NO_EDITS, marks: [ARROW] });
+  await saveEdits(photo.id, { ...NO_EDITS, marks: [{ ...ARROW, kind: 'blackout' }, ARROW] });
   await followUpPoint(freeze, photo.id);
   await setInReport(freeze, (await addTestPhoto(freeze, WHOLE_AUDIT, await plainPicture('#228833'))).id, true);
   await addTestPhoto(freeze, WHOLE_AUDIT, await plainPicture('#aa3377'));

@@ -33,7 +33,10 @@ export function savedByLibreOffice(bytes, format = 'xlsx') {
   try {
     writeFileSync(path.join(cwd, 'plan.xlsx'), bytes);
     const profile = `-env:UserInstallation=${pathToFileURL(path.join(cwd, 'profile'))}`;
-    execFileSync('soffice', [profile, '--headless', '--convert-to', format, '--outdir', 'out', 'plan.xlsx'], { cwd, stdio: 'pipe' });
+    execFileSync('soffice', [profile, '--headless', '--convert-to', format, '--outdir', 'out', 'plan.xlsx'], {
+      cwd,
+      stdio: 'pipe',
+    });
     return readFileSync(path.join(cwd, 'out', readdirSync(path.join(cwd, 'out'))[0]));
   } finally {
     rmSync(cwd, { recursive: true });

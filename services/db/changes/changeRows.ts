@@ -78,17 +78,22 @@ export async function recordAnew(sql: Sql, things: Pick<Change, keyof RowRef | '
   await table('newChanges').insert(sql, rows);
 }
 
+/** Within a transaction: gives the thing these values, in place of those that `ours` has. Null deletes its row. */
+export async function putValues(sql: Sql, tracked: TrackedTable, at: Difference, given: Values | null): Promise<void> {
+  const [{ name }, where, key] = [tracked, `WHERE ${atKeys(tracked)}`, `[${at.rowKey}]`];
+  const columns = Object.keys(given ?? {}).map((column) => `"${column}"`);
+  const [values, marks] = [Object.values(given ?? {}), columns.map(() => '?').join()];
+  if (!given) await sql.run(`DELETE FROM ${name} ${where}`, key);
+  else if (!at.ours.values) await sql.run(`INSERT INTO ${name} (${columns.join()}) VALUES (${marks})`, ...values);
+  else await sql.run(`UPDATE ${name} SET (${columns.join()}) = (${marks}) ${where}`, ...values, key);
+}
+
 /** Within a transaction: makes these things as the other side has them, with their changes. */
 export async function takeTheirs(sql: Sql, differences: Difference[]): Promise<void> {
   const tables = await readTracked(sql);
   await sql.script('PRAGMA defer_foreign_keys = ON');
-  for (const { tableName, rowKey, ours, theirs } of differences) {
-    const where = `WHERE ${atKeys(tables.get(tableName) as TrackedTable)}`;
-    const columns = Object.keys(theirs.values ?? {}).map((column) => `"${column}"`);
-    const [values, marks] = [Object.values(theirs.values ?? {}), columns.map(() => '?').join()];
-    if (!theirs.values) await sql.run(`DELETE FROM ${tableName} ${where}`, `[${rowKey}]`);
-    else if (!ours.values) await sql.run(`INSERT INTO ${tableName} (${columns.join()}) VALUES (${marks})`, ...values);
-    else await sql.run(`UPDATE ${tableName} SET (${columns.join()}) = (${marks}) ${where}`, ...values, `[${rowKey}]`);
+  for (const difference of differences) {
+    await putValues(sql, tables.get(difference.tableName) as TrackedTable, difference, difference.theirs.values);
   }
   await adoptChanges(
     sql,

@@ -16,7 +16,7 @@ import { backupBytes, importFrom, packageBytes, restoreFrom, withArchive } from 
 import { addAudit } from '@/tests/support/device';
 import { devices } from '@/tests/support/devices';
 import { fillDevice } from '@/tests/support/fullDevice';
-import { unzipped } from '@/tests/support/zips';
+import { unzipped, withSql } from '@/tests/support/zips';
 
 import { changesOfAudit } from './changeRows';
 import { readDeviceMark, recordedAs } from './device';
@@ -107,7 +107,9 @@ test('rows from before the record are the same or of unknown order, until a pack
   expect(await verdict(released('package.zip'))).toBe('same');
   const linked = await packageBytes(auditId);
   await write((sql) => sql.run(`UPDATE notes SET text = 'Changed'`));
-  expect([await verdict(released('package.zip')), await verdict(linked)]).toEqual(['unknown', 'deviceNewer']);
+  const other = await withSql(released('package.zip'), `UPDATE notes SET text = 'Other'`);
+  expect([await verdict(other), await verdict(linked)]).toEqual(['unknown', 'deviceNewer']);
+  expect(await verdict(released('package.zip'))).toBe('deviceNewer');
 });
 
 test('whatever three devices do and their clocks say, a side is ahead if it has work that the other has not seen', async () => {

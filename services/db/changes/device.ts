@@ -28,6 +28,11 @@ export async function stopRecording(copy: Sql): Promise<void> {
   await copy.run('DELETE FROM device');
 }
 
+/** For a package from before the record. Under a name that stays the same, it is known again when it comes again. */
+export async function nameBaseline(copy: Sql, name: string): Promise<void> {
+  await copy.run('UPDATE changes SET device = ?, seen = json_object(?, 0) WHERE counter = 0', name, name);
+}
+
 /** Within a transaction: the changes that `work` makes bear this name in place of the auditor's. */
 export async function recordedAs<Result>(sql: Sql, author: string, work: () => Promise<Result>): Promise<Result> {
   await sql.run('UPDATE device SET author = ?', author);

@@ -30,6 +30,7 @@ const JOINT_COLUMNS: Partial<Record<string, Record<string, string[]>>> = {
   },
   reportPictures: { picture: ['file', 'largeFile', 'edits', 'blackedOutOn'] },
   shownPoints: { place: ['questionId', 'scope'] },
+  inks: { place: ['questionId', 'scope', 'noteId'] },
   notes: { place: ['questionId', 'scope'] },
   documents: { content: ['file', 'mime', 'sizeBytes', 'addedAt'] },
 };

@@ -40,5 +40,16 @@ ALTER TABLE shots ADD COLUMN cleaned INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE shots ADD COLUMN pointId TEXT;
 ALTER TABLE shots ADD COLUMN openSlot TEXT;
 ALTER TABLE photos ADD COLUMN openSlot TEXT;
+
+CREATE TABLE blackouts (
+  id TEXT PRIMARY KEY NOT NULL,
+  auditId TEXT NOT NULL REFERENCES audits ON DELETE CASCADE,
+  photoId TEXT NOT NULL,
+  marks TEXT NOT NULL,
+  width INTEGER NOT NULL,
+  height INTEGER NOT NULL,
+  madeOn TEXT NOT NULL
+);
+CREATE INDEX blackoutsByAudit ON blackouts (auditId);
 `,
 };

@@ -210,7 +210,10 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
     await peek('ways of the action plan', tap('actionPlan.more'));
     const importPlan = (content: string) => pick('actionPlan.import', file('Reply.csv', content));
     await peek('refused action plan', importPlan('Part;Size'));
-    await peek('action plan', importPlan('No.;Deviation;Owner;Due date\n1;Name a project lead;Ms Roth;CW 14\n;Buy a scanner;;'));
+    await peek(
+      'action plan',
+      importPlan('No.;Deviation;Owner;Due date\n1;Name a project lead;Ms Roth;CW 14\n;Buy a scanner;;'),
+    );
     await peek('point form', tap('points.edit', { seq: 1 }));
     await peek('draft points', tap('points.draft.action'));
     await peek('point status', tap('points.statusOf', { seq: 1 }));
