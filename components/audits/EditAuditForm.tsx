@@ -25,10 +25,10 @@ export function EditAuditForm(): ReactNode {
     return !loss || confirmAction({ ...describeLoss(loss, source.get(), head, t), destructive: true });
   }
 
-  async function update(head: AuditHead, saved: () => void): Promise<void> {
+  async function update(head: AuditHead, saved: () => Promise<unknown>): Promise<void> {
     if (!(await acceptsLoss(head))) return;
     await updateHead(audit.id, head);
-    saved();
+    await saved();
     navigation.popTo('Overview', { auditId: audit.id });
   }
 

@@ -33,7 +33,7 @@ interface HeadFormProps {
   initial: AuditHead;
   kindFixed?: boolean;
   /** Calls `saved` once the head is stored, and then leaves the screen. */
-  onSave: (head: AuditHead, saved: () => void) => Promise<void>;
+  onSave: (head: AuditHead, saved: () => Promise<unknown>) => Promise<void>;
 }
 
 export function HeadForm({ title, initial, kindFixed = false, onSave }: HeadFormProps): ReactNode {

@@ -26,11 +26,11 @@ export function NewAuditForm(): ReactNode {
   const created = useRef(false);
   if (!preferences || !earlier) return <Screen title={t('audits.newAudit')} />;
 
-  async function create(head: AuditHead, saved: () => void): Promise<void> {
+  async function create(head: AuditHead, saved: () => Promise<unknown>): Promise<void> {
     if (created.current) return;
     const auditId = await createAudit(head);
     created.current = true;
-    saved();
+    await saved();
     navigation.replace('Overview', { auditId });
   }
 

@@ -40,7 +40,7 @@ export function useSaveAndLeave(photo: Photo, kept: Kept): [save: () => void, sa
     const count = edits.marks.filter(isBlackout).length;
     if (count > 0 && !(await confirmBurning(count, photo, t))) return;
     if (isChanged) await saveEdits(photo.id, edits);
-    markSaved();
+    await markSaved();
     if (navigation.isFocused()) navigation.goBack();
   });
 }

@@ -21,7 +21,7 @@ export const confirmDiscard = (t: Translate): Promise<boolean> =>
  * Asks before a screen with unsaved changes is left. Call the returned function once they are saved. While there is a
  * `stepBack`, Back does that in place of leaving.
  */
-export function useDiscardGuard(hasChanges: boolean, kept?: Kept, stepBack?: () => void): () => void {
+export function useDiscardGuard(hasChanges: boolean, kept?: Kept, stepBack?: () => void): () => Promise<unknown> {
   const { t } = useTexts();
   const navigation = useNavigate();
   const saved = useRef(false);
@@ -31,8 +31,8 @@ export function useDiscardGuard(hasChanges: boolean, kept?: Kept, stepBack?: () 
     void kept?.end();
     navigation.dispatch(data.action);
   });
-  return () => {
+  return async () => {
     saved.current = true;
-    void kept?.end();
+    return kept?.end();
   };
 }

@@ -438,7 +438,7 @@ describe('a general document', () => {
 
 test('each further copy gets a title of its own', async () => {
   const bytes = await packageBytes(auditId);
-  for (const _copy of [1, 2]) await importFrom(bytes, 'keepBoth');
+  for (let copy = 0; copy < 2; copy += 1) await importFrom(bytes, 'keepBoth');
   expect(rows().audits.map(({ title }) => title.replace('Brake line series audit', ''))).toEqual([
     '',
     ' (copy)',

@@ -14,7 +14,7 @@ import { resumeShots } from '@/services/photos/resume';
 import { reportProblem } from '@/services/problems';
 import { now, today } from '@/utils/dates';
 
-import type { AuditRecords, Row } from './auditRecords';
+import type { Row } from './auditRecords';
 import { readAuditUndo, readUndoContent, writeAuditUndo, type UndoKind } from './auditUndoRows';
 import { putAudit, readWholeAudit } from './putAudit';
 import { weekAfter } from './restoreUndo';

@@ -75,8 +75,8 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
 
   const allowLeaving = useDiscardGuard(hasChanges, form, showsQuestionsOnly ? () => show(null) : undefined);
 
-  function leave(): void {
-    allowLeaving();
+  async function leave(): Promise<void> {
+    await allowLeaving();
     navigation.goBack();
   }
 
@@ -85,7 +85,7 @@ export function CatalogueEditor({ familyId, draft, versions }: CatalogueEditorPr
       await saveCatalogue({ ...settings, elements }, familyId);
       notify(t('common.saved'));
     }
-    leave();
+    await leave();
   }
 
   async function cancel(): Promise<void> {
