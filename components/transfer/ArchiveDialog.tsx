@@ -91,11 +91,7 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
   }
   if (plan && isCheckingMerge) return <MergeDialog archive={archive} plan={plan} onMerge={merge} onClose={onClose} />;
 
-  const choices = isBackup ? (
-    <Button variant="danger" label={t('transfer.restore.confirm')} onPress={restore} />
-  ) : preview.present ? (
-    <>
-      {plan && (
+  const mergeButton = plan && (
         <View className="w-full">
           <Button
             variant="primary"
@@ -104,7 +100,11 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
             onPress={() => (needsCheck(plan, t) ? setCheckingMerge(true) : merge({ choices: {}, mayReopen: false }))}
           />
         </View>
-      )}
+      );
+  const choices = isBackup ? (
+    <Button variant="danger" label={t('transfer.restore.confirm')} onPress={restore} />
+  ) : preview.present ? (
+    <>
       <Button variant="danger" label={t('transfer.package.replace')} onPress={importAs('replace')} />
       <Button
         variant={plan ? undefined : 'primary'}
@@ -121,6 +121,7 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
       onClose={onClose}
       footer={
         <>
+          {mergeButton}
           {cancel}
           {choices}
         </>

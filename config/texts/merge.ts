@@ -27,7 +27,7 @@ export const merge = defineTexts({
     open_other: '{{count}} still to decide',
     side: { ours: 'On this device', theirs: 'In the package' },
     sideBy: '{{side}}, by {{authors}}',
-    rest: { ours: 'This device’s for the rest', theirs: 'The package’s for the rest' },
+    rest: { ours: 'Rest as on this device', theirs: 'Rest as in the package' },
     keepBoth: 'Keep both',
     subject: {
       audits: 'Audit details',

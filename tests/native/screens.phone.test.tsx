@@ -1,6 +1,7 @@
 import { laidOut, navigation, startApp, tap, until, WINDOWS } from './phoneApp';
 
 import { act, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Dimensions, Platform } from 'react-native';
@@ -18,6 +19,7 @@ import { importFiles } from '@/services/documents/importFiles';
 import { finishShots } from '@/services/photos/shots';
 import { openArchive, restoreBackup } from '@/services/transfer/transfers';
 import { addAudit, rateAll } from '@/tests/support/device';
+import { withOthersWork } from '@/tests/support/zips';
 import { pointAt } from '@/tests/support/reports';
 import { customerChecklist } from '@/tests/support/spreadsheets';
 
@@ -191,6 +193,11 @@ test(
     ];
     expect(new Set(stops.map(([route]) => route))).toEqual(new Set(Object.keys(screens)));
     for (const stop of stops) await visit(stop);
+
+    const returned = await withOthersWork(readFileSync(SAMPLE.replace('backup.zip', 'package.zip')));
+    const uri = Platform.OS === 'ios' ? phoneDisk.write('Caches/a.zip', returned) : phoneDisk.provide('a.zip', returned);
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'a.zip' }] });
+    await visit(['Settings', undefined, 'Restore', 'Restore', 'Merge']);
   },
   SLOW,
 );

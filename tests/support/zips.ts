@@ -87,3 +87,13 @@ export function withByteChanged(bytes, position) {
 
 /** A position inside the first JPEG of a zip whose entries are stored. */
 export const insidePhoto = (bytes) => bytes.indexOf(Buffer.from([0xff, 0xd8, 0xff])) + 100;
+
+/** The package as from another device, whose auditor wrote other findings and captions. */
+export const withOthersWork = (bytes) =>
+  withSql(
+    bytes,
+    `UPDATE answers SET finding = 'Seen otherwise' WHERE finding <> '';
+     UPDATE photos SET caption = 'Press 4' WHERE questionId IS NOT NULL;
+     UPDATE changes SET device = 'other', counter = 0, author = 'Co-auditor', seen = '{"other":0}'
+     WHERE tableName IN ('answers', 'photos') AND field IN ('', 'finding', 'caption')`,
+  );

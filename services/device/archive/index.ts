@@ -18,6 +18,8 @@ import { mediaDirectory, plainPath } from '../files/folders';
 
 const PROGRESS_EVERY_MS = 200;
 const SHARE_OF_CHECKSUMS = 0.3;
+/** The library compares every entry with every selected name. For more files than this, their folder is selected. */
+const MOST_SELECTED = 500;
 
 /** The library has one cancel switch and one progress event for all its work, so it gets one job at a time. */
 const library = jobQueue();
@@ -129,7 +131,8 @@ async function extract(uri: string, selection: string, entries: ArchiveEntry[], 
   try {
     await library.run(() => {
       const progress = subscribe((event) => job.onProgress?.(event.progress));
-      const options = { entries: [selection], signal: job.signal };
+      const selected = entries.length > MOST_SELECTED ? [selection] : entries.map(({ path }) => withSlashes(path));
+      const options = { entries: selected, signal: job.signal };
       return unzip(plainPath(uri), plainPath(folder.uri), options).finally(() => progress.remove());
     });
     await forEachFile(entries, async ({ path, size, sha256 }) => {
@@ -158,7 +161,6 @@ export const archive: Archive = {
     }
   },
   async unpack(uri, path, entries, job) {
-    // The library compares every entry with every selected name, so the folder is selected and not its files.
     const folder = await extract(uri, path, entries, job);
     const paths = new Map(entries.map((entry) => [entry.path.slice(path.length), entry.path]));
     const unpacked = (name: string): File => unpackedFile(folder, paths.get(name) as string);

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { makePdf } from '../../support/pdfs';
 import { customerChecklist } from '../../support/spreadsheets';
+import { withOthersWork } from '../../support/zips';
 import { sampleBytes, zipFile } from './archives';
 import { DIE_SHOP } from './catalogues';
 import { file } from './documents';
@@ -264,6 +265,8 @@ export async function tour(page: Page, language: 'de' | 'en', inspect: Inspect) 
       pick('documents.importFiles', zipFile(sampleBytes('package'))),
       t('transfer.package.importTitle'),
     );
+    await pick('documents.importFiles', zipFile(await withOthersWork(sampleBytes('package'))));
+    await peek('merge', tap('merge.action'), t('merge.title'));
   }
 
   async function catalogues() {
