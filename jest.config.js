@@ -49,7 +49,7 @@ function phone(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace(
         '(?!(',
-        '(?!(nativewind|hucre|linebreak|unicode-trie|image-dimensions|@shopify/flash-list|yoga-layout|',
+        '(?!(nativewind|@noble/hashes|hucre|linebreak|unicode-trie|image-dimensions|@shopify/flash-list|yoga-layout|',
       ),
     ),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],

@@ -4,6 +4,7 @@ import { Directory, File } from 'expo-file-system';
 
 import { Overlays } from '@/components/ui/Overlays';
 import { notify, toasts } from '@/components/ui/toasts';
+import { translator } from '@/config/texts';
 import { pickFiles } from '@/services/device/picker';
 import { setPreference } from '@/services/settings';
 import { phoneDisk } from '@/tests/native/expoFileSystem';
@@ -102,5 +103,6 @@ test('a restore first ends every Undo on offer, then closes the open screens', a
 
   await until(() => expect(events).toEqual(['settled', 'restored', 'discarded']));
   expect(mockNavigation.reset).toHaveBeenCalledWith({ index: 0, routes: [{ name: 'Home' }] });
-  expect(toasts.get()).toMatchObject([{ message: expect.stringContaining('Backup restored'), undoable: undefined }]);
+  expect(toasts.get()).toMatchObject([{ undoable: undefined }]);
+  expect(toasts.get()[0].message(translator('en'))).toContain('Backup restored');
 });

@@ -113,7 +113,7 @@ test('markup, quotes, formulas, slashes and emoji stay text in every export', as
   const attached = ['Catalogue', 'Description', 'Owner', 'Caption', 'Strengths', 'Areas to improve', 'Name'];
   const inReport = [...HEAD, ...MORE_HEAD, ...inCsv, ...attached];
   const paths = await expectInHandOver(page, { inReport, inCsv }, () => dialog(page).getByRole('checkbox').click());
-  expect(paths).toHaveLength(4);
+  expect(paths).toHaveLength(5);
 
   const original = await storedWork(page);
   expect(original.rows.notes).toMatchObject([{ text: awkward('Note') }]);
