@@ -35,7 +35,6 @@ export default function CataloguesScreen({ navigation }: ScreenProps<'Catalogues
               />
             </PageHead>
             <ButtonRow>
-              {' '}
               <Button
                 variant="quiet"
                 icon="download"

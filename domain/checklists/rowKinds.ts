@@ -1,6 +1,6 @@
 import { countWords } from './cells';
 import type { Entry } from './entries';
-import { filledCells, shareOf, type RowKind } from './layout';
+import { shareOf, type RowKind } from './layout';
 
 const TOTAL =
   /^((sub|grand )?total|(zwischen|gesamt)?(summe|ergebnis|punktzahl|bewertung)|gesamt|erfüllungsgrad|overall)\b/i;
@@ -9,7 +9,7 @@ const FOOTER =
 
 const asks = ({ text }: Entry): boolean => text.includes('?');
 const endsAsSentence = ({ text }: Entry): boolean => /[.?!]\W{0,2}$/.test(text);
-const isAlone = ({ row, number }: Entry): boolean => filledCells(row).filter((cell) => cell !== number).length === 1;
+const isAlone = ({ info, keywords, keyMark }: Entry): boolean => !info && !keywords && !keyMark;
 const isInCapitals = ({ text }: Entry): boolean => text === text.toUpperCase() && text !== text.toLowerCase();
 const isBold = ({ row }: Entry): boolean => row.isBold === true;
 const endsInColon = ({ text }: Entry): boolean => text.endsWith(':');
