@@ -4,7 +4,7 @@ import { translator } from '../config/texts';
 import { openCatalogueFile } from '../domain/catalogues/openCatalogueFile';
 import type { TemplateReading } from '../domain/catalogues/parseCatalogue';
 import { describeProblem, refuseIfTooLarge, rowName } from '../domain/catalogues/problems';
-import { filledColumns, titleText } from '../domain/checklists/columns';
+import { filledColumns, titleText, unreadSheets } from '../domain/checklists/columns';
 import { rowText } from '../domain/checklists/layout';
 import { proposeLayout } from '../domain/checklists/proposeLayout';
 import { readChecklist } from '../domain/checklists/readChecklist';
@@ -17,10 +17,9 @@ function asProposed(sheets: Sheet[]): TemplateReading {
   const layout = proposeLayout(sheets);
   const { rows, elements, problems } = readChecklist(sheets, layout);
   if (problems.length > 0) return { problems };
-  sheets.forEach(({ name }, index) => {
-    const isRead = index === layout.sheet || layout.moreSheets.includes(index);
-    if (!isRead) console.error(`${t('checklists.sheet')} ${name}: ${t('checklists.unused')}`);
-  });
+  for (const name of unreadSheets(sheets, layout)) {
+    console.error(`${t('checklists.sheet')} ${name}: ${t('checklists.unused')}`);
+  }
   const text = titleText(sheets, layout);
   if (text) console.error(t('checklists.aboveHeader', { text }));
   for (const { name, role } of filledColumns(sheets, layout)) {

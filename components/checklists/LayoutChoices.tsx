@@ -9,7 +9,7 @@ import type { Alternative } from '@/components/ui/RadioGroup';
 import { Touch } from '@/components/ui/Touch';
 import { Caption, Strong } from '@/components/ui/Type';
 import { colors } from '@/config/tokens';
-import { filledColumns, titleText, type ChecklistColumn } from '@/domain/checklists/columns';
+import { filledColumns, titleText, unreadSheets, type ChecklistColumn } from '@/domain/checklists/columns';
 import { HEAD_ROWS, ROLES, rowText, withRole, type Layout } from '@/domain/checklists/layout';
 import { layoutOf, sheetsAlike } from '@/domain/checklists/proposeLayout';
 import type { Sheet } from '@/domain/spreadsheets/sheet';
@@ -63,6 +63,7 @@ export function LayoutChoices({ sheets, layout, onChange }: LayoutChoicesProps):
   const [showsUnused, setShowsUnused] = useState(false);
   const alike = sheetsAlike(sheets, layout);
   const titles = titleText(sheets, layout);
+  const unread = unreadSheets(sheets, layout).join(', ');
   const readsAlike = layout.moreSheets.length > 0;
   const names = sheets.map(({ name, isHidden }, value) => ({
     value,
@@ -120,6 +121,7 @@ export function LayoutChoices({ sheets, layout, onChange }: LayoutChoicesProps):
           onPress={() => onChange({ ...layout, moreSheets: readsAlike ? [] : alike })}
         />
       )}
+      {unread !== '' && <Caption>{t('checklists.unreadSheets', { names: unread })}</Caption>}
       <Caption>{t('checklists.hint')}</Caption>
       {choicesFor(foldsUnused ? columns.filter(({ role }) => role) : columns)}
       {foldsUnused && (

@@ -154,6 +154,34 @@ test.each([
     '[A|In] 1 [B|Out] 1',
     [],
   ],
+  [
+    'abbreviations among numbered rows',
+    () => csv('No;Deliverable', '1;PLAN', '1.1;DFMEA', '1.2;Design review', '1.3;Drawings', '2;PROVE', '2.1;Trial run', '2.2;PSW'),
+    '[1|PLAN] 1.1 1.2 1.3 [2|PROVE] 2.1 2.2',
+    [],
+  ],
+  [
+    'statements that look like a heading, a total or a line to sign',
+    () => {
+      const inbound = ['Eingang', 'Ergebnis wird dokumentiert', 'FIFO', 'Bewertung der Lieferanten erfolgt', 'Ergebnis Eingang'];
+      const lab = ['Labor', 'Unterschrift des Prüfers liegt stets vor', 'Erfüllungsgrad EP5 in Prozent (gerundet)'];
+      return xlsx(['Prüfpunkt|i.O.', ...inbound, ...lab, 'Unterschrift Auditor'], styled({ '1,0': BOLD, '6,0': BOLD }));
+    },
+    '[1|Eingang] 1.1 1.2 1.3 [2|Labor] 2.1',
+    [6, 9, 10],
+  ],
+  [
+    'sheets whose headers name their element',
+    () => xlsxOf(...['P2', 'P3'].map((name) => sheetOf(name, [`Nr.|Fragen zu ${name}`, `1|Ist ${name} geplant?`]))),
+    '[P2|] 1 [P3|] 1',
+    [],
+  ],
+  [
+    'a header that starts with 5S',
+    () => csv('5S;Nr.;Frage', 'Sortieren;1;Nur Nötiges?', ';2;Aktuell?', 'Säubern;3;Sauber?', ';4;Trocken?'),
+    '[1|Sortieren] 1 2 [2|Säubern] 3 4',
+    [],
+  ],
 ])('understands %s', async (_, file, outline, leftOut) => {
   expect(await preview(file())).toMatchObject({ outline, leftOut, problems: [] });
 });
@@ -171,6 +199,11 @@ test('guidance comes from several columns, from rows of its own and from merged 
     { info: 'Guidance: Both' },
     { info: 'Guidance: Both' },
   ]);
+});
+
+test('the findings of a filled-in list are not guidance, and the levels of a maturity model are', async () => {
+  const file = csv('Kriterium;Stufe 1;Feststellungen / Nachweise', 'EDI;Aufträge werden abgetippt.;Fa. Meier fehlt');
+  expect((await preview(file)).questions).toMatchObject([{ text: 'EDI', info: 'Aufträge werden abgetippt.' }]);
 });
 
 test('the user corrects a column, a row and the sheet', async () => {

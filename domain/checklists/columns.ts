@@ -30,3 +30,6 @@ export function titleText(sheets: Sheet[], { sheet, headerLine }: Layout): strin
   const above = (sheets[sheet] as Sheet).rows.filter(({ line }) => line < headerLine);
   return above.map((row) => rowText(row, 50)).join(' / ');
 }
+
+export const unreadSheets = (sheets: Sheet[], { sheet, moreSheets }: Layout): string[] =>
+  sheets.flatMap(({ name }, index) => (index === sheet || moreSheets.includes(index) ? [] : name));

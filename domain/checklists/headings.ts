@@ -19,9 +19,11 @@ const MEANINGS: [Meaning, RegExp][] = [
   ],
   ['elementCode', new RegExp(`${ELEMENT} ${NUMBER}|(element|kapitel|abschnitts?)(nr|nummer)`)],
   ['number', new RegExp(`^(?!.*\\byes\\b).*${NUMBER}`)],
+  // Before guidance, so that "Findings / evidence" of a filled-in list does not get into every later audit.
+  ['answer', /^(?!.*(frage|question)).*(feststell|abweich|bemerk|kommentar|finding|comment|remark|objective evidence)/],
   [
     'info',
-    /hinweis|erla(e)?uter|erkla(e)?r|beispiel|hilfe|nachweis|mindestanford|guid(ance|eline)|explanat|example|evidence|look for|minimum req|\b(info\w*|hints?|help|tips?|tipps?|notes?|details?|intent)\b/,
+    /hinweis|erla(e)?uter|erkla(e)?r|beispiel|hilfe|nachweis|mindestanford|guid(ance|eline)|explanat|example|evidence|look for|minimum req|\b(info\w*|hints?|help|tips?|tipps?|notes?|details?|intent|(level|stufe|reifegrad) \d)\b/,
   ],
   [
     'text',

@@ -2,6 +2,8 @@ import { identity } from '@/domain/catalogues/draft';
 import type { Sheet, SheetRow } from '@/domain/spreadsheets/sheet';
 import { shorten } from '@/utils/text';
 
+import { meaningOf } from './headings';
+
 export const ROLES = ['text', 'number', 'element', 'elementCode', 'info', 'keywords', 'keyMark'] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -38,10 +40,16 @@ export const rowsBelow = ({ rows }: Sheet, line: number): SheetRow[] => rows.fil
 /** The header is looked for among this many rows. */
 export const HEAD_ROWS = 60;
 
+/** Some headings may be worded for their sheet, as "Questions on P2" and "Questions on P3" are. */
 export const sameHeaderIn = ({ rows }: Sheet, header: SheetRow): SheetRow | undefined =>
-  rows
-    .slice(0, HEAD_ROWS)
-    .find((row) => header.cells.every((cell, column) => identity(cell) === identity(cellAt(row, column))));
+  rows.slice(0, HEAD_ROWS).find((row) => {
+    const pairs = header.cells.map((cell, column) => [cell, cellAt(row, column)] as const);
+    const reworded = pairs.filter(([own, other]) => identity(own) !== identity(other));
+    return (
+      reworded.length < filledCells(header).length &&
+      reworded.every(([own, other]) => meaningOf(own) !== null && meaningOf(own) === meaningOf(other))
+    );
+  });
 
 /** From 0 to 1. */
 export const shareOf = <Item>(items: readonly Item[], fits: (item: Item) => unknown): number =>

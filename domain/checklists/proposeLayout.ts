@@ -13,7 +13,8 @@ const isLabel = (cell: string): boolean => cell.includes(':');
 /** A header names several kinds of column. One in another language is a row of short words, as wide as the table. */
 function fitAsHeader(row: SheetRow, position: number, usualWidth: number): number {
   const cells = filledCells(row);
-  if (/^\d/.test(cells[0] ?? '') && isCode(cells[0] ?? '')) return 0;
+  // A row that starts with a number is a question, but "5S" names a column.
+  if (/^\d(?!S)/.test(cells[0] ?? '') && isCode(cells[0] ?? '')) return 0;
   const names = cells.filter((cell) => !isSentence(cell));
   const meanings = new Set(names.map(meaningOf).filter(Boolean));
   const isBrief = cells.every((cell) => countWords(cell) <= 3 && !/\d|\?$/.test(cell));

@@ -1,11 +1,13 @@
-import { countWords } from './cells';
+import { countWords, isCode } from './cells';
 import type { Entry } from './entries';
 import { shareOf, type RowKind } from './layout';
 
 const TOTAL =
-  /^((sub|grand )?total|(zwischen|gesamt)?(summe|ergebnis|punktzahl|bewertung)|gesamt|erfüllungsgrad|overall)\b/i;
+  /^((sub|grand )total|(zwischen|gesamt)(summe|ergebnis|punktzahl|bewertung)|summe|punktzahl|erfüllungsgrad|(total|overall) (score|points|result|rating|possible|for))\b/i;
+/** A question may start with these too. */
+const PERHAPS_TOTAL = /^(total|overall|gesamt|ergebnis|bewertung)\b/i;
 const FOOTER =
-  /^(\*|©|(notes?|hinweise?|anmerkung(en)?|legende?|date|datum|auditor|comments?|bemerkung(en)?) ?:|unterschrift\b|signature\b|ort, datum)/i;
+  /^(\*|©|(notes?|hinweise?|anmerkung(en)?|legende?|date|datum|auditor|comments?|bemerkung(en)?) ?:|(unterschrift|signature)\b(.*[:_]|\S*( \S+){0,3}$)|ort, datum)/i;
 
 const asks = ({ text }: Entry): boolean => text.includes('?');
 const endsAsSentence = ({ text }: Entry): boolean => /[.?!]\W{0,2}$/.test(text);
@@ -13,6 +15,11 @@ const isAlone = ({ info, keywords, keyMark }: Entry): boolean => !info && !keywo
 const isInCapitals = ({ text }: Entry): boolean => text === text.toUpperCase() && text !== text.toLowerCase();
 const isBold = ({ row }: Entry): boolean => row.isBold === true;
 const endsInColon = ({ text }: Entry): boolean => text.endsWith(':');
+
+function isTotal(title: string): boolean {
+  const words = title.split(' ').filter((word) => /[a-z]/i.test(word) && !isCode(word)).length;
+  return TOTAL.test(title) ? words <= 4 : PERHAPS_TOTAL.test(title) && words <= 2;
+}
 
 const stemOf = (number: string): string => number.replace(/(\.0+|[.)])$/, '');
 const isAbove = (upper: string, lower: string): boolean =>
@@ -23,9 +30,12 @@ export function proposeKinds(entries: Entry[]): RowKind[] {
   const worded = entries.filter(({ text, repeatsHeader }) => text && !repeatsHeader);
   const isUsual = (trait: (entry: Entry) => unknown): boolean => shareOf(worded, trait) > 0.5;
   const narrowest = worded.reduce((least, { span }) => Math.min(least, span), Infinity);
-  const standingOut = [(entry: Entry) => entry.span > narrowest, isBold, isInCapitals, endsInColon];
-  const marks = standingOut.filter((trait) => !isUsual(trait));
   const areNumbered = isUsual(({ number }) => number);
+  const formats = [(entry: Entry) => entry.span > narrowest, isBold].filter((trait) => !isUsual(trait));
+  const isFormatted = (entry: Entry): boolean => !isTotal(entry.text) && formats.some((trait) => trait(entry));
+  // Where headings have a format, a row in capitals is an abbreviation such as FIFO.
+  const spellings = worded.filter(isFormatted).length > 1 ? [endsInColon] : [isInCapitals, endsInColon];
+  const marks = [...formats, ...spellings.filter((trait) => !isUsual(trait))];
   const areSentences = isUsual(endsAsSentence);
   const haveCompany = !isUsual(isAlone);
   const hasElementColumn = entries.some(({ element, elementCode }) => element || elementCode);
@@ -35,9 +45,11 @@ export function proposeKinds(entries: Entry[]): RowKind[] {
   function isHeading(entry: Entry, next: Entry | undefined): boolean {
     if (next && isAbove(entry.number, next.number)) return !endsAsSentence(entry) || marks.some((mark) => mark(entry));
     if (asks(entry) || countWords(entry.text) > 12) return false;
+    const isFirstNext = /(^|\D)0*1\W?$/.test(next?.number ?? '');
+    const isCountedOn = areNumbered && /\d/.test(entry.number) && !isFirstNext && !/^\(?a\b/.test(next?.number ?? '');
+    if (isCountedOn && !isFormatted(entry)) return false;
     if (isMarked(entry)) return entry.info === '' && !(entry.number && endsAsSentence(entry));
     if (areHeadingsMarked || entry.number || !isAlone(entry) || endsAsSentence(entry)) return false;
-    const isFirstNext = /(^|\D)0*1\W?$/.test(next?.number ?? '');
     return (
       next !== undefined && countWords(entry.text) <= 6 && (areSentences || (areNumbered ? isFirstNext : haveCompany))
     );
@@ -46,7 +58,7 @@ export function proposeKinds(entries: Entry[]): RowKind[] {
   const kinds = entries.map((entry, index): RowKind => {
     const { text, number, info, heading } = entry;
     if (entry.repeatsHeader) return heading.title ? 'heading' : 'leftOut';
-    if (!asks(entry) && !heading.code && TOTAL.test(heading.title) && countWords(heading.title) <= 4) return 'leftOut';
+    if (!asks(entry) && !heading.code && isTotal(heading.title)) return 'leftOut';
     if (text) return isHeading(entry, entries[index + 1]) ? 'heading' : 'question';
     const namesNothing = entry.element ? entry.element === entries[index - 1]?.element : !heading.title;
     if (info && !number && namesNothing) return 'guidance';

@@ -9,6 +9,7 @@ test('a customer’s workbook is corrected in the preview, imported, exported an
   await page.goto('/catalogues');
   await pickCsv(page, 'Walk.xlsx', await customerChecklist());
   await expect(dialog(page)).toContainText('Elements: 2. Questions: 4.');
+  await expect(dialog(page)).toContainText('Sheets that are not imported: ');
   await expect(button(page, 'Unterschrift')).toContainText('Left out');
 
   await button(page, 'Column F').click();
