@@ -3,7 +3,7 @@ import type { EvidenceTick } from '@/domain/audits/answer';
 import { describeScope } from '@/domain/audits/describeScope';
 import { milestoneLabel, slotLabel } from '@/domain/audits/labels';
 import { guidanceOf, listSlots, type Slot } from '@/domain/audits/slots';
-import type { Difference, Values } from '@/domain/changes/differences';
+import type { Values } from '@/domain/changes/differences';
 import { authorsOf } from '@/domain/changes/summary';
 import { NO_EDITS, type PhotoEdits } from '@/domain/photos/edits';
 import { ratingLabel } from '@/domain/scoring/describe';
@@ -128,7 +128,14 @@ function pictureOf({ pair }: Scene, party: Party, tableName: string, row: Values
   return file && !lacksBlackout ? String(file) : undefined;
 }
 
-function contentOf(scene: Scene, party: Party, difference: Difference): Omit<ShownSide, 'authors'> {
+/** Such as "Verified by: Anna Berg"; empty if nothing was entered. */
+function groundText(scene: Scene, field: string, point: Values): string {
+  if (!point[field]) return '';
+  return joinFilled([textAmong(scene, `points.field.${field}`), fieldText(scene, field, point)], ': ');
+}
+
+function contentOf(scene: Scene, party: Party, differences: Conflict['differences']): Omit<ShownSide, 'authors'> {
+  const [difference, ...grounds] = differences;
   const { tableName, field } = difference;
   const row = rowOf(scene.pair, party, difference);
   if (!row)
@@ -137,7 +144,7 @@ function contentOf(scene: Scene, party: Party, difference: Difference): Omit<Sho
   const score = tableName === 'answers' && fieldText(scene, 'rating', row);
   const text = isOfRow(difference)
     ? joinFilled([scene.t('merge.value.kept'), score, ...words], '\n')
-    : fieldText(scene, field, row);
+    : joinFilled([fieldText(scene, field, row), ...grounds.map((one) => groundText(scene, one.field, row))], '\n');
   return { text, file: pictureOf(scene, party, tableName, row) };
 }
 
@@ -152,7 +159,7 @@ export function describeConflict(
   const isOfScope = id === SCOPE_CONFLICT;
   const side = (party: Party): ShownSide => ({
     authors: authorsOf(party, [...differences, ...parts]).join(', '),
-    ...(isOfScope ? { text: scopeText(scene, party) } : contentOf(scene, party, difference)),
+    ...(isOfScope ? { text: scopeText(scene, party) } : contentOf(scene, party, differences)),
   });
   const sides = { ours: side('ours'), theirs: side('theirs') };
   const subject = subjectOf(scene, tableName, rowOf(pair, holderOf(difference), difference) as Values);

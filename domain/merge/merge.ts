@@ -37,7 +37,7 @@ export interface Decision {
 /** One question to the user. */
 export interface Conflict {
   id: string;
-  /** Several only for the audit's scope, whose fields are decided together. */
+  /** Several only for the audit's scope and the verdict on a point, whose fields are decided together. */
   differences: [Difference, ...Difference[]];
   /** For a deleted row: the differences in the rows that stand or fall with it. */
   parts?: Difference[];

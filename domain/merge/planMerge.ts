@@ -7,6 +7,7 @@ import { keepBoth } from './keepBoth';
 import { decide, holderOf, otherThan, PARTIES, type Conflict, type Decision, type Pair } from './merge';
 import { isFiledElsewhere, isOfRow, parentsOf, settleRow } from './rowRules';
 import { auditRowOf, scopeConflict, slotKeyOf, slotKeysIn } from './scopeRules';
+import { verdictConflicts } from './verdictRules';
 
 /** A row that stays only if the rows that it refers to do, and its slot. */
 export interface Dependant {
@@ -70,9 +71,11 @@ function planRows(plan: MergePlan, differences: Difference[], isScopeOpen: boole
 export function planMerge(pair: Pair): MergePlan {
   const differences = listDifferences(pair.ours, pair.theirs);
   const ofScope = scopeConflict(pair, differences);
-  const plan: MergePlan = { pair, settled: [], conflicts: ofScope ? [ofScope] : [], dependants: [] };
+  const conflicts = [...(ofScope ? [ofScope] : []), ...verdictConflicts(pair, differences)];
+  const askedTogether = new Set(conflicts.flatMap((conflict) => conflict.differences));
+  const plan: MergePlan = { pair, settled: [], conflicts, dependants: [] };
   const isPlainField = (one: Difference): boolean =>
-    !isOfRow(one) && !isOfState(one) && !staysAsItIs(one) && !ofScope?.differences.includes(one);
+    !isOfRow(one) && !isOfState(one) && !staysAsItIs(one) && !askedTogether.has(one);
   planFields(plan, differences.filter(isPlainField));
   planRows(plan, differences, ofScope !== null);
   return plan;

@@ -2,11 +2,16 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { translator } from '@/config/texts';
+import { decisionsOf, firstChoices } from '@/domain/actionPlan/choices';
 import { rate } from '@/domain/audits/answer';
 import { WHOLE_AUDIT } from '@/domain/audits/slots';
 import { describeConflict } from '@/domain/merge/describeConflict';
 import { changesLabel, consequencesOf } from '@/domain/merge/describeOutcome';
+import { applyPlan } from '@/services/actionPlan/applyPlan';
+import { loadPlan, planWorkbookFile } from '@/services/actionPlan/exportPlan';
+import { openPlan } from '@/services/actionPlan/openPlan';
 import { updateHead } from '@/services/audits/editHead';
+import { startFollowUp } from '@/services/audits/followUps';
 import { completeAudit, reopenAudit } from '@/services/audits/lifecycle';
 import { startNextMilestone } from '@/services/audits/milestones';
 import { BUILT_IN_IDS } from '@/services/catalogues/builtIn';
@@ -20,11 +25,13 @@ import { removeSignature } from '@/services/ink/signatures';
 import { deleteNote, newNote, saveNoteText } from '@/services/notes/notes';
 import { deletePhotos, setCaption } from '@/services/photos/arrange';
 import { deletePoint } from '@/services/points/deletePoint';
-import { changePoint } from '@/services/points/points';
+import { changePoint, judgeClaim, setPointStatus } from '@/services/points/points';
+import { verifyPoint } from '@/services/points/verify';
 import { undoInAudit } from '@/services/transfer/auditUndo';
 import { previewArchive } from '@/services/transfer/preview';
 import { disk } from '@/tests/standIns/disk';
-import { importFrom, mergeFrom, packageBytes, restoreFrom, storedState, withArchive } from '@/tests/support/archives';
+import { incomingFile } from '@/tests/standIns/picker';
+import { bytesOf, importFrom, mergeFrom, packageBytes, restoreFrom, storedState, withArchive } from '@/tests/support/archives';
 import { addAudit, rateAll, workbookOf } from '@/tests/support/device';
 import { devices } from '@/tests/support/devices';
 import { addDocuments, documentNamed, textsIn } from '@/tests/support/documents';
@@ -33,6 +40,7 @@ import { addTestPhoto, photosOf } from '@/tests/support/photos';
 import { decode, greyPicture } from '@/tests/support/pixels';
 import { release1Sample } from '@/tests/support/released';
 import { answerAt, inkAt, pointAt, sign, slotAt } from '@/tests/support/reports';
+import { filledIn } from '@/tests/support/supplier';
 import { rezipped, withManifest, withSql } from '@/tests/support/zips';
 
 const t = translator('en');
@@ -266,6 +274,80 @@ describe('open points', () => {
     await changePoint(id, { owner: 'Quality' });
     await saveNoteText(newNote(auditId), 'Night shift');
     expect((await withArchive(unchanged, previewArchive)).lostByReplace).toMatchObject([{ tableName: 'notes' }]);
+  });
+});
+
+describe('after the audit', () => {
+  let pointId;
+  beforeEach(async () => {
+    await rateAll(auditId);
+    await pointAt(auditId, await answerAt(auditId, '2.1', { ...rate(4), finding: 'No gauge' }), 'Gauge');
+    await completeAudit(auditId);
+    await sign(auditId, 'leadAuditor', 'Lead');
+    [{ id: pointId }] = await pointsOf();
+  });
+
+  async function importReply() {
+    const sent = bytesOf(await planWorkbookFile(await loadPlan(auditId, 'en')));
+    const reply = await filledIn(sent, { 1: { 'Root cause': 'No schedule', Status: 'Done' } });
+    const plan = await openPlan(await incomingFile('Reply.xlsx', reply), auditId);
+    await applyPlan(plan, decisionsOf(firstChoices(plan.review)));
+  }
+
+  test('a supplier’s reply that the other side imported is taken in, and the signed report stays', async () => {
+    const signed = await signedReport();
+    const bytes = await fromSecond(importReply);
+    await setPointStatus(pointId, 'InProgress');
+    expect((await mergeFrom(bytes, undefined, false)).conflicts).toEqual([]);
+    expect(await pointsOf()).toMatchObject([{ status: 'InProgress', claim: 'pending', rootCause: 'No schedule' }]);
+    expect(await signedReport()).toEqual(signed);
+  });
+
+  test('a point stays open if the rejection of the supplier’s “done” is picked', async () => {
+    await importReply();
+    const bytes = await fromSecond(() => judgeClaim(pointId, 'accepted'));
+    await judgeClaim(pointId, 'rejected');
+    await mergeFrom(bytes, () => 'ours');
+    expect(await pointsOf()).toMatchObject([{ status: 'Open', claim: 'rejected' }]);
+  });
+
+  test('a point whose action did not work is not ended unasked', async () => {
+    const bytes = await fromSecond(() => setPointStatus(pointId, 'Done'));
+    await verifyPoint(pointId, auditId, 'ineffective', t);
+    await expect(mergeFrom(bytes)).rejects.toMatchObject({ code: 'merge.errors.undecided' });
+  });
+
+  test('a verdict that was given in knowledge of the earlier one replaces it', async () => {
+    await verifyPoint(pointId, auditId, 'ineffective', t);
+    await mergeFrom(await fromSecond(() => verifyPoint(pointId, auditId, 'effective', t)));
+    expect(await pointsOf()).toMatchObject([{ status: 'Done', effect: 'effective' }]);
+  });
+
+  test.each([
+    ['ours', { status: 'Open', effect: 'ineffective', verifiedBy: 'Lead' }],
+    ['theirs', { status: 'Done', effect: 'effective', verifiedBy: 'Second' }],
+  ])('opposite verdicts in a follow-up audit are one question, and %s holds as a whole', async (pick, verdict) => {
+    const [firstId, signed] = [auditId, await signedReport()];
+    auditId = await startFollowUp(firstId, 'deviations', t);
+    const bytes = await fromSecond(async () => {
+      await verifyPoint(pointId, auditId, 'effective', t);
+      await answerAt(auditId, '2.1', rate(8));
+    });
+    await verifyPoint(pointId, auditId, 'ineffective', t);
+    expect(asked(await mergeFrom(bytes, () => pick))).toEqual([
+      [
+        'Open point · No. 1 Gauge',
+        'Status',
+        'Lead: Open\nEffectiveness: Not effective\nVerified by: Lead',
+        'Second: Done\nEffectiveness: Effective\nVerified by: Second',
+      ],
+    ]);
+    expect((await mergeFrom(bytes)).conflicts).toEqual([]);
+    expect([await pointsOf(), await pointsOf(firstId)]).toMatchObject([[verdict], [verdict]]);
+    expect((await workbookOf(auditId)).audit.percent).toBe(80);
+    expect(await read((sql) => readSignedEdition(sql, firstId, 'en'))).toEqual(signed);
+    expect((await mergeBack()).conflicts).toEqual([]);
+    expect(await pointsOf()).toMatchObject([verdict]);
   });
 });
 
