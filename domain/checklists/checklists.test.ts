@@ -182,6 +182,18 @@ test.each([
     '[1|Sortieren] 1 2 [2|Säubern] 3 4',
     [],
   ],
+  [
+    'elements whose letter the questions’ numbers lack',
+    () => csv('P2;Projekt', '2.1;Geplant?', '2.2;Besetzt?', 'P6.1;Was geht ein?', '6.1.1;Übergeben?', '6.1.2;Bereit?'),
+    '[P2|Projekt] 2.1 2.2 [P6.1|Was geht ein?] 6.1.1 6.1.2',
+    [],
+  ],
+  [
+    'a section’s total and the auditor’s signature',
+    () => csv('Item,Question', 'A,STORE', '1,Is it dry?', '2,Is it tidy?', ',Section total', ',Auditor signature: ___'),
+    '[A|STORE] 1 2',
+    [5, 6],
+  ],
 ])('understands %s', async (_, file, outline, leftOut) => {
   expect(await preview(file())).toMatchObject({ outline, leftOut, problems: [] });
 });

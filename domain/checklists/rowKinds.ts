@@ -3,11 +3,11 @@ import type { Entry } from './entries';
 import { shareOf, type RowKind } from './layout';
 
 const TOTAL =
-  /^((sub|grand )total|(zwischen|gesamt)(summe|ergebnis|punktzahl|bewertung)|summe|punktzahl|erfüllungsgrad|(total|overall) (score|points|result|rating|possible|for))\b/i;
+  /^((sub-?|grand |section )total|(zwischen|gesamt)(summe|ergebnis|punktzahl|bewertung)|summe|punktzahl|erfüllungsgrad|(total|overall) (score|points|result|rating|possible|for))\b/i;
 /** A question may start with these too. */
 const PERHAPS_TOTAL = /^(total|overall|gesamt|ergebnis|bewertung)\b/i;
 const FOOTER =
-  /^(\*|©|(notes?|hinweise?|anmerkung(en)?|legende?|date|datum|auditor|comments?|bemerkung(en)?) ?:|(unterschrift|signature)\b(.*[:_]|\S*( \S+){0,3}$)|ort, datum)/i;
+  /^(\*|©|(notes?|hinweise?|anmerkung(en)?|legende?|date|datum|auditor|comments?|bemerkung(en)?) ?:|(unterschrift|signature)\b(.*[:_]|\S*( \S+){0,3}$)|ort, datum|\S+ (unterschrift|signature) ?[:_])/i;
 
 const asks = ({ text }: Entry): boolean => text.includes('?');
 const endsAsSentence = ({ text }: Entry): boolean => /[.?!]\W{0,2}$/.test(text);
@@ -24,6 +24,8 @@ function isTotal(title: string): boolean {
 const stemOf = (number: string): string => number.replace(/(\.0+|[.)])$/, '');
 const isAbove = (upper: string, lower: string): boolean =>
   upper !== '' && upper !== lower && ['.', '-'].some((mark) => lower.startsWith(stemOf(upper) + mark));
+/** As P6.1 is of 6.1.1, even if its title is a question. */
+const isElementOf = (code: string, number: string): boolean => /^[A-Z]\d/.test(code) && isAbove(code.slice(1), number);
 
 /** What each row seems to be. A heading in the questions' column is told by how it differs from the other rows. */
 export function proposeKinds(entries: Entry[]): RowKind[] {
@@ -43,6 +45,7 @@ export function proposeKinds(entries: Entry[]): RowKind[] {
   const areHeadingsMarked = hasElementColumn || worded.filter(isMarked).length > 1;
 
   function isHeading(entry: Entry, next: Entry | undefined): boolean {
+    if (next && isElementOf(entry.number, next.number)) return true;
     if (next && isAbove(entry.number, next.number)) return !endsAsSentence(entry) || marks.some((mark) => mark(entry));
     if (asks(entry) || countWords(entry.text) > 12) return false;
     const isFirstNext = /(^|\D)0*1\W?$/.test(next?.number ?? '');
