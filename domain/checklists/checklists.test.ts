@@ -156,14 +156,30 @@ test.each([
   ],
   [
     'abbreviations among numbered rows',
-    () => csv('No;Deliverable', '1;PLAN', '1.1;DFMEA', '1.2;Design review', '1.3;Drawings', '2;PROVE', '2.1;Trial run', '2.2;PSW'),
+    () =>
+      csv(
+        'No;Deliverable',
+        '1;PLAN',
+        '1.1;DFMEA',
+        '1.2;Design review',
+        '1.3;Drawings',
+        '2;PROVE',
+        '2.1;Trial run',
+        '2.2;PSW',
+      ),
     '[1|PLAN] 1.1 1.2 1.3 [2|PROVE] 2.1 2.2',
     [],
   ],
   [
     'statements that look like a heading, a total or a line to sign',
     () => {
-      const inbound = ['Eingang', 'Ergebnis wird dokumentiert', 'FIFO', 'Bewertung der Lieferanten erfolgt', 'Ergebnis Eingang'];
+      const inbound = [
+        'Eingang',
+        'Ergebnis wird dokumentiert',
+        'FIFO',
+        'Bewertung der Lieferanten erfolgt',
+        'Ergebnis Eingang',
+      ];
       const lab = ['Labor', 'Unterschrift des Prüfers liegt stets vor', 'Erfüllungsgrad EP5 in Prozent (gerundet)'];
       return xlsx(['Prüfpunkt|i.O.', ...inbound, ...lab, 'Unterschrift Auditor'], styled({ '1,0': BOLD, '6,0': BOLD }));
     },

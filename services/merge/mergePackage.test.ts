@@ -31,7 +31,16 @@ import { undoInAudit } from '@/services/transfer/auditUndo';
 import { previewArchive } from '@/services/transfer/preview';
 import { disk } from '@/tests/standIns/disk';
 import { incomingFile } from '@/tests/standIns/picker';
-import { bytesOf, importFrom, mergeFrom, packageBytes, restoreFrom, storedState, withArchive } from '@/tests/support/archives';
+import {
+  backupBytes,
+  bytesOf,
+  importFrom,
+  mergeFrom,
+  packageBytes,
+  restoreFrom,
+  storedState,
+  withArchive,
+} from '@/tests/support/archives';
 import { addAudit, rateAll, workbookOf } from '@/tests/support/device';
 import { devices } from '@/tests/support/devices';
 import { addDocuments, documentNamed, textsIn } from '@/tests/support/documents';
@@ -158,6 +167,19 @@ test('what a damaged device has lost is not taken for deleted', async () => {
   const bytes = await fromSecond(async () => (await deletePhotos(auditId, [id])).undo());
   await mergeFrom(await withManifest(await withSql(bytes, 'DELETE FROM photos'), { salvaged: true }));
   expect(rows().photos).toMatchObject([{ id }]);
+});
+
+test('a restored device gets its later work back, and is asked where it has answered anew', async () => {
+  const backup = await backupBytes();
+  await answerAt(auditId, '2.1', rate(8));
+  await answerAt(auditId, '2.2', rate(8));
+  const bytes = await fromSecond(() => answerAt(auditId, '2.3', rate(10)));
+  await restoreFrom(backup);
+  await answerAt(auditId, '2.1', rate(10));
+  expect(asked(await mergeFrom(bytes, () => 'ours'))).toEqual([
+    [expect.stringMatching(/^2\.1 /), 'Score', 'Lead: 10', 'Lead: 8'],
+  ]);
+  expect((await workbookOf(auditId)).audit).toMatchObject({ answered: 3, percent: 93.3 });
 });
 
 test('an audit that has changed its catalogue is not merged', async () => {
