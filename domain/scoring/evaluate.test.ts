@@ -247,3 +247,8 @@ describe.each([
     );
   });
 });
+
+test('tracks keep their order where a selection asks the second first', () => {
+  const items = ['process', 'welding', 'bending', 'product'].map((scope) => item(8, { scope }));
+  expect([...evaluate(items, POINTS).scopes.keys()]).toEqual(['product', 'process', 'welding', 'bending']);
+});

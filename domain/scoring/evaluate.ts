@@ -1,4 +1,5 @@
 import { isStep, isTrack } from '@/domain/audits/slots';
+import { TRACKS } from '@/domain/catalogues/catalogue';
 import { groupBy } from '@/utils/collections';
 
 import { RULE_SETS } from './ruleSets';
@@ -15,7 +16,7 @@ export interface AuditResult {
   elements: Map<string, ElementResult>;
   /** By heading code. */
   groups: Map<string, Tally>;
-  /** By track or step. */
+  /** By track, then by step. */
   scopes: Map<string, Verdict>;
   /** The mean of the rated steps: a product group's figure. */
   scopeMean: number | null;
@@ -30,6 +31,9 @@ function mapGroups<Value>(
   for (const [key, group] of groupBy(items, keyOf)) if (key !== null) result.set(key, summarise(group, key));
   return result;
 }
+
+/** A selection of questions can meet the second track first. */
+const rankOf = (scope: string): number => (isTrack(scope) ? TRACKS.indexOf(scope) : TRACKS.length);
 
 export function evaluate(items: readonly ScoredItem[], rules: ScoringRules): AuditResult {
   const count = (some: readonly ScoredItem[]): Tally => tally(some, rules);
@@ -49,7 +53,7 @@ export function evaluate(items: readonly ScoredItem[], rules: ScoringRules): Aud
       (some) => ({ ...count(some), byScope: mapGroups(some, (item) => item.scope, count) }),
     ),
     groups: mapGroups(items, (item) => item.group, count),
-    scopes,
+    scopes: new Map([...scopes].sort(([one], [other]) => rankOf(one) - rankOf(other))),
     scopeMean: meanPercent(steps, rules.ruleSet),
   };
 }
