@@ -95,6 +95,12 @@ test('a second tab says that the app is open elsewhere, and takes over once the 
   await expect(button(second, 'Draft')).toContainText('Brake line series audit');
 });
 
+test('a slow start is not taken for a second tab', async ({ page }) => {
+  await page.addInitScript(() => (AbortSignal.timeout = () => AbortSignal.abort()));
+  await page.goto('/');
+  await expect(button(page, 'New audit').first()).toBeVisible();
+});
+
 test('text past the limit is refused, and what was there stays', async ({ page }) => {
   await createAudit(page);
   await button(page, 'Start').click();

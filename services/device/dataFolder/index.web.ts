@@ -13,13 +13,19 @@ const POOL = { folder: 'expo-sqlite', headerBytes: 4096 };
 
 let claimed = false;
 
-function waitForLock(): Promise<void> {
-  return new Promise<void>((resolve, reject) => {
-    const holdForever = (): Promise<never> => new Promise(() => resolve());
+/** Whether the lock was granted. It is then held for as long as the page lives. */
+function takeLock(options: LockOptions): Promise<boolean> {
+  return new Promise((resolve) => {
     navigator.locks
-      .request('vehicle-audit-checklist', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForever)
-      .catch((cause: unknown) => reject(new AppError('common.errors.otherTab', {}, cause)));
+      .request('vehicle-audit-checklist', options, (lock) => (lock ? new Promise(() => resolve(true)) : resolve(false)))
+      .catch(() => resolve(false));
   });
+}
+
+async function waitForLock(): Promise<void> {
+  if (await takeLock({ signal: AbortSignal.timeout(LOCK_WAIT_MS) })) return;
+  // A busy machine lets the time run out too, with nobody holding the lock.
+  if (!(await takeLock({ ifAvailable: true }))) throw new AppError('common.errors.otherTab');
 }
 
 /** Takes the browser's storage for this tab, since a second one cannot open the database. */
