@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
-import { FormScroll } from '@/components/ui/FormScroll';
 import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
+import { ReadingScroll } from '@/components/ui/ReadingScroll';
 import { endConfirmations, withdrawUndo } from '@/components/ui/toasts';
 import { Caption } from '@/components/ui/Type';
 import { agendaOf, type AgendaItem } from '@/domain/meeting/agenda';
@@ -96,10 +96,10 @@ export function Meeting(): ReactNode {
 
   return (
     <Screen title={t('meeting.name')} body="fill" footer={footer}>
-      <FormScroll key={page} contentContainerClassName="w-full max-w-content gap-4 self-center p-4">
+      <ReadingScroll key={page} contentContainerClassName="w-full max-w-content gap-4 self-center p-4">
         {signed && hasPoints && <Notice icon="lock" message={t('meeting.signed')} />}
         <Slide item={item} />
-      </FormScroll>
+      </ReadingScroll>
       {inFront && KEYS_ALWAYS_HEARD && <KeyListener onKey={onKey} onSubmit={() => step(1)} />}
     </Screen>
   );

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, View, type ScrollViewProps } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +8,8 @@ import { useTexts } from '@/hooks/useTexts';
 
 import { Button } from './Button';
 import { ButtonRow, ButtonsStretch } from './ButtonRow';
-import { FormScroll } from './FormScroll';
 import { ModalLayer } from './ModalLayer';
+import { ReadingScroll } from './ReadingScroll';
 import { secondTap } from './secondTap';
 import { endConfirmations } from './toasts';
 import { Subtitle } from './Type';
@@ -20,22 +20,6 @@ const PANELS = {
   tall: 'w-full max-w-form flex-1 rounded-card',
   drawer: 'w-80 max-w-[90%] flex-1 self-start rounded-card',
 };
-
-/** In a browser, content with no control in it can be scrolled by keyboard only if it takes the focus itself. */
-function Content({ children }: { children: ReactNode }): ReactNode {
-  const [room, setRoom] = useState(Infinity);
-  const [needed, setNeeded] = useState(0);
-  const byKeys: ScrollViewProps = {
-    tabIndex: needed > room + 1 ? 0 : undefined,
-    onLayout: ({ nativeEvent }) => setRoom(nativeEvent.layout.height),
-    onContentSizeChange: (_width, height) => setNeeded(height),
-  };
-  return (
-    <FormScroll {...(Platform.OS === 'web' && byKeys)} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
-      {children}
-    </FormScroll>
-  );
-}
 
 export interface SheetProps {
   title: string;
@@ -88,7 +72,7 @@ export function Sheet({
               {size === 'tall' || size === 'drawer' ? (
                 <View className="flex-1 gap-3 px-3 pb-3">{content}</View>
               ) : (
-                <Content>{content}</Content>
+                <ReadingScroll contentContainerClassName="gap-3 px-4 pb-4 pt-1">{content}</ReadingScroll>
               )}
               {footer && !buttonsOnTop && (
                 <ButtonRow className="justify-end border-t border-line p-3">{footer}</ButtonRow>
