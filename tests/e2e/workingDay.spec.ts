@@ -4,8 +4,10 @@ import { readFileSync } from 'node:fs';
 import { drawScene } from '../../scripts/screenshots/support/shopFloorScenes';
 import { handwritten } from '../support/handwriting';
 import { makePdf } from '../support/pdfs';
+import { filledIn, savedByLibreOffice } from '../support/supplier';
 import { expect, test } from './support/app';
 import { zipFile } from './support/archives';
+import { seriousFindings } from './support/axe';
 import { file } from './support/documents';
 import { downloadOf, downloadedPdfText } from './support/downloads';
 import { canvas, drag } from './support/editor';
@@ -22,6 +24,7 @@ const DAYS = [
 ] as const;
 
 const FINDING = 'The capacity study leaves out the second shift.';
+const ACTION = 'Repeat the study for both shifts.';
 
 // P2: 70 of 70. P3 product: 48 of 50. P3 process: 38 of 50 = 76 %, which lowers 156 of 170 = 91.8 % from A to B.
 const PLANNING = [
@@ -36,13 +39,17 @@ for (const { language, device, viewport, percent } of DAYS) {
   test.describe(() => {
     test.use({ locale: language, viewport, hasTouch: true });
 
-    test(`a day from the supplier's papers to a restored backup, on ${device}`, async ({ page, secondProfile }) => {
+    test(`from the audit plan to a verified action and a backup, on ${device}`, async ({ page, secondProfile }) => {
+      test.slow();
       const { t, tap, press, back, choose, type, pick } = userOf(page, language, { touch: true });
       let count = 0;
       async function look(name, on = page) {
         await atRest(on);
         await keepPicture(on, `${String((count += 1)).padStart(2, '0')} ${name}`);
+        expect.soft(await seriousFindings(on), name).toEqual([]);
       }
+      const pdfText = () => downloadedPdfText(page, () => tap('report.exportPdf'));
+      const point = page.getByRole('group', { name: t('points.numbered', { seq: 1 }) });
       const track = (name) => page.getByRole('group', { name: t(`audits.track.${name}`) });
       const inTrack = (name, key, values?) => press(button(track(name), t(key, values)));
 
@@ -75,11 +82,9 @@ for (const { language, device, viewport, percent } of DAYS) {
         await tap('common.done');
 
         await inTrack('process', 'points.add');
-        await type('points.field.owner', 'Production manager');
-        await type('points.field.dueDate', '2099-03-01');
         await look('open point');
         await tap('common.save');
-        await expect(page.getByRole('group', { name: t('points.numbered', { seq: 1 }) })).toBeVisible();
+        await expect(point).toBeVisible();
         await look('question with evidence');
       }
 
@@ -101,6 +106,11 @@ for (const { language, device, viewport, percent } of DAYS) {
         await pick('documents.importFiles', file('Control plan.pdf', await makePdf(3)));
         await expect(button(page, 'Control plan.pdf')).toBeVisible();
         await look('papers');
+        await back();
+        await tap('auditPlan.name');
+        await type('auditPlan.timetable', '08:30 Opening meeting');
+        await look('audit plan');
+        expect(await pdfText()).toMatch(/Example Plastics.*08:30\s+Opening meeting.*2\.1/s);
         await back();
       });
 
@@ -147,7 +157,19 @@ for (const { language, device, viewport, percent } of DAYS) {
         await back();
       });
 
-      await test.step('sign and send', async () => {
+      await test.step('closing meeting', async () => {
+        await tap('meeting.name');
+        await expect(page.getByRole('main')).toContainText(percent);
+        await look('meeting');
+        await tap('question.next');
+        await expect(shown(page, t('meeting.deviation', { index: 1, total: 5 }))).toBeVisible();
+        await type('points.field.owner', 'Production manager');
+        await type('points.field.dueDate', '2099-03-01');
+        await look('worst deviation');
+        await back();
+      });
+
+      const signed = await test.step('sign and send', async () => {
         await tap('common.places.report');
         await type('report.strengths', 'The project is well planned.');
         await look('report');
@@ -158,7 +180,8 @@ for (const { language, device, viewport, percent } of DAYS) {
         await press(button(page.getByRole('dialog'), t('ink.sign')));
         await expect(page.getByRole('dialog')).toHaveCount(0);
         await look('signed');
-        const report = await downloadedPdfText(page, () => tap('report.exportPdf'));
+        const report = await pdfText();
+        const url = page.url();
         for (const text of [percent, FINDING, 'The project is well planned.', 'Production manager', 'Control plan.pdf'])
           expect(report).toContain(text);
 
@@ -166,8 +189,54 @@ for (const { language, device, viewport, percent } of DAYS) {
         await look('hand-over');
         const handOver = await downloadOf(page, () => tap('transfer.handOver.make'));
         const entries = String(execFileSync('unzip', ['-Z1', handOver.path]));
-        expect(entries.match(/\.(pdf|csv|jpg)$/gm).sort()).toEqual(['.csv', '.jpg', '.jpg', '.pdf']);
+        expect(entries.match(/\.(pdf|csv|jpg|xlsx)$/gm).sort()).toEqual(['.csv', '.jpg', '.jpg', '.pdf', '.xlsx']);
         await look('sent');
+        await back();
+        return { report, url };
+      });
+
+      await test.step('the action plan goes out and comes back', async () => {
+        await tap('common.places.openPoints');
+        const plan = await downloadOf(page, () => tap('actionPlan.export'));
+        const reply = await filledIn(plan.bytes, {
+          1: { [t('points.field.correctiveAction')]: ACTION, [t('points.field.status')]: t('points.status.Done') },
+        });
+        await pick('actionPlan.import', file('Reply.xlsx', savedByLibreOffice(reply)));
+        await expect(page.getByRole('dialog')).toContainText(ACTION);
+        await look('reply');
+        await tap('actionPlan.review.applySome', { count: 2 });
+        await expect(page.getByRole('dialog')).toHaveCount(0);
+        await expect(point).toContainText(t('points.claim.pending'));
+        await look('reported as done');
+        await back();
+      });
+
+      // Five answers were deviations, and all are a 10 now.
+      await test.step('follow up', async () => {
+        await tap('followUps.start');
+        await look('follow-up scope');
+        await tap('followUps.scope.deviations');
+        await expect(button(page, t('audits.complete'))).toBeVisible();
+        await look('follow-up');
+        await tap('audits.start');
+        for (const name of ['process', 'process', 'product', 'process', 'process']) {
+          await press(radio(track(name), 10));
+          if (await point.isVisible()) {
+            await expect(point).toContainText(ACTION);
+            await look('last time');
+            await press(button(point, t('points.effect.effective')));
+            await expect(point).toContainText(t('followUps.onSite'));
+            await look('verified');
+          }
+          if (name === 'process' || (await page.getByRole('tablist').isVisible())) await tap('question.next');
+        }
+        await tap('audits.complete');
+        await expect(button(page, t('audits.reopen'))).toBeVisible();
+        await look('followed up');
+        await tap('common.places.report');
+        const report = await pdfText();
+        expect(report).toContain(t('followUps.actionCounts', { effective: 1, ineffective: 0, unverified: 0 }));
+        expect(report).toContain(ACTION);
         await back();
         await back();
         await look('home');
@@ -190,9 +259,8 @@ for (const { language, device, viewport, percent } of DAYS) {
         await there.tap('transfer.restore.confirm');
         await expect(shown(other, 'Door module')).toBeVisible();
         await look('restored', other);
-        await there.tap('common.places.report');
-        const report = await downloadedPdfText(other, () => there.tap('report.exportPdf'));
-        for (const text of [percent, FINDING, 'The project is well planned.']) expect(report).toContain(text);
+        await other.goto(signed.url);
+        expect(await downloadedPdfText(other, () => there.tap('report.exportPdf'))).toBe(signed.report);
       });
     });
   });
