@@ -30,18 +30,25 @@ export interface Refusal {
 export const noteField = (field: SupplierField): 'dueDateText' | 'statusText' =>
   field === 'dueDate' ? 'dueDateText' : 'statusText';
 
-const isNoted = ({ events }: Compared, cell: SupplierField, text: string): boolean =>
-  events.some(({ changes }) => changes.some(({ field, to }) => field === noteField(cell) && to === text));
+/** The same words are news again in a file that went out after the field had moved on from them. */
+function isNoted(point: Compared, cell: SupplierField, text: string, sentCount: number): boolean {
+  const { events } = point;
+  const at = events
+    .map(({ changes }) => changes.some(({ field, to }) => field === noteField(cell) && to === text))
+    .lastIndexOf(true);
+  const countThen = changesTo({ ...point, events: events.slice(0, at + 1) }, cell).length;
+  return at >= 0 && countThen >= Math.min(sentCount, changesTo(point, cell).length);
+}
 
 function offerOf(point: Compared, field: SupplierField, said: Said, mark: RowMark | undefined): Offer | null {
   const before = planValue(point, field);
   const after = said.readings.length === 1 ? (said.readings[0] as string) : null;
   const offer = (caution: Caution | null): Offer => ({ ...said, field, before, after, caution });
-  if (after === null) return isNoted(point, field, said.text) ? null : offer(null);
+  const sentCount = mark?.counts[field] ?? 0;
+  if (after === null) return isNoted(point, field, said.text, sentCount) ? null : offer(null);
   if (isSameText(before, after)) return null;
 
   const changes = changesTo(point, field);
-  const sentCount = mark?.counts[field] ?? 0;
   const unlessClosed = point.status === 'Done' ? 'closed' : null;
   if (changes.length === sentCount && (!mark || mark.prints[field] === printOf(before))) return offer(unlessClosed);
 

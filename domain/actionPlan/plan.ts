@@ -3,7 +3,9 @@ import type { Audit } from '@/domain/audits/audit';
 import { slotLabel } from '@/domain/audits/labels';
 import { slotKey } from '@/domain/audits/slots';
 import { answerOf, type Workbook } from '@/domain/audits/workbook';
+import { isCurrent } from '@/domain/points/drafts';
 import { auditLabel } from '@/domain/points/labels';
+import { isUnfinished } from '@/domain/points/point';
 import { ratingLabel } from '@/domain/scoring/describe';
 import type { Language } from '@/types/language';
 import type { Day } from '@/types/time';
@@ -35,7 +37,8 @@ function verificationOf(point: PlanPoint, t: Translate, language: Language): str
   const judged = events.filter(({ changes }) => changes.some(({ field }) => field === 'claim')).at(-1);
   const reason = judged?.changes.find(({ field }) => field === 'claimReason')?.to;
   const check = [effect && t(`points.effect.${effect}`), verifiedOn && formatDay(verifiedOn, language), verifiedBy];
-  const verdict = claim && joinFilled([t(`actionPlan.claim.${claim}`), claim === 'rejected' && reason], ': ');
+  const stillHolds = claim === 'accepted' || isUnfinished(point);
+  const verdict = claim && stillHolds && joinFilled([t(`actionPlan.claim.${claim}`), claim === 'rejected' && reason], ': ');
   return joinFilled([verdict, joinFilled(check, ', '), verifiedHow], '\n');
 }
 
@@ -51,7 +54,7 @@ function lineOf(point: PlanPoint, workbook: Workbook, language: Language): PlanL
     origin: isOwn ? '' : auditLabel(point.origin, t, language),
     question: slot ? slotLabel(workbook.audit, slot, t, language) : '',
     score: rating === null ? '' : ratingLabel(rating, t),
-    finding: isOwn && found !== point.description ? found : '',
+    finding: isCurrent(point) && found !== point.description ? found : '',
     deviation: point.description,
     verification: verificationOf(point, t, language),
   };

@@ -1,8 +1,10 @@
+import { translator } from '@/config/texts';
 import { chooseTarget, countChosen, decisionsOf, firstChoices, tickAll } from '@/domain/actionPlan/choices';
 import { planPaper } from '@/domain/actionPlan/planPaper';
 import { rate } from '@/domain/audits/answer';
 import { WHOLE_AUDIT } from '@/domain/audits/slots';
 import { writeCsv } from '@/domain/csv/writeCsv';
+import { startFollowUp } from '@/services/audits/followUps';
 import { completeAudit } from '@/services/audits/lifecycle';
 import { read } from '@/services/db/database';
 import { documentsIn } from '@/services/documents/documentRows';
@@ -80,6 +82,26 @@ describe('going out', () => {
       { rootCause: 'Kein Trainer', status: 'InProgress' },
       { sent: 1 },
     ]);
+  });
+
+  test('a follow-up’s finding goes out with the earlier point that stands for it', async () => {
+    await pointAt(auditId, await slotAt(auditId, '6.2.3'), 'Clean the gauge', { status: 'Done' });
+    await rateAll(auditId);
+    await completeAudit(auditId);
+    const followUp = await startFollowUp(auditId, 'whole', translator('en'));
+    await answerAt(followUp, '6.2.3', { ...rate(0), finding: 'Now three gauges are out of date' });
+    const { rows } = await tableOf(await sent('en', followUp));
+    expect(rows.map((row) => row.Finding || '')).toEqual(['Now three gauges are out of date', '', '', '']);
+  });
+
+  test('a rejected "done" is named until the point is done after all', async () => {
+    await takeBack(await filledIn(await sent(), { 1: { Status: 'Done' } }));
+    const [{ id }] = await points();
+    const verification = async () => (await loadPlan(auditId, 'en')).lines[0].verification;
+    await judgeClaim(id, 'rejected', 'No certificate');
+    expect(await verification()).toBe('“Done” rejected: No certificate');
+    await changePoint(id, { status: 'Done' });
+    expect(await verification()).toBe('');
   });
 
   test('later work shows in the PDF, and leaves the signed report as it is', async () => {
@@ -185,6 +207,17 @@ describe('coming back', () => {
     });
     expect(two).toMatchObject({ dueDate: '2027-03-04', events: [{ party: 'supplier' }, { party: 'auditor' }] });
     expect(three.dueDate).toBe('2027-04-03');
+  });
+
+  test('"asap" over a day that the auditor has set since is shown again, once', async () => {
+    const offered = async (bytes) => (await takeBack(bytes)).review.rows.flatMap(({ offers }) => offers);
+    const first = await filledIn(await sent(), { 1: { 'Due date': 'asap' } });
+    await takeBack(first);
+    await changePoint((await points())[0].id, { dueDate: '2027-03-01' });
+    expect(await offered(first)).toEqual([]);
+    const second = await filledIn(await sent(), { 1: { 'Due date': 'asap' } });
+    expect(await offered(second)).toMatchObject([{ before: '2027-03-01', text: 'asap' }]);
+    expect(await offered(second)).toEqual([]);
   });
 
   test('another device takes the answers to a plan that it did not send', async () => {
