@@ -11,8 +11,9 @@ import { saveEdits } from '@/services/editor/saveEdits';
 import { changePoint, revisePoint } from '@/services/points/points';
 import { verifyPoint } from '@/services/points/verify';
 import { loadReport } from '@/services/report/exportReport';
-import { importFrom, packageBytes } from '@/tests/support/archives';
+import { importFrom, mergeFrom, packageBytes } from '@/tests/support/archives';
 import { addAudit, freshDevice, rateAll, restartApp, workbookOf } from '@/tests/support/device';
+import { devices } from '@/tests/support/devices';
 import { addDocuments, textsIn } from '@/tests/support/documents';
 import { mark } from '@/tests/support/marks';
 import { addTestPhoto, photosOf } from '@/tests/support/photos';
@@ -208,6 +209,25 @@ describe('the points in a follow-up', () => {
       await undo();
       expect(await pointsOf(first)).toEqual(before);
     }
+  });
+
+  test.each([
+    ['ours', { effect: 'effective', status: 'Done' }],
+    ['theirs', { effect: 'ineffective', status: 'Open' }],
+  ])('that two devices verified differently get the status of the chosen side: %s', async (side, expected) => {
+    const on = await devices('Lead');
+    const earlier = await addAudit({ elements: ['P5'] });
+    await pointAt(earlier, at('5.1'), 'Gauge');
+    const second = await follow(await finish(earlier));
+    const [[{ id }], sent] = [await pointsOf(second), await packageBytes(second)];
+    await verifyPoint(id, second, 'effective', t);
+    await on('Second');
+    await importFrom(sent);
+    await verifyPoint(id, second, 'ineffective', t);
+    const returned = await packageBytes(second);
+    await on('Lead');
+    await mergeFrom(returned, () => side);
+    expect(await pointsOf(second)).toMatchObject([expected]);
   });
 });
 
