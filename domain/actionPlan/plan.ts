@@ -38,7 +38,8 @@ function verificationOf(point: PlanPoint, t: Translate, language: Language): str
   const reason = judged?.changes.find(({ field }) => field === 'claimReason')?.to;
   const check = [effect && t(`points.effect.${effect}`), verifiedOn && formatDay(verifiedOn, language), verifiedBy];
   const stillHolds = claim === 'accepted' || isUnfinished(point);
-  const verdict = claim && stillHolds && joinFilled([t(`actionPlan.claim.${claim}`), claim === 'rejected' && reason], ': ');
+  const verdict =
+    claim && stillHolds && joinFilled([t(`actionPlan.claim.${claim}`), claim === 'rejected' && reason], ': ');
   return joinFilled([verdict, joinFilled(check, ', '), verifiedHow], '\n');
 }
 

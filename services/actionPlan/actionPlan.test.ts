@@ -220,6 +220,20 @@ describe('coming back', () => {
     expect(await offered(second)).toEqual([]);
   });
 
+  test('an added row that is undone and imported again stays one point in the follow-up', async () => {
+    await rateAll(auditId);
+    await completeAudit(auditId);
+    const followUp = await startFollowUp(auditId, 'whole', translator('en'));
+    const reply = await filledIn(await sent(), {}, ({ rows }) => rows.push({ Deviation: 'No scanner', Owner: 'IT' }));
+    const asNew = ([{ source }], review) => [chooseTarget(source, 'new', review)];
+    await takeBack(reply, asNew);
+    await undoInAudit(auditId);
+    await takeBack(reply, asNew);
+    for (const id of [auditId, followUp]) {
+      expect((await points(id)).slice(3)).toMatchObject([{ seq: 4, description: 'No scanner', owner: 'IT' }]);
+    }
+  });
+
   test('another device takes the answers to a plan that it did not send', async () => {
     const packed = await packageBytes(auditId);
     const reply = await filledIn(await sent(), CAUSES);

@@ -10,25 +10,43 @@ import { flushDrafts } from '@/services/autosave';
 import { recordedAs } from '@/services/db/changes/device';
 import { write } from '@/services/db/database';
 import type { Sql } from '@/services/db/sql';
+import { openPoints, shownPoints } from '@/services/db/tables';
 import { acceptedType, storeDocument } from '@/services/documents/importFiles';
 import { discardFiles, withNewFiles } from '@/services/media/mediaFiles';
 import { AUDITOR, type Speaker } from '@/services/points/history';
 import { raisePoints, revisePoint, revisePoints } from '@/services/points/points';
 import { reportProblem } from '@/services/problems';
 import { undoably } from '@/services/transfer/auditUndo';
+import { groupBy } from '@/utils/collections';
 import { now } from '@/utils/dates';
 import { safeFileName } from '@/utils/fileNames';
 
 import { isKeptIn, type OpenedPlan } from './openPlan';
 import { planPoints } from './planPoints';
 
+/** Given an audit's id. What an undone import raised, a later audit still shows, and nobody has worked on. */
+const LEFT_BY_UNDO = `WHERE originId = ?
+  AND NOT EXISTS (SELECT 1 FROM shownPoints WHERE pointId = openPoints.id AND auditId = originId)
+  AND (SELECT count(*) <= 1 AND total(party <> 'supplier') = 0 FROM pointEvents WHERE pointId = openPoints.id)`;
+
+/** A point for each description. One that an undone import left behind is taken up again, so as not to double it. */
+async function newPoints(sql: Sql, auditId: string, descriptions: string[]): Promise<OpenPoint[]> {
+  const left = groupBy(await openPoints.select(sql, LEFT_BY_UNDO, auditId), ({ description }) => description);
+  const found = descriptions.map((description) => left.get(description)?.shift());
+  const shown = found.flatMap((point) => (point ? { auditId, pointId: point.id, ...WHOLE_AUDIT, former: [] } : []));
+  await shownPoints.insert(sql, shown);
+  const entries = descriptions.flatMap((description, at) =>
+    found[at] ? [] : { ...BLANK_ENTRY, ...WHOLE_AUDIT, description },
+  );
+  const raised = await raisePoints(sql, auditId, entries);
+  return found.map((point) => point ?? (raised.shift() as OpenPoint));
+}
+
 /** Each decision's point as it is stored now. New ones are raised. */
 async function storedPoints(sql: Sql, auditId: string, decisions: Decision[]): Promise<OpenPoint[]> {
   const present = new Map((await planPoints(sql, auditId)).map((point) => [point.id, point]));
-  const entries = decisions.flatMap(({ point, description }) =>
-    point ? [] : { ...BLANK_ENTRY, ...WHOLE_AUDIT, description },
-  );
-  const raised = entries.length > 0 ? await raisePoints(sql, auditId, entries) : [];
+  const added = decisions.flatMap(({ point, description }) => (point ? [] : description));
+  const raised = added.length > 0 ? await newPoints(sql, auditId, added) : [];
   return decisions.map(({ point: reviewed }) => {
     if (!reviewed) return raised.shift() as OpenPoint;
     const point = present.get(reviewed.id);

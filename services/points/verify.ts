@@ -29,7 +29,9 @@ export async function verifyPoint(id: string, auditId: string, effect: Effect, t
     };
     if (change.status === point.status) {
       // Keeping the status is a decision too, which another device's status must not overrule unasked in a merge.
-      await recordAnew(sql, [{ tableName: openPoints.name, rowKey: JSON.stringify([id]), ownerId: id, field: 'status' }]);
+      await recordAnew(sql, [
+        { tableName: openPoints.name, rowKey: JSON.stringify([id]), ownerId: id, field: 'status' },
+      ]);
     }
     return revisePoint(sql, id, change, AUDITOR);
   });
