@@ -17,6 +17,8 @@ export const auditUndo = defineTexts({
     title: 'Undo, and lose later work?',
     warning:
       'This audit has been changed since {{time}}. That work is lost, unless you save the audit as a package first.',
+    signatures_one: 'It includes one signature and, if that was the first, the signed report.',
+    signatures_other: 'It includes {{count}} signatures, and any signed report that bears only those.',
     done: 'The earlier state of the audit is back.',
     forget: 'Delete earlier state',
     forgetTitle: 'Delete the earlier state?',
@@ -40,6 +42,8 @@ export const auditUndo = defineTexts({
     title: 'Zurücknehmen und spätere Arbeit verwerfen?',
     warning:
       'Dieses Audit wurde seit dem {{time}} geändert. Diese Arbeit geht verloren, wenn Sie das Audit nicht vorher als Paket speichern.',
+    signatures_one: 'Dazu gehört eine Unterschrift und, wenn sie die erste war, der unterschriebene Bericht.',
+    signatures_other: 'Dazu gehören {{count}} Unterschriften und jeder Bericht, der nur diese trägt.',
     done: 'Der frühere Stand des Audits ist wieder da.',
     forget: 'Früheren Stand löschen',
     forgetTitle: 'Den früheren Stand löschen?',

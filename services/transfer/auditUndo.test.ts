@@ -17,9 +17,9 @@ import { backupBytes, importFrom, packageBytes, storedState, withArchive } from 
 import { addAudit, rateAll, restartApp, workbookOf } from '@/tests/support/device';
 import { devices } from '@/tests/support/devices';
 import { addTestPhoto, photosOf } from '@/tests/support/photos';
-import { addCustomAudit, documentAt, slotAt } from '@/tests/support/reports';
+import { addCustomAudit, documentAt, sign, slotAt } from '@/tests/support/reports';
 
-import { hasLaterWork, undoInAudit } from './auditUndo';
+import { countSignaturesToLose, hasLaterWork, undoInAudit } from './auditUndo';
 import { previewArchive } from './preview';
 
 const t = translator('en');
@@ -158,4 +158,15 @@ describe('a point that the next milestone shows too', () => {
     await undoInAudit(auditId);
     expect(await pointsOf(nextId)).toMatchObject([{ description: 'Our gauge', owner: 'Plant manager', dueDate: null }]);
   });
+});
+
+test('an undo after signing counts the signatures that go, and the signed numbers stay taken', async () => {
+  await addPoint(auditId, WHOLE_AUDIT, ENTRY);
+  await importFrom(await fromSecond(() => rateAll(auditId)), 'replace');
+  await completeAudit(auditId);
+  expect(await countSignaturesToLose(auditId)).toBe(0);
+  await sign(auditId, 'leadAuditor', 'Lead');
+  expect([await hasLaterWork(auditId), await countSignaturesToLose(auditId)]).toEqual([true, 1]);
+  await undoInAudit(auditId);
+  expect(await pointsOf(auditId)).toMatchObject([{ seq: 1, sent: 1 }]);
 });

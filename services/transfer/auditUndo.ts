@@ -47,6 +47,24 @@ export async function hasLaterWork(auditId: string): Promise<boolean> {
   return read(async (sql) => (await readUndoContent(sql, auditId))?.fingerprint !== (await fingerprint(sql, auditId)));
 }
 
+/** How many signatures the earlier state does not have. */
+export const countSignaturesToLose = (auditId: string): Promise<number> =>
+  read(async (sql) => {
+    const earlier = (await readUndoContent(sql, auditId))?.earlier.records.get('signatures') ?? [];
+    const present = await sql.all<Row>('SELECT id FROM signatures WHERE auditId = ?', auditId);
+    return present.filter(({ id }) => !earlier.some((kept) => kept.id === id)).length;
+  });
+
+/** No undo takes a number back out of the supplier's hands. */
+async function keepSentMarks(sql: Sql, earlierPoints: Row[] = []): Promise<void> {
+  const sent = await sql.all<Row>(
+    'SELECT id, seq FROM openPoints WHERE sent AND id IN (SELECT value FROM json_each(?))',
+    JSON.stringify(earlierPoints.map(({ id }) => id)),
+  );
+  const numbers = new Map(sent.map(({ id, seq }) => [id, seq]));
+  for (const point of earlierPoints) if (numbers.get(point.id) === point.seq) point.sent = 1;
+}
+
 /** For what other audits use too. A point stays, with its number, and so does whatever has been changed since. */
 async function takeBackInShared(sql: Sql, made: Difference[]): Promise<Difference[]> {
   const entries = await readEntries(sql, made);
@@ -75,6 +93,7 @@ export async function undoInAudit(auditId: string): Promise<void> {
     await renewIdentity(sql);
     const undone = await changesMadeBy(sql, auditId, async () => {
       await dropLostCitations(sql, content.earlier.records);
+      await keepSentMarks(sql, content.earlier.records.get('openPoints'));
       const shared = await putAudit(sql, content.earlier);
       await takeBackInShared(
         sql,
