@@ -124,7 +124,7 @@ const ACTIONS = {
   verify: (id, point) => point && verifyPoint(point.id, id, 'effective', t),
   askAll: (id) => reopenAudit(id).then(() => changeHead(id, { onlySlots: null })),
   reopen: reopenAudit,
-  deleteAudit,
+  deleteAudit: (id) => deleteAudit(id),
   replace: async (id) => importFrom(await packageBytes(id), 'replace'),
   keepBoth: async (id) => importFrom(await packageBytes(id), 'keepBoth'),
 };
