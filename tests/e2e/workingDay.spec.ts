@@ -225,7 +225,7 @@ for (const { language, device, viewport, percent } of DAYS) {
             await expect(point).toContainText(ACTION);
             await look('last time');
             await press(button(point, t('points.effect.effective')));
-            await expect(point).toContainText(t('followUps.onSite'));
+            await expect(point).toContainText(t('points.status.Done'));
             await look('verified');
           }
           if (name === 'process' || (await page.getByRole('tablist').isVisible())) await tap('question.next');
