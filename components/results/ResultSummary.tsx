@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Body, Caption, Strong } from '@/components/ui/Type';
 import { gradeTones, toneColors } from '@/config/tokens';
-import { coverageLabel, describeIncomplete, gradeLabel, percentLabel, ratingLabel } from '@/domain/scoring/describe';
+import { coverageLabel, describeIncomplete, gradeLabel, gradeMeaning, percentLabel, ratingLabel } from '@/domain/scoring/describe';
 import { LIGHTS } from '@/domain/scoring/ratings';
 import { useTextScale } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
@@ -24,7 +24,7 @@ export function ResultSummary(): ReactNode {
   const audit = useWorkbook((workbook) => workbook.audit);
   const incomplete = describeIncomplete(overall, audit, t);
   const basis = joinFilled(
-    [!completed && t('scoring.provisional'), audit.onlySlots && t('scope.narrowed'), coverageLabel(overall, t)],
+    [!completed && t('scoring.provisional'), coverageLabel(overall, t)],
     ', ',
   );
   return (
@@ -42,7 +42,7 @@ export function ResultSummary(): ReactNode {
           {percent !== null && (
             <Text className="text-3xl font-bold text-title">{percentLabel(percent, ruleSet, language)}</Text>
           )}
-          <Strong>{grade ? t(`scoring.gradeMeaning.${grade}`) : gradeLabel(null, t)}</Strong>
+          <Strong>{grade ? gradeMeaning(grade, audit, t) : gradeLabel(null, t)}</Strong>
           {isLight && <Body>{LIGHTS.map((light) => `${lights[light]}\u00a0${ratingLabel(light, t)}`).join(', ')}</Body>}
           {grade !== null && basis !== '' && <Caption>{basis}</Caption>}
           {grade === null && !completed && <Caption>{t('audits.nothingRated')}</Caption>}

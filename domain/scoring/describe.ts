@@ -20,6 +20,10 @@ export const ratingLabel = (rating: Rating, t: Translate): string =>
 /** "B" or "Yellow", and "Not rated" where nothing is evaluated. */
 export const gradeLabel = (grade: Grade | null, t: Translate): string => t(`scoring.grade.${grade ?? 'none'}`);
 
+/** What the grade says of the supplier, which a selection of questions cannot say. */
+export const gradeMeaning = (grade: Grade, { onlySlots }: Pick<Audit, 'onlySlots'>, t: Translate): string =>
+  onlySlots ? t('scope.narrowed') : t(`scoring.gradeMeaning.${grade}`);
+
 /** With the decimals of its rule set. */
 export const percentLabel = (percent: number, ruleSet: RuleSetId, language: Language): string =>
   formatPercent(percent, language, RULE_SETS[ruleSet].decimals);

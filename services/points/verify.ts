@@ -1,7 +1,6 @@
 import type { Translate } from '@/config/texts';
 import { claimsDone, type Effect } from '@/domain/points/point';
 import { statusAfter, type PointChange } from '@/domain/points/revise';
-import { recordAnew } from '@/services/db/changes/changeRows';
 import { write } from '@/services/db/database';
 import { audits, openPoints } from '@/services/db/tables';
 import type { Undoable } from '@/services/media/mediaFiles';
@@ -27,12 +26,6 @@ export async function verifyPoint(id: string, auditId: string, effect: Effect, t
       status: statusAfter(effect, point.status),
       ...(claimsDone(point) && effect === 'ineffective' && { claim: 'rejected' }),
     };
-    if (change.status === point.status) {
-      // Keeping the status is a decision too, which another device's status must not overrule unasked in a merge.
-      await recordAnew(sql, [
-        { tableName: openPoints.name, rowKey: JSON.stringify([id]), ownerId: id, field: 'status' },
-      ]);
-    }
     return revisePoint(sql, id, change, AUDITOR);
   });
   const earlier = Object.fromEntries(changes.map(({ field }) => [field, before[field as keyof PointChange]]));

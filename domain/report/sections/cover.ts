@@ -5,7 +5,7 @@ import {
   describeIncomplete,
   explainVerdict,
   gradeLabel,
-  percentLabel,
+  gradeMeaning, percentLabel,
   ratingLabel,
   type Explanation,
 } from '@/domain/scoring/describe';
@@ -65,7 +65,7 @@ function verdict(source: Source): VerdictBlock {
   const { grade, percent, evaluated, total, ruleSet } = overall;
   const showsMean = hasGroupMean(workbook.audit) && scopeMean !== null;
   const explanation = explanationOf(source);
-  const meaning = grade ? t(`scoring.gradeMeaning.${grade}`) : gradeLabel(grade, t);
+  const meaning = grade ? gradeMeaning(grade, workbook.audit, t) : gradeLabel(grade, t);
   const basis = [
     t(`scoring.ruleSet.${ruleSet}`),
     evaluated === total ? t('report.allEvaluated', { count: total }) : coverageLabel(overall, t),
@@ -83,10 +83,7 @@ function verdict(source: Source): VerdictBlock {
       ],
       ' · ',
     ),
-    advice: joinFilled(
-      [t(`report.advice.${grade ?? 'none'}`), workbook.audit.onlySlots && t('followUps.partial')],
-      ' ',
-    ),
+    advice: workbook.audit.onlySlots ? t('followUps.partial') : t(`report.advice.${grade ?? 'none'}`),
     basis: joinFilled(basis, ' · '),
     explanation: explanation && abridged(explanation, t),
   };
