@@ -4,7 +4,14 @@ import { Text, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Body, Caption, Strong } from '@/components/ui/Type';
 import { gradeTones, toneColors } from '@/config/tokens';
-import { coverageLabel, describeIncomplete, gradeLabel, gradeMeaning, percentLabel, ratingLabel } from '@/domain/scoring/describe';
+import {
+  coverageLabel,
+  describeIncomplete,
+  gradeLabel,
+  gradeMeaning,
+  percentLabel,
+  ratingLabel,
+} from '@/domain/scoring/describe';
 import { LIGHTS } from '@/domain/scoring/ratings';
 import { useTextScale } from '@/hooks/useLayout';
 import { useTexts } from '@/hooks/useTexts';
@@ -23,10 +30,7 @@ export function ResultSummary(): ReactNode {
   const isLight = grade !== null && percent === null;
   const audit = useWorkbook((workbook) => workbook.audit);
   const incomplete = describeIncomplete(overall, audit, t);
-  const basis = joinFilled(
-    [!completed && t('scoring.provisional'), coverageLabel(overall, t)],
-    ', ',
-  );
+  const basis = joinFilled([!completed && t('scoring.provisional'), coverageLabel(overall, t)], ', ');
   return (
     <>
       <View role="group" aria-label={t('audits.result')} className="flex-row flex-wrap items-center gap-4">

@@ -87,6 +87,11 @@ export function listSlots(audit: AuditScope, catalogue: Catalogue): Slot[] {
   return only ? slots.filter(({ key }) => only.has(key)) : slots;
 }
 
+export function slotsWithout(slots: Slot[], others: Slot[]): Slot[] {
+  const keys = new Set(others.map(({ key }) => key));
+  return slots.filter(({ key }) => !keys.has(key));
+}
+
 /** The track's own guidance and evidence where it has some, else the question's. */
 export function guidanceOf({ question, scope }: Slot, language: Language): Guidance {
   const wording = worded(question, language);

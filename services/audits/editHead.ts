@@ -1,7 +1,7 @@
 import { assertEditable, type AuditHead } from '@/domain/audits/audit';
 import { searchTextOf } from '@/domain/audits/head';
 import { narrowing, type Loss } from '@/domain/audits/loss';
-import type { Slot } from '@/domain/audits/slots';
+import { slotsWithout, type Slot } from '@/domain/audits/slots';
 import type { Workbook } from '@/domain/audits/workbook';
 import { flushDrafts } from '@/services/autosave';
 import { dropUnusedVersions } from '@/services/catalogues/unusedVersions';
@@ -30,8 +30,7 @@ async function planChange(sql: Sql, auditId: string, given: AuditHead): Promise<
   const { head, slots } = await settleHead(sql, given);
   await assertStaysInSeries(sql, workbook.audit, head);
   const after = head.catalogueId === workbook.audit.catalogueId ? slots : [];
-  const kept = new Set(after.map(({ key }) => key));
-  return { workbook, head, after, dropped: workbook.slots.filter(({ key }) => !kept.has(key)) };
+  return { workbook, head, after, dropped: slotsWithout(workbook.slots, after) };
 }
 
 /** What saving this head would take off the audit's questions; null if nothing. */
@@ -53,8 +52,7 @@ export async function updateHead(auditId: string, given: AuditHead): Promise<voi
     const orphaned = await vacate(sql, auditId, dropped);
     await audits.update(sql, auditId, { ...head, searchText: searchTextOf(head) });
     await refreshResult(sql, auditId);
-    const gained = after.filter(({ key }) => !workbook.slotByKey.has(key));
-    await returnPoints(sql, auditId, gained);
+    await returnPoints(sql, auditId, slotsWithout(after, workbook.slots));
     await alignPoints(sql, auditId);
     await dropUnusedVersions(sql);
     await touchAudit(sql, auditId);

@@ -229,6 +229,22 @@ describe('the points in a follow-up', () => {
     await mergeFrom(returned, () => side);
     expect(await pointsOf(second)).toMatchObject([expected]);
   });
+
+  test('return to their questions when another device widens the scope', async () => {
+    const on = await devices('Lead');
+    const earlier = await addAudit({ elements: ['P5'] });
+    await pointAt(earlier, at('5.1'), 'Gauge');
+    const second = await follow(await finish(earlier, { 5.2: 8 }), 'deviations');
+    const sent = await packageBytes(second);
+    await on('Second');
+    await importFrom(sent);
+    await changeHead(second, { onlySlots: null });
+    const returned = await packageBytes(second);
+    await on('Lead');
+    expect(await pointsOf(second)).toMatchObject([{ questionId: null }]);
+    await mergeFrom(returned);
+    expect(await pointsOf(second)).toMatchObject([at('5.1')]);
+  });
 });
 
 describe('the earlier audit’s photos and handwriting', () => {
@@ -302,6 +318,7 @@ describe('the report of a follow-up', () => {
     const second = await follow(await finish(first, { 5.1: 4, 5.2: 8 }), 'deviations');
     const { cover, auditTrend } = await reportOf(await finish(second, { 5.1: 8, 5.2: 8 }));
     expect(cover[0]).toContain('no grade for the whole scope');
+    expect(cover[0]).not.toMatch(/capable|requirements are/i);
     expect(cover[1]).toMatch(
       /B · 88\.6 %\..* cannot be compared .*other scope.* 2 answers scored both times went from 60\.0 % to 80\.0 %/,
     );

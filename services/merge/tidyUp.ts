@@ -1,11 +1,11 @@
 import { searchTextOf } from '@/domain/audits/head';
-import { listSlots } from '@/domain/audits/slots';
-import { PARTIES, type Pair } from '@/domain/merge/merge';
+import { listSlots, slotsWithout, type Slot } from '@/domain/audits/slots';
+import { PARTIES, type Pair, type Party } from '@/domain/merge/merge';
 import { takenIn, type MergeOutcome } from '@/domain/merge/outcome';
 import type { MovedPoint } from '@/domain/merge/pointNumbers';
 import { auditRowOf, scopeIn } from '@/domain/merge/scopeRules';
 import { refreshResult } from '@/services/audits/createAudit';
-import { alignSeries } from '@/services/audits/series';
+import { alignSeries, returnPoints } from '@/services/audits/series';
 import { vacate } from '@/services/audits/vacate';
 import { touchAudit } from '@/services/db/auditRows';
 import type { Sql } from '@/services/db/sql';
@@ -24,15 +24,12 @@ async function dropOrphans(sql: Sql, { shapes }: Pair, { decisions }: MergeOutco
   }
 }
 
-async function vacateDropped(sql: Sql, pair: Pair): Promise<void> {
+async function followScope(sql: Sql, pair: Pair): Promise<void> {
   const { auditId, catalogue } = pair;
-  const asked = new Set(listSlots(await audits.get(sql, auditId), catalogue).map(({ key }) => key));
-  const before = PARTIES.flatMap((party) => listSlots(scopeIn(auditRowOf(pair, party)), catalogue));
-  await vacate(
-    sql,
-    auditId,
-    before.filter(({ key }) => !asked.has(key)),
-  );
+  const asked = listSlots(await audits.get(sql, auditId), catalogue);
+  const askedBy = (party: Party): Slot[] => listSlots(scopeIn(auditRowOf(pair, party)), catalogue);
+  await vacate(sql, auditId, slotsWithout(PARTIES.flatMap(askedBy), asked));
+  await returnPoints(sql, auditId, slotsWithout(asked, askedBy('ours')));
 }
 
 /** Numbers the photos of each slot anew in which two share a place. */
@@ -80,7 +77,7 @@ async function movePoint(sql: Sql, { id, from, to }: MovedPoint): Promise<void> 
 export async function tidyUp(sql: Sql, pair: Pair, outcome: MergeOutcome): Promise<void> {
   const { auditId } = pair;
   await dropOrphans(sql, pair, outcome);
-  await vacateDropped(sql, pair);
+  await followScope(sql, pair);
   await sql.run(SPREAD_PHOTOS, auditId);
   await fileDocuments(sql, auditId, outcome);
   for (const point of outcome.moved) await movePoint(sql, point);

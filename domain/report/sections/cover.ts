@@ -5,7 +5,8 @@ import {
   describeIncomplete,
   explainVerdict,
   gradeLabel,
-  gradeMeaning, percentLabel,
+  gradeMeaning,
+  percentLabel,
   ratingLabel,
   type Explanation,
 } from '@/domain/scoring/describe';
