@@ -31,31 +31,37 @@ export function FilterRow({ filter, totals, onFilter }: FilterRowProps): ReactNo
         onChangeText={(search) => change({ search })}
         className={layout === 'wide' ? 'max-w-full grow-[20] basis-72' : 'w-full'}
       />
-      <Select
-        label={t('home.filter.kind')}
-        options={[any, ...AUDIT_KINDS.map((value) => ({ value, label: t(`audits.kind.${value}`) }))]}
-        value={filter.kind}
-        onChange={(kind) => change({ kind })}
-        className={chip}
-      />
-      <Select
-        label={t('home.filter.state')}
-        options={[
-          any,
-          ...AUDIT_STATES.map((value) => ({ value, label: `${t(`audits.state.${value}`)} (${totals[value]})` })),
-        ]}
-        value={filter.state}
-        onChange={(state) => change({ state })}
-        className={chip}
-      />
-      <DateRangeFilter from={filter.from} to={filter.to} onChange={change} className={chip} />
-      <Select
-        label={t('home.filter.result')}
-        options={[any, ...[...GRADES, 'none' as const].map((value) => ({ value, label: t(`scoring.grade.${value}`) }))]}
-        value={filter.result}
-        onChange={(result) => change({ result })}
-        className={chip}
-      />
+      {/* They wrap together, so that the last never stands alone under the others. */}
+      <View className={`flex-row flex-wrap gap-2 ${layout === 'wide' ? 'max-w-full grow' : 'w-full'}`}>
+        <Select
+          label={t('home.filter.kind')}
+          options={[any, ...AUDIT_KINDS.map((value) => ({ value, label: t(`audits.kind.${value}`) }))]}
+          value={filter.kind}
+          onChange={(kind) => change({ kind })}
+          className={chip}
+        />
+        <Select
+          label={t('home.filter.state')}
+          options={[
+            any,
+            ...AUDIT_STATES.map((value) => ({ value, label: `${t(`audits.state.${value}`)} (${totals[value]})` })),
+          ]}
+          value={filter.state}
+          onChange={(state) => change({ state })}
+          className={chip}
+        />
+        <DateRangeFilter from={filter.from} to={filter.to} onChange={change} className={chip} />
+        <Select
+          label={t('home.filter.result')}
+          options={[
+            any,
+            ...[...GRADES, 'none' as const].map((value) => ({ value, label: t(`scoring.grade.${value}`) })),
+          ]}
+          value={filter.result}
+          onChange={(result) => change({ result })}
+          className={chip}
+        />
+      </View>
     </View>
   );
 }

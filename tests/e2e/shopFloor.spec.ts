@@ -1,7 +1,7 @@
 import { translator } from '../../config/texts';
 import { greyPicture } from '../support/pixels';
 import { expect, test } from './support/app';
-import { pickWith, zipFrom } from './support/archives';
+import { pickWith, restore, zipFrom } from './support/archives';
 import {
   canvas,
   colorsAt,
@@ -145,4 +145,15 @@ test('no tile or small button stands alone in a row', async ({ page }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   await page.goto('/');
   await expectOneRow('0, Completed', '0, Overdue points');
+});
+
+test('Home’s filters share a row in German', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await restore(page);
+  await page.goto('/settings');
+  await radio(page, 'Deutsch').click();
+  await expect(shown(page, 'Einstellungen').first()).toBeVisible();
+  await page.goto('/');
+  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  await expect.poll(async () => (await topOf('Ergebnis')) - (await topOf('Art'))).toBe(0);
 });
