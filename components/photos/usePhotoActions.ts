@@ -49,14 +49,16 @@ export function usePhotoActions({ onMoved, onDeleted, onUndone }: PhotoEvents): 
       onMoved?.();
     },
     async remove(ids) {
-      const count = ids.length;
       const question = {
-        title: t('photos.deleteTitle', { count }),
+        title: t('photos.deleteTitle', { count: ids.length }),
         message: t('photos.staysSigned'),
         action: t('common.delete'),
       };
       if ((await isAnySigned(auditId, ids)) && !(await confirmAction({ ...question, destructive: true }))) return;
-      offerUndo(t('photos.deleted', { count }), await deletePhotos(auditId, ids));
+      const { count, ...undoable } = await deletePhotos(auditId, ids);
+      // A slow device still shows a photo for a moment after it was deleted.
+      if (count === 0) return undoable.settle?.();
+      offerUndo(t('photos.deleted', { count }), undoable);
       onDeleted?.();
     },
     share: async (ids) => send(await photoFiles(auditId, ids, t)),

@@ -139,6 +139,14 @@ test('a move counts only the photos that were elsewhere', async () => {
   expect(await layout()).toEqual(['ABC']);
 });
 
+test('a deletion counts only the photos that were still there', async () => {
+  const [first, second] = await add(product, 'ABC');
+  expect((await deletePhotos(auditId, [first])).count).toBe(1);
+  expect((await deletePhotos(auditId, [first])).count).toBe(0);
+  expect((await deletePhotos(auditId, [first, second])).count).toBe(1);
+  expect(await layout()).toEqual(['C']);
+});
+
 test('sorting goes on with the next unsorted photo, past ticked ones and round to the first', async () => {
   const [, ticked] = await add(WHOLE_AUDIT, 'ABC');
   await add(product, 'D');

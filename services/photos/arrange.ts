@@ -106,7 +106,8 @@ export function placePhoto(auditId: string, id: string, index: number): Promise<
 
 export const captionDraftKey = (id: string): string => `caption:${id}`;
 
-export async function deletePhotos(auditId: string, ids: string[]): Promise<Undoable> {
+/** Those that are gone already are not counted. */
+export async function deletePhotos(auditId: string, ids: string[]): Promise<Undoable & { count: number }> {
   // Undo brings back only what was stored.
   if (ids.some((id) => draftValue(captionDraftKey(id)) !== undefined)) await flushDrafts();
   const { removed, links } = await change(auditId, async (sql) => {
@@ -116,12 +117,13 @@ export async function deletePhotos(auditId: string, ids: string[]): Promise<Undo
     await sql.run('DELETE FROM photos WHERE id IN (SELECT value FROM json_each(?))', found);
     return { removed: rows, links: linked };
   });
-  return undoableDeletion(auditId, removed.flatMap(filesOf), () =>
+  const undoable = undoableDeletion(auditId, removed.flatMap(filesOf), () =>
     change(auditId, async (sql) => {
       await putBack(sql, removed, (photo) => photos.insert(sql, photo));
       await linkPhotos(sql, links);
     }),
   );
+  return { ...undoable, count: removed.length };
 }
 
 export const setCaption = (auditId: string, id: string, caption: string): Promise<void> =>
