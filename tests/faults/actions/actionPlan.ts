@@ -10,7 +10,7 @@ function importPlan({ audit, dice, shelf }) {
   const answers = audit?.points.slice(0, 3).map((point) => ({ point, rootCause: dice.text() })) ?? [];
   if (answers.length === 0 || answers.some(({ point, rootCause }) => point.rootCause === rootCause)) return null;
   const rows = answers.map(({ point, rootCause }) => [`plan1/${audit.id}/${point.id}/--------/0-0-0-0-0-0`, rootCause]);
-  const content = writeCsv([['Row ID (do not change)', 'Root cause'], ...rows], 'en');
+  const content = writeCsv([['Row ID (do not change)', 'Root cause'], ...rows], 'en', { guardFormulas: false });
   return {
     switchesData: true,
     async run(app) {
