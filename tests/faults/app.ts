@@ -17,7 +17,7 @@ for (const name of KEPT_LIBRARIES) {
 const SERVICES = `startup autosave problems db/database db/auditRows db/tables
   audits/answers audits/createAudit audits/editHead audits/lifecycle audits/milestones audits/followUps points/verify auditPlan/auditPlan
   points/points notes/notes notes/noteToFinding ink/inks ink/signatures photos/shots photos/arrange editor/saveEdits
-  points/deletePoint points/evidence points/drafts
+  points/deletePoint points/evidence points/drafts points/agree settings report/logo keywords/tags
   actionPlan/exportPlan actionPlan/openPlan actionPlan/applyPlan
   documents/manageDocuments documents/links catalogues/customCatalogues steps/productGroups
   report/exportReport transfer/auditUndo transfer/transfers transfer/undoExpiry unsaved/unsavedWork`.split(/\s+/);

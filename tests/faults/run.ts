@@ -6,6 +6,7 @@ import { documentActions } from './actions/documents';
 import { followUpActions } from './actions/followUp';
 import { photoActions } from './actions/photos';
 import { pointActions } from './actions/points';
+import { settingActions } from './actions/settings';
 import { transferActions } from './actions/transfers';
 import { unsavedActions } from './actions/unsaved';
 import { checkDisk } from './checks';
@@ -30,7 +31,7 @@ function undo({ toasts, dice }) {
 export const ACTIONS = {
   ...actionPlanActions,
   ...{ ...auditActions, ...answerActions, ...pointActions, ...followUpActions, ...photoActions },
-  ...{ ...documentActions, ...catalogueActions, ...transferActions, ...unsavedActions, undo },
+  ...{ ...documentActions, ...catalogueActions, ...settingActions, ...transferActions, ...unsavedActions, undo },
 };
 
 /** Drawn more often, since the others need what they make. */

@@ -56,4 +56,31 @@ function saveGroup({ dice }) {
   };
 }
 
-export const catalogueActions = { saveCatalogue, archiveCatalogue, deleteCatalogue, saveGroup };
+function duplicateCatalogue({ dice, world: now }) {
+  const original = dice.pick(customOf(now));
+  if (!original) return null;
+  return {
+    run: (app) => app.duplicateCatalogue(original.id, 'en'),
+    effect: (world) => world.catalogues.push({ ...original, archived: false }),
+  };
+}
+
+/** A group that an audit has stays, archived. */
+function deleteGroup({ dice, rows }) {
+  const { id } = dice.pick(rows.productGroups) ?? {};
+  if (!id) return null;
+  const isUsed = rows.audits.some(({ productGroupId }) => productGroupId === id);
+  return {
+    run: (app) => app.deleteGroup(id),
+    effect: (world) => isUsed || takeOut(world.groups, (group) => group.id === id),
+  };
+}
+
+export const catalogueActions = {
+  saveCatalogue,
+  duplicateCatalogue,
+  archiveCatalogue,
+  deleteCatalogue,
+  saveGroup,
+  deleteGroup,
+};

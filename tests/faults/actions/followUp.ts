@@ -2,6 +2,7 @@ import { translator } from '@/config/texts';
 
 import { alignPoints } from '../series';
 import { byId, showing, takeOut } from '../world';
+import { apart } from './apart';
 
 /** Applies `change` to the point wherever it is shown. */
 const inPoint = (point, change) => (world) =>
@@ -15,6 +16,28 @@ function supplierAnswers({ audit, dice }) {
     run: (app) => app.write((sql) => app.revisePoint(sql, point.id, { rootCause }, { party: 'supplier' })),
     effect: inPoint(point, (own) => Object.assign(own, { rootCause })),
   };
+}
+
+function agreeInMeeting({ audit, dice }) {
+  const point = dice.pick(audit?.points ?? []);
+  if (!point) return null;
+  const description = dice.text();
+  return {
+    run: (app) => app.agreePoint(point.id)({ description }),
+    effect: inPoint(point, (own) => Object.assign(own, { description })),
+  };
+}
+
+/** The supplier says "done", or the auditor rejects what was said so. */
+function claimOrReject({ audit, dice, rows }) {
+  const { id } = dice.pick(audit?.points.filter(({ status }) => status !== 'Done') ?? []) ?? {};
+  if (!id) return null;
+  const read = ({ openPoints }) => byId(openPoints, id).claim;
+  if (read(rows) === 'pending')
+    return apart(rows, read, 'rejected', (app) => app.judgeClaim(id, 'rejected', 'No record'));
+  return apart(rows, read, 'pending', (app) =>
+    app.write((sql) => app.revisePoint(sql, id, { status: 'Done' }, { party: 'supplier' })),
+  );
 }
 
 function verifyOnSite({ audit, dice }) {
@@ -52,4 +75,11 @@ function removeEvidence({ audit, dice }) {
   };
 }
 
-export const followUpActions = { supplierAnswers, verifyOnSite, addEvidence, removeEvidence };
+export const followUpActions = {
+  supplierAnswers,
+  agreeInMeeting,
+  claimOrReject,
+  verifyOnSite,
+  addEvidence,
+  removeEvidence,
+};
