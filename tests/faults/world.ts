@@ -4,7 +4,7 @@ import path from 'node:path';
 import { rowsOf } from '../support/zips';
 
 export const WHOLE_AUDIT = '@';
-export const BLANK = { rating: null, notEvaluated: false, finding: '' };
+export const BLANK = { rating: null, notEvaluated: false, notYetDue: false, finding: '' };
 
 const slotOf = ({ questionId, scope }) => `${questionId ?? ''}@${scope}`;
 const those = (rows, column, value) => rows.filter((row) => row[column] === value);
@@ -30,7 +30,7 @@ function auditOf(rows, audit, documentOf) {
   const own = (table) => those(rows[table], 'auditId', id);
   const answers = own('answers').map((row) => [
     slotOf(row),
-    { rating: row.rating, notEvaluated: row.notEvaluated === 1, finding: row.finding },
+    { rating: row.rating, notEvaluated: row.notEvaluated === 1, notYetDue: row.notYetDue === 1, finding: row.finding },
   ]);
   const inksOf = (noteId) => those(own('inks'), 'noteId', noteId).map((ink) => ({ id: ink.id, slot: slotOf(ink) }));
   return {

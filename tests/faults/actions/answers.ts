@@ -12,11 +12,11 @@ function judgement(dice, { catalogue }) {
   return { rating: dice.pick(RATINGS[catalogue.scheme]), notEvaluated: false };
 }
 
-const asTapped = (change) => ('rating' in change ? { ...change, notYetDue: false } : change);
+const asTapped = (change) => ('rating' in change ? { notYetDue: false, ...change } : change);
 
 function enter(own, changes) {
   if (own.state === 'Draft') own.state = 'InProgress';
-  for (const [key, change] of changes) own.answers[key] = { ...BLANK, ...own.answers[key], ...change };
+  for (const [key, change] of changes) own.answers[key] = { ...BLANK, ...own.answers[key], ...asTapped(change) };
 }
 
 /** One tap or keystroke after the other, none of which waits for the one before. */
@@ -94,16 +94,10 @@ function markNotYetDue({ audit, dice }) {
       await app.flushDrafts();
       return app.changeAnswersUndoably(await app.read((sql) => app.requireWorkbook(sql, audit.id)), new Map(changes));
     },
-    effect: (_world, own) =>
-      enter(
-        own,
-        keys.map((key) => [key, { notEvaluated: true }]),
-      ),
-    undone(_world, own, rows) {
-      const marked = rows.answers.filter(({ auditId, notYetDue }) => auditId === audit.id && notYetDue);
-      for (const key of marked.map(({ questionId, scope }) => `${questionId}@${scope}`)) {
-        if (isOpen(own) && keys.includes(key)) own.answers[key].notEvaluated = false;
-      }
+    effect: (_world, own) => enter(own, changes),
+    undone(_world, own) {
+      const marked = isOpen(own) ? keys.map((key) => own.answers[key]).filter((answer) => answer?.notYetDue) : [];
+      for (const answer of marked) Object.assign(answer, { notEvaluated: false, notYetDue: false });
     },
   };
 }
