@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { hasSlot } from '../oracle';
 import { byId, placementOf, takeOut } from '../world';
 
@@ -61,7 +63,7 @@ function unciteDocument({ audit, dice }) {
 }
 
 const renameDocument = onDocument((document, place, { dice }) => {
-  const name = `${dice.word()}.txt`;
+  const name = dice.word() + path.extname(document.name);
   return {
     run: (app) => app.renameDocument(document.id, name),
     effect: (world) => Object.assign(byId(documentsAt(world, place), document.id), { name }),
