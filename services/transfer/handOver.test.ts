@@ -26,6 +26,7 @@ test('a hand-over holds the report, the flattened photos and the ticked document
   expect(Object.keys(files)).toEqual([
     expect.stringMatching(/^[^/]+\.pdf$/),
     expect.stringMatching(/^[^/]+\.csv$/),
+    expect.stringMatching(/^Action plan [^/]+\.xlsx$/),
     'Photos/P2 2.2 - Photo 1.jpg',
     'Photos/Audit - Photo 2.jpg',
     'Documents/Customer requirements.txt',
