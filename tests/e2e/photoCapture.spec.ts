@@ -102,7 +102,7 @@ test('pictures are stored upright, within 2048 px, on white and without metadata
   await expect.poll(() => mediaFiles(page)).toEqual(Array(6).fill(expect.stringMatching(/\.jpg$/)));
 });
 
-test('thirty full-size photos are all kept, and the PDF gets four small upright copies', async ({ page }, testInfo) => {
+test('thirty full-size photos are all kept, and the PDF gets four, sharp and upright', async ({ page }, testInfo) => {
   const upright = await quadrants(3000, 4000).png().toBuffer();
   const sideways = await sharp(upright).rotate(90).withMetadata({ orientation: 8 }).jpeg().toBuffer();
   await startAudit(page);
@@ -118,7 +118,7 @@ test('thirty full-size photos are all kept, and the PDF gets four small upright 
   const printed = readdirSync(testInfo.outputDir).filter((name) => name.endsWith('.jpg'));
   expect(printed).toHaveLength(4);
   for (const bytes of printed.map((name) => readFileSync(testInfo.outputPath(name)))) {
-    await expectBareJpeg(bytes, 600, 800);
+    await expectBareJpeg(bytes, 1536, 2048);
     expect(await quadrantColours(bytes)).toEqual(QUADRANTS);
   }
   await expect.poll(() => mediaFiles(page)).toHaveLength(90);

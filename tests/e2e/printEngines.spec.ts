@@ -58,7 +58,10 @@ function expectWhole(pdf) {
     expect(text).toContain(`Page ${index + 1} of ${pages.length}`);
     expect(text).toContain('Audit report - A "quoted" </style>');
   });
-  const withPoint = pages.filter((text) => text.includes('Trim the gate'));
+  // Its 90 lines stand at the deviation, and again in the list.
+  expect(pages.join().match(/Trim the gate/g)).toHaveLength(180);
+  const fromList = pages.slice(pages.findIndex((text) => text.includes('Open points list')));
+  const withPoint = fromList.filter((text) => text.includes('Trim the gate'));
   expect(withPoint.length).toBeGreaterThan(1);
   for (const text of withPoint) expect(text).toMatch(/Open points list.*Owner.*Status.*Trim the gate/);
   expect(pages.find((text) => text.includes('Photo 1'))).toContain('2.1 Project team and authority Photo 1');
@@ -73,8 +76,8 @@ function expectWhole(pdf) {
     ).toEqual([]);
     expect(words.filter((word, index) => words.slice(0, index).some((other) => overlap(word, other)))).toEqual([]);
   }
-  const photo = pdfPictures(pdf).find(({ height }) => height === 800);
-  expect(photo.width).toBe(600);
+  const photo = pdfPictures(pdf).find(({ height }) => height === 1600);
+  expect(photo.width).toBe(1200);
   expect(Math.abs(photo.ppi[0] - photo.ppi[1])).toBeLessThan(3);
 }
 
