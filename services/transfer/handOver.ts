@@ -30,7 +30,9 @@ async function photoEntries(
   t: Translate,
   notes: string[],
 ): Promise<ArchiveSource[]> {
-  const lost = await findLostPictures(shown.flatMap(({ photo }) => [photo.largeFile, photo.file]));
+  const lost = await findLostPictures(shown.map(({ photo }) => photo.largeFile));
+  const standIns = shown.flatMap(({ photo }) => (lost.has(photo.largeFile) ? photo.file : []));
+  for (const file of await findLostPictures(standIns)) lost.add(file);
   const entries: ArchiveSource[] = [];
   for (const { path, photo } of shown) {
     const mediaFile = [photo.largeFile, photo.file].find((file) => !lost.has(file));

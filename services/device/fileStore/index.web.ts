@@ -8,9 +8,22 @@ type Folder = FileSystemDirectoryHandle & { keys(): AsyncIterableIterator<string
 const mediaUrls = new Map<string, Promise<string>>();
 const openedUrls = new Set<string>();
 const workFolders = new Map<string, string>();
+const folders = new Map<string, Promise<Folder>>();
 
-export async function opfsFolder(name: 'media' | 'scratch'): Promise<Folder> {
-  return (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true })) as Folder;
+/** A failure is not kept. */
+function once<Value>(known: Map<string, Promise<Value>>, name: string, open: (name: string) => Promise<Value>): Promise<Value> {
+  const value = known.get(name) ?? open(name);
+  known.set(name, value);
+  value.catch(() => known.delete(name));
+  return value;
+}
+
+/** Finding a folder takes two trips to another process, as many as reading a file in it. */
+export function opfsFolder(name: 'media' | 'scratch'): Promise<Folder> {
+  return once(folders, name, async () => {
+    const root = await navigator.storage.getDirectory();
+    return (await root.getDirectoryHandle(name, { create: true })) as Folder;
+  });
 }
 
 async function removeIfPresent(folder: FileSystemDirectoryHandle, name: string): Promise<void> {
@@ -38,14 +51,9 @@ export function releaseFromMemory(uri: string): void {
 }
 
 async function openUrl(name: string): Promise<string> {
-  try {
-    const url = urlFor(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
-    openedUrls.add(url);
-    return url;
-  } catch (error) {
-    mediaUrls.delete(name);
-    throw error;
-  }
+  const url = urlFor(await (await (await opfsFolder('media')).getFileHandle(name)).getFile());
+  openedUrls.add(url);
+  return url;
 }
 
 export const fileStore: FileStore = {
@@ -65,11 +73,7 @@ export const fileStore: FileStore = {
     }
     return blob.size;
   },
-  uri(name) {
-    const url = mediaUrls.get(name) ?? openUrl(name);
-    mediaUrls.set(name, url);
-    return url;
-  },
+  uri: (name) => once(mediaUrls, name, openUrl),
   async list() {
     const names: string[] = [];
     for await (const name of (await opfsFolder('media')).keys()) names.push(name);
