@@ -11,7 +11,11 @@ const workFolders = new Map<string, string>();
 const folders = new Map<string, Promise<Folder>>();
 
 /** A failure is not kept. */
-function once<Value>(known: Map<string, Promise<Value>>, name: string, open: (name: string) => Promise<Value>): Promise<Value> {
+function once<Value>(
+  known: Map<string, Promise<Value>>,
+  name: string,
+  open: (name: string) => Promise<Value>,
+): Promise<Value> {
   const value = known.get(name) ?? open(name);
   known.set(name, value);
   value.catch(() => known.delete(name));
