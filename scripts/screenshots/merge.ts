@@ -12,14 +12,14 @@ import { shoot } from './support/shoot';
 export default async function merge() {
   let buffer!: Buffer;
   const data = await storeData(async () => {
-    await setPreference('auditorName', 'Anna Berg');
+    await setPreference('auditorName', 'Lead auditor');
     const auditId = await addAudit();
     buffer = await packageBytes(auditId);
     const slot = await answerAt(auditId, '2.1', { ...rate(8), finding: 'The project lead has no deputy.' });
     await pointAt(auditId, slot, 'Name a deputy');
   });
   await storeData(async () => {
-    await setPreference('auditorName', 'Ben Kaya');
+    await setPreference('auditorName', 'Co-auditor');
     const auditId = await importFrom(buffer);
     await rateAll(auditId, (_slot, index) => (index > 35 ? 10 : undefined));
     const slot = await answerAt(auditId, '2.1', { ...rate(6), finding: 'The organisation chart is two years old.' });
@@ -33,7 +33,7 @@ export default async function merge() {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Import files').click()]);
   await chooser.setFiles({ name: 'Audit package.zip', mimeType: 'application/zip', buffer });
   await button(page, 'Merge').click();
-  await radio(page, 'In the package, by Ben Kaya: 6').click();
+  await radio(page, 'In the package, by Co-auditor: 6').click();
   await radio(page, 'Keep both').click();
   await shoot(page.getByRole('dialog').getByRole('heading').locator('../..'), 'merge');
 }
