@@ -128,7 +128,7 @@ function pictureOf({ pair }: Scene, party: Party, tableName: string, row: Values
   return file && !lacksBlackout ? String(file) : undefined;
 }
 
-/** Such as "Verified by: Anna Berg"; empty if nothing was entered. */
+/** Such as "Verified by: Lead auditor"; empty if nothing was entered. */
 function groundText(scene: Scene, field: string, point: Values): string {
   if (!point[field]) return '';
   return joinFilled([textAmong(scene, `points.field.${field}`), fieldText(scene, field, point)], ': ');
