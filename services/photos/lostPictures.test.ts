@@ -11,6 +11,8 @@ import { addAudit, freshDevice } from '@/tests/support/device';
 import { addTestPhoto } from '@/tests/support/photos';
 import { inkAt, printedText, sign, slotAt } from '@/tests/support/reports';
 
+import { findLostPictures } from './lostPictures';
+
 const LOST = 'the picture is no longer on this device.';
 
 let auditId, slot, photo;
@@ -43,7 +45,7 @@ test.each([
   ['missing', lose],
   ['empty', async (file) => writeFileSync(await pathOf(file), '')],
   ['no picture', async (file) => writeFileSync(await pathOf(file), Buffer.alloc(900))],
-])('a report copy that is %s is made again from the photo, and stays', async (_, damage) => {
+])('a report copy that is %s holds up no export, and is made again once it is needed', async (_, damage) => {
   const size = async () =>
     sharp(await bytesOf(photo.reportFile))
       .metadata()
@@ -51,7 +53,8 @@ test.each([
   const before = await size();
   await damage(photo.reportFile);
   const { text, pictures } = await handOver();
-  expect([pictures, text.includes(LOST), await size()]).toEqual([1, false, before]);
+  expect([pictures, text.includes(LOST)]).toEqual([1, false]);
+  expect([await findLostPictures([photo.reportFile]), await size()]).toEqual([new Set(), before]);
 });
 
 test('the copies of an edited photo are made again with its edits, never as the bare picture', async () => {
