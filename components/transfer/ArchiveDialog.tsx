@@ -92,15 +92,15 @@ function ArchiveFlow({ file, onClose }: ArchiveDialogProps): ReactNode {
   if (plan && isCheckingMerge) return <MergeDialog archive={archive} plan={plan} onMerge={merge} onClose={onClose} />;
 
   const mergeButton = plan && (
-        <View className="w-full">
-          <Button
-            variant="primary"
-            icon="git-merge"
-            label={t('merge.action')}
-            onPress={() => (needsCheck(plan, t) ? setCheckingMerge(true) : merge({ choices: {}, mayReopen: false }))}
-          />
-        </View>
-      );
+    <View className="w-full">
+      <Button
+        variant="primary"
+        icon="git-merge"
+        label={t('merge.action')}
+        onPress={() => (needsCheck(plan, t) ? setCheckingMerge(true) : merge({ choices: {}, mayReopen: false }))}
+      />
+    </View>
+  );
   const choices = isBackup ? (
     <Button variant="danger" label={t('transfer.restore.confirm')} onPress={restore} />
   ) : preview.present ? (

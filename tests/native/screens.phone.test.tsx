@@ -195,7 +195,8 @@ test(
     for (const stop of stops) await visit(stop);
 
     const returned = await withOthersWork(readFileSync(SAMPLE.replace('backup.zip', 'package.zip')));
-    const uri = Platform.OS === 'ios' ? phoneDisk.write('Caches/a.zip', returned) : phoneDisk.provide('a.zip', returned);
+    const uri =
+      Platform.OS === 'ios' ? phoneDisk.write('Caches/a.zip', returned) : phoneDisk.provide('a.zip', returned);
     getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'a.zip' }] });
     await visit(['Settings', undefined, 'Restore', 'Restore', 'Merge']);
   },
