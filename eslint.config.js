@@ -57,8 +57,8 @@ const sharedZone = {
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', 'public/vendor', 'android', 'ios', '.cache', '**/.expo', 'test-results']),
-  // Expo's pattern for browser code, `*.web.*`, would have it parsed as a script.
-  globalIgnores(['tsconfig.web.json']),
+  // Expo's pattern for browser code, `*.web.*`, would have these parsed as scripts.
+  globalIgnores(['tsconfig.web.*']),
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
