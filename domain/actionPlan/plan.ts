@@ -1,6 +1,6 @@
 import { translator, type Translate } from '@/config/texts';
 import type { Audit } from '@/domain/audits/audit';
-import { slotLabel } from '@/domain/audits/labels';
+import { paperName, slotLabel } from '@/domain/audits/labels';
 import { slotKey } from '@/domain/audits/slots';
 import { answerOf, type Workbook } from '@/domain/audits/workbook';
 import { isCurrent } from '@/domain/points/drafts';
@@ -10,12 +10,10 @@ import { ratingLabel } from '@/domain/scoring/describe';
 import type { Language } from '@/types/language';
 import type { Day } from '@/types/time';
 import { formatDay } from '@/utils/dates';
-import { joinFilled, shorten } from '@/utils/text';
+import { joinFilled } from '@/utils/text';
 
 import type { GuardedColumn } from './columns';
 import type { PlanPoint } from './planPoint';
-
-const NAME_PART_LENGTH = 40;
 
 /** A point, with what the auditor's columns say of it. */
 export interface PlanLine extends Record<GuardedColumn | 'origin' | 'question' | 'finding', string> {
@@ -63,8 +61,7 @@ function lineOf(point: PlanPoint, workbook: Workbook, language: Language): PlanL
 
 export function buildPlan(workbook: Workbook, points: PlanPoint[], language: Language, asOf: Day): ActionPlan {
   const { audit } = workbook;
-  const parts = [audit.organisation, audit.title].map((part) => shorten(part, NAME_PART_LENGTH));
-  const name = [translator(language)('actionPlan.name'), ...parts, asOf].join(' - ');
+  const name = paperName(translator(language)('actionPlan.name'), audit, asOf);
   return { name, audit, language, asOf, lines: points.map((point) => lineOf(point, workbook, language)) };
 }
 

@@ -1,5 +1,6 @@
 import { translator, type Translate } from '@/config/texts';
 import { toneColors } from '@/config/tokens';
+import { paperName } from '@/domain/audits/labels';
 import { guidanceOf, type Slot } from '@/domain/audits/slots';
 import type { Workbook } from '@/domain/audits/workbook';
 import { headingLabel, worded } from '@/domain/catalogues/catalogue';
@@ -12,11 +13,9 @@ import type { Language } from '@/types/language';
 import type { Day } from '@/types/time';
 import { groupBy } from '@/utils/collections';
 import { formatDay } from '@/utils/dates';
-import { joinFilled, shorten } from '@/utils/text';
+import { joinFilled } from '@/utils/text';
 
 import { readTimetable } from './timetable';
-
-const NAME_PART_LENGTH = 40;
 
 /** A row for each element, under it one for each question that lists evidence. Steps and tracks add nothing twice. */
 export function evidenceRows(slots: Slot[], language: Language): Cell[][] {
@@ -82,9 +81,8 @@ export function buildAuditPlan(
       blocks: table(evidenceColumns, evidenceRows(workbook.slots, language)),
     },
   ];
-  const names = [organisation, title].map((name) => shorten(name, NAME_PART_LENGTH));
   return {
-    name: [t('auditPlan.name'), ...names, date].join(' - '),
+    name: paperName(t('auditPlan.name'), workbook.audit, date),
     language,
     sections: sections.filter(({ blocks }) => blocks.length > 0),
   };

@@ -1,7 +1,8 @@
 import type { Translate } from '@/config/texts';
 import { shortTitle } from '@/domain/catalogues/catalogue';
 import type { Language } from '@/types/language';
-import { joinFilled } from '@/utils/text';
+import type { Day } from '@/types/time';
+import { joinFilled, shorten } from '@/utils/text';
 
 import type { Answer } from './answer';
 import { isMilestone, type Audit } from './audit';
@@ -25,3 +26,12 @@ export const milestoneLabel = (milestone: string, t: Translate): string =>
 /** Why a slot was not evaluated; may be empty. */
 export const skipReason = ({ notYetDue, reason }: Answer, t: Translate): string =>
   joinFilled([notYetDue && t('scoring.notYetDue'), reason], ': ');
+
+const NAME_PART_LENGTH = 40;
+
+/** "Audit plan - Example Plastics - Door module - 2027-01-06", for a paper's files, footer and mail. */
+export const paperName = (
+  paper: string,
+  { organisation, title }: Pick<Audit, 'organisation' | 'title'>,
+  day: Day,
+): string => [paper, shorten(organisation, NAME_PART_LENGTH), shorten(title, NAME_PART_LENGTH), day].join(' - ');

@@ -1,9 +1,10 @@
+import { paperName } from '@/domain/audits/labels';
 import type { Workbook } from '@/domain/audits/workbook';
 import { coverageLabel, resultLabel } from '@/domain/scoring/describe';
 import type { Language } from '@/types/language';
 import type { Day } from '@/types/time';
 import { formatDay } from '@/utils/dates';
-import { joinFilled, shorten } from '@/utils/text';
+import { joinFilled } from '@/utils/text';
 
 import type { Printable } from './paper/paper';
 import { elementsSection } from './sections/charts';
@@ -16,8 +17,6 @@ import { stepsSection, tracksSection } from './sections/scopes';
 import { trendSections } from './sections/trend';
 import { gatherSource, type Attachments, type Source } from './source';
 
-const NAME_PART_LENGTH = 40;
-
 /** An audit's report in one language: what the preview, the PDF and the CSV all show. */
 export interface Report extends Printable {
   source: Source;
@@ -27,10 +26,9 @@ export interface Report extends Printable {
 
 function nameOf(source: Source): string {
   const { t, workbook, version } = source;
-  const { organisation, title, date } = workbook.audit;
-  const parts = [t('report.name'), shorten(organisation, NAME_PART_LENGTH), shorten(title, NAME_PART_LENGTH), date];
+  const name = paperName(t('report.name'), workbook.audit, workbook.audit.date);
   return joinFilled(
-    [parts.join(' - '), version > 1 && `v${version}`, isProvisional(source) && `(${t('scoring.provisional')})`],
+    [name, version > 1 && `v${version}`, isProvisional(source) && `(${t('scoring.provisional')})`],
     ' ',
   );
 }
