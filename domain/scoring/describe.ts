@@ -51,6 +51,13 @@ export function coverageLabel({ evaluated, total }: Pick<Tally, 'evaluated' | 't
   return evaluated > 0 && evaluated < total ? t('scoring.coverage', { evaluated, total }) : '';
 }
 
+/** "B · 85.2 %, 12 of 35 evaluated", for a result that a sentence cites. */
+export const citedResult = (
+  result: Graded & Pick<Tally, 'evaluated' | 'total'>,
+  t: Translate,
+  language: Language,
+): string => joinFilled([resultLabel(result, t, language), coverageLabel(result, t)], ', ');
+
 type Named = Pick<Audit, 'steps'>;
 
 /** "P3 (Product development)", "P5" or "Step Welding". */

@@ -1,5 +1,5 @@
 import { translator, type Translate } from '@/config/texts';
-import { coverageLabel, gradeLabel, resultLabel } from '@/domain/scoring/describe';
+import { citedResult, coverageLabel, gradeLabel } from '@/domain/scoring/describe';
 import type { OutCell, OutColumn, OutSheet } from '@/domain/spreadsheets/writeSheets';
 import type { Language } from '@/types/language';
 import type { Day } from '@/types/time';
@@ -23,7 +23,7 @@ export function gradeNote(visit: Visit, t: Translate): string {
 /** What a trend starts from: "B · 85.2 % on 6 Jan 2026". */
 export function trendNote({ before, trend }: Supplier, t: Translate, language: Language): string {
   if (!before) return trend ? t('suppliers.unlikeNote') : '';
-  const result = joinFilled([resultLabel(before, t, language), coverageLabel(before, t)], ', ');
+  const result = citedResult(before, t, language);
   return t('suppliers.before', { result, day: formatDay(before.date, language) });
 }
 

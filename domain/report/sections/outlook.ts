@@ -1,6 +1,6 @@
 import { deviationsWithoutPoint } from '@/domain/points/drafts';
 import { isOverdue, isUnfinished } from '@/domain/points/point';
-import { coverageLabel, resultLabel } from '@/domain/scoring/describe';
+import { citedResult } from '@/domain/scoring/describe';
 import { formatDay } from '@/utils/dates';
 import { joinFilled } from '@/utils/text';
 
@@ -13,7 +13,7 @@ import { sinceLastInSeries } from './trend';
 export function lastResult(source: Source): string {
   const { t, language, lastAudit: last } = source;
   if (!last) return sinceLastInSeries(source);
-  const result = joinFilled([resultLabel(last, t, language), coverageLabel(last, t)], ', ');
+  const result = citedResult(last, t, language);
   const audit = `${t(`audits.kind.${last.kind}`)}, ${formatDay(last.date, language)}`;
   return joinFilled([t('report.lastAudit', { result, audit }), !last.isAlike && t('report.notAlike')], ' ');
 }

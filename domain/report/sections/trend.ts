@@ -5,7 +5,7 @@ import { TRACKS } from '@/domain/catalogues/catalogue';
 import { asEarlierMilestone } from '@/domain/development/milestones';
 import { isFollowUp, nameInSeries } from '@/domain/followUps/followUp';
 import { likeForLike, ratingPair } from '@/domain/followUps/lastTime';
-import { coverageLabel, explainLowering, percentLabel, resultLabel } from '@/domain/scoring/describe';
+import { citedResult, coverageLabel, explainLowering, percentLabel, resultLabel } from '@/domain/scoring/describe';
 import { severity } from '@/domain/scoring/ratings';
 import { formatDay } from '@/utils/dates';
 import { joinFilled } from '@/utils/text';
@@ -54,7 +54,7 @@ export function sinceLastInSeries(source: Source): string {
   const changes = listChanges(source);
   const worse = changes.filter(({ steps }) => steps > 0).length;
   const difference = describeDifference(last, asEarlierMilestone(workbook), t);
-  const result = joinFilled([resultLabel(last, t, language), coverageLabel(last, t)], ', ');
+  const result = citedResult(last, t, language);
   const sentences = [
     isFollowUp(audit)
       ? t('followUps.lastResult', { day: formatDay(last.date, language), result })
