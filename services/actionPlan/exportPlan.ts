@@ -1,17 +1,15 @@
 import { buildPlan, type ActionPlan } from '@/domain/actionPlan/plan';
 import { planPaper } from '@/domain/actionPlan/planPaper';
 import { writePlan } from '@/domain/actionPlan/planSheet';
-import { XLSX_MIME } from '@/domain/spreadsheets/sheet';
 import { flushDrafts } from '@/services/autosave';
 import { requireWorkbook } from '@/services/db/auditRows';
 import { read, write } from '@/services/db/database';
 import type { Job } from '@/services/device/archive/types';
 import type { LabelledFile } from '@/services/device/files/types';
-import { fileStore } from '@/services/device/fileStore';
+import { spreadsheetFile } from '@/services/documents/spreadsheetFile';
 import { pdfFile } from '@/services/report/pdfFile';
 import type { Language } from '@/types/language';
 import { today } from '@/utils/dates';
-import { safeFileName } from '@/utils/fileNames';
 
 import { planPoints } from './planPoints';
 
@@ -33,10 +31,9 @@ async function noteSent({ lines }: ActionPlan): Promise<void> {
 }
 
 export async function planWorkbookFile(plan: ActionPlan): Promise<LabelledFile> {
-  const name = safeFileName(`${plan.name}.xlsx`);
   const bytes = await writePlan(plan);
   await noteSent(plan);
-  return { name, mime: XLSX_MIME, uri: await fileStore.scratch(name, bytes, XLSX_MIME) };
+  return spreadsheetFile(plan.name, bytes);
 }
 
 export async function planPdfFile(plan: ActionPlan, job?: Job): Promise<LabelledFile> {

@@ -15,7 +15,6 @@ import { refuseIfTooLarge } from '@/domain/catalogues/problems';
 import { withIds } from '@/domain/catalogues/succession';
 import { templateElements } from '@/domain/catalogues/template';
 import { writeCsv } from '@/domain/csv/writeCsv';
-import { XLSX_MIME } from '@/domain/spreadsheets/sheet';
 import { writeSheets } from '@/domain/spreadsheets/writeSheets';
 import { readCatalogue } from '@/services/db/catalogueRows';
 import { read, write } from '@/services/db/database';
@@ -24,10 +23,10 @@ import { catalogues } from '@/services/db/tables';
 import type { IncomingFile, LabelledFile } from '@/services/device/files/types';
 import { fileStore } from '@/services/device/fileStore';
 import { newId } from '@/services/device/ids';
+import { spreadsheetFile } from '@/services/documents/spreadsheetFile';
 import { listTags } from '@/services/keywords/tags';
 import type { Language } from '@/types/language';
 import { groupBy } from '@/utils/collections';
-import { safeFileName } from '@/utils/fileNames';
 
 import { isCurrent, namesOf, takenNames } from './catalogueList';
 import { insertVersion, requireCustom } from './customCatalogues';
@@ -46,9 +45,8 @@ export async function makeTemplate(language: Language): Promise<LabelledFile> {
 }
 
 async function spreadsheetOf(title: string, elements: ElementContent[], language: Language): Promise<LabelledFile> {
-  const [name, mime] = [safeFileName(`${title}.xlsx`), XLSX_MIME];
   const bytes = await writeSheets([catalogueSheet(elements, translator(language))], language);
-  return { uri: await fileStore.scratch(name, bytes, mime), name, mime };
+  return spreadsheetFile(title, bytes);
 }
 
 export function makeSpreadsheetTemplate(language: Language): Promise<LabelledFile> {

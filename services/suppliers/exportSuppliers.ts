@@ -2,7 +2,7 @@ import { writeSheets } from '@/domain/spreadsheets/writeSheets';
 import { supplierSheet } from '@/domain/suppliers/describe';
 import { read } from '@/services/db/database';
 import type { LabelledFile } from '@/services/device/files/types';
-import { fileStore } from '@/services/device/fileStore';
+import { spreadsheetFile } from '@/services/documents/spreadsheetFile';
 
 import { listSuppliers, type SupplierView } from './suppliers';
 
@@ -10,7 +10,5 @@ import { listSuppliers, type SupplierView } from './suppliers';
 export async function exportSuppliers(view: SupplierView): Promise<LabelledFile> {
   const { today, language } = view;
   const sheet = supplierSheet(await read((sql) => listSuppliers(sql, view)), today, language);
-  const name = `${sheet.name} ${today}.xlsx`;
-  const mime = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-  return { uri: await fileStore.scratch(name, await writeSheets([sheet], language), mime), name, mime };
+  return spreadsheetFile(`${sheet.name} ${today}`, await writeSheets([sheet], language));
 }
