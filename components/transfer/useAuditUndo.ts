@@ -12,12 +12,21 @@ import { useDataSwitch } from './useDataSwitch';
 export function useAuditUndo(auditId: string): (madeAt: Instant) => Promise<void> {
   const { t, language } = useTexts();
   const dataSwitch = useDataSwitch();
-  return async (madeAt) => {
+
+  async function confirmLoss(madeAt: Instant): Promise<boolean> {
     const count = await countSignaturesToLose(auditId);
     const warning = t('auditUndo.warning', { time: formatInstant(madeAt, language) });
     const message = joinFilled([warning, count > 0 && t('auditUndo.signatures', { count })], '\n\n');
-    const question = { title: t('auditUndo.title'), message, action: t('transfer.undo.confirm'), destructive: true };
-    if ((await hasLaterWork(auditId)) && !(await confirmAction(question))) return;
+    return confirmAction({
+      title: t('auditUndo.title'),
+      message,
+      action: t('transfer.undo.confirm'),
+      destructive: true,
+    });
+  }
+
+  return async (madeAt) => {
+    if ((await hasLaterWork(auditId)) && !(await confirmLoss(madeAt))) return;
     dataSwitch.before();
     await undoInAudit(auditId);
     dataSwitch.after(auditId);

@@ -104,7 +104,5 @@ const numbersRestart = remembered(({ elements }: Catalogue): boolean => {
 });
 
 /** The question's number, after its element's code where the catalogue uses a number more than once: "B/1". */
-export const distinctNumber = (
-  { element, question }: Pick<Slot, 'element' | 'question'>,
-  catalogue: Catalogue,
-): string => (numbersRestart(catalogue) ? `${element.code}/${question.number}` : question.number);
+const distinctNumber = ({ element, question }: Pick<Slot, 'element' | 'question'>, catalogue: Catalogue): string =>
+  numbersRestart(catalogue) ? `${element.code}/${question.number}` : question.number;

@@ -6,7 +6,7 @@ import { isBlank } from '@/utils/text';
 
 import { BLANK_ANSWER, isAnswered, type Answer, type AnswerChange, type EarlierAnswer } from './answer';
 import type { Audit, Outcome, StoredResult } from './audit';
-import { distinctNumber, listSlots, type Slot } from './slots';
+import { listSlots, type Slot } from './slots';
 
 interface WorkbookParts {
   audit: Audit;
@@ -41,7 +41,7 @@ export function score(workbook: Omit<Workbook, 'result'>, ruleSet = workbook.aud
       group: element.group?.code ?? null,
       scope,
       questionId,
-      question: distinctNumber(slot, workbook.catalogue),
+      question: slot.number,
       isStar: question.isStar,
       rating,
       notEvaluated,
