@@ -42,7 +42,7 @@ import {
   withArchive,
 } from '@/tests/support/archives';
 import { addAudit, rateAll, workbookOf } from '@/tests/support/device';
-import { devices } from '@/tests/support/devices';
+import { devices, roundTrip } from '@/tests/support/devices';
 import { addDocuments, documentNamed, textsIn } from '@/tests/support/documents';
 import { editsWith, mark } from '@/tests/support/marks';
 import { addTestPhoto, photosOf } from '@/tests/support/photos';
@@ -78,16 +78,7 @@ async function completeAndSign(role = 'leadAuditor') {
   await sign(auditId, role, role);
 }
 
-/** The audit goes to the second device, is worked on there, and comes back as a package. */
-async function fromSecond(work, withNotes?) {
-  const sent = await packageBytes(auditId, withNotes);
-  await on('Second');
-  await importFrom(sent);
-  await work();
-  const bytes = await packageBytes(auditId);
-  await on('Lead');
-  return bytes;
-}
+const fromSecond = (work, withNotes?) => roundTrip(on, auditId, work, withNotes);
 
 async function mergeBack() {
   const bytes = await packageBytes(auditId);

@@ -15,7 +15,7 @@ import { saveEdits } from '@/services/editor/saveEdits';
 import { addPoint, changePoint } from '@/services/points/points';
 import { backupBytes, importFrom, packageBytes, storedState, withArchive } from '@/tests/support/archives';
 import { addAudit, rateAll, restartApp, workbookOf } from '@/tests/support/device';
-import { devices } from '@/tests/support/devices';
+import { devices, roundTrip } from '@/tests/support/devices';
 import { addTestPhoto, photosOf } from '@/tests/support/photos';
 import { addCustomAudit, documentAt, sign, slotAt } from '@/tests/support/reports';
 
@@ -35,16 +35,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-/** The audit goes to the second device, is worked on there, and comes back as a package. */
-async function fromSecond(work) {
-  const sent = await packageBytes(auditId);
-  await on('Second');
-  await importFrom(sent);
-  await work();
-  const bytes = await packageBytes(auditId);
-  await on('Lead');
-  return bytes;
-}
+const fromSecond = (work) => roundTrip(on, auditId, work);
 
 test('the preview names each side’s work; Replace can be undone after a restart, and both sides still have theirs', async () => {
   await rateOne(auditId, 0, 10);

@@ -4,6 +4,7 @@ import { closeDatabase } from '@/services/db/database';
 import { setPreference } from '@/services/settings';
 
 import { disk } from '../standIns/disk';
+import { importFrom, packageBytes } from './archives';
 import { freshDevice, restartApp } from './device';
 
 /** Any number of devices, one of which runs at a time. `on(name)` changes to one, a fresh install of that auditor's at first. */
@@ -22,4 +23,15 @@ export async function devices(first) {
     await restartApp();
     await setPreference('auditorName', name);
   };
+}
+
+/** The audit goes from Lead's device to Second's, is worked on there, and comes back as a package. */
+export async function roundTrip(on, auditId, work, withNotes?) {
+  const sent = await packageBytes(auditId, withNotes);
+  await on('Second');
+  await importFrom(sent);
+  await work();
+  const bytes = await packageBytes(auditId);
+  await on('Lead');
+  return bytes;
 }
